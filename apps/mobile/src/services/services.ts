@@ -1,0 +1,96 @@
+import type { ClientDependencies } from '@sop/client';
+import type { ExportFonts, PageLayout } from '@sop/documents/export';
+import type { PaperSize } from '@sop/domain';
+import type { ComponentType, Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+/** "blocked" means that the system no longer shows its prompt, so only its settings can grant access. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface CameraHandle {
+  /** Returns the URI of a temporary, unprocessed image. */
+  takePicture(): Promise<string>;
+}
+
+export interface CameraViewProps {
+  ref: Ref<CameraHandle>;
+  style: StyleProp<ViewStyle>;
+  isTorchOn: boolean;
+  /** `takePicture` may be called only after this. */
+  onReady(): void;
+  onError(error: Error): void;
+}
+
+export interface Camera {
+  View: ComponentType<CameraViewProps>;
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+}
+
+export interface Gallery {
+  /** Opens the system picker, which needs no permission. Returns temporary URIs, or none when the user cancels. */
+  pickImages(maxCount: number): Promise<string[]>;
+}
+
+export interface JpegImage {
+  bytes: Uint8Array;
+  width: number;
+  height: number;
+}
+
+export interface ImageEncoder {
+  /**
+   * Encodes the image at `uri` as an upright JPEG without metadata, scaled down so that its long edge
+   * is at most `maxEdgePx`. `uri` comes from the camera, the gallery or `FileStore.getUri`.
+   */
+  encodeJpeg(uri: string, maxEdgePx: number): Promise<JpegImage>;
+}
+
+export interface ExportedFile {
+  /** A base name with its extension, and no directory. */
+  fileName: string;
+  format: 'pdf' | 'docx';
+  bytes: Uint8Array;
+}
+
+export interface Printer {
+  renderPdf(html: string, layout: PageLayout): Promise<Uint8Array>;
+  /** Opens the system print dialog. Resolves when the user cancels, too. */
+  printPdf(file: ExportedFile): Promise<void>;
+  loadFonts(): Promise<ExportFonts>;
+  /** Returns the paper size that is usual in the device's region. */
+  getDefaultPaperSize(): PaperSize;
+}
+
+export interface Sharing {
+  /** Opens the system share sheet. Resolves when the user cancels, too. */
+  shareFile(file: ExportedFile): Promise<void>;
+}
+
+export interface Network {
+  /** Calls `listener` with the current state soon after the call, then at each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export type HapticKind = 'selection' | 'success' | 'warning' | 'error';
+
+export interface Device {
+  playHaptic(kind: HapticKind): void;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake(): () => void;
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  hideSplashScreen(): void;
+  appVersion: string;
+}
+
+/** Everything outside the app's own code. An entry point creates it and passes it to `registerApp`. */
+export interface Services extends ClientDependencies {
+  camera: Camera;
+  gallery: Gallery;
+  imageEncoder: ImageEncoder;
+  printer: Printer;
+  sharing: Sharing;
+  network: Network;
+  device: Device;
+}

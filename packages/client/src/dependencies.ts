@@ -1,0 +1,38 @@
+import type { ZonedTime } from '@sop/domain';
+
+export type SqlValue = string | number | null;
+
+/** One open SQLite connection with FTS5. The client never sends a second statement before the first resolves. */
+export interface SqlConnection {
+  /** Runs one statement with positional `?` parameters and returns its rows, keyed by column name. */
+  execute(sql: string, parameters: readonly SqlValue[]): Promise<Record<string, unknown>[]>;
+}
+
+/**
+ * Permanent private storage. Paths are relative, such as `media/<id>.jpg`, because the absolute
+ * directory changes when the app is updated.
+ */
+export interface FileStore {
+  /** Creates missing directories, and replaces an existing file. A failure leaves no partial file at `path`. */
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Rejects when `path` does not exist. */
+  readFile(path: string): Promise<Uint8Array>;
+  /** Resolves when `path` does not exist. */
+  deleteFile(path: string): Promise<void>;
+  /** Returns a URI from which an image view can load `path`. */
+  getUri(path: string): string;
+}
+
+export interface Clock {
+  getTime(): ZonedTime;
+}
+
+export interface ClientDependencies {
+  sqlConnection: SqlConnection;
+  fileStore: FileStore;
+  clock: Clock;
+  /** Returns a random UUID. */
+  generateId(): string;
+  /** Returns the digest as lowercase hexadecimal. */
+  computeSha256(bytes: Uint8Array): Promise<string>;
+}

@@ -1,0 +1,2 @@
+export type * from './dependencies';
+export * from './system-clock';

@@ -1,0 +1,60 @@
+/** An instant with the zone of the device that recorded it, so that it prints the same everywhere. */
+export interface ZonedTime {
+  timeMs: number;
+  /** Minutes east of UTC at `timeMs`. */
+  utcOffsetMinutes: number;
+}
+
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+
+const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+/** Returns a Date whose UTC fields are the wall-clock fields of `time`. */
+function getWallClock(time: ZonedTime): Date {
+  return new Date(time.timeMs + time.utcOffsetMinutes * MS_PER_MINUTE);
+}
+
+function formatMonthAndDay(time: ZonedTime): string {
+  const wallClock = getWallClock(time);
+  return `${MONTH_NAMES[wallClock.getUTCMonth()]} ${wallClock.getUTCDate()}`;
+}
+
+/** Returns text such as "Jan 8, 2027". */
+export function formatDate(time: ZonedTime): string {
+  return `${formatMonthAndDay(time)}, ${getWallClock(time).getUTCFullYear()}`;
+}
+
+/** Returns text such as "14:32". */
+export function formatTime(time: ZonedTime): string {
+  return getWallClock(time).toISOString().slice(11, 16);
+}
+
+/** Returns text such as "Jan 8, 2027, 14:32". */
+export function formatDateTime(time: ZonedTime): string {
+  return `${formatDate(time)}, ${formatTime(time)}`;
+}
+
+/** Returns text such as "UTC", "UTC-5" or "UTC+5:30". */
+export function formatUtcOffset({ utcOffsetMinutes }: ZonedTime): string {
+  if (utcOffsetMinutes === 0) return 'UTC';
+  const sign = utcOffsetMinutes < 0 ? '-' : '+';
+  const hours = Math.floor(Math.abs(utcOffsetMinutes) / 60);
+  const minutes = Math.abs(utcOffsetMinutes) % 60;
+  return `UTC${sign}${hours}${minutes === 0 ? '' : `:${String(minutes).padStart(2, '0')}`}`;
+}
+
+/** Returns "Just now", "5 min ago", "2 h ago", "Yesterday", "Jan 4" or "Mar 2, 2026", in the zone of `now`. */
+export function formatRelativeTime(timeMs: number, now: ZonedTime): string {
+  const time = { ...now, timeMs };
+  const elapsedMinutes = Math.floor((now.timeMs - timeMs) / MS_PER_MINUTE);
+  const getDayIndex = (value: ZonedTime): number => Math.floor(getWallClock(value).getTime() / MS_PER_DAY);
+  const elapsedDays = getDayIndex(now) - getDayIndex(time);
+
+  if (elapsedMinutes < 1 && elapsedDays === 0) return 'Just now';
+  if (elapsedMinutes >= 0 && elapsedMinutes < 60) return `${Math.max(1, elapsedMinutes)} min ago`;
+  if (elapsedDays === 0) return `${Math.floor(elapsedMinutes / 60)} h ago`;
+  if (elapsedDays === 1) return 'Yesterday';
+  const isSameYear = getWallClock(time).getUTCFullYear() === getWallClock(now).getUTCFullYear();
+  return isSameYear ? formatMonthAndDay(time) : formatDate(time);
+}
