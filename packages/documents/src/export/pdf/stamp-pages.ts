@@ -1,0 +1,107 @@
+import { colorString, ParseSpeeds, PDFDocument, radians, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
+
+import type { PrintModel } from '../model';
+import { listPageLabelParts } from '../page-marks';
+import { reportProgress, STAGE_START_FRACTIONS } from '../progress';
+import { COLORS, getContentWidth, WATERMARK_OPACITY } from '../theme';
+import type { PageLayout, PdfExportOptions } from '../types';
+import { embedIdentifier } from './identifier';
+import { drawStampText, embedStampFont, measureStampText } from './stamp-text';
+
+const HEADER_BASELINE_FROM_TOP = 39;
+const HEADER_RULE_FROM_TOP = 48;
+const HEADER_GAP = 12;
+const FOOTER_BASELINE = 30;
+const RULE_THICKNESS = 0.75;
+
+const WATERMARK_DIAGONAL_FRACTION = 0.72;
+const MAX_WATERMARK_FONT_SIZE = 96;
+/** The height of IBM Plex Sans capitals, in em. */
+const CAP_HEIGHT = 0.7;
+
+/** Draws `text` centred on the page's diagonal, over the content so that no photo hides it. */
+function drawWatermark(page: PDFPage, text: string, font: PDFFont): void {
+  const { width, height } = page.getSize();
+  const angle = Math.atan2(height, width);
+  const widthPerPoint = font.widthOfTextAtSize(text, 1);
+  const maxWidth = WATERMARK_DIAGONAL_FRACTION * Math.hypot(width, height);
+  const size = Math.min(MAX_WATERMARK_FONT_SIZE, maxWidth / widthPerPoint);
+  const halfWidth = (size * widthPerPoint) / 2;
+  const halfHeight = (size * CAP_HEIGHT) / 2;
+  page.drawText(text, {
+    x: width / 2 - halfWidth * Math.cos(angle) + halfHeight * Math.sin(angle),
+    y: height / 2 - halfWidth * Math.sin(angle) - halfHeight * Math.cos(angle),
+    rotate: radians(angle),
+    font,
+    size,
+    color: colorString(COLORS.danger).rgb,
+    opacity: WATERMARK_OPACITY,
+  });
+}
+
+type StampPage = (page: PDFPage, pageLabel: string) => void;
+
+async function createPageStamper(
+  pdf: PDFDocument,
+  { marks }: PrintModel,
+  layout: PageLayout,
+  options: PdfExportOptions,
+): Promise<StampPage> {
+  const regularFont = await embedStampFont(pdf, options.fonts.regular);
+  const boldFont = await embedStampFont(pdf, options.fonts.bold);
+  const statusWidth = measureStampText(marks.statusAndRevision, boldFont);
+  const identifierLine = {
+    text: marks.identifier,
+    maxWidth: getContentWidth(layout) - statusWidth - HEADER_GAP,
+  };
+  const drawIdentifier = await embedIdentifier(pdf, identifierLine, layout, options);
+
+  return (page, pageLabel) => {
+    const left = layout.margins.left;
+    const right = page.getWidth() - layout.margins.right;
+    const headerY = page.getHeight() - HEADER_BASELINE_FROM_TOP;
+    const ruleY = page.getHeight() - HEADER_RULE_FROM_TOP;
+    const footerStyle = { font: regularFont, y: FOOTER_BASELINE, color: COLORS.textMuted };
+
+    drawIdentifier(page, left, headerY);
+    drawStampText(page, marks.statusAndRevision, {
+      font: boldFont,
+      x: right - statusWidth,
+      y: headerY,
+      color: marks.isWithdrawn ? COLORS.danger : COLORS.text,
+    });
+    page.drawLine({
+      start: { x: left, y: ruleY },
+      end: { x: right, y: ruleY },
+      thickness: RULE_THICKNESS,
+      color: colorString(COLORS.border).rgb,
+    });
+    drawStampText(page, marks.footer, { ...footerStyle, x: left });
+    drawStampText(page, pageLabel, { ...footerStyle, x: right - measureStampText(pageLabel, regularFont) });
+    if (marks.watermark) drawWatermark(page, marks.watermark, boldFont);
+  };
+}
+
+/** Adds the header, footer and watermark after printing, because iOS does not repeat fixed HTML elements. */
+export async function stampPages(
+  printedPdf: Uint8Array,
+  model: PrintModel,
+  layout: PageLayout,
+  options: PdfExportOptions,
+): Promise<Uint8Array> {
+  const pdf = await PDFDocument.load(printedPdf, { parseSpeed: ParseSpeeds.Medium });
+  const pages = pdf.getPages();
+  if (pages.length === 0) throw new Error('renderPdf returned a PDF with no pages.');
+
+  const stampPage = await createPageStamper(pdf, model, layout, options);
+  const startFraction = STAGE_START_FRACTIONS.stamp;
+  for (const [index, page] of pages.entries()) {
+    const fraction = startFraction + ((1 - startFraction) * index) / pages.length;
+    await reportProgress(options, { stage: 'stamp', fraction });
+    stampPage(page, listPageLabelParts(index + 1, pages.length).join(''));
+  }
+
+  pdf.setTitle(model.title);
+  pdf.setAuthor(model.authorName);
+  return pdf.save();
+}
