@@ -1,2 +1,26 @@
+export { openClient, runTransaction, subscribeToCommits, type Client } from './client';
+export { ClientError, type ClientErrorReason } from './client-error';
+export type { SopLocation } from './database/tables';
 export type * from './dependencies';
+export * from './library/library-query';
+export { getMediaPath, storePhoto } from './media/photos';
+export * from './reviews/review-actions';
+export * from './reviews/review-queries';
+export * from './runs/run-actions';
+export * from './runs/run-queries';
+export * from './sops/codes';
+export * from './sops/drafts';
+export * from './sops/lifecycle';
+export * from './sops/revision-view';
+export * from './sops/revisions';
 export * from './system-clock';
+export * from './workspace/categories';
+export * from './workspace/preferences';
+export {
+  createSoloWorkspace,
+  findWorkspace,
+  getWorkspace,
+  renameWorkspace,
+  setDisplayName,
+  type Workspace,
+} from './workspace/workspace';

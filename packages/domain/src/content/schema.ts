@@ -75,7 +75,7 @@ const stepSchema = z.object({
 });
 export type Step = z.infer<typeof stepSchema>;
 
-const ppeItemSchema = z.object({ id: idSchema, name: z.string() });
+const ppeItemSchema = z.object({ id: idSchema, name: z.string().default('') });
 export type PpeItem = z.infer<typeof ppeItemSchema>;
 
 const safetyNoteSchema = z.object({

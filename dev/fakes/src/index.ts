@@ -1,0 +1,3 @@
+export * from './client-builders';
+export * from './content-builders';
+export * from './fake-dependencies';

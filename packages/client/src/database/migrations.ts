@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+
+import { ClientError } from '../client-error';
+import type { Database } from './tables';
+
+/** Entry n takes the database from `user_version` n to n + 1. A released entry never changes. */
+const MIGRATIONS: string[][] = [
+  [
+    `create table workspace (
+      id text primary key, mode text not null, created_at_ms integer not null,
+      device_id text not null, member_id text not null, fields_json text not null)`,
+    `create table members (
+      id text primary key, display_name text not null, roles_json text not null, joined_at_ms integer not null)`,
+    `create table preferences (name text primary key, value text not null)`,
+    `create table drafts (sop_id text primary key, updated_at_ms integer not null, fields_json text not null)`,
+    `create table events (
+      id text primary key, sop_id text not null, kind text not null, is_workflow integer not null,
+      timestamp_ms integer not null, event_json text not null)`,
+    `create index events_by_sop on events (sop_id, is_workflow, kind)`,
+    `create index events_by_timestamp on events (sop_id, timestamp_ms)`,
+    `create table submission_contents (
+      submission_id text primary key, sop_id text not null, content_json text not null)`,
+    `create index submission_contents_by_sop on submission_contents (sop_id)`,
+    `create table media (
+      id text primary key, sop_id text not null, sha256 text not null, width integer not null,
+      height integer not null, byte_count integer not null, created_at_ms integer not null)`,
+    `create index media_by_sop on media (sop_id)`,
+    `create table favourites (sop_id text primary key) without rowid`,
+    `create table unfinished_runs (id text primary key, sop_id text not null unique, run_json text not null)`,
+
+    // The remaining tables are projections of the drafts and events.
+    `create table library_rows (
+      row_id integer primary key, sop_id text not null unique, location text not null,
+      title text not null, title_sort_key text not null, code text not null, code_sort_key text not null,
+      document_type text not null, category_id text, status text not null, revision_number integer not null,
+      approved_revision_number integer, is_suspended integer not null, thumbnail_media_id text,
+      updated_at_ms integer not null, deleted_at_ms integer)`,
+    `create index library_rows_by_update on library_rows (location, updated_at_ms)`,
+    `create index library_rows_by_title on library_rows (location, title_sort_key)`,
+    `create index library_rows_by_code on library_rows (location, code_sort_key)`,
+    `create index library_rows_by_category on library_rows (category_id)`,
+    `create table library_tags (
+      sop_id text not null, normalized_tag text not null, tag text not null,
+      primary key (sop_id, normalized_tag)) without rowid`,
+    `create index library_tags_by_tag on library_tags (normalized_tag)`,
+    `create table sop_codes (
+      normalized_code text not null, sop_id text not null, is_reserved integer not null,
+      primary key (normalized_code, sop_id)) without rowid`,
+    `create index sop_codes_by_sop on sop_codes (sop_id)`,
+    `create virtual table search_index using fts5 (
+      header, body, content = '', contentless_delete = 1, prefix = '1 2 3',
+      tokenize = 'unicode61 remove_diacritics 2')`,
+    `create table review_rows (
+      submission_id text primary key, sop_id text not null, revision_number integer not null,
+      title text not null, code text not null, state text not null, submitter_id text not null,
+      submitter_name text not null, change_summary text not null, submitted_at_ms integer not null)`,
+    `create index review_rows_by_sop on review_rows (sop_id)`,
+    `create index review_rows_by_state on review_rows (state, submitted_at_ms)`,
+    `create index review_rows_by_submitter on review_rows (submitter_id, submitted_at_ms)`,
+    `create table run_rows (
+      run_id text primary key, event_id text not null, sop_id text not null, revision_number integer not null,
+      title text not null, code text not null, outcome text not null, member_name text not null,
+      ended_at_ms integer not null, utc_offset_minutes integer not null, completed_step_count integer not null,
+      step_count integer not null, failed_check_count integer not null)`,
+    `create index run_rows_by_end on run_rows (ended_at_ms)`,
+    `create index run_rows_by_sop on run_rows (sop_id, ended_at_ms)`,
+  ],
+];
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  const { rows } = await sql<{ userVersion: number }>`pragma user_version`.execute(database);
+  const storedVersion = rows[0]?.userVersion ?? 0;
+  if (storedVersion > MIGRATIONS.length) {
+    throw new ClientError(
+      'database_too_new',
+      `user_version ${storedVersion} exceeds the supported version ${MIGRATIONS.length}`,
+    );
+  }
+  if (storedVersion === MIGRATIONS.length) return;
+
+  await database.transaction().execute(async (transaction) => {
+    for (const statement of MIGRATIONS.slice(storedVersion).flat())
+      await sql.raw(statement).execute(transaction);
+    await sql.raw(`pragma user_version = ${MIGRATIONS.length}`).execute(transaction);
+  });
+}

@@ -1,0 +1,64 @@
+import { checklistRunSchema, runEventSchema, type ChecklistRun, type RunEvent } from '@sop/domain';
+
+import { runSnapshot, type Client } from '../client';
+import { requireFound } from '../client-error';
+import type { Tables } from '../database/tables';
+import { getRevisionView, type RevisionView } from '../sops/revision-view';
+
+/** An unfinished run with the revision that it started on, which may no longer be the approved one. */
+export interface UnfinishedRun extends RevisionView {
+  run: ChecklistRun;
+}
+
+async function parseUnfinishedRun(client: Client, row: Tables['unfinishedRuns']): Promise<UnfinishedRun> {
+  const run = checklistRunSchema.parse(JSON.parse(row.runJson));
+  return { ...(await getRevisionView(client, row.sopId, run.revisionId)), run };
+}
+
+/** An SOP has at most one unfinished run on a device. */
+export function findUnfinishedRun(client: Client, sopId: string): Promise<UnfinishedRun | null> {
+  return runSnapshot(client, async (snapshot) => {
+    const row = await snapshot.database
+      .selectFrom('unfinishedRuns')
+      .selectAll()
+      .where('sopId', '=', sopId)
+      .executeTakeFirst();
+    return row ? parseUnfinishedRun(snapshot, row) : null;
+  });
+}
+
+/** Returns the runs that can be resumed or stopped, newest first. */
+export function listUnfinishedRuns(client: Client): Promise<UnfinishedRun[]> {
+  return runSnapshot(client, async (snapshot) => {
+    const runs: UnfinishedRun[] = [];
+    for (const row of await snapshot.database.selectFrom('unfinishedRuns').selectAll().execute())
+      runs.push(await parseUnfinishedRun(snapshot, row));
+    return runs.sort((left, right) => right.run.startedAtMs - left.run.startedAtMs);
+  });
+}
+
+export type RunRow = Tables['runRows'];
+
+/** Returns the first `limit` ended runs, newest first, of `sopId` or of all SOPs. */
+export function listRunRows(client: Client, limit: number, sopId?: string): Promise<RunRow[]> {
+  const query = client.database.selectFrom('runRows').selectAll().orderBy('endedAtMs', 'desc').limit(limit);
+  return (sopId ? query.where('sopId', '=', sopId) : query).execute();
+}
+
+export interface RunRecord extends RevisionView {
+  /** Its actor and time say who ended the run, and when. */
+  event: RunEvent;
+}
+
+export function getRunRecord(client: Client, runId: string): Promise<RunRecord> {
+  return runSnapshot(client, async (snapshot) => {
+    const row = await snapshot.database
+      .selectFrom('runRows')
+      .innerJoin('events', 'events.id', 'runRows.eventId')
+      .select('eventJson')
+      .where('runId', '=', runId)
+      .executeTakeFirst();
+    const event = runEventSchema.parse(JSON.parse(requireFound(row, `runId ${runId}`).eventJson));
+    return { ...(await getRevisionView(snapshot, event.sopId, event.run.revisionId)), event };
+  });
+}

@@ -1,0 +1,112 @@
+import { isJsonEqual, REMOVED_FIELD_NAME, type FieldChanges, type FieldMap } from './field-map';
+
+/**
+ * The lists whose items are stored field by field, each with the name of the field that holds its order.
+ * Any other value, such as `tags` or a photo, is one field.
+ */
+const ORDER_FIELD_NAMES = new Map([
+  ['steps', 'stepOrder'],
+  ['checklist', 'checklistOrder'],
+  ['ppeItems', 'ppeItemOrder'],
+  ['safetyNotes', 'safetyNoteOrder'],
+  ['energySources', 'energySourceOrder'],
+  ['references', 'referenceOrder'],
+  ['unconfirmedDictations', 'unconfirmedDictationOrder'],
+  ['categories', 'categoryOrder'],
+]);
+
+type Values = Record<string, unknown>;
+type ListItem = Values & { id: string };
+
+function isListItem(value: unknown): value is ListItem {
+  return typeof value === 'object' && value !== null && 'id' in value;
+}
+
+function toListItems(value: unknown): ListItem[] {
+  return Array.isArray(value) ? value.filter(isListItem) : [];
+}
+
+function collectItemChanges(
+  listPath: string,
+  before: ListItem[],
+  after: ListItem[],
+  changes: FieldChanges,
+): void {
+  const unmatchedItems = new Map(before.map((item) => [item.id, item]));
+  for (const item of after) {
+    const previousItem = unmatchedItems.get(item.id);
+    unmatchedItems.delete(item.id);
+    if (!previousItem) changes[`${listPath}.${item.id}.${REMOVED_FIELD_NAME}`] = false;
+    if (previousItem !== item) collectChanges(`${listPath}.${item.id}.`, previousItem ?? {}, item, changes);
+  }
+  for (const id of unmatchedItems.keys()) changes[`${listPath}.${id}.${REMOVED_FIELD_NAME}`] = true;
+}
+
+function collectChanges(prefix: string, before: Values, after: Values, changes: FieldChanges): void {
+  for (const [name, value] of Object.entries(after)) {
+    if (name === 'id' || value === before[name]) continue;
+    const orderFieldName = ORDER_FIELD_NAMES.get(name);
+    if (!orderFieldName) {
+      if (!isJsonEqual(value, before[name])) changes[prefix + name] = value;
+      continue;
+    }
+    const previousItems = toListItems(before[name]);
+    const items = toListItems(value);
+    collectItemChanges(prefix + name, previousItems, items, changes);
+    const ids = items.map((item) => item.id);
+    const previousIds = previousItems.map((item) => item.id);
+    if (!isJsonEqual(ids, previousIds)) changes[prefix + orderFieldName] = ids;
+  }
+}
+
+/** Returns the field writes that turn `before` into `after`. Pass `{}` as `before` for a new document. */
+export function computeFieldChanges<Document extends Values>(
+  before: Partial<Document>,
+  after: Document,
+): FieldChanges {
+  const changes: FieldChanges = {};
+  collectChanges('', before, after, changes);
+  return changes;
+}
+
+interface FieldNode {
+  values: Values;
+  /** List name, then item id. */
+  lists: Map<string, Map<string, FieldNode>>;
+}
+
+function createNode(values: Values): FieldNode {
+  return { values, lists: new Map() };
+}
+
+function insertField(node: FieldNode, segments: string[], value: unknown): void {
+  const [name = '', itemId, ...itemSegments] = segments;
+  if (itemId === undefined) {
+    node.values[name] = value;
+    return;
+  }
+  const items = node.lists.get(name) ?? new Map<string, FieldNode>();
+  const item = items.get(itemId) ?? createNode({ id: itemId });
+  node.lists.set(name, items.set(itemId, item));
+  insertField(item, itemSegments, value);
+}
+
+function assembleNode({ values, lists }: FieldNode): Values {
+  for (const [name, items] of lists) {
+    const order = values[ORDER_FIELD_NAMES.get(name) ?? ''];
+    // Items that the order omits follow it, sorted by id, so that every device shows the same sequence.
+    const ids = new Set([...(Array.isArray(order) ? order.map(String) : []), ...[...items.keys()].sort()]);
+    values[name] = [...ids]
+      .flatMap((id) => items.get(id) ?? [])
+      .filter((item) => item.values[REMOVED_FIELD_NAME] !== true)
+      .map(assembleNode);
+  }
+  return values;
+}
+
+/** Returns the nested document that `fields` describes, for a schema to parse. */
+export function assembleFields(fields: FieldMap): unknown {
+  const root = createNode({});
+  for (const [path, field] of Object.entries(fields)) insertField(root, path.split('.'), field.value);
+  return assembleNode(root);
+}

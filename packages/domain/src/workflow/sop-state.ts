@@ -1,0 +1,78 @@
+import type { WorkflowEventOf } from './events';
+
+export type ReviewDecision = WorkflowEventOf<'reviewApproved' | 'reviewReturned' | 'reviewWithdrawn'>;
+export type ReviewState = 'pending' | 'approved' | 'returned' | 'withdrawn';
+
+export interface Review {
+  /** The submission's id is also the review's. */
+  submission: WorkflowEventOf<'reviewSubmitted'>;
+  state: ReviewState;
+  decision: ReviewDecision | null;
+}
+
+export interface Revision {
+  id: string;
+  number: number;
+  state: 'draft' | 'in_review' | 'returned' | 'approved' | 'discarded';
+  start: WorkflowEventOf<'sopCreated' | 'revisionStarted'>;
+  /** The approved revision that this one follows, or null for revision 1. */
+  previousRevisionId: string | null;
+  /** Oldest first. */
+  reviews: Review[];
+  approval: WorkflowEventOf<'reviewApproved'> | null;
+  /** The suspension in force. */
+  suspension: WorkflowEventOf<'revisionSuspended'> | null;
+  /** Every suspension and reinstatement, oldest first. */
+  suspensionEvents: WorkflowEventOf<'revisionSuspended' | 'revisionReinstated'>[];
+  discard: WorkflowEventOf<'revisionDiscarded'> | null;
+}
+
+export interface SopState {
+  /** Oldest first, discarded revisions included. */
+  revisions: Revision[];
+  /** The revision that people read, run and export by default. */
+  approvedRevision: Revision | null;
+  /** The revision that is a draft, in review or returned. */
+  openRevision: Revision | null;
+  archival: WorkflowEventOf<'sopArchived'> | null;
+  deletion: WorkflowEventOf<'sopDeleted'> | null;
+  isPurged: boolean;
+}
+
+export function findRevision(state: Pick<SopState, 'revisions'>, revisionId: string | null): Revision | null {
+  return state.revisions.find((revision) => revision.id === revisionId) ?? null;
+}
+
+export function findReview(
+  state: Pick<SopState, 'revisions'>,
+  submissionId: string,
+): { revision: Revision; review: Review } | null {
+  for (const revision of state.revisions) {
+    const review = revision.reviews.find(({ submission }) => submission.id === submissionId);
+    if (review) return { revision, review };
+  }
+  return null;
+}
+
+/** Returns the review whose submission is the content of `revision`, or null when the draft is its content. */
+export function findContentReview(revision: Revision): Review | null {
+  if (revision.state === 'draft' || revision.state === 'returned') return null;
+  return revision.reviews.find((review) => review.state === 'approved') ?? revision.reviews.at(-1) ?? null;
+}
+
+/** Returns true when the SOP is neither archived, in Trash nor purged. */
+export function isSopActive(state: SopState): boolean {
+  return state.archival === null && state.deletion === null && !state.isPurged;
+}
+
+export function canEditDraft(state: SopState): boolean {
+  return isSopActive(state) && state.openRevision !== null && state.openRevision.state !== 'in_review';
+}
+
+export function canRunRevision(state: SopState, revisionId: string): boolean {
+  return (
+    isSopActive(state) &&
+    state.approvedRevision?.id === revisionId &&
+    state.approvedRevision.suspension === null
+  );
+}
