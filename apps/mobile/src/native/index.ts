@@ -1,0 +1,35 @@
+import { systemClock } from '@sop/client';
+import { randomUUID } from 'expo-crypto';
+import type { Services } from '../services';
+import { camera } from './camera';
+import { device } from './device';
+import { fileStore } from './file-store';
+import { gallery } from './gallery';
+import { imageEncoder } from './image-encoder';
+import { network } from './network';
+import { printer } from './printer';
+import { computeSha256 } from './sha256';
+import { sharing } from './sharing';
+import { createSqlConnection } from './sql-connection';
+import { deleteExpiredTemporaryFiles } from './temporary-files';
+
+export { keepSplashScreenVisible } from './device';
+
+/** Never rejects: a storage error surfaces in the first call that needs the storage, where a screen can show it. */
+export async function createNativeServices(): Promise<Services> {
+  deleteExpiredTemporaryFiles(Date.now());
+  return {
+    sqlConnection: createSqlConnection(),
+    fileStore,
+    clock: systemClock,
+    generateId: randomUUID,
+    computeSha256,
+    camera,
+    gallery,
+    imageEncoder,
+    printer,
+    sharing,
+    network,
+    device,
+  };
+}

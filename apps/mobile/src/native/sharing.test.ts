@@ -1,0 +1,38 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { sharing } from './sharing';
+
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+async function shareFile(overrides) {
+  await sharing.shareFile({ fileName: 'LOTO-001.pdf', format: 'pdf', bytes: Uint8Array.of(1), ...overrides });
+  const [uri, options] = shareAsync.mock.lastCall;
+  return { file: new File(uri), options };
+}
+
+it('shares the file under its own name', async () => {
+  const { file } = await shareFile({ fileName: 'LOTO-001 Łódź #3 100%.pdf' });
+
+  expect(file.name).toBe('LOTO-001 Łódź #3 100%.pdf');
+});
+
+it('replaces characters that a file name or URI cannot hold', async () => {
+  const { file } = await shareFile({ fileName: 'Lockout/tagout [P|3].pdf' });
+
+  expect(file.name).toBe('Lockout-tagout -P-3-.pdf');
+});
+
+it('does not overwrite an earlier export of the same name', async () => {
+  const { file } = await shareFile({ bytes: Uint8Array.of(1) });
+
+  await shareFile({ bytes: Uint8Array.of(2) });
+
+  expect(await file.bytes()).toEqual(Uint8Array.of(1));
+});
+
+it('declares the MIME type of a DOCX file', async () => {
+  const { options } = await shareFile({ fileName: 'LOTO-001.docx', format: 'docx' });
+
+  expect(options.mimeType).toBe('application/vnd.openxmlformats-officedocument.wordprocessingml.document');
+});
