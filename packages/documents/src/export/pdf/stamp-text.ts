@@ -4,6 +4,8 @@ import fontkit from '@pdf-lib/fontkit';
 
 import { FONT_SIZES } from '../theme';
 
+const GLYPH_HEADER_BYTES = 10;
+
 interface StampTextOptions {
   font: PDFFont;
   x: number;
@@ -12,8 +14,12 @@ interface StampTextOptions {
 }
 
 export function embedStampFont(pdf: PDFDocument, bytes: Uint8Array): Promise<PDFFont> {
+  // fontkit reads a header even for an empty glyph, and IBM Plex Mono's space is at the end of its file.
+  const paddedBytes = new Uint8Array(bytes.length + GLYPH_HEADER_BYTES);
+  paddedBytes.set(bytes);
   pdf.registerFontkit(fontkit);
-  return pdf.embedFont(bytes, { subset: true, features: { liga: false } });
+  // No `subset`: pdf-lib calls this fontkit's subset encoder with the arguments of a later version.
+  return pdf.embedFont(paddedBytes, { features: { liga: false } });
 }
 
 export function measureStampText(text: string, font: PDFFont): number {
