@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@sop/mobile/register-app';
+
+import { startDevice } from './src/device/start-device';
+
+// The app calls createServices again to retry a failed start, but the database can be opened only once.
+const services = startDevice();
+
+registerApp(() => services);

@@ -1,0 +1,2 @@
+export { SETTINGS_STORAGE_KEY, type DeviceSettings, type InitialWorkspace } from './device-settings';
+export { SCREEN_SIZES } from './screen-sizes';

@@ -1,0 +1,72 @@
+import { readSettings, updateSettings, type InitialWorkspace } from '../device/device-settings';
+import { OPEN_SETTINGS_MESSAGE } from '../device/page-messages';
+import { SCREEN_SIZES } from '../device/screen-sizes';
+
+/** The bezel and the margin around it, above and below the screen together. */
+const FRAME_HEIGHT_PX = 72;
+
+function getElement<Type extends HTMLElement>(selector: string, type: new () => Type): Type {
+  const element = document.querySelector(selector);
+  if (!(element instanceof type)) throw new Error(`selector "${selector}" matches no ${type.name}`);
+  return element;
+}
+
+const phone = getElement('#phone', HTMLElement);
+const appFrame = getElement('iframe', HTMLIFrameElement);
+const settingsHint = getElement('#settings-hint', HTMLElement);
+const settingInputs = document.querySelectorAll('input');
+
+function renderSettings(): void {
+  const settings = readSettings();
+  const valuesByName: Record<string, unknown> = settings;
+  for (const input of settingInputs) {
+    input.checked = valuesByName[input.name] === (input.type === 'radio' ? input.value : true);
+  }
+
+  const { width, height } = SCREEN_SIZES[settings.screenSize];
+  appFrame.width = String(width);
+  appFrame.height = String(height);
+  phone.dataset.size = settings.screenSize;
+  phone.style.scale = String(Math.min(1, window.innerHeight / (height + FRAME_HEIGHT_PX)));
+}
+
+/** Device n is served from `device-n.localhost`, so the browser gives it separate storage. */
+function renderDeviceLinks(): void {
+  const deviceNumber = Number(/^device-(\d+)\./.exec(location.hostname)?.[1] ?? 1);
+  const link = getElement('#open-device', HTMLAnchorElement);
+  link.href = `http://device-${deviceNumber + 1}.localhost:${location.port}/preview/`;
+  link.textContent = deviceNumber === 1 ? 'Open a second device' : 'Open another device';
+  getElement('#device-name', HTMLElement).textContent = `Device ${deviceNumber}`;
+  document.title = `Device ${deviceNumber} · SOP Builder preview`;
+}
+
+function resetDevice(workspace: InitialWorkspace, question: string): void {
+  if (!window.confirm(question)) return;
+  updateSettings({ pendingReset: workspace, isDiskFull: false });
+  appFrame.src = '/';
+}
+
+getElement('#load-samples', HTMLElement).addEventListener('click', () =>
+  resetDevice('samples', 'Replace everything on this device with the sample workspace?'),
+);
+getElement('#reset-device', HTMLElement).addEventListener('click', () =>
+  resetDevice('none', 'Erase everything on this device?'),
+);
+
+for (const input of settingInputs) {
+  input.addEventListener('change', () => {
+    settingsHint.hidden = true;
+    updateSettings({ [input.name]: input.type === 'radio' ? input.value : input.checked });
+  });
+}
+
+window.addEventListener('message', (event) => {
+  if (event.source !== appFrame.contentWindow || event.data !== OPEN_SETTINGS_MESSAGE) return;
+  settingsHint.hidden = false;
+  getElement('#camera-permission input', HTMLElement).focus();
+});
+window.addEventListener('storage', renderSettings);
+window.addEventListener('resize', renderSettings);
+
+renderDeviceLinks();
+renderSettings();

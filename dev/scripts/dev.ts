@@ -1,0 +1,93 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { networkInterfaces } from 'node:os';
+import { fileURLToPath } from 'node:url';
+
+import { findChromiumExecutable } from '@sop/fakes/chromium';
+import { OFFLINE_EXPO_ENVIRONMENT, PREVIEW_DIRECTORY, startPreviewServer } from '@sop/preview/server';
+import concurrently from 'concurrently';
+
+const MOBILE_DIRECTORY = fileURLToPath(new URL('../../apps/mobile', import.meta.url));
+const MAX_PORT = 65_535;
+
+function exitWithMessage(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+async function isPortTaken(port: number, host: string | undefined): Promise<boolean> {
+  const server = createServer().listen(port, host);
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && error.code === 'EADDRINUSE') return true;
+    throw error;
+  }
+  await once(server.close(), 'close');
+  return false;
+}
+
+async function resolvePort(variableName: string, defaultPort: number): Promise<number> {
+  const port = Number(process.env[variableName] || defaultPort);
+  if (!Number.isInteger(port) || port < 1 || port > MAX_PORT) {
+    exitWithMessage(`${variableName} "${process.env[variableName]}" is not a port from 1 to ${MAX_PORT}.`);
+  }
+  // macOS and Windows let a wildcard listener share its port with a loopback listener, so check both.
+  if ((await isPortTaken(port, undefined)) || (await isPortTaken(port, 'localhost'))) {
+    exitWithMessage(
+      `Port ${port} is in use. Stop the program that uses it, or set ${variableName} to a free port.`,
+    );
+  }
+  return port;
+}
+
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? 'localhost';
+}
+
+function requireChromium(): void {
+  try {
+    findChromiumExecutable();
+  } catch (error) {
+    if (!(error instanceof Error)) throw error;
+    exitWithMessage(`${error.message} The preview renders PDFs with it.`);
+  }
+}
+
+requireChromium();
+const previewPort = await resolvePort('PREVIEW_PORT', 8090);
+const previewMetroPort = await resolvePort('PREVIEW_METRO_PORT', previewPort + 1);
+const metroPort = await resolvePort('METRO_PORT', 8081);
+
+const previewServer = await startPreviewServer(previewPort, {
+  metroUrl: `http://localhost:${previewMetroPort}`,
+});
+
+const env = OFFLINE_EXPO_ENVIRONMENT;
+const { result } = concurrently(
+  [
+    { name: 'phone', cwd: MOBILE_DIRECTORY, env, command: `expo start --dev-client --port ${metroPort}` },
+    {
+      name: 'preview',
+      cwd: PREVIEW_DIRECTORY,
+      env,
+      command: `expo start --localhost --port ${previewMetroPort}`,
+    },
+  ],
+  { prefix: 'name', prefixColors: ['cyan', 'magenta'], killOthersOn: ['success', 'failure'] },
+);
+
+console.log(`
+  Browser preview           http://localhost:${previewPort}/preview/
+  Metro for a phone build   http://${findLanAddress()}:${metroPort}
+
+  The first load builds the bundle. Ctrl-C stops everything.
+`);
+
+// concurrently has already printed which command failed.
+process.exitCode = await result.then(
+  () => 0,
+  () => 1,
+);
+await previewServer.close();

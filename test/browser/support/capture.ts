@@ -1,0 +1,58 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { SCREEN_SIZE_NAME } from './screen-size';
+
+const OUTPUT_DIRECTORY = fileURLToPath(new URL(`../../../screenshots/${SCREEN_SIZE_NAME}`, import.meta.url));
+const STABILITY_INTERVAL_MS = 150;
+const MAX_STABILITY_ATTEMPTS = 10;
+
+/** The rules that also hold on a phone. The others concern the DOM that react-native-web generates. */
+const AXE_RULES = [
+  'color-contrast',
+  'button-name',
+  'link-name',
+  'label',
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-toggle-field-name',
+];
+
+/** Returns the first screenshot that equals the one before it, or the last attempt for a screen that keeps moving. */
+async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  await page.waitForFunction(() =>
+    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+  );
+  let screenshot = await page.screenshot({ animations: 'disabled' });
+  for (let attempt = 0; attempt < MAX_STABILITY_ATTEMPTS; attempt += 1) {
+    await page.waitForTimeout(STABILITY_INTERVAL_MS);
+    const previousScreenshot = screenshot;
+    screenshot = await page.screenshot({ animations: 'disabled' });
+    if (screenshot.equals(previousScreenshot)) break;
+  }
+  return screenshot;
+}
+
+async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  // Legacy mode saves opening a second page; it only affects cross-origin frames.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(AXE_RULES).analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.any[0]?.message} in ${node.html}`),
+  );
+}
+
+/** Writes `<name>-light.png` and `<name>-dark.png`. An accessibility violation fails the test at its end. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const fileName = `${name}-${colorScheme}.png`;
+    await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
+    expect.soft(await findAccessibilityViolations(page), `Accessibility of ${fileName}`).toEqual([]);
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+}

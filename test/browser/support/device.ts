@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+import { SETTINGS_STORAGE_KEY, type DeviceSettings, type InitialWorkspace } from '@sop/preview/device';
+
+/** Covers a first bundle by Metro. */
+const START_TIMEOUT_MS = 90_000;
+
+/** The simulated phone that `page` shows. Every test starts with its own empty storage. */
+export class Device {
+  private sampleSopIds: Record<string, string> = {};
+
+  constructor(private readonly page: Page) {}
+
+  /** Erases the device, creates `workspace` and opens the app at `path`. "none" leads to onboarding. */
+  async launch(workspace: InitialWorkspace, path = '/'): Promise<void> {
+    // Any document of the origin can write its localStorage.
+    await this.page.goto('/preview/icon.svg');
+    await this.page.evaluate(({ key, json }) => localStorage.setItem(key, json), {
+      key: SETTINGS_STORAGE_KEY,
+      json: JSON.stringify({ pendingReset: workspace }),
+    });
+    this.sampleSopIds = await this.startApp(path);
+  }
+
+  /** Kills the app and opens it at `path`. Stored data and the device's conditions stay. */
+  async restart(path = '/'): Promise<void> {
+    await this.startApp(path);
+  }
+
+  /** Returns the id of the sample SOP with `code`, for use in a path. */
+  getSopId(code: string): string {
+    const sopId = this.sampleSopIds[code];
+    if (!sopId) throw new Error(`No sample SOP with code "${code}" has been loaded`);
+    return sopId;
+  }
+
+  setOffline(isOffline: boolean): Promise<void> {
+    return this.updateSettings({ isOffline });
+  }
+
+  setDiskFull(isDiskFull: boolean): Promise<void> {
+    return this.updateSettings({ isDiskFull });
+  }
+
+  /** A change reaches the app like a return from the system settings. */
+  setCameraPermission(cameraPermission: DeviceSettings['cameraPermission']): Promise<void> {
+    return this.updateSettings({ cameraPermission });
+  }
+
+  /** Sends the app to the background and brings it back. */
+  switchApps(): Promise<void> {
+    return this.page.evaluate(() => window.previewDevice?.simulateAppSwitch());
+  }
+
+  private async startApp(path: string): Promise<Record<string, string>> {
+    // The bundle's script runs before the load event, so `previewDevice` exists unless the script failed.
+    await this.page.goto(path, { timeout: START_TIMEOUT_MS });
+    return this.page.evaluate(() => {
+      if (!window.previewDevice) throw new Error('The bundle failed to build or to start');
+      return window.previewDevice.waitUntilStarted();
+    });
+  }
+
+  private updateSettings(changes: Partial<DeviceSettings>): Promise<void> {
+    return this.page.evaluate((values) => {
+      if (!window.previewDevice) throw new Error('Call device.launch before changing a condition');
+      window.previewDevice.updateSettings(values);
+    }, changes);
+  }
+}
