@@ -1,12 +1,17 @@
 import type { Page } from '@playwright/test';
-import { SETTINGS_STORAGE_KEY, type DeviceSettings, type InitialWorkspace } from '@sop/preview/device';
+import {
+  SETTINGS_STORAGE_KEY,
+  type DeviceSettings,
+  type InitialWorkspace,
+  type SampleSopIds,
+} from '@sop/preview/device';
 
 /** Covers a first bundle by Metro. */
 const START_TIMEOUT_MS = 90_000;
 
 /** The simulated phone that `page` shows. Every test starts with its own empty storage. */
 export class Device {
-  private sampleSopIds: Record<string, string> = {};
+  private sampleSopIds: SampleSopIds = {};
 
   constructor(private readonly page: Page) {}
 
@@ -51,7 +56,7 @@ export class Device {
     return this.page.evaluate(() => window.previewDevice?.simulateAppSwitch());
   }
 
-  private async startApp(path: string): Promise<Record<string, string>> {
+  private async startApp(path: string): Promise<SampleSopIds> {
     // The bundle's script runs before the load event, so `previewDevice` exists unless the script failed.
     await this.page.goto(path, { timeout: START_TIMEOUT_MS });
     return this.page.evaluate(() => {

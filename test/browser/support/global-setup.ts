@@ -31,6 +31,6 @@ export default async function setUpPreview(): Promise<(() => Promise<void>) | un
 
   const server = await startPreviewServer(0, { exportDirectory });
   // Worker processes inherit this environment.
-  process.env.PREVIEW_URL = `http://localhost:${server.addresses()[0]?.port}`;
+  process.env.PREVIEW_URL = `http://localhost:${new URL(server.listeningOrigin).port}`;
   return () => server.close();
 }

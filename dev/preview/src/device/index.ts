@@ -1,2 +1,3 @@
 export { SETTINGS_STORAGE_KEY, type DeviceSettings, type InitialWorkspace } from './device-settings';
 export { SCREEN_SIZES } from './screen-sizes';
+export type { SampleSopIds } from './test-controls';

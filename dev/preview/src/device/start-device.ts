@@ -4,20 +4,7 @@ import { createEmptyWorkspace, loadSampleWorkspace } from '@sop/samples';
 import { openServices } from '../services/open-services';
 import { simulateAppSwitch } from './app-state';
 import { readSettings, subscribeToSetting, updateSettings, type DeviceSettings } from './device-settings';
-
-type SampleSopIds = Record<string, string>;
-
-declare global {
-  interface Window {
-    /** The controls for browser tests, which open the app without the preview page around it. */
-    previewDevice?: {
-      /** Returns the SOPs' ids by code when this start loaded the samples. */
-      waitUntilStarted(): Promise<SampleSopIds>;
-      updateSettings: typeof updateSettings;
-      simulateAppSwitch: typeof simulateAppSwitch;
-    };
-  }
-}
+import type { SampleSopIds } from './test-controls';
 
 /** A reload releases the database's lock well within this time. */
 const LOCK_NOTICE_DELAY_MS = 3000;
