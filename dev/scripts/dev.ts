@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 import { findChromiumExecutable } from '@sop/fakes/chromium';
@@ -9,6 +10,7 @@ import concurrently from 'concurrently';
 
 const MOBILE_DIRECTORY = fileURLToPath(new URL('../../apps/mobile', import.meta.url));
 const MAX_PORT = 65_535;
+const POLL_INTERVAL_MS = 200;
 
 function exitWithMessage(message: string): never {
   console.error(message);
@@ -41,6 +43,16 @@ async function resolvePort(variableName: string, defaultPort: number): Promise<n
   return port;
 }
 
+async function waitForMetro(metroUrl: string): Promise<void> {
+  // The request is refused until Metro listens.
+  const isRunning = (): Promise<boolean> =>
+    fetch(`${metroUrl}/status`).then(
+      (response) => response.ok,
+      () => false,
+    );
+  while (!(await isRunning())) await delay(POLL_INTERVAL_MS);
+}
+
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
   return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? 'localhost';
@@ -60,9 +72,8 @@ const previewPort = await resolvePort('PREVIEW_PORT', 8090);
 const previewMetroPort = await resolvePort('PREVIEW_METRO_PORT', previewPort + 1);
 const metroPort = await resolvePort('METRO_PORT', 8081);
 
-const previewServer = await startPreviewServer(previewPort, {
-  metroUrl: `http://localhost:${previewMetroPort}`,
-});
+const previewMetroUrl = `http://localhost:${previewMetroPort}`;
+await startPreviewServer(previewPort, { metroUrl: previewMetroUrl });
 
 const env = OFFLINE_EXPO_ENVIRONMENT;
 const { result } = concurrently(
@@ -78,16 +89,16 @@ const { result } = concurrently(
   { prefix: 'name', prefixColors: ['cyan', 'magenta'], killOthersOn: ['success', 'failure'] },
 );
 
+// concurrently has already printed which command failed.
+void result.then(
+  () => process.exit(0),
+  () => process.exit(1),
+);
+
+await waitForMetro(previewMetroUrl);
 console.log(`
   Browser preview           http://localhost:${previewPort}/preview/
   Metro for a phone build   http://${findLanAddress()}:${metroPort}
 
   The first load builds the bundle. Ctrl-C stops everything.
 `);
-
-// concurrently has already printed which command failed.
-process.exitCode = await result.then(
-  () => 0,
-  () => 1,
-);
-await previewServer.close();

@@ -59,9 +59,11 @@ export class Device {
   private async startApp(path: string): Promise<SampleSopIds> {
     // The bundle's script runs before the load event, so `previewDevice` exists unless the script failed.
     await this.page.goto(path, { timeout: START_TIMEOUT_MS });
-    return this.page.evaluate(() => {
-      if (!window.previewDevice) throw new Error('The bundle failed to build or to start');
-      return window.previewDevice.waitUntilStarted();
+    return this.page.evaluate(async () => {
+      if (window.previewDevice) return window.previewDevice.waitUntilStarted();
+      const response = await fetch(document.querySelector('script[src]')?.getAttribute('src') ?? '/');
+      const cause = response.ok ? 'it threw on load' : (await response.text()).slice(0, 2000);
+      throw new Error(`The bundle did not start: ${cause}`);
     });
   }
 
