@@ -14,7 +14,7 @@ function formatApproval({ approval }: ExportDocument): [approver: string, time: 
   if (approval === null) return ['Not approved', EMPTY_CELL];
   const approverName = cleanLine(approval.approverName);
   return [
-    approval.isSelfApproval ? `${approverName} (self-approved)` : approverName,
+    approval.isSelfApproval ? `${approverName}\n(self-approved)` : approverName,
     `${formatDateTime(approval.time)} ${formatUtcOffset(approval.time)}`,
   ];
 }

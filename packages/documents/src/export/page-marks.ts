@@ -40,7 +40,7 @@ export function createPageMarks(document: ExportDocument): PageMarks {
   const status = getPrintedStatus(document);
   const withdrawalWarning = WITHDRAWAL_WARNINGS[status];
   const warning = approval === null ? DRAFT_WARNING : withdrawalWarning;
-  const code = cleanLine(content.code);
+  const code = truncateLine(cleanLine(content.code), MAX_IDENTIFIER_LENGTH / 2);
   const title = truncateLine(cleanLine(formatTitle(content)), MAX_IDENTIFIER_LENGTH - code.length - 3);
   const statusLabel = status === 'suspended' ? STATUS_LABELS[status].toUpperCase() : STATUS_LABELS[status];
   const advice = warning

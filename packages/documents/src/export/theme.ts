@@ -2,11 +2,12 @@ import type { PaperSize } from '@sop/domain';
 
 import type { PageLayout } from './types';
 
-/** The app's light theme, with a darker border so that it survives a photocopier. */
+/** The app's light theme, with a darker table border that survives a photocopier. */
 export const COLORS = {
   text: '#0F1E24',
   textMuted: '#51636B',
   border: '#C3CDD1',
+  divider: '#D9E0E3',
   surfaceMuted: '#E9EEF0',
   link: '#0A5C66',
   danger: '#B3202C',

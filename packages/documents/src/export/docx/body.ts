@@ -127,7 +127,7 @@ export function createBody(model: PrintModel, context: BodyContext): FileChild[]
   const { banner, approvalRecord } = model;
   return [
     createParagraph('SOP Overline', model.overline),
-    new Paragraph({ heading: HeadingLevel.TITLE, text: model.title }),
+    new Paragraph({ heading: HeadingLevel.TITLE, children: createRuns(model.title) }),
     ...(banner
       ? [
           createParagraph('SOP Banner Heading', banner.heading),

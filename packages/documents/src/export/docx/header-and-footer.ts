@@ -19,12 +19,16 @@ import { createTable } from './tables';
 import { toTwips } from './units';
 
 const STATUS_COLUMN_WIDTH = 110;
+const MAX_WATERMARK_WIDTH = 680;
+const WATERMARK_LETTER_SIZE = 56;
 
 function createWatermark(text: string): TextWatermark {
   return new TextWatermark({
     text,
     font: BODY_FONT,
     bold: true,
+    width: Math.min(MAX_WATERMARK_WIDTH, text.length * WATERMARK_LETTER_SIZE),
+    height: WATERMARK_LETTER_SIZE,
     color: COLORS.danger,
     opacity: WATERMARK_OPACITY,
   });

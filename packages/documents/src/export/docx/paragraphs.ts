@@ -2,11 +2,28 @@ import { Paragraph, TextRun, type IParagraphOptions, type IRunOptions, type Para
 
 import { getStyleId, type StyleName } from './styles';
 
-/** Word shows "\n" inside a run as a space, so each line gets a run that starts with a break. */
+const EMOJI_FONT = 'Segoe UI Emoji';
+/** Captures consecutive characters from U+1F000 to U+1FBFF, with their joiners and variation selectors. */
+const EMOJI_SEQUENCE = /((?:[\uD83C-\uD83E][\uDC00-\uDFFF](?:\u200D|\uFE0F)*)+)/;
+
+/** Emoji get runs of their own: LibreOffice otherwise draws no Chinese text that shares a run with one. */
+function createLineRuns(line: string, format: IRunOptions): TextRun[] {
+  return line
+    .split(EMOJI_SEQUENCE)
+    .filter(Boolean)
+    .map(
+      (text) => new TextRun({ ...format, text, font: EMOJI_SEQUENCE.test(text) ? EMOJI_FONT : undefined }),
+    );
+}
+
+/** Word shows "\n" inside a run as a space, so each one becomes a break element. */
 export function createRuns(text: string, format: IRunOptions = {}): TextRun[] {
   return text
     .split('\n')
-    .map((line, index) => new TextRun({ ...format, text: line, break: index > 0 ? 1 : 0 }));
+    .flatMap((line, index) => [
+      ...(index > 0 ? [new TextRun({ break: 1 })] : []),
+      ...createLineRuns(line, format),
+    ]);
 }
 
 export function createParagraph(

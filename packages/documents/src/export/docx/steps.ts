@@ -3,7 +3,6 @@ import {
   AlignmentType,
   HeadingLevel,
   Paragraph,
-  TableBorders,
   TableCell,
   TableRow,
   TextRun,
@@ -15,13 +14,14 @@ import {
 import type { NoteBlock, PrintedPhoto, StepBlock } from '../model';
 import { ALERT_SYMBOL_PATH, CRITICAL_SYMBOL_PATH } from '../symbols';
 import { COLORS, PHOTO_GAP, SMALL_PHOTO_BOX, STEP_NUMBER_WIDTH } from '../theme';
-import { createParagraph } from './paragraphs';
+import { createParagraph, createRuns } from './paragraphs';
 import { getNoteStyleName, RULE_BORDER } from './styles';
 import { createSymbolRun } from './symbol-images';
 import { canKeepOnOnePage, createTable } from './tables';
 import { toTwips } from './units';
 
 const STEP_PADDING = 7;
+const STEP_BORDERS = { bottom: { ...RULE_BORDER, color: COLORS.divider } };
 const PHOTO_COLUMN_WIDTH = SMALL_PHOTO_BOX.width + PHOTO_GAP;
 
 export interface BodyContext {
@@ -48,6 +48,7 @@ function createCriticalBadge(label: string): Paragraph {
 function createStepTable(step: StepBlock, { contentWidth, createPhotoRun }: BodyContext): Table {
   const textWidth = contentWidth - PHOTO_COLUMN_WIDTH;
   const textCell = new TableCell({
+    borders: STEP_BORDERS,
     columnSpan: step.photo ? undefined : 2,
     children: [
       // The paragraph repeats its style's numbering for readers that ignore styles.
@@ -59,6 +60,7 @@ function createStepTable(step: StepBlock, { contentWidth, createPhotoRun }: Body
   const photoCells = (step.photo ? [step.photo] : []).map(
     (photo) =>
       new TableCell({
+        borders: STEP_BORDERS,
         children: [createParagraph('SOP Photo', [createPhotoRun(photo)], { alignment: AlignmentType.RIGHT })],
       }),
   );
@@ -67,7 +69,6 @@ function createStepTable(step: StepBlock, { contentWidth, createPhotoRun }: Body
     children: [textCell, ...photoCells],
   });
   return createTable([textWidth, PHOTO_COLUMN_WIDTH], [row], {
-    borders: { ...TableBorders.NONE, bottom: RULE_BORDER, insideHorizontal: RULE_BORDER },
     margins: { top: toTwips(STEP_PADDING), bottom: toTwips(STEP_PADDING), left: 0, right: 0 },
   });
 }
@@ -75,7 +76,7 @@ function createStepTable(step: StepBlock, { contentWidth, createPhotoRun }: Body
 export function createStep(step: StepBlock, context: BodyContext): FileChild[] {
   return [
     ...(step.sectionTitle
-      ? [new Paragraph({ heading: HeadingLevel.HEADING_2, text: step.sectionTitle })]
+      ? [new Paragraph({ heading: HeadingLevel.HEADING_2, children: createRuns(step.sectionTitle) })]
       : []),
     ...step.notes.flatMap((note) => createNote(note, true)),
     createStepTable(step, context),

@@ -3,6 +3,7 @@ import {
   AlignmentType,
   BorderStyle,
   LevelFormat,
+  LineRuleType,
   ShadingType,
   TabStopType,
   type IBorderOptions,
@@ -129,7 +130,9 @@ function listNoteStyles(level: SafetyLevel): IParagraphStyleOptions[] {
         spacing: createSpacing(7, 0),
       },
     }),
-    createStyle(getNoteStyleName(level, 'Text'), { paragraph: createBox(backgroundColor, 4) }),
+    createStyle(getNoteStyleName(level, 'Text'), {
+      paragraph: { ...createBox(backgroundColor, 4), spacing: createSpacing(3, 0) },
+    }),
   ];
 }
 
@@ -144,7 +147,7 @@ export const STYLES: IStylesOptions = {
   default: {
     document: {
       run: { font: BODY_FONT, size: toHalfPoints(FONT_SIZES.body), color: COLORS.text },
-      paragraph: { spacing: { line: LINE_SPACING_240THS } },
+      paragraph: { spacing: { line: LINE_SPACING_240THS, lineRule: LineRuleType.AUTO } },
     },
     title: createHeadingFormat(FONT_SIZES.title, { spacing: createSpacing(1, 10) }),
     heading1: createHeadingFormat(FONT_SIZES.heading, { outlineLevel: 0, spacing: createSpacing(13, 5) }),

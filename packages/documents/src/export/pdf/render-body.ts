@@ -82,10 +82,9 @@ function renderStep(step: StepBlock, getPhotoUrl: GetPhotoUrl): string {
 ${renderText('h3', step.sectionTitle)}
 ${step.notes.map(renderNote).join('')}
 <div class="row step-row">
-<div class="step-number">${step.number}</div>
 ${step.photo ? renderPhoto(step.photo, getPhotoUrl) : ''}
 <div class="step-body">
-${renderText('p', step.text)}
+<p><span class="step-number">${step.number}</span>${escapeHtml(step.text)}</p>
 ${criticalBadge}
 ${step.checklist.map((text) => renderText('p', text, 'check')).join('')}
 </div></div></div>`;
@@ -108,7 +107,7 @@ function renderBlock(block: Block, getPhotoUrl: GetPhotoUrl): string {
         ({ heading, text }) =>
           `<div class="column">${renderText('h2', heading)}${renderText('p', text)}</div>`,
       );
-      return `<div class="row">${columns.join('')}</div>`;
+      return columns.join('');
     }
     case 'ppe':
       return block.names.map(renderPpeItem).join('');

@@ -22,10 +22,11 @@ const NOTE_LEVEL_RULES = SAFETY_LEVELS.map((level) => {
 }).join('\n');
 
 // Anything that can cross a page is a block, a float or a table: WebKit does not paginate flex or grid items.
+// Step numbers and labels are inline, because floated text comes out of order in the PDF's text layer.
 const CONTENT_RULES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
-body { font: ${FONT_SIZES.body}pt/1.4 'Plex Sans', sans-serif; color: ${COLORS.text}; font-variant-ligatures: none; overflow-wrap: anywhere; word-break: break-word; }
+body { padding-right: 0.75pt; font: ${FONT_SIZES.body}pt/1.4 'Plex Sans', sans-serif; color: ${COLORS.text}; font-variant-ligatures: none; overflow-wrap: anywhere; word-break: break-word; }
 p, td, th, figcaption { white-space: pre-wrap; }
 h1 { font-size: ${FONT_SIZES.title}pt; line-height: 1.2; margin-bottom: 12pt; }
 h2 { font-size: ${FONT_SIZES.heading}pt; padding: 12pt 0 5pt; break-after: avoid; }
@@ -46,8 +47,8 @@ thead th { background: ${COLORS.surfaceMuted}; font-size: ${FONT_SIZES.small}pt;
 
 .detail { padding: 1.5pt 0 0 81pt; font-size: ${FONT_SIZES.table}pt; }
 table + .detail { padding-top: 7pt; }
-.detail span { float: left; margin-left: -81pt; color: ${COLORS.textMuted}; }
-.column { float: left; width: 50%; padding-right: ${PHOTO_GAP}pt; }
+.detail span { display: inline-block; width: 81pt; margin-left: -81pt; color: ${COLORS.textMuted}; }
+.column { display: inline-block; vertical-align: top; width: 50%; padding-right: ${PHOTO_GAP}pt; }
 .column h2 { padding-bottom: 1pt; }
 
 .ppe-item { display: inline-flex; align-items: center; max-width: 100%; padding: 2pt 15pt 2pt 0; vertical-align: top; }
@@ -60,10 +61,10 @@ ${NOTE_LEVEL_RULES}
 
 .step { padding-top: 7pt; }
 h2 + .step { padding-top: 0; }
-.step-row { padding-bottom: 7pt; border-bottom: 0.75pt solid ${COLORS.surfaceMuted}; }
-.step-number { float: left; width: 22pt; height: 22pt; border-radius: 11pt; background: ${COLORS.text}; color: #FFFFFF; font-size: ${FONT_SIZES.table}pt; font-weight: 700; line-height: 22pt; text-align: center; white-space: nowrap; }
+.step-row { padding-bottom: 7pt; border-bottom: 0.75pt solid ${COLORS.divider}; }
+.step-number { display: inline-block; margin: -4pt ${STEP_NUMBER_WIDTH - 22}pt -4pt -${STEP_NUMBER_WIDTH}pt; vertical-align: top; width: 22pt; height: 22pt; border-radius: 11pt; background: ${COLORS.text}; color: #FFFFFF; font-size: ${FONT_SIZES.table}pt; font-weight: 700; line-height: 22pt; text-align: center; white-space: nowrap; }
 .step-row img { float: right; }
-.step-body { margin-left: ${STEP_NUMBER_WIDTH}pt; padding-top: 4pt; }
+.step-body { margin-left: ${STEP_NUMBER_WIDTH}pt; padding: 4pt 0; }
 img + .step-body { margin-right: ${SMALL_PHOTO_BOX.width + PHOTO_GAP}pt; }
 .critical { display: inline-block; margin-top: 5pt; padding: 1.5pt 6pt; border-radius: 4pt; background: ${COLORS.dangerSubtle}; color: ${COLORS.danger}; font-size: ${FONT_SIZES.table}pt; font-weight: 700; }
 .check { margin-top: 5pt; padding-left: 17pt; }
