@@ -8,6 +8,7 @@ export * from './content/ppe';
 export * from './content/queries';
 export * from './content/schema';
 export * from './content/validate-submission';
+export * from './content/web-url';
 export * from './draft/field-map';
 export * from './draft/field-paths';
 export * from './paper-size';

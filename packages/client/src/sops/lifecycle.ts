@@ -36,8 +36,8 @@ export async function restoreSop(client: Client, sopId: string): Promise<void> {
   await appendEvent(client, sopId, () => ({ kind: 'sopRestored' }));
 }
 
-export function computePurgeTimeMs(deletedAtMs: number): number {
-  return deletedAtMs + TRASH_RETENTION_MS;
+export function computeDaysUntilPurge(deletedAtMs: number, timeMs: number): number {
+  return Math.max(0, Math.ceil((deletedAtMs + TRASH_RETENTION_MS - timeMs) / MS_PER_DAY));
 }
 
 /** Leaves only the `sopPurged` event, as a permanent tombstone, and an unreserved record of the code. */

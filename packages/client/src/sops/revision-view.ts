@@ -4,6 +4,7 @@ import {
   findRevision,
   getRevisionStatus,
   resolveCategory,
+  type Category,
   type ContentChange,
   type Revision,
   type RevisionStatus,
@@ -31,7 +32,7 @@ export interface RevisionView extends RevisionSummary {
   /** A submitted revision has the category name that was submitted. */
   content: SopContent;
   /** The category under its current name, or null if it has been removed. */
-  categoryName: string | null;
+  category: Category | null;
   isFavourite: boolean;
 }
 
@@ -69,7 +70,7 @@ export function getRevisionView(client: Client, sopId: string, revisionId?: stri
       sopId,
       state,
       content: findContentReview(revision) ? storedContent : resolvedContent,
-      categoryName: resolvedContent.category?.name ?? null,
+      category: resolvedContent.category,
       isFavourite: favourite !== undefined,
     };
   });

@@ -51,12 +51,10 @@ export async function storeDraft(client: Client, sopId: string, draft: StoredDra
     .insertInto('drafts')
     .values({ sopId, ...values })
     .onConflict((conflict) =>
-      conflict
-        .column('sopId')
-        .doUpdateSet(({ ref }) => ({
-          fieldsJson: ref('excluded.fieldsJson'),
-          updatedAtMs: ref('excluded.updatedAtMs'),
-        })),
+      conflict.column('sopId').doUpdateSet(({ ref }) => ({
+        fieldsJson: ref('excluded.fieldsJson'),
+        updatedAtMs: ref('excluded.updatedAtMs'),
+      })),
     )
     .execute();
 }

@@ -1,0 +1,1 @@
+export { SopDetailScreen as default } from '../../../../features/sop-detail/sop-detail-screen';

@@ -1,0 +1,63 @@
+import { findWorkspace, type Client, type Workspace } from '@sop/client';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+
+import { useClient } from './client-provider';
+
+const PAGE_SIZE = 40;
+
+type Read<Arguments extends unknown[], Result> = (
+  client: Client,
+  ...readArguments: Arguments
+) => Promise<Result>;
+
+/**
+ * Observes `read(client, ...)`, again after each commit. A covered screen waits until it has the focus
+ * again, so an autosave does not reload the screens behind the Builder. `key` names the read and its arguments.
+ */
+export function useClientQuery<Result>(key: unknown[], read: Read<[], Result>): UseQueryResult<Result> {
+  const client = useClient();
+  return useQuery({ queryKey: key, queryFn: () => read(client), enabled: useIsFocused() });
+}
+
+/** Observes a list that grows by a page at each `loadMore`. The old rows stay on screen while new ones load. */
+export function usePagedQuery<Row>(
+  key: unknown[],
+  read: Read<[limit: number], Row[]>,
+): { query: UseQueryResult<Row[]>; loadMore(): void } {
+  const client = useClient();
+  const keyText = JSON.stringify(key);
+  const [paging, setPaging] = useState({ keyText, limit: PAGE_SIZE });
+  const limit = paging.keyText === keyText ? paging.limit : PAGE_SIZE;
+  const query = useQuery({
+    queryKey: [...key, limit],
+    queryFn: () => read(client, limit),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  return {
+    query,
+    loadMore() {
+      if (query.data?.length === limit) setPaging({ keyText, limit: limit + PAGE_SIZE });
+    },
+  };
+}
+
+/** The data is null before onboarding. The root layout keeps this query loaded for every screen. */
+export function useWorkspaceQuery(): UseQueryResult<Workspace | null> {
+  const client = useClient();
+  return useQuery({ queryKey: ['workspace'], queryFn: () => findWorkspace(client) });
+}
+
+/** For screens after onboarding. */
+export function useWorkspace(): Workspace {
+  const { data } = useWorkspaceQuery();
+  if (!data) throw new Error('useWorkspace requires a workspace; the root layout must guard this route');
+  return data;
+}
+
+/** Returns the line above a tab's title. */
+export function useWorkspaceCaption(): string {
+  return useWorkspace().name || 'On this device';
+}

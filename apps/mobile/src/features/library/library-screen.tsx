@@ -1,0 +1,121 @@
+import { countSops, getPreferences, type Client, type LibrarySort, type SopLocation } from '@sop/client';
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryFallback } from '../../data/query-fallback';
+import { useClientQuery, useWorkspaceCaption } from '../../data/use-client-query';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen, ScreenScroll, TabHeader } from '../../ui/screen';
+import { BUTTON_HEIGHT, FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '../../ui/theme';
+import { CreateOptions } from '../create/create-options';
+import { useCreateSop } from '../create/use-create-sop';
+import { FilterChips, NO_FILTERS } from './filter-chips';
+import { LibraryResults } from './library-results';
+import { OfflineBanner } from './offline-banner';
+import { SearchField } from './search-field';
+import { SortButton } from './sort-button';
+
+interface LibraryOverview {
+  sopCounts: Record<SopLocation, number>;
+  sort: LibrarySort;
+}
+
+async function getLibraryOverview(client: Client): Promise<LibraryOverview> {
+  return { sopCounts: await countSops(client), sort: (await getPreferences(client)).librarySort };
+}
+
+function EmptyLibrary({ sopCounts }: LibraryOverview): ReactNode {
+  const createSop = useCreateSop();
+  return (
+    <ScreenScroll>
+      <OfflineBanner />
+      <EmptyState
+        icon={ClipboardList}
+        title="No procedures yet"
+        message="Start with a job you know well. You can edit everything afterwards."
+      />
+      <CreateOptions onChoose={createSop} />
+      {sopCounts.archive > 0 && (
+        <Button
+          variant="text"
+          label={`Open Archive (${sopCounts.archive})`}
+          onPress={() => router.navigate('/archive')}
+        />
+      )}
+      {sopCounts.trash > 0 && (
+        <Button
+          variant="text"
+          label={`Open Trash (${sopCounts.trash})`}
+          onPress={() => router.navigate('/trash')}
+        />
+      )}
+    </ScreenScroll>
+  );
+}
+
+function SearchableLibrary({ sopCounts, sort }: LibraryOverview): ReactNode {
+  const createSop = useCreateSop();
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+
+  function showAll(): void {
+    setSearchText('');
+    setFilters(NO_FILTERS);
+  }
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField value={searchText} onChange={setSearchText} />
+        <FilterChips sopCount={sopCounts.library} filters={filters} onChange={setFilters} />
+        <OfflineBanner />
+      </View>
+      <LibraryResults
+        libraryQuery={{ ...filters, searchText, sort }}
+        bottomClearance={BUTTON_HEIGHT + SCREEN_MARGIN}
+        empty={
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title="No matches"
+            message="Try fewer words, or remove a filter."
+            action={{ label: 'Show all procedures', onPress: showAll }}
+          />
+        }
+      />
+      <Button label="New SOP" icon={Plus} onPress={() => createSop()} style={styles.newButton} />
+    </>
+  );
+}
+
+export function LibraryScreen(): ReactNode {
+  const query = useClientQuery(['libraryOverview'], getLibraryOverview);
+  const hasSops = query.isSuccess && query.data.sopCounts.library > 0;
+  return (
+    <Screen>
+      <TabHeader title="Library" caption={useWorkspaceCaption()}>
+        {hasSops && <SortButton sort={query.data.sort} />}
+      </TabHeader>
+      {!query.isSuccess && <QueryFallback query={query} />}
+      {query.isSuccess &&
+        (hasSops ? <SearchableLibrary {...query.data} /> : <EmptyLibrary {...query.data} />)}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  newButton: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: SCREEN_MARGIN,
+    paddingHorizontal: 20,
+    borderRadius: RADII.pill,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

@@ -1,0 +1,95 @@
+import type { LibraryRow } from '@sop/client';
+import { DOCUMENT_TYPE_LABELS } from '@sop/domain';
+import { router } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWorkspace } from '../../data/use-client-query';
+import { Icon, IconTile } from '../../ui/icon';
+import { DOCUMENT_TYPE_ICONS, StatusBadge } from '../../ui/sop/badges';
+import { PhotoThumbnail } from '../../ui/sop/photo';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { routes } from '../navigation/routes';
+
+const THUMBNAIL_SIZE = 64;
+
+interface SopRowProps {
+  row: LibraryRow;
+  /** Text such as "2 h ago". */
+  timeText: string;
+}
+
+export function SopRow({ row, timeText }: SopRowProps): ReactNode {
+  const categoryName = useWorkspace().categories.find(({ id }) => id === row.categoryId)?.name;
+  const hasOlderApproval =
+    row.approvedRevisionNumber !== null && row.approvedRevisionNumber !== row.revisionNumber;
+  const isOlderApprovalInUse =
+    hasOlderApproval && !row.isSuspended && row.status !== 'archived' && row.deletedAtMs === null;
+  const revisionTexts = [
+    `Rev ${row.revisionNumber}`,
+    isOlderApprovalInUse && `Rev ${row.approvedRevisionNumber} in use`,
+    timeText,
+  ];
+
+  return (
+    <Touchable onPress={() => router.navigate(routes.detail(row.sopId))} style={styles.row}>
+      {row.thumbnailMediaId ? (
+        <PhotoThumbnail mediaId={row.thumbnailMediaId} size={THUMBNAIL_SIZE} />
+      ) : (
+        <IconTile icon={DOCUMENT_TYPE_ICONS[row.documentType]} size={THUMBNAIL_SIZE} />
+      )}
+      <View style={styles.texts}>
+        <View style={styles.codeLine}>
+          <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.code}>
+            {row.code ? (
+              <Text variant="code" color="textMuted">
+                {row.code}
+              </Text>
+            ) : null}
+            {row.code ? ' · ' : ''}
+            {categoryName ?? DOCUMENT_TYPE_LABELS[row.documentType]}
+          </Text>
+          {row.isFavourite && (
+            <View role="img" aria-label="Favourite">
+              <Icon icon={Star} size={15} color="primary" isFilled />
+            </View>
+          )}
+        </View>
+        <Text variant="heading" numberOfLines={3}>
+          {row.title}
+        </Text>
+        <View style={styles.statusLine}>
+          <StatusBadge status={row.status} />
+          <Text variant="caption" color="textMuted">
+            {revisionTexts.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {hasOlderApproval && row.isSuspended && (
+          <View style={styles.statusLine}>
+            <StatusBadge status="suspended" />
+            <Text variant="caption" color="danger">
+              Rev {row.approvedRevisionNumber} is suspended
+            </Text>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  texts: { flex: 1, gap: 2 },
+  codeLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  code: { flex: 1 },
+  statusLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 2,
+    marginTop: 3,
+  },
+});

@@ -1,0 +1,23 @@
+import type { ReviewTarget } from '@sop/client';
+import type { Href } from 'expo-router';
+
+function getSopRoute(screen: string, sopId: string, params: Record<string, string | undefined> = {}): Href {
+  const definedParams = Object.entries(params).filter(([, value]) => value !== undefined);
+  return { pathname: `/sop/[sopId]${screen}`, params: { sopId, ...Object.fromEntries(definedParams) } };
+}
+
+/** The address of each screen that takes parameters. Without `revisionId`, a screen shows the revision in use. */
+export const routes = {
+  detail: (sopId: string, revisionId?: string): Href => getSopRoute('', sopId, { revisionId }),
+  builder: (sopId: string): Href => getSopRoute('/edit', sopId),
+  interview: (sopId: string): Href => getSopRoute('/interview', sopId),
+  capture: (sopId: string): Href => getSopRoute('/capture', sopId),
+  run: (sopId: string): Href => getSopRoute('/run', sopId),
+  sopRecords: (sopId: string): Href => getSopRoute('/records', sopId),
+  history: (sopId: string): Href => getSopRoute('/history', sopId),
+  compare: (sopId: string, revisionId: string): Href => getSopRoute('/compare', sopId, { revisionId }),
+  export: (sopId: string, revisionId: string, format?: 'print'): Href =>
+    getSopRoute('/export', sopId, { revisionId, format }),
+  review: ({ sopId, submissionId }: ReviewTarget): Href => getSopRoute('/review', sopId, { submissionId }),
+  record: (runId: string): Href => ({ pathname: '/record/[runId]', params: { runId } }),
+};

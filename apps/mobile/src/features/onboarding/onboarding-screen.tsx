@@ -1,0 +1,100 @@
+import { createSoloWorkspace } from '@sop/client';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useClient } from '../../data/client-provider';
+import { useAction } from '../../data/use-action';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Screen, ScreenScroll } from '../../ui/screen';
+import { StatusBadge } from '../../ui/sop/badges';
+import { PpePictogram } from '../../ui/sop/ppe';
+import { StepNumber } from '../../ui/sop/step-number';
+import { Text } from '../../ui/text';
+import { createStyles, RADII } from '../../ui/theme';
+import { DisconnectDrawing } from './disconnect-drawing';
+
+const EXAMPLE_PPE_NAMES = ['Safety glasses', 'Insulated gloves', 'Hard hat'];
+const SOFT_SHADOW = '0 12px 32px rgba(10, 92, 102, 0.16)';
+
+function ExampleStep(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.example}>
+      <Card style={styles.card}>
+        <View style={styles.drawing}>
+          <DisconnectDrawing />
+        </View>
+        <View style={styles.stepRow}>
+          <StepNumber value={2} />
+          <Text maxFontSizeMultiplier={1} style={styles.stepText}>
+            Open disconnect DS-12 and apply your lock.
+          </Text>
+        </View>
+      </Card>
+      <View style={styles.stamp}>
+        <StatusBadge status="approved" />
+      </View>
+      <View style={styles.ppePill}>
+        {EXAMPLE_PPE_NAMES.map((name) => (
+          <PpePictogram key={name} name={name} size={36} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function OnboardingScreen(): ReactNode {
+  const styles = useStyles();
+  const client = useClient();
+  const { runAction, isBusy } = useAction();
+  return (
+    <Screen>
+      <ScreenScroll contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <ExampleStep />
+          <Text role="heading" variant="display">
+            Write the procedure where the work is.
+          </Text>
+          <Text color="textMuted" style={styles.subtitle}>
+            Take photos, write the steps and get it approved. It works without a signal.
+          </Text>
+        </View>
+        <Button
+          label="Use on this device only"
+          isBusy={isBusy}
+          onPress={() => runAction(() => createSoloWorkspace(client))}
+        />
+        <Text variant="caption" color="textMuted" style={styles.footnote}>
+          No account needed.
+        </Text>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: 12 },
+  introduction: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingBottom: 16 },
+  example: { width: '84%', alignSelf: 'center', marginTop: 24, marginBottom: 60 },
+  card: { padding: 12, paddingBottom: 20, transform: [{ rotate: '-3deg' }], boxShadow: SOFT_SHADOW },
+  drawing: { aspectRatio: 3 / 2, borderRadius: RADII.photo, overflow: 'hidden' },
+  stepRow: { flexDirection: 'row', gap: 10 },
+  stepText: { flex: 1 },
+  stamp: { position: 'absolute', top: -10, right: -10, transform: [{ rotate: '5deg' }, { scale: 1.25 }] },
+  ppePill: {
+    position: 'absolute',
+    bottom: -44,
+    left: -18,
+    flexDirection: 'row',
+    gap: 8,
+    padding: 8,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: SOFT_SHADOW,
+  },
+  subtitle: { fontSize: 17, lineHeight: 24 },
+  footnote: { textAlign: 'center' },
+}));

@@ -1,0 +1,60 @@
+import { restoreSop, unarchiveSop, type RevisionView } from '@sop/client';
+import { canEditDraft, canRunRevision } from '@sop/domain';
+import { router, type Href } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Stamp from 'lucide-react-native/icons/stamp';
+
+import { routes } from '../navigation/routes';
+import { startNewRevision, type ActionContext } from './revision-actions';
+
+interface PrimaryAction {
+  label: string;
+  icon: LucideIcon;
+  run(context: ActionContext): Promise<void>;
+}
+
+function createLink(label: string, icon: LucideIcon, href: Href): PrimaryAction {
+  return { label, icon, run: async () => router.navigate(href) };
+}
+
+/** Returns the next thing to do with the revision in `view`. */
+export function getPrimaryAction(
+  { sopId, state, revision }: RevisionView,
+  hasUnfinishedRun: boolean,
+): PrimaryAction {
+  const { approvedRevision, openRevision } = state;
+  if (state.deletion)
+    return { label: 'Restore', icon: RotateCcw, run: ({ client }) => restoreSop(client, sopId) };
+  if (state.archival)
+    return {
+      label: 'Move to Library',
+      icon: ArchiveRestore,
+      run: ({ client }) => unarchiveSop(client, sopId),
+    };
+  if (canRunRevision(state, revision.id))
+    return createLink(hasUnfinishedRun ? 'Resume checklist' : 'Run checklist', ListChecks, routes.run(sopId));
+
+  if (approvedRevision && revision.state === 'approved' && revision.id !== approvedRevision.id) {
+    return {
+      label: 'Open latest revision',
+      icon: ArrowRight,
+      run: async () => router.replace(routes.detail(sopId, approvedRevision.id)),
+    };
+  }
+  if (canEditDraft(state)) {
+    return createLink(
+      revision.id === openRevision?.id ? 'Edit' : `Edit draft rev ${openRevision?.number}`,
+      PencilLine,
+      routes.builder(sopId),
+    );
+  }
+  const submissionId = openRevision?.reviews.at(-1)?.submission.id;
+  if (submissionId) return createLink('Open review', Stamp, routes.review({ sopId, submissionId }));
+  return { label: 'Start new revision', icon: FilePlus, run: startNewRevision };
+}

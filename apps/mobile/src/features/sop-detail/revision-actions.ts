@@ -1,0 +1,121 @@
+import {
+  discardRevision,
+  listDraftChanges,
+  reinstateRevision,
+  startRevision,
+  suspendRevision,
+  type Client,
+  type RevisionView,
+} from '@sop/client';
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import History from 'lucide-react-native/icons/history';
+
+import type { Dialogs } from '../../ui/dialogs/use-dialogs';
+import { formatCount } from '../../ui/text';
+import { showToast } from '../../ui/toast';
+import { routes } from '../navigation/routes';
+
+export interface ActionContext {
+  client: Client;
+  dialogs: Dialogs;
+  view: RevisionView;
+  requireName(): Promise<boolean>;
+}
+
+const MAX_NAMED_CHANGE_COUNT = 4;
+
+/** Resolves with undefined when the user dismisses the question. */
+async function askToKeepDraftChanges({ client, dialogs, view }: ActionContext): Promise<boolean | undefined> {
+  const changes = await listDraftChanges(client, view.sopId);
+  if (changes.length === 0) return false;
+  const subjects = [...new Set(changes.map((change) => change.subject))];
+  const subjectText =
+    subjects.slice(0, MAX_NAMED_CHANGE_COUNT).join(', ') +
+    (subjects.length > MAX_NAMED_CHANGE_COUNT ? ' and more' : '');
+  return dialogs.choose({
+    title: 'Keep the discarded edits?',
+    message: `A discarded draft has ${formatCount(changes.length, 'change')}: ${subjectText}.`,
+    choices: [
+      {
+        value: false,
+        icon: BadgeCheck,
+        label: `Start from rev ${view.revision.number}`,
+        description: 'The discarded edits are erased',
+      },
+      {
+        value: true,
+        icon: History,
+        label: 'Keep the edits',
+        description: 'Continue from the discarded draft',
+      },
+    ],
+  });
+}
+
+export async function startNewRevision(context: ActionContext): Promise<void> {
+  const { client, view } = context;
+  const keepDraftChanges = await askToKeepDraftChanges(context);
+  if (keepDraftChanges === undefined) return;
+  await startRevision(client, view.sopId, { keepDraftChanges });
+  router.push(routes.builder(view.sopId));
+}
+
+export async function confirmDiscard({
+  client,
+  dialogs,
+  view: { sopId, state },
+}: ActionContext): Promise<void> {
+  const { openRevision, approvedRevision } = state;
+  if (!openRevision || !approvedRevision) return;
+  const isConfirmed = await dialogs.confirm({
+    title: `Discard draft rev ${openRevision.number}?`,
+    message: `Its edits are set aside, and rev ${approvedRevision.number} stays as it is. You can take them up again when you next start a revision.`,
+    confirmLabel: 'Discard draft',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  // A discarded revision cannot be shown, so the screen leaves it first.
+  router.setParams({ revisionId: approvedRevision.id });
+  await discardRevision(client, sopId, openRevision.id);
+  showToast('Draft discarded');
+}
+
+export async function promptForSuspension({
+  client,
+  dialogs,
+  view: { sopId, revision },
+  requireName,
+}: ActionContext): Promise<void> {
+  if (!(await requireName())) return;
+  await dialogs.promptText({
+    title: `Suspend rev ${revision.number}?`,
+    message:
+      'It cannot be run, and says “Do not use” in the app and on new exports. Collect any printed copies.',
+    label: 'What is wrong with it?',
+    submitLabel: 'Suspend',
+    requiredMessage: 'Give a reason. Everyone who opens it will see this.',
+    isDestructive: true,
+    inputProps: { multiline: true },
+    onSubmit: (reason) => suspendRevision(client, sopId, revision.id, reason),
+  });
+}
+
+export async function promptForReinstatement({
+  client,
+  dialogs,
+  view: { sopId, revision },
+  requireName,
+}: ActionContext): Promise<void> {
+  const { suspension } = revision;
+  if (!suspension || !(await requireName())) return;
+  await dialogs.promptText({
+    title: `Put rev ${revision.number} back in use?`,
+    message: 'Its text stays exactly as it was approved.',
+    label: 'Why is it safe to use?',
+    submitLabel: 'Reinstate',
+    requiredMessage: 'Give a reason. It goes in the history.',
+    inputProps: { multiline: true },
+    onSubmit: (reason) => reinstateRevision(client, sopId, suspension.id, reason),
+  });
+}

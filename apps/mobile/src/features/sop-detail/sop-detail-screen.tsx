@@ -1,0 +1,95 @@
+import { findUnfinishedRun, getRevisionView, type RevisionView } from '@sop/client';
+import { formatTitle } from '@sop/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import History from 'lucide-react-native/icons/history';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useClient } from '../../data/client-provider';
+import { QueryFallbackScreen } from '../../data/query-fallback';
+import { useAction } from '../../data/use-action';
+import { useClientQuery } from '../../data/use-client-query';
+import { Button, IconButton } from '../../ui/button';
+import { useDialogs } from '../../ui/dialogs/use-dialogs';
+import { Screen, ScreenHeader } from '../../ui/screen';
+import { StatusBadge } from '../../ui/sop/badges';
+import { ContentList } from '../../ui/sop/content-list';
+import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
+import { useRequireName } from '../identity/use-require-name';
+import { routes } from '../navigation/routes';
+import { getPrimaryAction } from './primary-action';
+import { RevisionBanners } from './revision-banners';
+import { showSopMenu } from './sop-menu';
+
+function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinishedRun: boolean }): ReactNode {
+  const { sopId, revision, status, content, category } = view;
+  const context = { client: useClient(), dialogs: useDialogs(), requireName: useRequireName(), view };
+  const { runAction } = useAction();
+  const primaryAction = getPrimaryAction(view, hasUnfinishedRun);
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label={primaryAction.label}
+            icon={primaryAction.icon}
+            onPress={() => runAction(() => primaryAction.run(context))}
+            style={styles.primaryButton}
+          />
+          <IconButton
+            variant="large"
+            icon={Printer}
+            label="Print"
+            onPress={() => router.navigate(routes.export(sopId, revision.id, 'print'))}
+          />
+        </>
+      }
+    >
+      <ScreenHeader>
+        <IconButton icon={History} label="History" onPress={() => router.navigate(routes.history(sopId))} />
+        <IconButton
+          icon={Share}
+          label="Export or share"
+          onPress={() => router.navigate(routes.export(sopId, revision.id))}
+        />
+        <IconButton
+          icon={Ellipsis}
+          label="More actions"
+          onPress={() => runAction(() => showSopMenu(context))}
+        />
+      </ScreenHeader>
+      <ContentList
+        content={{ ...content, category }}
+        header={
+          <View style={styles.header}>
+            <SopHeading
+              isLarge
+              reference={formatRevisionReference(content.code, revision.number)}
+              title={formatTitle(content)}
+              badge={<StatusBadge status={status} />}
+            />
+            <RevisionBanners view={view} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function SopDetailScreen(): ReactNode {
+  const { sopId, revisionId } = useLocalSearchParams<{ sopId: string; revisionId?: string }>();
+  const query = useClientQuery(['sopDetail', sopId, revisionId], async (client) => ({
+    view: await getRevisionView(client, sopId, revisionId),
+    hasUnfinishedRun: (await findUnfinishedRun(client, sopId)) !== null,
+  }));
+  return query.isSuccess ? <SopDetail {...query.data} /> : <QueryFallbackScreen query={query} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10 },
+  primaryButton: { flex: 1 },
+});

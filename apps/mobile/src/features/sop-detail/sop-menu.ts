@@ -1,0 +1,96 @@
+import { setFavourite } from '@sop/client';
+import { canEditDraft, formatTitle, isSopActive } from '@sop/domain';
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Copy from 'lucide-react-native/icons/copy';
+import Eraser from 'lucide-react-native/icons/eraser';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import OctagonX from 'lucide-react-native/icons/octagon-x';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Star from 'lucide-react-native/icons/star';
+import StarOff from 'lucide-react-native/icons/star-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+
+import type { Choice } from '../../ui/dialogs/choice-list';
+import { showToast } from '../../ui/toast';
+import { routes } from '../navigation/routes';
+import { confirmDeletion, moveToArchive, openDuplicate } from './lifecycle-actions';
+import {
+  confirmDiscard,
+  promptForReinstatement,
+  promptForSuspension,
+  startNewRevision,
+  type ActionContext,
+} from './revision-actions';
+
+type MenuAction = (context: ActionContext) => Promise<void> | void;
+
+async function toggleFavourite({ client, view }: ActionContext): Promise<void> {
+  await setFavourite(client, view.sopId, !view.isFavourite);
+  showToast(view.isFavourite ? 'Removed from favourites' : 'Added to favourites');
+}
+
+function listMenuChoices({
+  view: { sopId, state, revision, isFavourite },
+}: ActionContext): Choice<MenuAction>[] {
+  const { approvedRevision, openRevision } = state;
+  const isActive = isSopActive(state);
+  const isLatestApproved = isActive && revision.id === approvedRevision?.id;
+  const isEditable = canEditDraft(state);
+
+  const choices: (Choice<MenuAction> | false)[] = [
+    isLatestApproved &&
+      !openRevision && { value: startNewRevision, icon: FilePlus, label: 'Start new revision' },
+    isLatestApproved &&
+      isEditable && {
+        value: () => router.push(routes.builder(sopId)),
+        icon: PencilLine,
+        label: `Edit draft rev ${openRevision?.number}`,
+      },
+    isActive && {
+      value: toggleFavourite,
+      icon: isFavourite ? StarOff : Star,
+      label: isFavourite ? 'Remove from favourites' : 'Add to favourites',
+    },
+    approvedRevision !== null && {
+      value: () => router.push(routes.sopRecords(sopId)),
+      icon: ClipboardCheck,
+      label: 'Run records',
+    },
+    { value: openDuplicate, icon: Copy, label: 'Duplicate' },
+    isLatestApproved &&
+      revision.suspension !== null && {
+        value: promptForReinstatement,
+        icon: ShieldCheck,
+        label: 'Reinstate',
+      },
+    isActive && { value: moveToArchive, icon: Archive, label: 'Archive' },
+    isLatestApproved &&
+      !revision.suspension && {
+        value: promptForSuspension,
+        icon: OctagonX,
+        label: 'Suspend',
+        description: 'Mark it “Do not use”',
+        isDestructive: true,
+      },
+    isEditable &&
+      approvedRevision !== null && {
+        value: confirmDiscard,
+        icon: Eraser,
+        label: `Discard draft rev ${openRevision?.number}`,
+        isDestructive: true,
+      },
+    !state.deletion && { value: confirmDeletion, icon: Trash2, label: 'Delete', isDestructive: true },
+  ];
+  return choices.filter((choice) => choice !== false);
+}
+
+export async function showSopMenu(context: ActionContext): Promise<void> {
+  const action = await context.dialogs.choose({
+    title: formatTitle(context.view.content),
+    choices: listMenuChoices(context),
+  });
+  await action?.(context);
+}

@@ -1,0 +1,47 @@
+import { openClient, type Client } from '@sop/client';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+
+import { ClientProvider } from '../../data/client-provider';
+import type { Services } from '../../services';
+import { ServicesContext } from '../../services/services-context';
+import { FailureScreen } from './failure-screen';
+import { loadFonts } from './load-fonts';
+
+type StartupState =
+  | { phase: 'loading' }
+  | { phase: 'failed'; error: unknown }
+  | { phase: 'ready'; services: Services; client: Client };
+
+async function startApp(createServices: () => Promise<Services>): Promise<StartupState> {
+  let services: Services | undefined;
+  try {
+    services = await createServices();
+    const [client] = await Promise.all([openClient(services), loadFonts()]);
+    return { phase: 'ready', services, client };
+  } catch (error) {
+    services?.device.hideSplashScreen();
+    return { phase: 'failed', error };
+  }
+}
+
+/** Opens the services and the database behind the splash screen, then gives them to `children`. */
+export function AppShell({
+  createServices,
+  children,
+}: {
+  createServices(): Promise<Services>;
+  children: ReactNode;
+}): ReactNode {
+  const [state, setState] = useState<StartupState>({ phase: 'loading' });
+  const start = useCallback(() => void startApp(createServices).then(setState), [createServices]);
+  useEffect(start, [start]);
+
+  if (state.phase === 'loading') return null;
+  if (state.phase === 'failed')
+    return <FailureScreen title="SOP Builder could not start" error={state.error} onRetry={start} />;
+  return (
+    <ServicesContext value={state.services}>
+      <ClientProvider client={state.client}>{children}</ClientProvider>
+    </ServicesContext>
+  );
+}

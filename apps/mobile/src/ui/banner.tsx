@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { MIN_TOUCH_SIZE, RADII, TONE_COLORS, useTheme, type Tone } from './theme';
+import { Touchable } from './touchable';
+
+interface BannerProps {
+  tone: Tone;
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
+  const { foreground, background } = TONE_COLORS[tone];
+  const backgroundColor = useTheme().colors[background];
+  return (
+    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, { backgroundColor }]}>
+      <Icon icon={icon} size={20} color={foreground} />
+      <View style={styles.texts}>
+        <Text variant={message ? 'labelStrong' : 'label'} color={foreground}>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="label" color={foreground}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="labelStrong" color={foreground}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: RADII.button,
+  },
+  texts: { flex: 1, paddingVertical: 10 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '35%',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Button } from './button';
+import { IconTile } from './icon';
+import { Text } from './text';
+import { useTheme, type Tone } from './theme';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress(): void };
+}
+
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.emptyState}>
+      <IconTile icon={icon} tone={tone} size={84} />
+      <Text role="heading" variant="title" style={[styles.text, styles.title]}>
+        {title}
+      </Text>
+      <Text color="textMuted" style={styles.text}>
+        {message}
+      </Text>
+      {action && (
+        <Button variant="secondary" label={action.label} onPress={action.onPress} style={styles.action} />
+      )}
+    </View>
+  );
+}
+
+export function LoadingState(): ReactNode {
+  return (
+    <View style={styles.loadingState}>
+      <ActivityIndicator aria-label="Loading" size="large" color={useTheme().colors.primary} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyState: { alignItems: 'center', gap: 8, paddingTop: 48, paddingBottom: 20, paddingHorizontal: 16 },
+  text: { textAlign: 'center', maxWidth: 360 },
+  title: { marginTop: 10 },
+  action: { marginTop: 12, paddingHorizontal: 24 },
+  loadingState: { flex: 1, justifyContent: 'center', padding: 48 },
+});

@@ -1,0 +1,138 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './button';
+import { Text } from './text';
+import { createStyles, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './theme';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The buttons of the bottom bar, in a row. Give the main one `flex: 1`. */
+  footer?: ReactNode;
+}
+
+/** The frame of every screen: background, safe area, a column of readable width and the bottom bar. */
+export function Screen({ children, footer }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[styles.column, styles.body]}>{children}</View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}>
+          <View style={[styles.column, styles.footerRow]}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/** A screen that was opened by a link has nothing behind it, so it leads to the Library. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** "close" suits a task that the user leaves, such as a run or the camera. */
+  backKind?: 'back' | 'close';
+  onBack?(): void;
+  /** Buttons or short text at the end of the line. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  backKind = 'back',
+  onBack = navigateBack,
+  children,
+}: ScreenHeaderProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={backKind === 'back' ? ChevronLeft : X}
+        label={backKind === 'back' ? 'Back' : 'Close'}
+        onPress={onBack}
+      />
+      <View style={styles.body}>
+        {title ? (
+          <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The large title of a tab, under a line of context. */
+export function TabHeader({
+  title,
+  caption,
+  children,
+}: {
+  title: string;
+  caption: string;
+  children?: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.tabHeader}>
+      <View style={styles.body}>
+        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {caption}
+        </Text>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The scrolling part of a screen, with the screen margin. It keeps a focused field above the keyboard. */
+export function ScreenScroll({ contentContainerStyle, ...props }: KeyboardAwareScrollViewProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={48}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  body: { flex: 1 },
+  footer: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  footerRow: { flexDirection: 'row', gap: 10, paddingHorizontal: SCREEN_MARGIN },
+  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
+  tabHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 8,
+    paddingBottom: 12,
+  },
+  scrollContent: { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+}));

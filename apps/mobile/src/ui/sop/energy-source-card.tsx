@@ -1,0 +1,44 @@
+import { formatEnergySourceLabel, formatEnergyTypeAndMagnitude, type EnergySource } from '@sop/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../card';
+import { Text } from '../text';
+import { PhotoView } from './photo';
+import { StepNumber } from './step-number';
+
+/** A caption above its value. It renders nothing for an empty `value`. */
+export function LabelledValue({ label, value }: { label: string; value: string }): ReactNode {
+  if (value === '') return null;
+  return (
+    <View>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <Text>{value}</Text>
+    </View>
+  );
+}
+
+export function EnergySourceCard({ source }: { source: EnergySource }): ReactNode {
+  const label = formatEnergySourceLabel(source);
+  return (
+    <Card>
+      <View style={styles.header}>
+        <StepNumber value={label} />
+        <Text variant="heading" style={styles.title}>
+          {formatEnergyTypeAndMagnitude(source)}
+        </Text>
+      </View>
+      <LabelledValue label="Isolation point" value={source.isolationPoint} />
+      <LabelledValue label="Method" value={source.method} />
+      <LabelledValue label="Verification" value={source.verification} />
+      {source.photo && <PhotoView photo={source.photo} label={`Photo of energy source ${label}`} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  title: { flex: 1 },
+});

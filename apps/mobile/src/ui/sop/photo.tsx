@@ -1,0 +1,87 @@
+import { getMediaPath } from '@sop/client';
+import type { Photo } from '@sop/domain';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useServices } from '../../services/services-context';
+import { Icon } from '../icon';
+import { createStyles, RADII } from '../theme';
+import { Touchable } from '../touchable';
+
+/** A taller photo is fitted into a frame of this shape, so that it does not push its step off the screen. */
+const MIN_FRAME_ASPECT_RATIO = 1;
+
+interface MediaImageProps {
+  mediaId: string;
+  fit: 'contain' | 'cover';
+  /** Decodes every pixel, for zooming, instead of only enough for the frame. */
+  isFullResolution?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A stored photo in a frame that `style` sizes. A file that cannot be read shows as a crossed-out picture. */
+export function MediaImage({ mediaId, fit, isFullResolution = false, style }: MediaImageProps): ReactNode {
+  const styles = useStyles();
+  const { fileStore } = useServices();
+  const [failedMediaId, setFailedMediaId] = useState<string | null>(null);
+  return (
+    <View style={[styles.frame, style]}>
+      {failedMediaId === mediaId ? (
+        <View accessible role="img" aria-label="Photo unavailable">
+          <Icon icon={ImageOff} color="textMuted" />
+        </View>
+      ) : (
+        <Image
+          alt=""
+          source={{ uri: fileStore.getUri(getMediaPath(mediaId)) }}
+          recyclingKey={mediaId}
+          contentFit={fit}
+          allowDownscaling={!isFullResolution}
+          // The file is already on the device; a disk cache would keep a copy after a purge.
+          cachePolicy="memory"
+          onError={() => setFailedMediaId(mediaId)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+export function openPhotoViewer(photo: Photo, label: string): void {
+  router.navigate({ pathname: '/photo/[mediaId]', params: { mediaId: photo.mediaId, label } });
+}
+
+/** The whole photo, never cropped, which opens full screen. `label` is text such as "Photo of step 2". */
+export function PhotoView({ photo, label }: { photo: Photo; label: string }): ReactNode {
+  const aspectRatio = Math.max(photo.width / photo.height, MIN_FRAME_ASPECT_RATIO);
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint="Opens it full screen"
+      onPress={() => openPhotoViewer(photo, label)}
+    >
+      <MediaImage
+        mediaId={photo.mediaId}
+        fit="contain"
+        style={{ width: '100%', aspectRatio, maxHeight: 440 }}
+      />
+    </Touchable>
+  );
+}
+
+export function PhotoThumbnail({ mediaId, size }: { mediaId: string; size: number }): ReactNode {
+  return <MediaImage mediaId={mediaId} fit="cover" style={{ width: size, height: size }} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.photo,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

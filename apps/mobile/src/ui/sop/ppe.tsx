@@ -1,0 +1,46 @@
+import { getPpePictogramPath, PPE_DISC_COLOR, type SopContent } from '@sop/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { Text } from '../text';
+
+export function PpePictogram({ name, size }: { name: string; size: number }): ReactNode {
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="-6 -6 36 36">
+        <Circle cx={12} cy={12} r={18} fill={PPE_DISC_COLOR} />
+        <Path d={getPpePictogramPath(name)} fill="#FFFFFF" />
+      </Svg>
+    </View>
+  );
+}
+
+export function PpeGrid({
+  content,
+}: {
+  content: Pick<SopContent, 'ppeItems' | 'isPpeNotRequired'>;
+}): ReactNode {
+  const width = useWindowDimensions().fontScale > 1.2 ? '50%' : '25%';
+  if (content.ppeItems.length === 0) {
+    return <Text color="textMuted">{content.isPpeNotRequired ? 'No PPE required' : 'Not chosen yet'}</Text>;
+  }
+  return (
+    <View style={styles.grid}>
+      {content.ppeItems.map(({ id, name }) => (
+        <View key={id} style={[styles.item, { width }]}>
+          <PpePictogram name={name} size={48} />
+          <Text variant="caption" style={styles.name}>
+            {name}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
+  item: { alignItems: 'center', gap: 4, paddingHorizontal: 2 },
+  name: { textAlign: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, TYPOGRAPHY, useTheme } from './theme';
+
+/** Clears the tab bar and a screen's bottom bar. */
+const BOTTOM_CLEARANCE = 88;
+const LONG_DURATION_MS = 7000;
+
+export function showToast(message: string): void {
+  toast.success(message);
+}
+
+export function showErrorToast(message: string): void {
+  toast.error(message, { duration: LONG_DURATION_MS });
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  const toastId = toast.success(message, {
+    duration: LONG_DURATION_MS,
+    action: {
+      label: 'Undo',
+      onClick() {
+        toast.dismiss(toastId);
+        onUndo();
+      },
+    },
+  });
+}
+
+export function ToastHost(): ReactNode {
+  const { colors, isDark } = useTheme();
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={useSafeAreaInsets().bottom + BOTTOM_CLEARANCE}
+      theme={isDark ? 'dark' : 'light'}
+      visibleToasts={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      swipeToDismissDirection="left"
+      toastOptions={{
+        style: {
+          backgroundColor: colors.surface,
+          borderRadius: RADII.card,
+          borderWidth: 1,
+          borderColor: colors.border,
+        },
+        titleStyle: { ...TYPOGRAPHY.label, fontWeight: 'normal', color: colors.text },
+        actionButtonStyle: {
+          minHeight: MIN_TOUCH_SIZE,
+          justifyContent: 'center',
+          paddingHorizontal: 20,
+          borderWidth: 0,
+          borderRadius: RADII.button,
+          backgroundColor: colors.primarySubtle,
+        },
+        actionButtonTextStyle: { ...TYPOGRAPHY.labelStrong, fontWeight: 'normal', color: colors.primary },
+      }}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { readFileSync } from 'node:fs';
+
+import { createFakeDependencies } from '@sop/fakes';
+import type { CameraViewProps, ExportedFile, PermissionStatus, Services } from '@sop/mobile/services';
+import { useEffect, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+
+/** A valid 3 by 2 JPEG. */
+export const JPEG_BYTES = new Uint8Array(
+  Buffer.from(
+    '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDABALDA4MChAODQ4SERATGCgaGBYWGDEjJR0oOjM9PDkzODdASFxOQERXRTc4UG1RV19iZ2hnPk1xeXBkeFxlZ2P/2wBDARESEhgVGC8aGi9jQjhCY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2P/wAARCAACAAMDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAX/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAABAX/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCYAUgv/9k=',
+    'base64',
+  ),
+);
+
+function FakeCameraView({ ref, style, onReady }: CameraViewProps) {
+  useImperativeHandle(ref, () => ({ takePicture: async () => 'file:///cache/camera.jpg' }));
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- A real camera reports this once.
+  useEffect(() => onReady(), []);
+  return <View testID="camera-view" style={style} />;
+}
+
+function readFont(path: string) {
+  return new Uint8Array(readFileSync(require.resolve(`@expo-google-fonts/${path}.ttf`)));
+}
+
+/** Services on real SQLite. `state` holds what a test sets, and what the app has handed to the system. */
+export function createFakeServices() {
+  const networkListeners = new Set<(isOnline: boolean) => void>();
+  const state = {
+    cameraPermission: 'granted' as PermissionStatus,
+    /** What the user answers to the system's prompt. */
+    requestedCameraPermission: 'granted' as PermissionStatus,
+    galleryUris: ['file:///cache/gallery.jpg'],
+    sharedFiles: [] as ExportedFile[],
+    printedFiles: [] as ExportedFile[],
+    isScreenKeptAwake: false,
+    setOnline: (isOnline: boolean) => networkListeners.forEach((listener) => listener(isOnline)),
+  };
+
+  const services = {
+    ...createFakeDependencies(),
+    camera: {
+      View: FakeCameraView,
+      getPermission: async () => state.cameraPermission,
+      requestPermission: async () => (state.cameraPermission = state.requestedCameraPermission),
+    },
+    gallery: { pickImages: async (maxCount: number) => state.galleryUris.slice(0, maxCount) },
+    imageEncoder: { encodeJpeg: jest.fn(async () => ({ bytes: JPEG_BYTES, width: 3, height: 2 })) },
+    printer: {
+      renderPdf: async (): Promise<Uint8Array> => {
+        throw new Error('this test must set printer.renderPdf');
+      },
+      printPdf: async (file: ExportedFile) => void state.printedFiles.push(file),
+      loadFonts: async () => ({
+        regular: readFont('ibm-plex-sans/400Regular/IBMPlexSans_400Regular'),
+        bold: readFont('ibm-plex-sans/700Bold/IBMPlexSans_700Bold'),
+        mono: readFont('ibm-plex-mono/400Regular/IBMPlexMono_400Regular'),
+      }),
+      getDefaultPaperSize: () => 'letter' as const,
+    },
+    sharing: { shareFile: async (file: ExportedFile) => void state.sharedFiles.push(file) },
+    network: {
+      subscribe(listener: (isOnline: boolean) => void) {
+        networkListeners.add(listener);
+        return () => void networkListeners.delete(listener);
+      },
+    },
+    device: {
+      playHaptic: jest.fn(),
+      keepScreenAwake() {
+        state.isScreenKeptAwake = true;
+        return () => void (state.isScreenKeptAwake = false);
+      },
+      openSettings: jest.fn(async () => {}),
+      openUrl: jest.fn(async () => {}),
+      hideSplashScreen: jest.fn(),
+      appVersion: '1.0.0',
+    },
+  } satisfies Services;
+
+  return { services, state };
+}
