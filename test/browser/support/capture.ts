@@ -24,8 +24,12 @@ const AXE_RULES = [
 
 /** Returns the first screenshot that equals the one before it, or the last attempt for a screen that keeps moving. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  // An image outside the viewport loads lazily, and so may never complete.
   await page.waitForFunction(() =>
-    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+    Array.from(document.images).every((image) => {
+      const { top, bottom, left, right } = image.getBoundingClientRect();
+      return image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth;
+    }),
   );
   let screenshot = await page.screenshot({ animations: 'disabled' });
   for (let attempt = 0; attempt < MAX_STABILITY_ATTEMPTS; attempt += 1) {

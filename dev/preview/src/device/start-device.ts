@@ -53,6 +53,7 @@ export async function startDevice(): Promise<Services> {
   subscribeToSetting('cameraPermission', simulateAppSwitch);
   window.previewDevice = {
     waitUntilStarted: async () => (await preparation).sampleSopIds,
+    getServices: async () => (await preparation).services,
     updateSettings,
     simulateAppSwitch,
   };

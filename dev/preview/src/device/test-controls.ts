@@ -1,3 +1,5 @@
+import type { Services } from '@sop/mobile/services';
+
 import type { DeviceSettings } from './device-settings';
 
 /** The sample SOPs' ids by code. */
@@ -9,6 +11,7 @@ declare global {
     previewDevice?: {
       /** The result is empty unless this start loaded the samples. */
       waitUntilStarted(): Promise<SampleSopIds>;
+      getServices(): Promise<Services>;
       updateSettings(changes: Partial<DeviceSettings>): void;
       simulateAppSwitch(): void;
     };

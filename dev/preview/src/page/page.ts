@@ -42,8 +42,10 @@ function renderDeviceLinks(): void {
 
 function resetDevice(workspace: InitialWorkspace, question: string): void {
   if (!window.confirm(question)) return;
+  // Removing the frame ends the app at once. A navigation could be cancelled by the app's router.
+  appFrame.remove();
   updateSettings({ pendingReset: workspace, isDiskFull: false });
-  appFrame.src = '/';
+  phone.append(appFrame);
 }
 
 getElement('#load-samples', HTMLElement).addEventListener('click', () =>
