@@ -13,6 +13,7 @@ export * from './sops/drafts';
 export * from './sops/lifecycle';
 export * from './sops/revision-view';
 export * from './sops/revisions';
+export * from './sops/suspended-rows';
 export * from './system-clock';
 export * from './workspace/categories';
 export * from './workspace/preferences';

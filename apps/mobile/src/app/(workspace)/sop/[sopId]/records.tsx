@@ -1,0 +1,1 @@
+export { SopRecordsScreen as default } from '../../../../features/records/records-screens';

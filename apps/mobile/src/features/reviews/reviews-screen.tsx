@@ -1,0 +1,99 @@
+import { listPendingReviews, listSubmittedReviews, markSuspendedRows } from '@sop/client';
+import { formatRelativeTime } from '@sop/domain';
+import { router } from 'expo-router';
+import Send from 'lucide-react-native/icons/send';
+import Stamp from 'lucide-react-native/icons/stamp';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryFallback } from '../../data/query-fallback';
+import { usePagedQuery, useWorkspaceCaption } from '../../data/use-client-query';
+import { useCurrentTime } from '../../data/use-current-time';
+import { EmptyState } from '../../ui/empty-state';
+import { GroupedList } from '../../ui/grouped-list';
+import { Screen, TabHeader } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { RevisionRow } from '../../ui/sop/revision-row';
+import { SCREEN_MARGIN } from '../../ui/theme';
+import { routes } from '../navigation/routes';
+import { ReviewBadge } from './review-badge';
+
+const LISTS = {
+  pending: {
+    listReviews: listPendingReviews,
+    emptyState: {
+      icon: Stamp,
+      title: 'Nothing to review',
+      message: 'A procedure that is submitted for review waits here until you approve or return it.',
+    },
+  },
+  submitted: {
+    listReviews: listSubmittedReviews,
+    emptyState: {
+      icon: Send,
+      title: 'Nothing submitted yet',
+      message: 'When a draft is ready, submit it for review. You can follow it here.',
+    },
+  },
+};
+type ListName = keyof typeof LISTS;
+
+const LIST_OPTIONS: { value: ListName; label: string }[] = [
+  { value: 'pending', label: 'Pending for me' },
+  { value: 'submitted', label: 'Submitted by me' },
+];
+
+function ReviewList({ listName }: { listName: ListName }): ReactNode {
+  const { listReviews, emptyState } = LISTS[listName];
+  const now = useCurrentTime();
+  const { query, loadMore } = usePagedQuery(['reviewRows', listName], async (client, limit) =>
+    markSuspendedRows(client, await listReviews(client, limit)),
+  );
+  if (!query.isSuccess) return <QueryFallback query={query} />;
+  return (
+    <GroupedList
+      items={query.data}
+      getKey={(row) => row.submissionId}
+      renderItem={(row) => (
+        <RevisionRow
+          code={row.code}
+          revisionNumber={row.revisionNumber}
+          title={row.title}
+          description={row.changeSummary}
+          badges={
+            <ReviewBadge
+              reviewState={row.state}
+              approvedStatus={row.isSuspended ? 'suspended' : 'approved'}
+            />
+          }
+          caption={`${row.submitterName} · ${formatRelativeTime(row.submittedAtMs, now)}`}
+          onPress={() => router.navigate(routes.review(row))}
+        />
+      )}
+      onEndReached={loadMore}
+      empty={
+        <EmptyState
+          {...emptyState}
+          action={{ label: 'Go to the Library', onPress: () => router.navigate('/') }}
+        />
+      }
+    />
+  );
+}
+
+export function ReviewsScreen(): ReactNode {
+  const [listName, setListName] = useState<ListName>('pending');
+  return (
+    <Screen>
+      <TabHeader title="Reviews" caption={useWorkspaceCaption()} />
+      <View style={styles.listSwitch}>
+        <SegmentedControl options={LIST_OPTIONS} value={listName} onChange={setListName} />
+      </View>
+      <ReviewList key={listName} listName={listName} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listSwitch: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+});
