@@ -1,3 +1,5 @@
 export * from './client-builders';
 export * from './content-builders';
 export * from './fake-dependencies';
+export * from './event-builders';
+export * from './node-sql-connection';

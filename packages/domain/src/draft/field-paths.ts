@@ -39,7 +39,13 @@ function collectItemChanges(
     if (!previousItem) changes[`${listPath}.${item.id}.${REMOVED_FIELD_NAME}`] = false;
     if (previousItem !== item) collectChanges(`${listPath}.${item.id}.`, previousItem ?? {}, item, changes);
   }
-  for (const id of unmatchedItems.keys()) changes[`${listPath}.${id}.${REMOVED_FIELD_NAME}`] = true;
+  for (const [id, item] of unmatchedItems) {
+    changes[`${listPath}.${id}.${REMOVED_FIELD_NAME}`] = true;
+    // Nested items are removed too, so that an item that comes back has only those that it lists then.
+    for (const name of Object.keys(item).filter((key) => ORDER_FIELD_NAMES.has(key))) {
+      collectItemChanges(`${listPath}.${id}.${name}`, toListItems(item[name]), [], changes);
+    }
+  }
 }
 
 function collectChanges(prefix: string, before: Values, after: Values, changes: FieldChanges): void {

@@ -1,0 +1,21 @@
+import { expect, it } from 'vitest';
+
+import { applyFieldChanges } from './field-map';
+
+const fields = applyFieldChanges({}, { title: 'First' }, { deviceId: 'phone', timeMs: 5000 });
+
+it('gives a write a later timestamp when the clock has gone back', () => {
+  const updated = applyFieldChanges(fields, { title: 'Second' }, { deviceId: 'phone', timeMs: 10 });
+
+  expect(updated.title).toMatchObject({ value: 'Second', timestampMs: 5001 });
+});
+
+it('keeps the history of a value that is written again unchanged', () => {
+  expect(applyFieldChanges(fields, { title: 'First' }, { deviceId: 'tablet', timeMs: 9000 })).toEqual(fields);
+});
+
+it('records every writer in the version vector', () => {
+  const updated = applyFieldChanges(fields, { title: 'Second' }, { deviceId: 'tablet', timeMs: 9000 });
+
+  expect(updated.title.versionVector).toEqual({ phone: 5000, tablet: 9000 });
+});
