@@ -87,7 +87,7 @@ export function ReviewsScreen(): ReactNode {
     <Screen>
       <TabHeader title="Reviews" caption={useWorkspaceCaption()} />
       <View style={styles.listSwitch}>
-        <SegmentedControl options={LIST_OPTIONS} value={listName} onChange={setListName} />
+        <SegmentedControl<ListName> options={LIST_OPTIONS} value={listName} onChange={setListName} />
       </View>
       <ReviewList key={listName} listName={listName} />
     </Screen>

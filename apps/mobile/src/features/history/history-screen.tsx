@@ -1,0 +1,91 @@
+import { getSopHistory, type RevisionSummary } from '@sop/client';
+import { formatTitle } from '@sop/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { QueryFallbackScreen } from '../../data/query-fallback';
+import { useClientQuery } from '../../data/use-client-query';
+import { CardList } from '../../ui/card-list';
+import { Screen, ScreenHeader } from '../../ui/screen';
+import { SopHeading } from '../../ui/sop/sop-heading';
+import { Text } from '../../ui/text';
+import { createStyles, RADII } from '../../ui/theme';
+import { DiscardedRevisionNote, RevisionCard } from './revision-card';
+
+const MARKER_SIZE = 30;
+
+function TimelineEntry({ summary, isLast }: { summary: RevisionSummary; isLast: boolean }): ReactNode {
+  const styles = useStyles();
+  const { revision, status } = summary;
+  const isInUse = status === 'approved';
+  return (
+    <View style={styles.entry}>
+      <View aria-hidden style={styles.rail}>
+        {revision.discard ? (
+          <View style={styles.discardedMarker} />
+        ) : (
+          <View style={[styles.marker, isInUse && styles.markerInUse]}>
+            <Text variant="captionStrong" color={isInUse ? 'surface' : 'text'} maxFontSizeMultiplier={1.2}>
+              {revision.number}
+            </Text>
+          </View>
+        )}
+        {!isLast && <View style={styles.line} />}
+      </View>
+      <View style={styles.content}>
+        {revision.discard ? (
+          <DiscardedRevisionNote revision={revision} discard={revision.discard} />
+        ) : (
+          <RevisionCard summary={summary} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function HistoryScreen(): ReactNode {
+  const { sopId } = useLocalSearchParams<{ sopId: string }>();
+  const query = useClientQuery(['sopHistory', sopId], (client) => getSopHistory(client, sopId));
+  if (!query.isSuccess) return <QueryFallbackScreen query={query} title="History" />;
+
+  const { code, revisions } = query.data;
+  return (
+    <Screen>
+      <ScreenHeader title="History" />
+      <CardList
+        items={revisions}
+        getKey={({ revision }) => revision.id}
+        renderItem={(summary, index) => (
+          <TimelineEntry summary={summary} isLast={index === revisions.length - 1} />
+        )}
+        header={<SopHeading reference={code} title={formatTitle(query.data)} />}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  entry: { flexDirection: 'row', gap: 10 },
+  rail: { width: MARKER_SIZE, alignItems: 'center', paddingTop: 12 },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  markerInUse: { backgroundColor: colors.success },
+  discardedMarker: {
+    width: 12,
+    height: 12,
+    marginVertical: 9,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: colors.textMuted,
+  },
+  // The negative margin carries the line across the gap to the next marker.
+  line: { flex: 1, width: 2, marginTop: 4, marginBottom: -18, backgroundColor: colors.border },
+  content: { flex: 1 },
+}));

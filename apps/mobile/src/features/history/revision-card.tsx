@@ -1,0 +1,133 @@
+import type { RevisionSummary } from '@sop/client';
+import { formatDateTime, type Revision } from '@sop/domain';
+import { router, type Href } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import OctagonX from 'lucide-react-native/icons/octagon-x';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { StatusBadge } from '../../ui/sop/badges';
+import { Text } from '../../ui/text';
+import { createStyles, type ColorName } from '../../ui/theme';
+import { routes } from '../navigation/routes';
+import { formatChangeSummary } from '../reviews/revision-texts';
+import {
+  getChangeSummary,
+  listIncidents,
+  listSignatureLines,
+  type RevisionIncident,
+} from './revision-entries';
+
+const INCIDENT_APPEARANCES: Record<
+  RevisionIncident['kind'],
+  { verb: string; icon: LucideIcon; color: ColorName }
+> = {
+  reviewReturned: { verb: 'Returned', icon: Undo2, color: 'attention' },
+  reviewWithdrawn: { verb: 'Withdrawn', icon: CircleSlash, color: 'textMuted' },
+  revisionSuspended: { verb: 'Suspended', icon: OctagonX, color: 'danger' },
+  revisionReinstated: { verb: 'Reinstated', icon: ShieldCheck, color: 'success' },
+};
+
+function IncidentList({ revision }: { revision: Revision }): ReactNode {
+  const styles = useStyles();
+  return listIncidents(revision).map((incident) => {
+    const { verb, icon, color } = INCIDENT_APPEARANCES[incident.kind];
+    return (
+      <View key={incident.id} style={styles.incident}>
+        <Icon icon={icon} size={17} color={color} />
+        <View style={styles.incidentTexts}>
+          <Text variant="captionStrong" color={color}>{`${verb} by ${incident.actor.name}`}</Text>
+          {'reason' in incident && <Text variant="caption">{incident.reason}</Text>}
+          <Text variant="caption" color="textMuted">
+            {formatDateTime(incident.time)}
+          </Text>
+        </View>
+      </View>
+    );
+  });
+}
+
+export function RevisionCard({ summary }: { summary: RevisionSummary }): ReactNode {
+  const styles = useStyles();
+  const { revision, status } = summary;
+  const { sopId } = revision.start;
+  const renderLink = (label: string, href: Href): ReactNode => (
+    <Button
+      variant="text"
+      label={label}
+      accessibilityLabel={`${label} rev ${revision.number}`}
+      onPress={() => router.navigate(href)}
+    />
+  );
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">{`Rev ${revision.number}`}</Text>
+        <StatusBadge status={status} />
+      </View>
+      <Text>{formatChangeSummary(revision.number, getChangeSummary(summary))}</Text>
+      <View>
+        {listSignatureLines(summary).map((line) => (
+          <Text key={line} variant="caption" color="textMuted">
+            {line}
+          </Text>
+        ))}
+      </View>
+      <IncidentList revision={revision} />
+      <View style={styles.links}>
+        {renderLink('Open', routes.detail(sopId, revision.id))}
+        {revision.previousRevisionId !== null && renderLink('Compare', routes.compare(sopId, revision.id))}
+        {renderLink('Export', routes.export(sopId, revision.id))}
+      </View>
+    </Card>
+  );
+}
+
+export function DiscardedRevisionNote({
+  revision,
+  discard,
+}: {
+  revision: Revision;
+  discard: NonNullable<Revision['discard']>;
+}): ReactNode {
+  return (
+    <View style={useStyles().discarded}>
+      <View>
+        <Text variant="label" color="textMuted">{`Draft rev ${revision.number} discarded`}</Text>
+        <Text variant="caption" color="textMuted">
+          {[discard.actor.name, formatDateTime(discard.time)].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <IncidentList revision={revision} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { gap: 6, paddingBottom: 2 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  incident: {
+    flexDirection: 'row',
+    gap: 8,
+    marginTop: 2,
+    paddingTop: 8,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  incidentTexts: { flex: 1 },
+  // The negative margins cancel the buttons' padding, which aligns their labels with the text above.
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginHorizontal: -8, marginTop: -6 },
+  discarded: { gap: 6, paddingHorizontal: 15, paddingTop: 17, paddingBottom: 10 },
+}));

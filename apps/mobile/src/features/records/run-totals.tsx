@@ -1,0 +1,77 @@
+import { countCheckResults, isStepCompleted, type ChecklistRun, type Step } from '@sop/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Section } from '../../ui/card';
+import { Text } from '../../ui/text';
+import type { ColorName } from '../../ui/theme';
+import { CHECK_APPEARANCES, CheckResultLine } from './check-result';
+
+export function TotalRow({
+  label,
+  value,
+  color = 'text',
+}: {
+  label: string;
+  value: string | number;
+  color?: ColorName;
+}): ReactNode {
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.row}>
+      <Text color="textMuted">{label}</Text>
+      <Text variant="labelStrong" color={color} style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+interface RunTotalsProps {
+  run: ChecklistRun;
+  steps: Step[];
+  /** TotalRows that come first, for who and when. */
+  children: ReactNode;
+}
+
+/** The counts of a run, and each of its failed checks. */
+export function RunTotals({ run, steps, children }: RunTotalsProps): ReactNode {
+  const counts = countCheckResults(run, steps);
+  const doneCount = steps.filter((step) => isStepCompleted(run, step.id)).length;
+  const failedChecks = steps.flatMap((step, index) =>
+    step.checklist
+      .filter((item) => run.answers[item.id]?.result === 'failed')
+      .map((item) => ({ item, stepNumber: index + 1 })),
+  );
+  return (
+    <>
+      <Card>
+        {children}
+        <TotalRow label="Steps done" value={`${doneCount} of ${steps.length}`} />
+        {(['passed', 'failed', 'not_applicable', 'unanswered'] as const)
+          .filter((result) => counts[result] > 0)
+          .map((result) => (
+            <TotalRow
+              key={result}
+              label={`Checks ${CHECK_APPEARANCES[result].label.toLowerCase()}`}
+              value={counts[result]}
+              color={result === 'failed' ? 'danger' : 'text'}
+            />
+          ))}
+      </Card>
+      {failedChecks.length > 0 && (
+        <Section title="Failed checks">
+          <Card>
+            {failedChecks.map(({ item, stepNumber }) => (
+              <CheckResultLine key={item.id} text={item.text} result="failed" detail={`Step ${stepNumber}`} />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});

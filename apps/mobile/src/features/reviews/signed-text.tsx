@@ -1,0 +1,54 @@
+import { formatRelativeTime, type EventStamp } from '@sop/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useCurrentTime } from '../../data/use-current-time';
+import { Text } from '../../ui/text';
+import { createStyles, RADII, type ColorName } from '../../ui/theme';
+
+function formatInitials(name: string): string {
+  const initials = name.split(' ').map((word) => Array.from(word)[0] ?? '');
+  return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();
+}
+
+interface SignedTextProps {
+  event: EventStamp;
+  text: string;
+  color?: ColorName;
+}
+
+/** `text` under the name of the actor of `event` and its time. */
+export function SignedText({ event, text, color }: SignedTextProps): ReactNode {
+  const styles = useStyles();
+  const timeText = formatRelativeTime(event.time.timeMs, useCurrentTime());
+  return (
+    <View style={styles.row}>
+      <View aria-hidden style={styles.avatar}>
+        <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.2}>
+          {formatInitials(event.actor.name)}
+        </Text>
+      </View>
+      <View style={styles.texts}>
+        <Text variant="labelStrong">
+          {event.actor.name}
+          <Text variant="caption" color="textMuted">{` · ${timeText}`}</Text>
+        </Text>
+        <Text color={color}>{text}</Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', gap: 12 },
+  avatar: {
+    width: 38,
+    height: 38,
+    marginTop: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primarySubtle,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,28 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import type { ReactNode } from 'react';
+
+import { SuspensionBanner } from '../../ui/sop/suspension-banner';
+import { Text } from '../../ui/text';
+import { GuardedButton } from './guarded-button';
+import { RunFrame, type RunContext } from './run-frame';
+
+export function SuspendedPage({ context, onStop }: { context: RunContext; onStop(): void }): ReactNode {
+  const { content, revision } = context.view;
+  return (
+    <RunFrame
+      context={context}
+      title="Do not use"
+      footer={<GuardedButton variant="danger" label="Stop the run" icon={CircleStop} onPress={onStop} />}
+    >
+      <Text role="heading" variant="title">
+        {content.title}
+      </Text>
+      <SuspensionBanner revision={revision} />
+      <Text>
+        This revision was suspended after your run began, so the run can only be stopped. Leave any locks and
+        tags on, and ask your supervisor how to go on.
+      </Text>
+      <Text color="textMuted">Your answers so far go on the record.</Text>
+    </RunFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import { useRef, useState, type RefObject } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+
+/** The padding below the last line need not be on screen. */
+const END_TOLERANCE = 24;
+/** Part of the old view stays visible, so that no line is skipped. */
+const PAGE_FRACTION = 0.8;
+
+export type ScrollTrackingProps = ScrollViewProps & { ref: RefObject<ScrollView | null> };
+
+interface ScrollEnd {
+  scrollProps: ScrollTrackingProps;
+  /** True once the end of the content has been on screen. */
+  hasReachedEnd: boolean;
+  scrollDown(): void;
+}
+
+export function useScrollEnd(): ScrollEnd {
+  const ref = useRef<ScrollView>(null);
+  const offsetRef = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [hasScrolledToEnd, setHasScrolledToEnd] = useState(false);
+  const isEndVisibleAt = (offset: number): boolean =>
+    offset + viewportHeight >= contentHeight - END_TOLERANCE;
+
+  return {
+    scrollProps: {
+      ref,
+      scrollEventThrottle: 16,
+      onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
+      onContentSizeChange: (_width, height) => setContentHeight(height),
+      onScroll({ nativeEvent }) {
+        offsetRef.current = nativeEvent.contentOffset.y;
+        if (isEndVisibleAt(offsetRef.current)) setHasScrolledToEnd(true);
+      },
+    },
+    hasReachedEnd: hasScrolledToEnd || viewportHeight === 0 || isEndVisibleAt(0),
+    scrollDown: () => ref.current?.scrollTo({ y: offsetRef.current + viewportHeight * PAGE_FRACTION }),
+  };
+}
