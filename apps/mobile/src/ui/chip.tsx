@@ -8,7 +8,8 @@ import { createStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from './theme';
 import { Touchable } from './touchable';
 
 interface ChipProps {
-  label: string;
+  /** A chip with only an icon needs `accessibilityLabel` instead. */
+  label?: string;
   onPress(): void;
   /** "radio" is one of several, "checkbox" turns on and off, and "button" opens something. */
   role?: 'button' | 'radio' | 'checkbox';
@@ -50,9 +51,11 @@ export function Chip({
       >
         {leading}
         {icon && <Icon icon={icon} size={16} color={color} />}
-        <Text variant="label" color={color} style={styles.label}>
-          {label}
-        </Text>
+        {label === undefined ? null : (
+          <Text variant="label" color={color} style={styles.label}>
+            {label}
+          </Text>
+        )}
         {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
       </View>
     </Touchable>

@@ -45,6 +45,8 @@ export function navigateBack(): void {
 
 interface ScreenHeaderProps {
   title?: string;
+  /** Shown in the title's position. */
+  badge?: ReactNode;
   /** "close" suits a task that the user leaves, such as a run or the camera. */
   backKind?: 'back' | 'close';
   onBack?(): void;
@@ -54,6 +56,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  badge,
   backKind = 'back',
   onBack = navigateBack,
   children,
@@ -67,6 +70,7 @@ export function ScreenHeader({
         onPress={onBack}
       />
       <View style={styles.body}>
+        {badge}
         {title ? (
           <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {title}

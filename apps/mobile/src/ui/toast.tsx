@@ -46,7 +46,14 @@ export function ToastHost(): ReactNode {
           borderWidth: 1,
           borderColor: colors.border,
         },
-        titleStyle: { ...TYPOGRAPHY.label, fontWeight: 'normal', color: colors.text },
+        titleStyle: { ...TYPOGRAPHY.label, flex: 1, fontWeight: 'normal', color: colors.text },
+        textContainerStyle: {
+          flexDirection: 'row',
+          flexWrap: 'wrap',
+          alignItems: 'center',
+          justifyContent: 'space-between',
+        },
+        buttonsStyle: { marginTop: -8, marginBottom: -8, marginRight: -8 },
         actionButtonStyle: {
           minHeight: MIN_TOUCH_SIZE,
           justifyContent: 'center',

@@ -4,7 +4,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
-import { useClientQuery, useWorkspace } from '../../data/use-client-query';
+import { useClient } from '../../data/client-provider';
+import { useAction } from '../../data/use-action';
+import { useWorkspace } from '../../data/use-client-query';
 import { Chip, ChipScroller } from '../../ui/chip';
 import type { Choice } from '../../ui/dialogs/choice-list';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
@@ -35,25 +37,27 @@ const STATUS_FILTERS: StatusFilter[] = [
 
 interface FilterChipProps<Value> {
   name: string;
-  choices: Choice<Value>[];
-  emptyMessage?: string;
   value: Value | null;
+  valueLabel: string | null;
+  /** Called when the chip is pressed, so that the Library does not wait for it. */
+  listChoices(): Choice<Value>[] | Promise<Choice<Value>[]>;
+  emptyMessage?: string;
   onChange(value: Value | null): void;
 }
 
 function FilterChip<Value>({
   name,
-  choices,
-  emptyMessage,
   value,
+  valueLabel,
+  listChoices,
+  emptyMessage,
   onChange,
 }: FilterChipProps<Value>): ReactNode {
   const dialogs = useDialogs();
-  // A category or tag can be removed while it is selected.
-  const selectedLabel =
-    value === null ? null : (choices.find((choice) => choice.value === value)?.label ?? 'Removed');
+  const { runAction } = useAction();
 
   async function chooseValue(): Promise<void> {
+    const choices = await listChoices();
     const allChoices: Choice<Value | null>[] = [
       { value: null, label: `Any ${name.toLowerCase()}` },
       ...choices,
@@ -68,11 +72,11 @@ function FilterChip<Value>({
 
   return (
     <Chip
-      label={selectedLabel ?? name}
-      accessibilityLabel={selectedLabel ? `${name}: ${selectedLabel}` : name}
+      label={valueLabel ?? name}
+      accessibilityLabel={valueLabel ? `${name}: ${valueLabel}` : name}
       trailingIcon={ChevronDown}
       isSelected={value !== null}
-      onPress={() => void chooseValue()}
+      onPress={() => runAction(chooseValue)}
     />
   );
 }
@@ -85,7 +89,8 @@ interface FilterChipsProps {
 
 export function FilterChips({ sopCount, filters, onChange }: FilterChipsProps): ReactNode {
   const { categories } = useWorkspace();
-  const { data: tags = [] } = useClientQuery(['tags'], listTags);
+  const client = useClient();
+  const categoryName = categories.find(({ id }) => id === filters.categoryId)?.name ?? 'Removed category';
   return (
     <ChipScroller>
       <Chip
@@ -93,36 +98,41 @@ export function FilterChips({ sopCount, filters, onChange }: FilterChipsProps): 
         isSelected={!Object.values(filters).some(Boolean)}
         onPress={() => onChange(NO_FILTERS)}
       />
+      <Chip
+        role="checkbox"
+        accessibilityLabel="Favourites"
+        icon={Star}
+        isSelected={filters.isFavouriteOnly}
+        onPress={() => onChange({ ...filters, isFavouriteOnly: !filters.isFavouriteOnly })}
+      />
       <FilterChip
         name="Status"
-        choices={STATUS_FILTERS.map((status) => ({
-          value: status,
-          label: STATUS_LABELS[status],
-          icon: STATUS_APPEARANCES[status].icon,
-        }))}
+        valueLabel={filters.status && STATUS_LABELS[filters.status]}
+        listChoices={() =>
+          STATUS_FILTERS.map((status) => ({
+            value: status,
+            label: STATUS_LABELS[status],
+            icon: STATUS_APPEARANCES[status].icon,
+          }))
+        }
         value={filters.status}
         onChange={(status) => onChange({ ...filters, status })}
       />
       <FilterChip
         name="Category"
-        choices={categories.map(({ id, name }) => ({ value: id, label: name }))}
+        valueLabel={filters.categoryId && categoryName}
+        listChoices={() => categories.map(({ id, name }) => ({ value: id, label: name }))}
         emptyMessage="There are no categories yet. Add them in Settings."
         value={filters.categoryId}
         onChange={(categoryId) => onChange({ ...filters, categoryId })}
       />
       <FilterChip
         name="Tag"
-        choices={tags.map((tag) => ({ value: tag, label: tag }))}
+        valueLabel={filters.tag}
+        listChoices={async () => (await listTags(client)).map((tag) => ({ value: tag, label: tag }))}
         emptyMessage="There are no tags yet. Add them under Details when you edit a procedure."
         value={filters.tag}
         onChange={(tag) => onChange({ ...filters, tag })}
-      />
-      <Chip
-        role="checkbox"
-        label="Favourites"
-        icon={Star}
-        isSelected={filters.isFavouriteOnly}
-        onPress={() => onChange({ ...filters, isFavouriteOnly: !filters.isFavouriteOnly })}
       />
     </ChipScroller>
   );

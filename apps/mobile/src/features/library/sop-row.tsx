@@ -27,11 +27,7 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
     row.approvedRevisionNumber !== null && row.approvedRevisionNumber !== row.revisionNumber;
   const isOlderApprovalInUse =
     hasOlderApproval && !row.isSuspended && row.status !== 'archived' && row.deletedAtMs === null;
-  const revisionTexts = [
-    `Rev ${row.revisionNumber}`,
-    isOlderApprovalInUse && `Rev ${row.approvedRevisionNumber} in use`,
-    timeText,
-  ];
+  const inUseText = isOlderApprovalInUse ? ` · Rev ${row.approvedRevisionNumber} in use` : '';
 
   return (
     <Touchable onPress={() => router.navigate(routes.detail(row.sopId))} style={styles.row}>
@@ -51,6 +47,9 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
             {row.code ? ' · ' : ''}
             {categoryName ?? DOCUMENT_TYPE_LABELS[row.documentType]}
           </Text>
+          <Text variant="caption" color="textMuted">
+            {timeText}
+          </Text>
           {row.isFavourite && (
             <View role="img" aria-label="Favourite">
               <Icon icon={Star} size={15} color="primary" isFilled />
@@ -63,7 +62,7 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
         <View style={styles.statusLine}>
           <StatusBadge status={row.status} />
           <Text variant="caption" color="textMuted">
-            {revisionTexts.filter(Boolean).join(' · ')}
+            {`Rev ${row.revisionNumber}${inUseText}`}
           </Text>
         </View>
         {hasOlderApproval && row.isSuspended && (

@@ -49,7 +49,8 @@ function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinish
         </>
       }
     >
-      <ScreenHeader>
+      {/* A status that forbids use stays in view while the steps scroll. */}
+      <ScreenHeader badge={status !== 'approved' && <StatusBadge status={status} />}>
         <IconButton icon={History} label="History" onPress={() => router.navigate(routes.history(sopId))} />
         <IconButton
           icon={Share}
@@ -70,7 +71,7 @@ function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinish
               isLarge
               reference={formatRevisionReference(content.code, revision.number)}
               title={formatTitle(content)}
-              badge={<StatusBadge status={status} />}
+              badge={status === 'approved' && <StatusBadge status={status} />}
             />
             <RevisionBanners view={view} />
           </View>

@@ -105,7 +105,12 @@ function SheetHandle(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   scrim: { backgroundColor: SCRIM_COLOR },
-  sheet: { borderTopLeftRadius: 28, borderTopRightRadius: 28, backgroundColor: colors.background },
+  sheet: {
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    boxShadow: `0 0 0 1px ${colors.border}`,
+    backgroundColor: colors.background,
+  },
   handle: {
     alignSelf: 'center',
     width: 40,

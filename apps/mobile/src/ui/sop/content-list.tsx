@@ -19,7 +19,13 @@ import { SafetyNoteCard } from './safety-note-card';
 import { StepCard } from './step-card';
 
 /** What a person must know before the first step: PPE, the notes for the whole SOP and the energy sources. */
-export function SafetyOverview({ content }: { content: SopContent }): ReactNode {
+export function SafetyOverview({
+  content,
+  children,
+}: {
+  content: SopContent;
+  children?: ReactNode;
+}): ReactNode {
   return (
     <>
       <Section title="Required PPE">
@@ -28,6 +34,7 @@ export function SafetyOverview({ content }: { content: SopContent }): ReactNode 
       {listGeneralSafetyNotes(content).map((note) => (
         <SafetyNoteCard key={note.id} note={note} />
       ))}
+      {children}
       {content.energySources.length > 0 && (
         <Section title="Energy sources">
           {content.energySources.map((source) => (
@@ -70,14 +77,15 @@ export function ContentList({ content, header, footer }: ContentListProps): Reac
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {equipment || purpose || scope ? (
-            <Card>
-              <LabelledValue label="Equipment" value={equipment} />
-              <LabelledValue label="Purpose" value={purpose} />
-              <LabelledValue label="Scope" value={scope} />
-            </Card>
-          ) : null}
-          <SafetyOverview content={content} />
+          <SafetyOverview content={content}>
+            {equipment || purpose || scope ? (
+              <Card>
+                <LabelledValue label="Equipment" value={equipment} />
+                <LabelledValue label="Purpose" value={purpose} />
+                <LabelledValue label="Scope" value={scope} />
+              </Card>
+            ) : null}
+          </SafetyOverview>
           <Section title="Steps" detail={formatStepCounts(content)}>
             {steps.length === 0 && <Text color="textMuted">No steps yet</Text>}
           </Section>
