@@ -1,17 +1,47 @@
 import { z } from 'zod';
 
-import { categorySchema, type Category, type SopContent } from './content/schema';
+import { MAX_NAME_LENGTH } from './content/limits';
+import { categorySchema, idSchema, type Category, type SopContent } from './content/schema';
 
 export const roleSchema = z.enum(['reader', 'author', 'approver', 'owner']);
 export type Role = z.infer<typeof roleSchema>;
 
 export type WorkspaceMode = 'solo' | 'team';
 
-export interface Member {
-  id: string;
-  /** Empty until the user has been asked for it. */
-  displayName: string;
-  roles: Role[];
+export const rolesSchema = z.array(roleSchema).min(1).max(roleSchema.options.length);
+
+/** The name of a person, a workspace or a category: one line without control characters. */
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(MAX_NAME_LENGTH)
+  .regex(/^\P{Cc}*$/u);
+
+/** In a solo workspace, `displayName` is empty until the user has been asked for it. */
+export const memberSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  roles: rolesSchema,
+  joinedAtMs: z.number(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+/** The roles that grant each permission, besides "owner", which grants all. Every member may read and run approved revisions. */
+const PERMISSION_ROLES = {
+  readDrafts: ['author', 'approver'],
+  comment: ['author', 'approver'],
+  editDrafts: ['author'],
+  /** Approve, return, suspend, reinstate, archive and share by link. */
+  approve: ['approver'],
+  /** Members, invites, the workspace's name and categories, and deleting an SOP that has an approved revision. */
+  manageWorkspace: [],
+} satisfies Record<string, Role[]>;
+
+export type Permission = keyof typeof PERMISSION_ROLES;
+
+export function hasPermission({ roles }: Pick<Member, 'roles'>, permission: Permission): boolean {
+  return roles.includes('owner') || PERMISSION_ROLES[permission].some((role) => roles.includes(role));
 }
 
 /** The editable part of a workspace, stored as a field map. */
