@@ -36,3 +36,32 @@ export interface ClientDependencies {
   /** Returns the digest as lowercase hexadecimal. */
   computeSha256(bytes: Uint8Array): Promise<string>;
 }
+
+/** The keychain. A secret stays on this device, and is readable while the device is locked. */
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
+
+export interface HttpRequest {
+  method: string;
+  headers: Record<string, string>;
+  body?: string | Uint8Array<ArrayBuffer>;
+  signal: AbortSignal;
+}
+
+export interface HttpResponse {
+  status: number;
+  text(): Promise<string>;
+  arrayBuffer(): Promise<ArrayBuffer>;
+}
+
+/** What a device needs to hold several workspaces and to reach a server. */
+export interface SessionDependencies extends Omit<ClientDependencies, 'sqlConnection'> {
+  /** Returns the connection to the database `name`, which consists of letters, digits and hyphens. The same name gives the same connection. */
+  openSqlConnection(name: string): SqlConnection;
+  secretStore: SecretStore;
+  /** The standard `fetch`: it decompresses responses, and rejects only when there is no response. */
+  fetch(url: string, request: HttpRequest): Promise<HttpResponse>;
+}

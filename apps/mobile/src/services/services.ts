@@ -1,4 +1,4 @@
-import type { ClientDependencies } from '@sop/client';
+import type { SessionDependencies } from '@sop/client';
 import type { ExportFonts, PageLayout } from '@sop/documents/export';
 import type { PaperSize } from '@sop/domain';
 import type { ComponentType, Ref } from 'react';
@@ -21,8 +21,16 @@ export interface CameraViewProps {
   onError(error: Error): void;
 }
 
+export interface QrScannerProps {
+  style: StyleProp<ViewStyle>;
+  /** Called with a QR code's text, repeatedly while the code is in view. */
+  onScan(text: string): void;
+  onError(error: Error): void;
+}
+
 export interface Camera {
   View: ComponentType<CameraViewProps>;
+  QrScanner: ComponentType<QrScannerProps>;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
 }
@@ -65,6 +73,8 @@ export interface Printer {
 export interface Sharing {
   /** Opens the system share sheet. Resolves when the user cancels, too. */
   shareFile(file: ExportedFile): Promise<void>;
+  /** Opens the system share sheet with `text`, such as a link. Resolves when the user cancels, too. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface Network {
@@ -85,7 +95,7 @@ export interface Device {
 }
 
 /** Everything outside the app's own code. An entry point creates it and passes it to `registerApp`. */
-export interface Services extends ClientDependencies {
+export interface Services extends SessionDependencies {
   camera: Camera;
   gallery: Gallery;
   imageEncoder: ImageEncoder;
@@ -93,4 +103,6 @@ export interface Services extends ClientDependencies {
   sharing: Sharing;
   network: Network;
   device: Device;
+  /** The server address that the sign-in form starts with, or an empty string. */
+  defaultServerUrl: string;
 }
