@@ -1,9 +1,15 @@
+import { z } from 'zod';
+
 /** An instant with the zone of the device that recorded it, so that it prints the same everywhere. */
 export interface ZonedTime {
   timeMs: number;
   /** Minutes east of UTC at `timeMs`. */
   utcOffsetMinutes: number;
 }
+
+/** The end of the year 9999. A later time cannot be printed. */
+export const MAX_TIME_MS = Date.UTC(10_000, 0, 1) - 1;
+export const timeMsSchema = z.int().min(0).max(MAX_TIME_MS);
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;

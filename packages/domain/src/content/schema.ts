@@ -80,7 +80,7 @@ export type PpeItem = z.infer<typeof ppeItemSchema>;
 
 const safetyNoteSchema = z.object({
   id: idSchema,
-  level: z.enum(SAFETY_LEVELS),
+  level: z.enum(SAFETY_LEVELS).default('warning'),
   text: z.string().default(''),
   /** Null when the note applies to the whole SOP. */
   stepId: idSchema.nullable().default(null),
@@ -89,9 +89,9 @@ export type SafetyNote = z.infer<typeof safetyNoteSchema>;
 
 const energySourceSchema = z.object({
   id: idSchema,
-  type: z.enum(ENERGY_TYPES),
+  type: z.enum(ENERGY_TYPES).default('other'),
   /** The 2 of "E-2". It is stored because steps and tags on the machine refer to it. */
-  labelNumber: z.int().positive(),
+  labelNumber: z.int().positive().default(1),
   magnitude: z.string().default(''),
   isolationPoint: z.string().default(''),
   method: z.string().default(''),
@@ -102,7 +102,7 @@ export type EnergySource = z.infer<typeof energySourceSchema>;
 
 const referenceSchema = z.object({
   id: idSchema,
-  kind: z.enum(['photo', 'link', 'document']),
+  kind: z.enum(['photo', 'link', 'document']).default('document'),
   /** The photo's caption, the link's label or the document's title. */
   title: z.string().default(''),
   url: z.string().default(''),
@@ -111,19 +111,20 @@ const referenceSchema = z.object({
 export type Reference = z.infer<typeof referenceSchema>;
 
 /** The id survives a rename; the name is the one that the category had when the content was read. */
-export const categorySchema = z.object({ id: idSchema, name: z.string() });
+export const categorySchema = z.object({ id: idSchema, name: z.string().default('') });
 export type Category = z.infer<typeof categorySchema>;
 
 /** Marks a field whose text came from speech and that the author has not confirmed. */
 const unconfirmedDictationSchema = z.object({
   id: idSchema,
-  fieldPath: z.string(),
+  fieldPath: z.string().default(''),
   voiceCaptureId: idSchema.nullable().default(null),
 });
 
 /**
  * The shape of an SOP's content. It has no length rules, because a draft must be storable in any
- * unfinished state; `validateSubmission` holds those.
+ * unfinished state; `validateSubmission` holds those. Every field has a default, so that any subset of
+ * a draft's fields is readable too.
  */
 export const sopContentSchema = z.object({
   title: z.string().default(''),

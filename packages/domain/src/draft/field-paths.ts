@@ -1,4 +1,13 @@
-import { isJsonEqual, REMOVED_FIELD_NAME, type FieldChanges, type FieldMap } from './field-map';
+import type { ZodType } from 'zod';
+
+import { idSchema } from '../content/schema';
+import {
+  getRemovedItemPrefix,
+  isJsonEqual,
+  REMOVED_FIELD_NAME,
+  type FieldChanges,
+  type FieldMap,
+} from './field-map';
 
 /**
  * The lists whose items are stored field by field, each with the name of the field that holds its order.
@@ -14,6 +23,8 @@ const ORDER_FIELD_NAMES = new Map([
   ['unconfirmedDictations', 'unconfirmedDictationOrder'],
   ['categories', 'categoryOrder'],
 ]);
+
+const MAX_PATH_LENGTH = 200;
 
 type Values = Record<string, unknown>;
 type ListItem = Values & { id: string };
@@ -101,7 +112,10 @@ function assembleNode({ values, lists }: FieldNode): Values {
   for (const [name, items] of lists) {
     const order = values[ORDER_FIELD_NAMES.get(name) ?? ''];
     // Items that the order omits follow it, sorted by id, so that every device shows the same sequence.
-    const ids = new Set([...(Array.isArray(order) ? order.map(String) : []), ...[...items.keys()].sort()]);
+    const ids = new Set([
+      ...(Array.isArray(order) ? order.filter((id) => typeof id === 'string') : []),
+      ...[...items.keys()].sort(),
+    ]);
     values[name] = [...ids]
       .flatMap((id) => items.get(id) ?? [])
       .filter((item) => item.values[REMOVED_FIELD_NAME] !== true)
@@ -115,4 +129,38 @@ export function assembleFields(fields: FieldMap): unknown {
   const root = createNode({});
   for (const [path, field] of Object.entries(fields)) insertField(root, path.split('.'), field.value);
   return assembleNode(root);
+}
+
+function isValidPath(segments: string[]): boolean {
+  const [name = '', itemId, ...itemSegments] = segments;
+  if (itemId !== undefined)
+    return ORDER_FIELD_NAMES.has(name) && idSchema.safeParse(itemId).success && isValidPath(itemSegments);
+  return (
+    /^[a-z][A-Za-z]{0,40}$/.test(name) &&
+    name !== 'id' &&
+    !ORDER_FIELD_NAMES.has(name) &&
+    !(name in Object.prototype)
+  );
+}
+
+/**
+ * Returns true when each of `fields` is valid by itself, under a removed item too. Any merge of valid
+ * fields can then be parsed by `schema`.
+ */
+export function areFieldsValid(fields: FieldMap, schema: ZodType): boolean {
+  const entries = Object.entries(fields);
+  if (
+    !entries.every(
+      ([path, { value }]) =>
+        value !== undefined && path.length <= MAX_PATH_LENGTH && isValidPath(path.split('.')),
+    )
+  )
+    return false;
+  const valueFields = Object.fromEntries(entries.filter(([path]) => getRemovedItemPrefix(path) === null));
+  return schema.safeParse(assembleFields(valueFields)).success;
+}
+
+/** Returns the values of `fields` as changes. */
+export function getFieldValues(fields: FieldMap): FieldChanges {
+  return Object.fromEntries(Object.entries(fields).map(([path, field]) => [path, field.value]));
 }

@@ -1,5 +1,12 @@
 import { compareEvents, type WorkflowEvent, type WorkflowEventOf } from './events';
-import { findReview, findRevision, type ReviewDecision, type Revision, type SopState } from './sop-state';
+import {
+  findReview,
+  findRevision,
+  type ReviewDecision,
+  type Revision,
+  type SopState,
+  type UnsyncedDecision,
+} from './sop-state';
 
 function startRevision(state: SopState, start: Revision['start']): void {
   const previousRevisionId = start.kind === 'revisionStarted' ? start.previousRevisionId : null;
@@ -99,8 +106,17 @@ function applyEvent(state: SopState, event: WorkflowEvent): void {
   }
 }
 
-/** Derives the state from `events` in any order. It never fails: an event whose target is unknown has no effect. */
-export function deriveSopState(events: WorkflowEvent[]): SopState {
+function isDecision(event: WorkflowEvent): event is UnsyncedDecision {
+  return (
+    event.kind === 'reviewApproved' || event.kind === 'reviewReturned' || event.kind === 'revisionReinstated'
+  );
+}
+
+/**
+ * Derives the state from `events` in any order. It never fails: an event whose target is unknown has no
+ * effect. `unsyncedEvents`, which the server has not accepted, come last, and their decisions do not count.
+ */
+export function deriveSopState(events: WorkflowEvent[], unsyncedEvents: WorkflowEvent[] = []): SopState {
   const state: SopState = {
     revisions: [],
     approvedRevision: null,
@@ -108,8 +124,13 @@ export function deriveSopState(events: WorkflowEvent[]): SopState {
     archival: null,
     deletion: null,
     isPurged: false,
+    unsyncedDecisions: [],
   };
   for (const event of [...events].sort(compareEvents)) applyEvent(state, event);
+  for (const event of [...unsyncedEvents].sort(compareEvents)) {
+    if (isDecision(event)) state.unsyncedDecisions.push(event);
+    else applyEvent(state, event);
+  }
   state.openRevision = state.revisions.filter(isOpen).at(-1) ?? null;
   return state;
 }

@@ -2,15 +2,21 @@ import { z } from 'zod';
 
 import { idSchema } from '../content/schema';
 import { runResultSchema } from '../run/schema';
+import { timeMsSchema } from '../time';
 
 const eventStampSchema = z.object({
   id: idSchema,
   sopId: idSchema,
   actor: z.object({ memberId: idSchema, name: z.string() }),
   /** The device's clock, which records print. */
-  time: z.object({ timeMs: z.number(), utcOffsetMinutes: z.number() }),
-  /** The sort key. It exceeds that of every event that the device held for this SOP, whatever its clock said. */
-  timestampMs: z.number(),
+  time: z.object({ timeMs: timeMsSchema, utcOffsetMinutes: z.int().min(-1440).max(1440) }),
+  /**
+   * The sort key. It exceeds that of every earlier event of the SOP, whatever the clock said. The server
+   * raises it where needed, so that the order of a team's events is the order in which they were validated.
+   */
+  timestampMs: z.int().min(0),
+  /** The server's clock when it accepted the event. Absent in a solo workspace, and until then. */
+  receivedAtMs: z.number().optional(),
 });
 export type EventStamp = z.infer<typeof eventStampSchema>;
 
@@ -22,14 +28,15 @@ const submissionHeaderSchema = eventStampSchema.extend({
   changeSummary: z.string(),
   /** Null when any approver may decide. */
   approverId: idSchema.nullable(),
+  /** In a team, everyone who edited the draft since the previous approval. The server adds it. */
+  editorNames: z.array(z.string()).optional(),
 });
 
-export const workflowEventSchema = z.discriminatedUnion('kind', [
+const eventSchemasWithoutContent = [
   // The id of these two events is the id of the revision that they start.
   eventStampSchema.extend({ kind: z.literal('sopCreated') }),
   eventStampSchema.extend({ kind: z.literal('revisionStarted'), previousRevisionId: idSchema }),
   eventStampSchema.extend({ kind: z.literal('revisionDiscarded'), revisionId: idSchema }),
-  submissionHeaderSchema,
   eventStampSchema.extend({ kind: z.literal('reviewWithdrawn'), submissionId: idSchema }),
   eventStampSchema.extend({
     kind: z.literal('reviewApproved'),
@@ -50,6 +57,11 @@ export const workflowEventSchema = z.discriminatedUnion('kind', [
   eventStampSchema.extend({ kind: z.literal('sopDeleted') }),
   eventStampSchema.extend({ kind: z.literal('sopRestored') }),
   eventStampSchema.extend({ kind: z.literal('sopPurged'), code: z.string(), title: z.string() }),
+] as const;
+
+export const workflowEventSchema = z.discriminatedUnion('kind', [
+  ...eventSchemasWithoutContent,
+  submissionHeaderSchema,
 ]);
 export type WorkflowEvent = z.infer<typeof workflowEventSchema>;
 
@@ -70,18 +82,52 @@ export type RunEvent = z.infer<typeof runEventSchema>;
 
 export type WorkflowEventOf<Kind extends WorkflowEvent['kind']> = Extract<WorkflowEvent, { kind: Kind }>;
 
-/** A complete event, as it is validated and stored. */
-export type SopEvent =
-  | Exclude<WorkflowEvent, { kind: 'reviewSubmitted' }>
-  | (WorkflowEventOf<'reviewSubmitted'> & { contentJson: string })
-  | CommentEvent
-  | RunEvent;
+export const conflictEventSchema = eventStampSchema.extend({
+  kind: z.literal('conflictLogged'),
+  /** The latest revision when the conflict was found. */
+  revisionId: idSchema,
+  fieldPath: z.string(),
+  losingValue: z.unknown(),
+  cause: z.enum(['concurrent_edit', 'item_removed', 'code_taken']),
+});
+export type ConflictEvent = z.infer<typeof conflictEventSchema>;
+
+/** A complete event, as it is validated and sent. */
+export const sopEventSchema = z.discriminatedUnion('kind', [
+  ...eventSchemasWithoutContent,
+  submissionHeaderSchema.extend({ contentJson: z.string() }),
+  commentEventSchema,
+  runEventSchema,
+  conflictEventSchema,
+]);
+export type SopEvent = z.infer<typeof sopEventSchema>;
 
 type WithoutStamp<Event> = Event extends unknown ? Omit<Event, keyof EventStamp> : never;
 export type EventPayload = WithoutStamp<SopEvent>;
 
-export function isWorkflowEvent(event: SopEvent): event is Exclude<SopEvent, CommentEvent | RunEvent> {
-  return event.kind !== 'commentAdded' && event.kind !== 'checklistRunEnded';
+export function isWorkflowEvent(
+  event: SopEvent,
+): event is Exclude<SopEvent, CommentEvent | RunEvent | ConflictEvent> {
+  return (
+    event.kind !== 'commentAdded' && event.kind !== 'checklistRunEnded' && event.kind !== 'conflictLogged'
+  );
+}
+
+/** Returns the two columns that store `event`, on a device and on the server. */
+export function serializeEvent(event: SopEvent): { eventJson: string; contentJson: string | null } {
+  if (event.kind !== 'reviewSubmitted') return { eventJson: JSON.stringify(event), contentJson: null };
+  const { contentJson, ...header } = event;
+  return { eventJson: JSON.stringify(header), contentJson };
+}
+
+export function parseStoredEvent({
+  eventJson,
+  contentJson,
+}: {
+  eventJson: string;
+  contentJson: string | null;
+}): SopEvent {
+  return sopEventSchema.parse({ ...JSON.parse(eventJson), contentJson });
 }
 
 export function compareEvents(left: EventStamp, right: EventStamp): number {

@@ -27,6 +27,8 @@ export interface Revision {
   discard: WorkflowEventOf<'revisionDiscarded'> | null;
 }
 
+export type UnsyncedDecision = WorkflowEventOf<'reviewApproved' | 'reviewReturned' | 'revisionReinstated'>;
+
 export interface SopState {
   /** Oldest first, discarded revisions included. */
   revisions: Revision[];
@@ -37,6 +39,8 @@ export interface SopState {
   archival: WorkflowEventOf<'sopArchived'> | null;
   deletion: WorkflowEventOf<'sopDeleted'> | null;
   isPurged: boolean;
+  /** This device's decisions that the server has not accepted. They have no effect on the rest of the state. */
+  unsyncedDecisions: UnsyncedDecision[];
 }
 
 export function findRevision(state: Pick<SopState, 'revisions'>, revisionId: string | null): Revision | null {
@@ -58,6 +62,13 @@ export function findReview(
 export function findContentReview(revision: Revision): Review | null {
   if (revision.state === 'draft' || revision.state === 'returned') return null;
   return revision.reviews.find((review) => review.state === 'approved') ?? revision.reviews.at(-1) ?? null;
+}
+
+/** Returns the unsynced decision on the submission or suspension with `targetId`. */
+export function findUnsyncedDecision(state: SopState, targetId: string): UnsyncedDecision | null {
+  const getTargetId = (decision: UnsyncedDecision): string =>
+    decision.kind === 'revisionReinstated' ? decision.suspensionId : decision.submissionId;
+  return state.unsyncedDecisions.find((decision) => getTargetId(decision) === targetId) ?? null;
 }
 
 /** Returns true when the SOP is neither archived, in Trash nor purged. */

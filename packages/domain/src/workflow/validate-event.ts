@@ -1,46 +1,56 @@
+import { ZodError } from 'zod';
+
 import { computeContentHash, parseContentJson } from '../content/content-hash';
+import { normalizeContent } from '../content/normalize';
 import { validateSubmission } from '../content/validate-submission';
-import type { Member, Role, WorkspaceMode } from '../workspace';
+import { hasPermission, type Member, type Permission, type WorkspaceMode } from '../workspace';
 import type { SopEvent } from './events';
-import { findReview, findRevision, isSopActive, type SopState } from './sop-state';
+import { findReview, findRevision, findUnsyncedDecision, isSopActive, type SopState } from './sop-state';
 
-export type EventRejection =
-  | 'role_missing'
-  | 'name_missing'
-  | 'sop_inactive'
-  | 'target_not_current'
-  | 'review_pending'
-  | 'content_invalid'
-  | 'content_hash_mismatch'
-  | 'text_missing'
-  | 'self_approval';
+export const EVENT_REJECTIONS = [
+  'role_missing',
+  'name_missing',
+  'sop_inactive',
+  'target_not_current',
+  'review_pending',
+  'decision_unsynced',
+  'content_invalid',
+  'content_hash_mismatch',
+  'text_missing',
+  'self_approval',
+] as const;
+export type EventRejection = (typeof EVENT_REJECTIONS)[number];
 
-export interface ActingMember extends Member {
+export interface ActingMember extends Pick<Member, 'id' | 'roles'> {
   workspaceMode: WorkspaceMode;
 }
 
 type EventOf<Kind extends SopEvent['kind']> = Extract<SopEvent, { kind: Kind }>;
 
-/** An owner may create every event. */
-const PERMITTED_ROLES: Record<SopEvent['kind'], Role[]> = {
-  sopCreated: ['author'],
-  revisionStarted: ['author'],
-  revisionDiscarded: ['author'],
-  reviewSubmitted: ['author'],
-  reviewWithdrawn: ['author'],
-  draftReopened: ['author'],
-  reviewApproved: ['approver'],
-  reviewReturned: ['approver'],
-  revisionSuspended: ['approver'],
-  revisionReinstated: ['approver'],
-  sopArchived: ['approver'],
-  sopUnarchived: ['approver'],
-  sopDeleted: ['author'],
-  sopRestored: ['author'],
-  sopPurged: [],
-  commentAdded: ['author', 'approver'],
-  checklistRunEnded: ['reader', 'author', 'approver'],
+/** Null marks an event that every member may create. */
+const REQUIRED_PERMISSIONS: Record<SopEvent['kind'], Permission | null> = {
+  sopCreated: 'editDrafts',
+  revisionStarted: 'editDrafts',
+  revisionDiscarded: 'editDrafts',
+  reviewSubmitted: 'editDrafts',
+  reviewWithdrawn: 'editDrafts',
+  draftReopened: 'editDrafts',
+  reviewApproved: 'approve',
+  reviewReturned: 'approve',
+  revisionSuspended: 'approve',
+  revisionReinstated: 'approve',
+  sopArchived: 'approve',
+  sopUnarchived: 'approve',
+  sopDeleted: 'editDrafts',
+  sopRestored: 'editDrafts',
+  sopPurged: 'manageWorkspace',
+  commentAdded: 'comment',
+  conflictLogged: 'manageWorkspace',
+  checklistRunEnded: null,
 };
+
+/** In a team, only the server creates these. */
+const SERVER_EVENT_KINDS = new Set<SopEvent['kind']>(['sopPurged', 'conflictLogged']);
 
 /** The events whose actor's name a record prints. */
 const SIGNED_EVENT_KINDS = new Set<SopEvent['kind']>([
@@ -53,10 +63,16 @@ const SIGNED_EVENT_KINDS = new Set<SopEvent['kind']>([
   'checklistRunEnded',
 ]);
 
-function hasPermittedRole(state: SopState, event: SopEvent, member: Member): boolean {
-  if (member.roles.includes('owner')) return true;
-  if ((event.kind === 'sopDeleted' || event.kind === 'sopRestored') && state.approvedRevision) return false;
-  return PERMITTED_ROLES[event.kind].some((role) => member.roles.includes(role));
+/** An author may delete and restore only an SOP that was never approved. */
+export function canDeleteSop(state: SopState, member: Pick<Member, 'roles'>): boolean {
+  return hasPermission(member, state.approvedRevision ? 'manageWorkspace' : 'editDrafts');
+}
+
+function hasPermittedRole(state: SopState, event: SopEvent, member: ActingMember): boolean {
+  if (member.workspaceMode === 'team' && SERVER_EVENT_KINDS.has(event.kind)) return false;
+  if (event.kind === 'sopDeleted' || event.kind === 'sopRestored') return canDeleteSop(state, member);
+  const permission = REQUIRED_PERMISSIONS[event.kind];
+  return permission === null || hasPermission(member, permission);
 }
 
 function requireCurrent(isCurrent: boolean): EventRejection | null {
@@ -68,8 +84,18 @@ function requireText(text: string): EventRejection | null {
 }
 
 function requirePendingReview(state: SopState, submissionId: string): EventRejection | null {
+  if (findUnsyncedDecision(state, submissionId)) return 'decision_unsynced';
   const target = findReview(state, submissionId);
   return requireCurrent(target?.review.state === 'pending' && target.revision.state === 'in_review');
+}
+
+function isSubmittableJson(contentJson: string): boolean {
+  try {
+    return validateSubmission(normalizeContent(parseContentJson(contentJson))).length === 0;
+  } catch (error) {
+    if (error instanceof SyntaxError || error instanceof ZodError) return false;
+    throw error;
+  }
 }
 
 function validateSubmissionEvent(
@@ -80,7 +106,7 @@ function validateSubmissionEvent(
   if (openRevision.state === 'in_review') return 'review_pending';
   if (openRevision.state !== 'draft') return 'target_not_current';
   if (computeContentHash(event.contentJson) !== event.contentHash) return 'content_hash_mismatch';
-  if (validateSubmission(parseContentJson(event.contentJson)).length > 0) return 'content_invalid';
+  if (!isSubmittableJson(event.contentJson)) return 'content_invalid';
   return openRevision.number > 1 ? requireText(event.changeSummary) : null;
 }
 
@@ -152,6 +178,7 @@ function validateTransition(state: SopState, event: SopEvent, member: ActingMemb
         requireText(event.reason)
       );
     case 'revisionReinstated':
+      if (findUnsyncedDecision(state, event.suspensionId)) return 'decision_unsynced';
       return (
         inactiveRejection ??
         requireCurrent(approvedRevision?.suspension?.id === event.suspensionId) ??
@@ -172,6 +199,8 @@ function validateTransition(state: SopState, event: SopEvent, member: ActingMemb
         requireCurrent(findReview(state, event.submissionId) !== null) ??
         requireText(event.text)
       );
+    case 'conflictLogged':
+      return null;
     case 'checklistRunEnded':
       // The work took place, so its record is accepted even if the revision is no longer in use.
       return requireCurrent(findRevision(state, event.run.revisionId)?.state === 'approved');
