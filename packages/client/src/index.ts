@@ -2,6 +2,15 @@ export { openClient, runTransaction, subscribeToCommits, type Client } from './c
 export { ClientError, type ClientErrorReason } from './client-error';
 export type { SopLocation } from './database/tables';
 export type * from './dependencies';
+export * from './editor/change-document-type';
+export {
+  CODE_TYPING_KEY,
+  type CodeConflict,
+  type ContentUpdate,
+  type DraftEditor,
+  type DraftEditorState,
+} from './editor/draft-editor';
+export * from './editor/editor-registry';
 export * from './library/library-query';
 export { getMediaPath, storePhoto } from './media/photos';
 export * from './reviews/review-actions';
@@ -13,6 +22,7 @@ export * from './sops/drafts';
 export * from './sops/lifecycle';
 export * from './sops/revision-view';
 export * from './sops/revisions';
+export { loadSopState } from './sops/stored-sop';
 export * from './sops/suspended-rows';
 export * from './system-clock';
 export * from './workspace/categories';

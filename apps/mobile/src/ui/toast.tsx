@@ -16,17 +16,23 @@ export function showErrorToast(message: string): void {
   toast.error(message, { duration: LONG_DURATION_MS });
 }
 
-export function showUndoToast(message: string, onUndo: () => void): void {
+/** Returns a function that dismisses the toast. */
+export function showActionToast(message: string, actionLabel: string, onAction: () => void): () => void {
   const toastId = toast.success(message, {
     duration: LONG_DURATION_MS,
     action: {
-      label: 'Undo',
+      label: actionLabel,
       onClick() {
         toast.dismiss(toastId);
-        onUndo();
+        onAction();
       },
     },
   });
+  return () => void toast.dismiss(toastId);
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showActionToast(message, 'Undo', onUndo);
 }
 
 export function ToastHost(): ReactNode {

@@ -1,0 +1,92 @@
+import type { Revision } from '@sop/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Screen, ScreenScroll } from '../../ui/screen';
+import { BuilderHeader } from './builder-header';
+import { BuilderViewContext, createBuilderViewStore, useBuilderViewStore } from './builder-view';
+import { DetailsForm } from './details/details-form';
+import { DraftGate } from './draft/draft-gate';
+import { useDraftSession } from './draft/draft-session';
+import { SafetyForm } from './safety/safety-form';
+import { StepList } from './steps/step-list';
+import { useStepActions } from './steps/use-step-actions';
+import { useSubmit } from './submit/use-submit';
+
+/** Below this width, both buttons fit on one line only with less padding. */
+const MIN_REGULAR_WIDTH = 360;
+
+function Footer({ revision }: { revision: Revision }): ReactNode {
+  const { appendStep } = useStepActions();
+  const submit = useSubmit();
+  const isReturned = revision.state === 'returned';
+  const paddingHorizontal = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 12 : 20;
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label="Step"
+        accessibilityLabel="Add step"
+        onPress={appendStep}
+        style={{ paddingHorizontal }}
+      />
+      <Button
+        label={isReturned ? 'Edit it to resubmit' : 'Submit for review'}
+        isDisabled={isReturned}
+        onPress={() => submit(revision)}
+        style={[styles.submit, { paddingHorizontal }]}
+      />
+    </>
+  );
+}
+
+/** The reason stays while the author works through it, until the next submission. */
+function renderReturnNotice({ reviews }: Revision): ReactElement | null {
+  const decision = reviews.at(-1)?.decision;
+  if (decision?.kind !== 'reviewReturned') return null;
+  return (
+    <Banner
+      tone="attention"
+      icon={Undo2}
+      title={`Returned by ${decision.actor.name}`}
+      message={decision.reason}
+    />
+  );
+}
+
+function TabContent({ revision }: { revision: Revision }): ReactNode {
+  const tab = useStore(useBuilderViewStore(), (view) => view.tab);
+  const notice = renderReturnNotice(revision);
+  if (tab === 'steps') return <StepList notice={notice} />;
+  return (
+    <ScreenScroll key={tab}>
+      {notice}
+      {tab === 'details' ? <DetailsForm /> : <SafetyForm />}
+    </ScreenScroll>
+  );
+}
+
+function Builder({ revision }: { revision: Revision }): ReactNode {
+  const { editor } = useDraftSession();
+  const [viewStore] = useState(() => createBuilderViewStore(editor.getContent()));
+  return (
+    <BuilderViewContext value={viewStore}>
+      <Screen footer={<Footer revision={revision} />}>
+        <BuilderHeader revision={revision} />
+        <TabContent revision={revision} />
+      </Screen>
+    </BuilderViewContext>
+  );
+}
+
+export function BuilderScreen(): ReactNode {
+  return <DraftGate>{(revision) => <Builder key={revision.id} revision={revision} />}</DraftGate>;
+}
+
+const styles = StyleSheet.create({ submit: { flex: 1 } });

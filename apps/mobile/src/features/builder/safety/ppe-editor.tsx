@@ -1,0 +1,107 @@
+import {
+  addPpeItem,
+  hasPpeItem,
+  MAX_NAME_LENGTH,
+  normalizeName,
+  removePpeItem,
+  setPpeNotRequired,
+  STANDARD_PPE_NAMES,
+} from '@sop/domain';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { useServices } from '../../../services/services-context';
+import { Chip, ChipGroup } from '../../../ui/chip';
+import { useDialogs } from '../../../ui/dialogs/use-dialogs';
+import { PpePictogram } from '../../../ui/sop/ppe';
+import { formatCount } from '../../../ui/text';
+import { useDraftContent, useDraftSession } from '../draft/draft-session';
+import { editWithUndoToast } from '../draft/edit-toasts';
+
+const COMMON_PPE_COUNT = 6;
+const NORMALIZED_STANDARD_NAMES = STANDARD_PPE_NAMES.map(normalizeName);
+
+export function PpeEditor(): ReactNode {
+  const { editor, runAction } = useDraftSession();
+  const { generateId, device } = useServices();
+  const dialogs = useDialogs();
+  const ppeItems = useDraftContent((content) => content.ppeItems);
+  const isPpeNotRequired = useDraftContent((content) => content.isPpeNotRequired);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const standardNames = STANDARD_PPE_NAMES.filter(
+    (name, index) => isExpanded || index < COMMON_PPE_COUNT || hasPpeItem(ppeItems, name),
+  );
+  const customNames = ppeItems
+    .map((item) => item.name)
+    .filter((name) => !NORMALIZED_STANDARD_NAMES.includes(normalizeName(name)));
+
+  function addItem(name: string): void {
+    editor.edit((content) => addPpeItem(content, { id: generateId(), name }));
+  }
+
+  function toggleItem(name: string): void {
+    device.playHaptic('selection');
+    if (!hasPpeItem(ppeItems, name)) addItem(name);
+    // The chip of a less common item disappears, so it cannot be tapped again.
+    else if (STANDARD_PPE_NAMES.slice(0, isExpanded ? undefined : COMMON_PPE_COUNT).includes(name))
+      editor.edit((content) => removePpeItem(content, name));
+    else editWithUndoToast(editor, `${name} removed`, (content) => removePpeItem(content, name));
+  }
+
+  function toggleNotRequired(): void {
+    device.playHaptic('selection');
+    if (ppeItems.length === 0) return editor.edit((content) => setPpeNotRequired(content, !isPpeNotRequired));
+    editWithUndoToast(editor, `${formatCount(ppeItems.length, 'PPE item')} removed`, (content) =>
+      setPpeNotRequired(content, true),
+    );
+  }
+
+  function promptForItem(): Promise<boolean> {
+    return dialogs.promptText({
+      title: 'Other PPE',
+      label: 'PPE item',
+      submitLabel: 'Add',
+      requiredMessage: 'Name the item.',
+      inputProps: { maxLength: MAX_NAME_LENGTH, placeholder: 'Cut-resistant sleeves' },
+      onSubmit: addItem,
+    });
+  }
+
+  return (
+    <ChipGroup>
+      {[...standardNames, ...customNames].map((name) => (
+        <Chip
+          key={name}
+          role="checkbox"
+          label={name}
+          leading={<PpePictogram name={name} size={28} />}
+          isSelected={hasPpeItem(ppeItems, name)}
+          onPress={() => toggleItem(name)}
+        />
+      ))}
+      {!isExpanded && (
+        <Chip
+          label="More"
+          accessibilityLabel="Show more PPE"
+          trailingIcon={ChevronDown}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      <Chip
+        icon={Plus}
+        label="Other"
+        accessibilityLabel="Add other PPE"
+        onPress={() => runAction(promptForItem)}
+      />
+      <Chip
+        role="checkbox"
+        label="No PPE required"
+        icon={isPpeNotRequired ? Check : undefined}
+        isSelected={isPpeNotRequired}
+        onPress={toggleNotRequired}
+      />
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,144 @@
+import { findStep } from '@sop/domain';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { memo, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../../services/services-context';
+import { Icon } from '../../../ui/icon';
+import { PhotoThumbnail } from '../../../ui/sop/photo';
+import { StepNumber } from '../../../ui/sop/step-number';
+import { Text } from '../../../ui/text';
+import { TextInput } from '../../../ui/text-field';
+import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { useBuilderViewStore } from '../builder-view';
+import { useDraftContent, useFocusTarget } from '../draft/draft-session';
+import { StepDetails } from './step-details';
+import { StepSummary } from './step-summary';
+import { useStepActions } from './use-step-actions';
+
+/** A scroll that starts on the handle moves sooner than this, so it does not reorder by accident. */
+const DRAG_DELAY_MS = 200;
+const ROW_HEIGHT = 52;
+
+function DragHandle({ stepNumber, onPress }: { stepNumber: number; onPress(): void }): ReactNode {
+  const startDrag = useReorderableDrag();
+  const { device } = useServices();
+  return (
+    <Touchable
+      aria-label={`Move or delete step ${stepNumber}`}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={() => {
+        device.playHaptic('selection');
+        startDrag();
+      }}
+      onPress={() => onPress()}
+      style={useStyles().handle}
+    >
+      <Icon icon={GripVertical} color="textMuted" />
+    </Touchable>
+  );
+}
+
+/** Subscribes to its own step, so typing in one step renders no other. */
+export const StepEditor = memo(function StepEditor({
+  stepId,
+  stepNumber,
+}: {
+  stepId: string;
+  stepNumber: number;
+}): ReactNode {
+  const styles = useStyles();
+  const viewStore = useBuilderViewStore();
+  const step = useDraftContent((content) => findStep(content, stepId));
+  const isActive = useStore(viewStore, (view) => view.activeStepId === stepId);
+  const inputRef = useFocusTarget(stepId);
+  const actions = useStepActions();
+  if (!step) return null;
+
+  function toggleDetails(): void {
+    Keyboard.dismiss();
+    viewStore.setState({ activeStepId: isActive ? null : stepId });
+  }
+
+  return (
+    <View style={styles.cell}>
+      {step.sectionTitle ? (
+        <Touchable
+          aria-label={`Section: ${step.sectionTitle}`}
+          accessibilityHint="Renames or removes it"
+          onPress={() => actions.openSectionPrompt(stepId)}
+          style={styles.section}
+        >
+          <Text variant="labelStrong" color="primary" style={styles.sectionTitle}>
+            {step.sectionTitle}
+          </Text>
+          <Icon icon={PencilLine} size={15} color="primary" />
+        </Touchable>
+      ) : null}
+      <View style={[styles.card, isActive && styles.activeCard]}>
+        <View style={styles.row}>
+          <Touchable
+            aria-label={`Tools for step ${stepNumber}`}
+            aria-expanded={isActive}
+            onPress={toggleDetails}
+            style={styles.number}
+          >
+            <StepNumber value={stepNumber} />
+          </Touchable>
+          <TextInput
+            ref={inputRef}
+            multiline
+            aria-label={`Step ${stepNumber}`}
+            placeholder={stepNumber === 1 ? 'Type a step, or paste a list' : 'What to do next'}
+            value={step.text}
+            submitBehavior="submit"
+            returnKeyType="next"
+            onSubmitEditing={() => actions.insertStepBelow(stepId)}
+            onChangeText={(text) => actions.changeStepText(stepId, text)}
+            onFocus={() => viewStore.setState({ activeStepId: stepId })}
+            style={styles.input}
+          />
+          {step.photo && !isActive && (
+            <Touchable
+              aria-label={`Show photo of step ${stepNumber}`}
+              onPress={toggleDetails}
+              style={styles.thumbnail}
+            >
+              <PhotoThumbnail mediaId={step.photo.mediaId} size={MIN_TOUCH_SIZE} />
+            </Touchable>
+          )}
+          <DragHandle stepNumber={stepNumber} onPress={() => actions.openStepMenu(stepId)} />
+        </View>
+        {isActive ? (
+          <StepDetails step={step} stepNumber={stepNumber} onOpenMenu={() => actions.openStepMenu(stepId)} />
+        ) : (
+          <StepSummary step={step} onPress={toggleDetails} />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  cell: { paddingBottom: 10 },
+  section: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: -6 },
+  sectionTitle: { flexShrink: 1 },
+  // Border and padding add up to the same width in both states, so the text does not reflow on focus.
+  card: {
+    padding: 1,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  activeCard: { padding: 0, borderWidth: 2, borderColor: colors.primary },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  number: { minWidth: ROW_HEIGHT, minHeight: ROW_HEIGHT, padding: 12 },
+  input: { flex: 1, minHeight: ROW_HEIGHT, paddingTop: 15, paddingBottom: 13 },
+  thumbnail: { marginLeft: 8, paddingVertical: 10 },
+  handle: { width: MIN_TOUCH_SIZE, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,72 @@
+import { findCodeHolder, submitForReview } from '@sop/client';
+import { normalizeContent, type Revision } from '@sop/domain';
+import { router } from 'expo-router';
+
+import { useClient } from '../../../data/client-provider';
+import { useServices } from '../../../services/services-context';
+import { useDialogs } from '../../../ui/dialogs/use-dialogs';
+import { useRequireName } from '../../identity/use-require-name';
+import { routes } from '../../navigation/routes';
+import { showLocation, useBuilderViewStore } from '../builder-view';
+import { requestFocus, useDraftSession } from '../draft/draft-session';
+import { requireSaved } from '../draft/save-status';
+import { useStepActions } from '../steps/use-step-actions';
+import { showBlockedSheet } from './blocked-sheet';
+import { describeSubmissionChecks, type SubmissionFix } from './submission-checks';
+
+/** Returns the function behind "Submit for review". */
+export function useSubmit(): (revision: Revision) => void {
+  const client = useClient();
+  const dialogs = useDialogs();
+  const { device } = useServices();
+  const requireName = useRequireName();
+  const session = useDraftSession();
+  const viewStore = useBuilderViewStore();
+  const { appendStep } = useStepActions();
+  const { editor } = session;
+
+  function showFix(fix: SubmissionFix): void {
+    const firstStep = editor.getContent().steps[0];
+    if (fix.shouldAddStep && !firstStep) return appendStep();
+    const target = fix.shouldAddStep ? { ...fix, stepId: firstStep?.id, inputKey: firstStep?.id } : fix;
+    showLocation(viewStore, target);
+    if (target.inputKey) requestFocus(session, target.inputKey);
+  }
+
+  async function submitAndLeave(changeSummary?: string): Promise<void> {
+    await requireSaved(session);
+    const target = await submitForReview(client, editor.sopId, changeSummary);
+    device.playHaptic('success');
+    router.replace(routes.review(target));
+  }
+
+  async function submit(revision: Revision): Promise<void> {
+    await requireSaved(session);
+    const content = normalizeContent(editor.getContent());
+    const checks = describeSubmissionChecks(
+      content,
+      await findCodeHolder(client, content.code, editor.sopId),
+    );
+    if (checks.fixes.length > 0) {
+      device.playHaptic('warning');
+      viewStore.setState({ isSubmitAttempted: true });
+      const fix = await showBlockedSheet(dialogs, checks);
+      return fix && showFix(fix);
+    }
+
+    if (!(await requireName())) return;
+    if (revision.number === 1) return submitAndLeave();
+    await dialogs.promptText({
+      title: `Submit rev ${revision.number}`,
+      message: 'The reviewer reads this, and it stays in the history.',
+      label: 'What changed, and why?',
+      initialText: revision.reviews.at(-1)?.submission.changeSummary,
+      submitLabel: 'Submit',
+      requiredMessage: 'Say what changed and why.',
+      inputProps: { multiline: true },
+      onSubmit: submitAndLeave,
+    });
+  }
+
+  return (revision) => session.runAction(() => submit(revision));
+}

@@ -1,0 +1,164 @@
+import { countFreeSteps, createStep, findStepIndex, insertSteps, updateItem, type Photo } from '@sop/domain';
+import { router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatError, UserFacingError } from '../../data/format-error';
+import { useServices } from '../../services/services-context';
+import { Button, IconButton } from '../../ui/button';
+import { useDialogs } from '../../ui/dialogs/use-dialogs';
+import { navigateBack, Screen, ScreenHeader } from '../../ui/screen';
+import { formatCount } from '../../ui/text';
+import { ForcedDarkTheme, MIN_TOUCH_SIZE } from '../../ui/theme';
+import { showErrorToast } from '../../ui/toast';
+import { useAndroidBack } from '../../ui/use-android-back';
+import { DraftGate } from '../builder/draft/draft-gate';
+import { useDraftContent, useDraftSession } from '../builder/draft/draft-session';
+import { editWithUndoToast, STEP_LIMIT_MESSAGE } from '../builder/draft/edit-toasts';
+import { SaveFailureBanner, SaveStatus } from '../builder/draft/save-status';
+import { deleteStep } from '../builder/steps/step-actions';
+import { routes } from '../navigation/routes';
+import { CameraPanel } from './camera-panel';
+import { StepNotePanel } from './step-note-panel';
+import { StepStrip } from './step-strip';
+import { useStorePhoto } from './use-store-photo';
+
+function Capture(): ReactNode {
+  const { editor, runAction } = useDraftSession();
+  const { generateId } = useServices();
+  const dialogs = useDialogs();
+  const storePhotoFromUri = useStorePhoto(editor.sopId);
+  const steps = useDraftContent((content) => content.steps);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  /** The step whose note or retake is on screen. Without one, the camera adds a step. */
+  const [openStep, setOpenStep] = useState<{ id: string; isRetaking: boolean } | null>(null);
+  const stepIndex = steps.findIndex(({ id }) => id === openStep?.id);
+  const step = steps[stepIndex];
+  const isRetaking = step !== undefined && openStep?.isRetaking === true;
+
+  const openNote = (id: string | undefined): void => setOpenStep(id ? { id, isRetaking: false } : null);
+  const closeStep = (): void => openNote(isRetaking ? step.id : undefined);
+  useAndroidBack(step !== undefined, closeStep);
+
+  function requireFreeSteps(): number {
+    const freeStepCount = countFreeSteps(editor.getContent());
+    if (freeStepCount === 0) throw new UserFacingError(STEP_LIMIT_MESSAGE);
+    return freeStepCount;
+  }
+
+  function appendStep(photo: Photo | null): string {
+    requireFreeSteps();
+    const newStep = createStep({ id: generateId(), photo });
+    editor.edit((content) => insertSteps(content, content.steps.length, [newStep]));
+    return newStep.id;
+  }
+
+  /** One unreadable image does not stop the others. */
+  async function appendPhotoSteps(uris: string[]): Promise<void> {
+    const stepIds: string[] = [];
+    const errors: unknown[] = [];
+    for (const uri of uris) {
+      try {
+        stepIds.push(appendStep(await storePhotoFromUri(uri)));
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    openNote(stepIds[0]);
+    if (errors.length > 0)
+      showErrorToast(`${formatCount(errors.length, 'photo')} could not be added. ${formatError(errors[0])}`);
+  }
+
+  async function replacePhoto(stepId: string, [uri]: string[]): Promise<void> {
+    if (!uri) return;
+    const photo = await storePhotoFromUri(uri);
+    editWithUndoToast(editor, 'Photo updated', (content) => updateItem(content, 'steps', stepId, { photo }));
+    openNote(stepId);
+  }
+
+  function openNextNote(stepId: string): void {
+    const content = editor.getContent();
+    const laterSteps = content.steps.slice(findStepIndex(content, stepId) + 1);
+    openNote(laterSteps.find(({ text }) => text === '')?.id);
+  }
+
+  function renderPanel(): ReactNode {
+    const torchProps = { isTorchOn, onTorchChange: setIsTorchOn };
+    if (!step) {
+      return (
+        <CameraPanel
+          {...torchProps}
+          getMaxImageCount={requireFreeSteps}
+          onImages={appendPhotoSteps}
+          trailingControl={
+            <IconButton
+              variant="large"
+              icon={KeyboardIcon}
+              label="Type a step without a photo"
+              onPress={() => runAction(async () => openNote(appendStep(null)))}
+            />
+          }
+        >
+          {steps.length > 0 && <StepStrip steps={steps} onOpen={openNote} />}
+        </CameraPanel>
+      );
+    }
+    if (isRetaking)
+      return (
+        <CameraPanel
+          {...torchProps}
+          getMaxImageCount={() => 1}
+          onImages={(uris) => replacePhoto(step.id, uris)}
+        />
+      );
+    return (
+      <StepNotePanel
+        step={step}
+        stepNumber={stepIndex + 1}
+        onRetake={() => setOpenStep({ id: step.id, isRetaking: true })}
+        onDelete={() => runAction(() => deleteStep(editor, dialogs, step.id))}
+        onNext={() => openNextNote(step.id)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        backKind={step ? 'back' : 'close'}
+        title={`Step ${(step ? stepIndex : steps.length) + 1}`}
+        onBack={step ? closeStep : navigateBack}
+      >
+        {steps.length > 0 && <SaveStatus />}
+        <Button
+          label="Finish"
+          onPress={() => router.replace(routes.builder(editor.sopId))}
+          style={styles.finish}
+        />
+      </ScreenHeader>
+      <SaveFailureBanner />
+      {renderPanel()}
+    </Screen>
+  );
+}
+
+export function CaptureScreen(): ReactNode {
+  return (
+    <ForcedDarkTheme>
+      <StatusBar style="light" />
+      <DraftGate>{() => <Capture />}</DraftGate>
+    </ForcedDarkTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  finish: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginLeft: 8,
+    marginRight: 12,
+    marginVertical: 6,
+    paddingHorizontal: 20,
+  },
+});

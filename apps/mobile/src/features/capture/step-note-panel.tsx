@@ -1,0 +1,74 @@
+import { updateItem, type Step } from '@sop/domain';
+import Camera from 'lucide-react-native/icons/camera';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, IconButton } from '../../ui/button';
+import { MediaImage } from '../../ui/sop/photo';
+import { SCREEN_MARGIN } from '../../ui/theme';
+import { DraftField } from '../builder/draft/draft-field';
+
+interface StepNotePanelProps {
+  step: Step;
+  stepNumber: number;
+  onRetake(): void;
+  onDelete(): void;
+  onNext(): void;
+}
+
+/** A step's photo above its note. The photo gives up its height to the keyboard. */
+export function StepNotePanel({
+  step,
+  stepNumber,
+  onRetake,
+  onDelete,
+  onNext,
+}: StepNotePanelProps): ReactNode {
+  const bottomInset = useSafeAreaInsets().bottom;
+  return (
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.panel}
+    >
+      {step.photo && <MediaImage mediaId={step.photo.mediaId} fit="contain" style={styles.photo} />}
+      <View style={[styles.form, !step.photo && styles.panel, { marginBottom: bottomInset }]}>
+        <DraftField
+          key={step.id}
+          inputKey={step.id}
+          autoFocus={step.text === ''}
+          multiline
+          scrollEnabled
+          label={`What to do in step ${stepNumber}`}
+          placeholder="Close suction valve V-31 and chain it."
+          value={step.text}
+          createUpdate={(text) => (content) => updateItem(content, 'steps', step.id, { text })}
+          style={styles.note}
+        />
+        <View style={styles.buttons}>
+          <IconButton variant="large" icon={Trash2} label={`Delete step ${stepNumber}`} onPress={onDelete} />
+          <IconButton
+            variant="large"
+            icon={step.photo ? RotateCcw : Camera}
+            label={step.photo ? 'Retake photo' : 'Add photo'}
+            onPress={onRetake}
+          />
+          <Button label="Next step" onPress={onNext} style={styles.panel} />
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  photo: { flex: 1, borderRadius: 24 },
+  form: { justifyContent: 'space-between', gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  note: { maxHeight: 120 },
+  buttons: { flexDirection: 'row', gap: 10 },
+});

@@ -1,0 +1,85 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+
+const LONG_PRESS_MS = 500;
+
+function getStepInput(page: Page, stepNumber: number) {
+  return page.getByRole('textbox', { name: `Step ${stepNumber}`, exact: true });
+}
+
+async function expectStepTexts(page: Page, expectedTexts: string[]) {
+  await expect(page.getByRole('tab', { name: `Steps ${expectedTexts.length}` })).toBeVisible();
+  for (const [index, text] of expectedTexts.entries())
+    await expect(getStepInput(page, index + 1)).toHaveValue(text);
+}
+
+async function pasteIntoFirstStep(page: Page, text: string) {
+  await expect(getStepInput(page, 1)).toBeFocused();
+  await page.evaluate((value) => navigator.clipboard.writeText(value), text);
+  await page.keyboard.press('ControlOrMeta+V');
+}
+
+async function getHandleCenter(page: Page, stepNumber: number) {
+  const box = await page.getByRole('button', { name: `Move or delete step ${stepNumber}` }).boundingBox();
+  if (!box) throw new Error(`The handle of stepNumber ${stepNumber} is not visible`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+function waitUntilSaved(page: Page) {
+  return expect(page.getByRole('img', { name: 'Saved', exact: true })).toBeVisible();
+}
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+test.beforeEach(async ({ page, device }) => {
+  await device.launch('empty');
+  await page.getByRole('button', { name: /Blank/ }).click();
+  await page.getByRole('button', { name: 'Lockout/tagout' }).click();
+  await page.getByRole('button', { name: 'Add step' }).click();
+});
+
+test('makes one step per pasted line', async ({ page }) => {
+  await pasteIntoFirstStep(page, '1. Stop the pump.\r\n\r\n2. Close V-31.\r\n2.5 bar is the limit.\r\n');
+
+  await expectStepTexts(page, ['Stop the pump.', 'Close V-31.', '2.5 bar is the limit.']);
+});
+
+test('continues in a new step after Enter', async ({ page }) => {
+  await page.keyboard.type('Stop the pump.\nClose V-31.', { delay: 30 });
+
+  await expectStepTexts(page, ['Stop the pump.', 'Close V-31.']);
+});
+
+test('keeps a dragged order after a restart', async ({ page, device }) => {
+  await pasteIntoFirstStep(page, 'Lock DS-12.\nStop the pump.\nOpen DS-12.\nTry the start button.');
+  const start = await getHandleCenter(page, 1);
+  const end = await getHandleCenter(page, 3);
+  const expectedTexts = ['Stop the pump.', 'Open DS-12.', 'Lock DS-12.', 'Try the start button.'];
+
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.mouse.move(end.x, end.y + 10, { steps: 30 });
+  await page.mouse.up();
+  await expectStepTexts(page, expectedTexts);
+  await waitUntilSaved(page);
+  await device.restart(new URL(page.url()).pathname);
+
+  await expectStepTexts(page, expectedTexts);
+});
+
+test('scrolls to a step added at the end of a long procedure', async ({ page, device }) => {
+  await pasteIntoFirstStep(
+    page,
+    Array.from({ length: 199 }, (_, index) => `Check bolt ${index + 1}.`).join('\n'),
+  );
+  await expect(page.getByRole('tab', { name: 'Steps 199' })).toBeVisible();
+  await waitUntilSaved(page);
+  await device.restart(new URL(page.url()).pathname);
+
+  await page.getByRole('button', { name: 'Add step' }).click();
+
+  await expect(getStepInput(page, 200)).toBeFocused({ timeout: 60_000 });
+  await expect(getStepInput(page, 200)).toBeInViewport();
+});

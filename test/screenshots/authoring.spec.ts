@@ -1,0 +1,173 @@
+import type { Page } from '@playwright/test';
+
+import type { Device } from '../browser/support/device';
+import { expect, test } from '../browser/support/fixtures';
+
+function press(page: Page, name: string | RegExp, role: 'button' | 'tab' | 'checkbox' = 'button') {
+  return page.getByRole(role, { name, exact: true }).last().click();
+}
+
+function getInput(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+async function openBuilder(page: Page, device: Device, code: string) {
+  await device.launch('samples');
+  await device.restart(`/sop/${device.getSopId(code)}/edit`);
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+}
+
+async function createLockout(page: Page, device: Device, method: RegExp) {
+  await device.launch('empty');
+  await press(page, method);
+  await press(page, 'Lockout/tagout');
+}
+
+test('builder for a new procedure', async ({ page, device, capture }) => {
+  await createLockout(page, device, /Blank/);
+  await expect(getInput(page, 'Title')).toBeVisible();
+  await capture('builder-details-empty');
+  await press(page, 'Safety', 'tab');
+  await capture('builder-safety-empty');
+  await press(page, 'Steps 0', 'tab');
+  await capture('builder-steps-empty');
+  await press(page, 'Submit for review');
+  await expect(page.getByText('3 things to fix first')).toBeVisible();
+  await capture('builder-blocked-several');
+});
+
+test('builder steps', async ({ page, device, capture }) => {
+  await openBuilder(page, device, 'OPS-002');
+  await expect(getInput(page, 'Step 1')).toBeVisible();
+  await capture('builder-steps');
+  await page
+    .getByRole('button', { name: /Show photo of step/ })
+    .first()
+    .click();
+  await press(page, 'Critical', 'checkbox');
+  await expect(page.getByRole('img', { name: 'Saved' })).toBeVisible();
+  await capture('builder-step-open');
+  await press(page, 'Change photo');
+  await capture('builder-photo-menu');
+  await press(page, 'Take a photo');
+  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await capture('builder-camera');
+  await press(page, 'Close');
+  await press(page, 'Add safety note');
+  await capture('builder-note-levels');
+  await press(page, /^Warning/);
+  await getInput(page, 'Warning note').last().fill('The return line can be at 80 °C.');
+  await capture('builder-step-note');
+  await press(page, 'More actions');
+  await capture('builder-step-menu');
+  await press(page, 'Delete step');
+  await capture('builder-delete-with-note');
+  await press(page, /Delete it and keep/);
+  await expect(page.getByText(/Step \d+ deleted/)).toBeVisible();
+  await capture('builder-step-deleted');
+});
+
+test('builder details', async ({ page, device, capture }) => {
+  await openBuilder(page, device, 'OPS-002');
+  await press(page, 'Details', 'tab');
+  await capture('builder-details');
+  await getInput(page, 'Code').fill('loto-003');
+  await expect(page.getByRole('button', { name: /^Use OPS/ })).toBeVisible();
+  await capture('builder-code-taken');
+  await press(page, /^Use OPS/);
+  await press(page, 'Add link reference');
+  await getInput(page, 'Web address').last().fill('plant intranet');
+  await getInput(page, 'Link label').last().fill('Chiller manual');
+  await page.getByRole('button', { name: 'Add photo reference' }).scrollIntoViewIfNeeded();
+  await capture('builder-references');
+});
+
+test('builder safety', async ({ page, device, capture }) => {
+  await openBuilder(page, device, 'LOTO-003');
+  await expect(page.getByText('Rev 3 is in review')).toBeVisible();
+  await capture('builder-locked-in-review');
+  await press(page, 'Open review');
+  await press(page, /^Withdraw/);
+  await press(page, /^Withdraw/);
+  await expect(page.getByText(/withdrawn/i).first()).toBeVisible();
+  await device.restart(`/sop/${device.getSopId('LOTO-003')}/edit`);
+  await expect(getInput(page, 'Step 1')).toBeVisible();
+  await capture('builder-steps-sections');
+  await press(page, 'Safety', 'tab');
+  await capture('builder-safety');
+  await getInput(page, 'Verification of E-1').scrollIntoViewIfNeeded();
+  await capture('builder-energy-sources');
+});
+
+test('builder submission', async ({ page, device, capture }) => {
+  await openBuilder(page, device, 'SAF-002');
+  await press(page, 'Safety', 'tab');
+  await press(page, 'Submit for review');
+  await expect(page.getByText('One thing to fix first')).toBeVisible();
+  await capture('builder-blocked');
+  await device.restart(`/sop/${device.getSopId('OPS-002')}/edit`);
+  await press(page, 'Submit for review');
+  await expect(getInput(page, 'What changed, and why?')).toBeVisible();
+  await capture('builder-change-summary');
+});
+
+test('builder states', async ({ page, device, capture }) => {
+  await openBuilder(page, device, 'MNT-001');
+  await expect(page.getByText(/^Returned by/)).toBeVisible();
+  await capture('builder-returned');
+  await device.setDiskFull(true);
+  await getInput(page, 'Step 1').fill('Stop the conveyor and lock out DS-4.');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('builder-save-failed');
+  await press(page, 'Back');
+  await expect(page.getByText(/are not saved yet/)).toBeVisible();
+  await capture('builder-left-unsaved');
+  await device.setDiskFull(false);
+  await device.restart(`/sop/${device.getSopId('LOTO-001')}/edit`);
+  await expect(page.getByText('Rev 1 is approved')).toBeVisible();
+  await capture('builder-locked-approved');
+  await device.restart(`/sop/${device.getSopId('OPS-001')}/edit`);
+  await expect(page.getByText('This procedure is archived')).toBeVisible();
+  await capture('builder-locked-archived');
+});
+
+test('guided interview', async ({ page, device, capture }) => {
+  await createLockout(page, device, /Guided interview/);
+  await expect(getInput(page, 'Your answer')).toBeVisible();
+  await capture('interview-purpose');
+  for (let count = 0; count < 3; count += 1) await press(page, 'Skip');
+  await getInput(page, 'Your answer').fill('The casing holds 60 psi after the pump stops.');
+  await capture('interview-hazards');
+  await press(page, 'Next');
+  await press(page, 'Safety glasses', 'checkbox');
+  await capture('interview-ppe');
+  await press(page, 'Next');
+  await press(page, 'Add energy source');
+  await press(page, 'Electrical');
+  await getInput(page, 'Magnitude of E-1').fill('480 V');
+  await capture('interview-energy-sources');
+  await press(page, 'Next');
+  await getInput(page, 'Your answer').fill('Tell the control room.\nOpen DS-12 and lock it.\nClose V-31.');
+  await capture('interview-steps');
+});
+
+test('photo steps', async ({ page, device, capture }) => {
+  await device.launch('empty');
+  await device.setCameraPermission('granted');
+  await press(page, /Photo steps/);
+  await press(page, 'Lockout/tagout');
+  await press(page, 'Take photo');
+  await getInput(page, 'What to do in step 1').fill('Open disconnect DS-12 and apply your lock.');
+  await capture('capture-note');
+  await press(page, 'Next step');
+  await press(page, 'Take photo');
+  await press(page, 'Next step');
+  await press(page, 'Type a step without a photo');
+  await capture('capture-text-step');
+  await press(page, 'Next step');
+  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await capture('capture-camera');
+  await device.setCameraPermission('blocked');
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await capture('capture-denied');
+});
