@@ -45,3 +45,34 @@ it('reports a mount failure as an Error', () => {
 
   expect(onError).toHaveBeenCalledWith(new Error('Camera failed to start: in use'));
 });
+
+describe('QrScanner', () => {
+  function renderQrScanner() {
+    const props = { style: null, onScan: jest.fn(), onError: jest.fn() };
+    render(<camera.QrScanner {...props} />);
+    return { ...props, view: screen.UNSAFE_getByType(CameraView) };
+  }
+
+  it('scans QR codes only', () => {
+    expect(renderQrScanner().view.props.barcodeScannerSettings).toEqual({ barcodeTypes: ['qr'] });
+  });
+
+  it.each([
+    ['iOS', { data: 'sopbuilder://join?code=AB' }],
+    ['Android', { data: 'sopbuilder://join', raw: 'sopbuilder://join?code=AB' }],
+  ])('reports the whole text of an %s result', (_platform, result) => {
+    const { view, onScan } = renderQrScanner();
+
+    fireEvent(view, 'barcodeScanned', result);
+
+    expect(onScan).toHaveBeenCalledWith('sopbuilder://join?code=AB');
+  });
+
+  it('reports a mount failure as an Error', () => {
+    const { view, onError } = renderQrScanner();
+
+    fireEvent(view, 'mountError', { message: 'in use' });
+
+    expect(onError).toHaveBeenCalledWith(new Error('Camera failed to start: in use'));
+  });
+});

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { sharing } from './sharing';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
@@ -35,4 +36,12 @@ it('declares the MIME type of a DOCX file', async () => {
   const { options } = await shareFile({ fileName: 'LOTO-001.docx', format: 'docx' });
 
   expect(options.mimeType).toBe('application/vnd.openxmlformats-officedocument.wordprocessingml.document');
+});
+
+it('shares text as the message', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
+  await sharing.shareText('https://sop.example.com/share/abc');
+
+  expect(share).toHaveBeenCalledWith({ message: 'https://sop.example.com/share/abc' });
 });

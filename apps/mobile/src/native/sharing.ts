@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { ExportedFile, Sharing } from '../services';
 import { writeExportedFile } from './exported-file';
 
@@ -14,5 +15,10 @@ export const sharing: Sharing = {
       mimeType: MIME_TYPES[file.format],
       dialogTitle: file.fileName,
     });
+  },
+
+  async shareText(text) {
+    // expo-sharing takes only files, and Android ignores `url`.
+    await Share.share({ message: text });
   },
 };
