@@ -1,11 +1,27 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
+const SERVER_TEST_TIMEOUT_MS = 60_000;
 const SYSTEM_TEST_TIMEOUT_MS = 120_000;
 
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'unit', include: ['packages/**/*.test.ts', 'dev/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'unit',
+          include: ['packages/**/*.test.ts', 'dev/**/*.test.ts'],
+          exclude: [...defaultExclude, 'dev/server/**'],
+        },
+      },
+      {
+        // These tests need a running PostgreSQL server.
+        test: {
+          name: 'server',
+          include: ['{apps,dev}/server/**/*.test.ts'],
+          testTimeout: SERVER_TEST_TIMEOUT_MS,
+          hookTimeout: SERVER_TEST_TIMEOUT_MS,
+        },
+      },
       {
         // These tests start LibreOffice, which only .ci/run installs.
         test: {

@@ -68,7 +68,11 @@ function renderTable({ columns, rows, hasRowHeadings }: TableBlock): string {
       `<th style="width: ${Math.round(widthFraction * 100)}%">${escapeHtml(heading)}</th>`,
   );
   const bodyRows = rows.map((row) => {
-    const cells = row.map((text, index) => renderText(hasRowHeadings && index === 0 ? 'th' : 'td', text));
+    const cells = row.map((text, index) => {
+      if (hasRowHeadings && index === 0) return renderText('th', text);
+      // A narrow screen stacks the cells, and shows data-heading beside each.
+      return `<td data-heading="${escapeHtml(columns[index]?.heading ?? '')}">${escapeHtml(text)}</td>`;
+    });
     return `<tr>${cells.join('')}</tr>`;
   });
   return `<table><thead><tr>${headings.join('')}</tr></thead><tbody>${bodyRows.join('')}</tbody></table>`;

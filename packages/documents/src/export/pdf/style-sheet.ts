@@ -23,7 +23,7 @@ const NOTE_LEVEL_RULES = SAFETY_LEVELS.map((level) => {
 
 // Anything that can cross a page is a block, a float or a table: WebKit does not paginate flex or grid items.
 // Step numbers and labels are inline, because floated text comes out of order in the PDF's text layer.
-const CONTENT_RULES = `
+export const CONTENT_RULES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body { padding-right: 0.75pt; font: ${FONT_SIZES.body}pt/1.4 'Plex Sans', sans-serif; color: ${COLORS.text}; font-variant-ligatures: none; overflow-wrap: anywhere; word-break: break-word; }

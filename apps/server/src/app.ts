@@ -1,0 +1,70 @@
+import { constants as zlibConstants } from 'node:zlib';
+
+import compress from '@fastify/compress';
+import { MS_PER_MINUTE } from '@sop/domain';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { registerAccountRoutes } from './account/routes';
+import { registerAuthentication } from './auth/authentication';
+import { registerAuthRoutes } from './auth/routes';
+import type { ServerConfig } from './config';
+import type { ServerContext } from './context';
+import { registerExpiredRowCleanup } from './database/expired-rows';
+import { ApiError } from './http/api-error';
+import { sendError } from './http/error-handler';
+import { createLoggerOptions, registerRequestLog, type LogStream } from './http/logging';
+import { registerResponseHeaders } from './http/response-headers';
+import { registerHealthRoute, registerOpenApi } from './http/service-routes';
+import { registerMailSender } from './mail/outbox';
+import { registerMediaRoutes } from './media/routes';
+import { registerShareRoutes } from './share/routes';
+import { registerTeamRoutes } from './teams/routes';
+
+const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+/** The time in which a request, with its body, must arrive. */
+const REQUEST_TIMEOUT_MS = 10 * MS_PER_MINUTE;
+const COMPRESSION_THRESHOLD_BYTES = 512;
+
+export function createApp(config: ServerConfig, logStream?: LogStream): FastifyInstance {
+  const app = Fastify({
+    logger: createLoggerOptions(config.logLevel, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // Fastify's own 503 has another body than the API's errors. A request that arrives during shutdown is served.
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `no ${request.method} route matches the URL`);
+  });
+  return app;
+}
+
+export async function registerFeatures(app: FastifyInstance, context: ServerContext): Promise<void> {
+  registerRequestLog(app);
+  registerResponseHeaders(app);
+  registerAuthentication(app, context);
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 3 },
+  });
+  await registerOpenApi(app);
+
+  registerHealthRoute(app, context);
+  registerAuthRoutes(app, context);
+  registerAccountRoutes(app, context);
+  registerTeamRoutes(app, context);
+  await registerMediaRoutes(app, context);
+  await registerShareRoutes(app, context);
+
+  registerMailSender(app, context);
+  registerExpiredRowCleanup(app, context);
+}

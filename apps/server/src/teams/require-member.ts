@@ -1,0 +1,32 @@
+import { hasPermission, type Member, type Permission } from '@sop/domain';
+
+import type { Database } from '../database/database';
+import { ApiError } from '../http/api-error';
+import { createWorkspaceUnknownError } from './workspace-version';
+
+export function requirePermission(member: Member, permission: Permission): void {
+  if (hasPermission(member, permission)) return;
+  throw new ApiError('role_missing', `member ${member.id} lacks the permission ${permission}`);
+}
+
+/** Returns the user's current member record. Before a write, call this under the workspace lock. */
+export async function requireMember(
+  database: Database,
+  workspaceId: string,
+  userId: string,
+  permission?: Permission,
+): Promise<Member> {
+  const row = await database
+    .selectFrom('members')
+    .select(['id', 'displayName', 'roles', 'joinedAtMs', 'removedAtMs'])
+    .where('workspaceId', '=', workspaceId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!row) throw createWorkspaceUnknownError(workspaceId);
+  const { removedAtMs, ...member } = row;
+  if (removedAtMs !== null) {
+    throw new ApiError('member_removed', `member ${member.id} was removed from workspace ${workspaceId}`);
+  }
+  if (permission) requirePermission(member, permission);
+  return member;
+}

@@ -1,0 +1,4 @@
+export { getSignInCode } from '../smtp-inbox';
+export { createApiCaller } from './api-caller';
+export { startTestServer, type TestServer } from './test-server';
+export { addMember, createTeam, createUniqueEmail, type TestMember, type TestUser } from './test-users';
