@@ -1,7 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { createFakeDependencies } from '@sop/fakes';
-import type { CameraViewProps, ExportedFile, PermissionStatus, Services } from '@sop/mobile/services';
+import { createFakeSessionDependencies } from '@sop/fakes';
+import type {
+  CameraViewProps,
+  ExportedFile,
+  PermissionStatus,
+  QrScannerProps,
+  Services,
+} from '@sop/mobile/services';
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
@@ -35,13 +41,22 @@ export function createFakeServices() {
     sharedFiles: [] as ExportedFile[],
     printedFiles: [] as ExportedFile[],
     isScreenKeptAwake: false,
+    sharedTexts: [] as string[],
+    /** The text of the QR code in front of the camera. */
+    qrCodeText: null as string | null,
+    fetch: (() => Promise.reject(new TypeError('Network request failed'))) as Services['fetch'],
     setOnline: (isOnline: boolean) => networkListeners.forEach((listener) => listener(isOnline)),
   };
 
   const services = {
-    ...createFakeDependencies(),
+    ...createFakeSessionDependencies((url, request) => state.fetch(url, request)),
+    defaultServerUrl: '',
     camera: {
       View: FakeCameraView,
+      QrScanner: function FakeQrScanner({ style, onScan }: QrScannerProps) {
+        useEffect(() => void (state.qrCodeText !== null && onScan(state.qrCodeText)), [onScan]);
+        return <View testID="qr-scanner" style={style} />;
+      },
       getPermission: async () => state.cameraPermission,
       requestPermission: async () => (state.cameraPermission = state.requestedCameraPermission),
     },
@@ -59,7 +74,10 @@ export function createFakeServices() {
       }),
       getDefaultPaperSize: () => 'letter' as const,
     },
-    sharing: { shareFile: async (file: ExportedFile) => void state.sharedFiles.push(file) },
+    sharing: {
+      shareFile: async (file: ExportedFile) => void state.sharedFiles.push(file),
+      shareText: async (text: string) => void state.sharedTexts.push(text),
+    },
     network: {
       subscribe(listener: (isOnline: boolean) => void) {
         networkListeners.add(listener);

@@ -1,6 +1,7 @@
+import { openSession, setDisplayName, startSoloWorkspace } from '@sop/client';
 import { join } from 'node:path';
 
-import { createTestClient } from '@sop/fakes';
+import { TEST_MEMBER_NAME } from '@sop/fakes';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 
@@ -15,9 +16,11 @@ type TestDevice = ReturnType<typeof createFakeServices>;
  * Returns a device past onboarding. Its `client` shares the app's database: use it to arrange data
  * before `renderApp`, and to read what the app has stored.
  */
-export async function createTestDevice({ displayName }: { displayName?: string } = {}) {
+export async function createTestDevice({ displayName = TEST_MEMBER_NAME } = {}) {
   const device = createFakeServices();
-  return { ...device, client: await createTestClient(device.services, displayName) };
+  const client = await startSoloWorkspace(await openSession(device.services));
+  if (displayName) await setDisplayName(client, displayName);
+  return { ...device, client };
 }
 
 /** Starts the app with its real routes at `url`, and waits for its first screen. */

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 
-import type { ClientDependencies, Clock, FileStore } from '@sop/client';
+import type { ClientDependencies, Clock, FileStore, SessionDependencies } from '@sop/client';
 
 import { createNodeSqlConnection, type NodeSqlConnection } from './node-sql-connection';
 
@@ -50,13 +51,60 @@ export interface FakeDependencies extends ClientDependencies {
   clock: FakeClock;
 }
 
-/** Opening a second client on the same result is a restart of the app. */
-export function createFakeDependencies(databasePath?: string): FakeDependencies {
+function createCommonDependencies(): Omit<FakeDependencies, 'sqlConnection'> {
   return {
-    sqlConnection: createNodeSqlConnection(databasePath),
     fileStore: createFakeFileStore(),
     clock: createFakeClock(),
     generateId: () => randomUUID(),
     computeSha256: (bytes) => Promise.resolve(createHash('sha256').update(bytes).digest('hex')),
+  };
+}
+
+/** One workspace. Opening a second client on the same result is a restart of the app. */
+export function createFakeDependencies(databasePath?: string): FakeDependencies {
+  return { ...createCommonDependencies(), sqlConnection: createNodeSqlConnection(databasePath) };
+}
+
+export interface FakeSessionDependencies extends SessionDependencies {
+  fileStore: FakeFileStore;
+  clock: FakeClock;
+  sqlConnections: Map<string, NodeSqlConnection>;
+  secrets: Map<string, string>;
+  setDiskFull(isDiskFull: boolean): void;
+}
+
+/**
+ * A whole device. Opening a second session on the same result is a restart of the app. Its databases are in
+ * memory, or in `databaseDirectory`.
+ */
+export function createFakeSessionDependencies(
+  fetch: SessionDependencies['fetch'],
+  databaseDirectory?: string,
+): FakeSessionDependencies {
+  const sqlConnections = new Map<string, NodeSqlConnection>();
+  const secrets = new Map<string, string>();
+  let isDiskFull = false;
+  return {
+    ...createCommonDependencies(),
+    fetch,
+    sqlConnections,
+    secrets,
+    openSqlConnection(name) {
+      const connection =
+        sqlConnections.get(name) ??
+        createNodeSqlConnection(databaseDirectory && join(databaseDirectory, `${name}.db`));
+      connection.setDiskFull(isDiskFull);
+      sqlConnections.set(name, connection);
+      return connection;
+    },
+    setDiskFull(value) {
+      isDiskFull = value;
+      sqlConnections.forEach((connection) => connection.setDiskFull(value));
+    },
+    secretStore: {
+      getSecret: async (key) => secrets.get(key) ?? null,
+      setSecret: async (key, value) => void secrets.set(key, value),
+      deleteSecret: async (key) => void secrets.delete(key),
+    },
   };
 }

@@ -10,7 +10,9 @@ export type ClientErrorReason =
   | 'name_too_long'
   | 'too_many_steps'
   | 'revision_not_runnable'
-  | 'step_incomplete';
+  | 'step_incomplete'
+  | 'media_missing'
+  | 'signed_out';
 
 /** A refusal that the caller can explain to the user from `reason`. */
 export class ClientError extends Error {

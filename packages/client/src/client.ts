@@ -1,18 +1,22 @@
+import { WORKSPACE_MIGRATIONS } from './database/migrations';
 import { openDatabase } from './database/open-database';
-import type { Database } from './database/tables';
+import type { Database, Tables } from './database/tables';
 import type { ClientDependencies } from './dependencies';
 
 /** The first argument of every operation in this package. Inside `runTransaction`, `database` is the transaction. */
 export interface Client extends Omit<ClientDependencies, 'sqlConnection'> {
   database: Database;
   commitListeners: Set<() => void>;
+  /** Tells this client from the others of the running app. */
+  instanceId: string;
 }
 
 export async function openClient(dependencies: ClientDependencies): Promise<Client> {
   const { sqlConnection, fileStore, clock, generateId, computeSha256 } = dependencies;
   return {
-    database: await openDatabase(sqlConnection),
+    database: await openDatabase<Tables>(sqlConnection, WORKSPACE_MIGRATIONS),
     commitListeners: new Set(),
+    instanceId: generateId(),
     fileStore,
     clock,
     generateId,

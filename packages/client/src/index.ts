@@ -1,6 +1,6 @@
 export { openClient, runTransaction, subscribeToCommits, type Client } from './client';
 export { ClientError, type ClientErrorReason } from './client-error';
-export type { SopLocation } from './database/tables';
+export type { JobFailureReason, MediaState, RecoveryReason, SopLocation } from './database/tables';
 export type * from './dependencies';
 export * from './editor/change-document-type';
 export {
@@ -12,20 +12,51 @@ export {
 } from './editor/draft-editor';
 export * from './editor/editor-registry';
 export * from './library/library-query';
-export { getMediaPath, storePhoto } from './media/photos';
+export { assertPhotosOnDevice, findMediaState, getMediaPath, storePhoto } from './media/photos';
 export * from './reviews/review-actions';
 export * from './reviews/review-queries';
 export * from './runs/run-actions';
 export * from './runs/run-queries';
+export type { ServerApi } from './server/server-api';
+export * from './server/server-error';
+export * from './server/server-url';
+export {
+  deleteAccount,
+  forgetTeam,
+  refreshAccount,
+  requestSignInCode,
+  setAccountName,
+  signIn,
+  signOut,
+  type AccountOverview,
+} from './session/account';
+export * from './session/background-sync';
+export type { Account } from './session/registry';
+export {
+  getServerApi,
+  getSoloWorkspace,
+  openSession,
+  selectWorkspace,
+  startSoloWorkspace,
+  type OpenWorkspace,
+  type Session,
+  type SessionState,
+} from './session/session';
+export type { ImportProgress } from './session/solo-import';
+export * from './session/teams';
 export * from './sops/codes';
+export * from './sops/conflicts';
 export * from './sops/drafts';
 export * from './sops/lifecycle';
 export * from './sops/revision-view';
 export * from './sops/revisions';
 export { loadSopState } from './sops/stored-sop';
 export * from './sops/suspended-rows';
+export * from './sync/recovered-items';
+export * from './sync/sync-status';
 export * from './system-clock';
 export * from './workspace/categories';
+export * from './workspace/members';
 export * from './workspace/preferences';
 export {
   createSoloWorkspace,

@@ -26,6 +26,7 @@ export * from './editing/steps';
 export * from './editing/tags';
 export * from './paper-size';
 export type { ChangeAction, ChangeDetail, ContentChange } from './review/content-change';
+export * from './review/describe-conflict';
 export * from './review/diff-content';
 export type { TextSegment } from './review/diff-words';
 export * from './run/progress';

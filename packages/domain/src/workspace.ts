@@ -44,6 +44,22 @@ export function hasPermission({ roles }: Pick<Member, 'roles'>, permission: Perm
   return roles.includes('owner') || PERMISSION_ROLES[permission].some((role) => roles.includes(role));
 }
 
+/**
+ * Returns who is asked to decide a team's review: `approverId` while that member is eligible, and
+ * otherwise every eligible member. `authorIds`, the submitter and the revision's starter, are not eligible.
+ */
+export function listAskedApprovers<Candidate extends Pick<Member, 'id' | 'roles'>>(
+  members: Candidate[],
+  authorIds: string[],
+  approverId: string | null,
+): Candidate[] {
+  const eligibleMembers = members.filter(
+    (member) => hasPermission(member, 'approve') && !authorIds.includes(member.id),
+  );
+  const chosenMembers = eligibleMembers.filter((member) => member.id === approverId);
+  return chosenMembers.length > 0 ? chosenMembers : eligibleMembers;
+}
+
 /** The editable part of a workspace, stored as a field map. */
 export const workspaceSettingsSchema = z.object({
   name: z.string().default(''),

@@ -1,13 +1,31 @@
-import { subscribeToCommits, type Client } from '@sop/client';
+import { subscribeToCommits, type Client, type Session, type SessionState } from '@sop/client';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
+const SessionContext = createContext<Session | null>(null);
 const ClientContext = createContext<Client | null>(null);
 
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('useSession requires a ClientProvider ancestor');
+  return session;
+}
+
+export function useSessionState(): SessionState {
+  return useStore(useSession().store);
+}
+
+/** Returns the client of the workspace on screen. Only the routes under `(workspace)` are sure to have one. */
 export function useClient(): Client {
   const client = useContext(ClientContext);
-  if (!client) throw new Error('useClient requires a ClientProvider ancestor');
+  if (!client) throw new Error('useClient requires an active workspace');
   return client;
+}
+
+/** The start of the key of every query that reads `client`, so that no workspace shows another's results. */
+export function getClientQueryKey(client: Client): unknown[] {
+  return ['client', client.instanceId];
 }
 
 function createQueryClient(): QueryClient {
@@ -17,20 +35,23 @@ function createQueryClient(): QueryClient {
   });
 }
 
-export function ClientProvider({ client, children }: { client: Client; children: ReactNode }): ReactNode {
+export function ClientProvider({ session, children }: { session: Session; children: ReactNode }): ReactNode {
+  const client = useStore(session.store, (state) => state.client);
   const [queryClient] = useState(createQueryClient);
-  useEffect(
-    () =>
-      subscribeToCommits(client, () => {
-        // Invalidation alone would let a first read that began before the commit finish as fresh.
-        void queryClient.cancelQueries();
-        void queryClient.invalidateQueries();
-      }),
-    [client, queryClient],
-  );
+  useEffect(() => {
+    if (!client) return;
+    return subscribeToCommits(client, () => {
+      const filters = { queryKey: getClientQueryKey(client) };
+      // Invalidation alone would let a first read that began before the commit finish as fresh.
+      void queryClient.cancelQueries(filters);
+      void queryClient.invalidateQueries(filters);
+    });
+  }, [client, queryClient]);
   return (
-    <ClientContext value={client}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-    </ClientContext>
+    <SessionContext value={session}>
+      <ClientContext value={client}>
+        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      </ClientContext>
+    </SessionContext>
   );
 }

@@ -20,6 +20,9 @@ const REASON_MESSAGES: Record<ClientErrorReason, string> = {
   name_too_long: `Use ${MAX_NAME_LENGTH} characters or fewer.`,
   too_many_steps: `A procedure can have up to ${MAX_STEP_COUNT} steps.`,
   revision_not_runnable: 'This revision is not approved for use, so it cannot be run.',
+  decision_unsynced: 'Your decision on this is waiting to sync.',
+  media_missing: 'Some photos have not reached this phone yet. Try again when they have.',
+  signed_out: 'Sign in first.',
   step_incomplete: 'Finish the earlier steps and checks first.',
 };
 

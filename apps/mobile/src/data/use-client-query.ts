@@ -1,9 +1,9 @@
-import { findWorkspace, type Client, type Workspace } from '@sop/client';
+import { getWorkspace, type Client, type Workspace } from '@sop/client';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import { useClient } from './client-provider';
+import { getClientQueryKey, useClient } from './client-provider';
 
 const PAGE_SIZE = 40;
 
@@ -18,7 +18,11 @@ type Read<Arguments extends unknown[], Result> = (
  */
 export function useClientQuery<Result>(key: unknown[], read: Read<[], Result>): UseQueryResult<Result> {
   const client = useClient();
-  return useQuery({ queryKey: key, queryFn: () => read(client), enabled: useIsFocused() });
+  return useQuery({
+    queryKey: [...getClientQueryKey(client), ...key],
+    queryFn: () => read(client),
+    enabled: useIsFocused(),
+  });
 }
 
 /** Observes a list that grows by a page at each `loadMore`. The old rows stay on screen while new ones load. */
@@ -31,7 +35,7 @@ export function usePagedQuery<Row>(
   const [paging, setPaging] = useState({ keyText, limit: PAGE_SIZE });
   const limit = paging.keyText === keyText ? paging.limit : PAGE_SIZE;
   const query = useQuery({
-    queryKey: [...key, limit],
+    queryKey: [...getClientQueryKey(client), ...key, limit],
     queryFn: () => read(client, limit),
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
@@ -44,16 +48,18 @@ export function usePagedQuery<Row>(
   };
 }
 
-/** The data is null before onboarding. The root layout keeps this query loaded for every screen. */
-export function useWorkspaceQuery(): UseQueryResult<Workspace | null> {
+/** The workspace layout keeps this query loaded for every screen under it. */
+export function useWorkspaceQuery(): UseQueryResult<Workspace> {
   const client = useClient();
-  return useQuery({ queryKey: ['workspace'], queryFn: () => findWorkspace(client) });
+  return useQuery({
+    queryKey: [...getClientQueryKey(client), 'workspace'],
+    queryFn: () => getWorkspace(client),
+  });
 }
 
-/** For screens after onboarding. */
 export function useWorkspace(): Workspace {
   const { data } = useWorkspaceQuery();
-  if (!data) throw new Error('useWorkspace requires a workspace; the root layout must guard this route');
+  if (!data) throw new Error('useWorkspace requires a workspace; this route must be under (workspace)');
   return data;
 }
 

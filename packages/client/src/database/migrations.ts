@@ -1,10 +1,5 @@
-import { sql } from 'kysely';
-
-import { ClientError } from '../client-error';
-import type { Database } from './tables';
-
-/** Entry n takes the database from `user_version` n to n + 1. A released entry never changes. */
-const MIGRATIONS: string[][] = [
+/** The schema of a workspace's database. A released entry never changes. */
+export const WORKSPACE_MIGRATIONS: string[][] = [
   [
     `create table workspace (
       id text primary key, mode text not null, created_at_ms integer not null,
@@ -15,18 +10,34 @@ const MIGRATIONS: string[][] = [
     `create table drafts (sop_id text primary key, updated_at_ms integer not null, fields_json text not null)`,
     `create table events (
       id text primary key, sop_id text not null, kind text not null, is_workflow integer not null,
-      timestamp_ms integer not null, event_json text not null)`,
+      is_unsynced integer not null, timestamp_ms integer not null, event_json text not null)`,
     `create index events_by_sop on events (sop_id, is_workflow, kind)`,
     `create index events_by_timestamp on events (sop_id, timestamp_ms)`,
     `create table submission_contents (
-      submission_id text primary key, sop_id text not null, content_json text not null)`,
+      submission_id text primary key, sop_id text not null, title text not null, code text not null,
+      content_json text not null)`,
     `create index submission_contents_by_sop on submission_contents (sop_id)`,
     `create table media (
       id text primary key, sop_id text not null, sha256 text not null, width integer not null,
-      height integer not null, byte_count integer not null, created_at_ms integer not null)`,
+      height integer not null, state text not null, is_released integer not null default 0)`,
     `create index media_by_sop on media (sop_id)`,
     `create table favourites (sop_id text primary key) without rowid`,
     `create table unfinished_runs (id text primary key, sop_id text not null unique, run_json text not null)`,
+
+    `create table outbox (
+      sequence integer primary key autoincrement, id text not null unique, sop_id text, kind text not null,
+      change_json text not null)`,
+    `create index outbox_by_sop on outbox (sop_id)`,
+    `create table recovered_changes (
+      id text primary key, sop_id text, title text not null, reason text not null, is_own integer not null,
+      recovered_at_ms integer not null, change_json text not null)`,
+    `create table sync_state (
+      cursor text, is_member_removed integer not null, is_restoring integer not null, last_synced_at_ms integer)`,
+    `create table unreconciled_sops (sop_id text primary key) without rowid`,
+    `create table jobs (
+      kind text not null, subject_id text not null, token text not null, due_at_ms integer not null,
+      failure_count integer not null default 0, failure_reason text, primary key (kind, subject_id))`,
+    `create index jobs_by_due_time on jobs (kind, due_at_ms)`,
 
     // The remaining tables are projections of the drafts and events.
     `create table library_rows (
@@ -52,7 +63,8 @@ const MIGRATIONS: string[][] = [
       tokenize = 'unicode61 remove_diacritics 2')`,
     `create table review_rows (
       submission_id text primary key, sop_id text not null, revision_number integer not null,
-      title text not null, code text not null, state text not null, submitter_id text not null,
+      state text not null, has_unsynced_decision integer not null, starter_id text not null,
+      approver_id text, submitter_id text not null,
       submitter_name text not null, change_summary text not null, submitted_at_ms integer not null)`,
     `create index review_rows_by_sop on review_rows (sop_id)`,
     `create index review_rows_by_state on review_rows (state, submitted_at_ms)`,
@@ -62,25 +74,8 @@ const MIGRATIONS: string[][] = [
       title text not null, code text not null, outcome text not null, member_name text not null,
       ended_at_ms integer not null, utc_offset_minutes integer not null, completed_step_count integer not null,
       step_count integer not null, failed_check_count integer not null)`,
+    `create index run_rows_by_event on run_rows (event_id)`,
     `create index run_rows_by_end on run_rows (ended_at_ms)`,
     `create index run_rows_by_sop on run_rows (sop_id, ended_at_ms)`,
   ],
 ];
-
-export async function migrateDatabase(database: Database): Promise<void> {
-  const { rows } = await sql<{ userVersion: number }>`pragma user_version`.execute(database);
-  const storedVersion = rows[0]?.userVersion ?? 0;
-  if (storedVersion > MIGRATIONS.length) {
-    throw new ClientError(
-      'database_too_new',
-      `user_version ${storedVersion} exceeds the supported version ${MIGRATIONS.length}`,
-    );
-  }
-  if (storedVersion === MIGRATIONS.length) return;
-
-  await database.transaction().execute(async (transaction) => {
-    for (const statement of MIGRATIONS.slice(storedVersion).flat())
-      await sql.raw(statement).execute(transaction);
-    await sql.raw(`pragma user_version = ${MIGRATIONS.length}`).execute(transaction);
-  });
-}

@@ -11,9 +11,8 @@ import {
   type QueryResult,
 } from 'kysely';
 
+import { ClientError } from '../client-error';
 import type { SqlConnection, SqlValue } from '../dependencies';
-import { migrateDatabase } from './migrations';
-import type { Database, Tables } from './tables';
 
 function toSqlValue(value: unknown): SqlValue {
   if (value === null || typeof value === 'string' || typeof value === 'number') return value;
@@ -54,7 +53,29 @@ function createDriver(sqlConnection: SqlConnection): Driver {
   };
 }
 
-export async function openDatabase(sqlConnection: SqlConnection): Promise<Database> {
+/** Entry n of `migrations` takes the database from `user_version` n to n + 1. */
+async function migrateDatabase<Tables>(database: Kysely<Tables>, migrations: string[][]): Promise<void> {
+  const { rows } = await sql<{ userVersion: number }>`pragma user_version`.execute(database);
+  const storedVersion = rows[0]?.userVersion ?? 0;
+  if (storedVersion > migrations.length) {
+    throw new ClientError(
+      'database_too_new',
+      `user_version ${storedVersion} exceeds the supported version ${migrations.length}`,
+    );
+  }
+  if (storedVersion === migrations.length) return;
+
+  await database.transaction().execute(async (transaction) => {
+    for (const statement of migrations.slice(storedVersion).flat())
+      await sql.raw(statement).execute(transaction);
+    await sql.raw(`pragma user_version = ${migrations.length}`).execute(transaction);
+  });
+}
+
+export async function openDatabase<Tables>(
+  sqlConnection: SqlConnection,
+  migrations: string[][],
+): Promise<Kysely<Tables>> {
   const database = new Kysely<Tables>({
     dialect: {
       createDriver: () => createDriver(sqlConnection),
@@ -67,6 +88,6 @@ export async function openDatabase(sqlConnection: SqlConnection): Promise<Databa
   await sql`pragma journal_mode = wal`.execute(database);
   // With "normal", a commit in WAL mode can be lost when the battery dies.
   await sql`pragma synchronous = full`.execute(database);
-  await migrateDatabase(database);
+  await migrateDatabase(database, migrations);
   return database;
 }

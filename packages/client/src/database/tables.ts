@@ -1,4 +1,6 @@
 import type {
+  Change,
+  ChangeRejection,
   DocumentType,
   ReviewState,
   RevisionStatus,
@@ -8,7 +10,17 @@ import type {
 } from '@sop/domain';
 import type { Generated, Kysely } from 'kysely';
 
+import type { ServerErrorReason } from '../server/server-error';
+
 export type SopLocation = 'library' | 'archive' | 'trash';
+
+/** "remote" is a photo that this device has not downloaded yet; in every other state the file is here. */
+export type MediaState = 'local' | 'uploading' | 'uploaded' | 'failed' | 'remote';
+
+export type RecoveryReason = ChangeRejection | 'server_restored' | 'member_removed';
+
+export type JobKind = 'sync' | 'upload' | 'download';
+export type JobFailureReason = ServerErrorReason | 'device_error';
 
 /** SQLite stores a boolean as 0 or 1. */
 type SqlBoolean = number;
@@ -31,21 +43,62 @@ export interface Tables {
     sopId: string;
     kind: SopEvent['kind'];
     isWorkflow: SqlBoolean;
+    isUnsynced: SqlBoolean;
     timestampMs: number;
     eventJson: string;
   };
-  submissionContents: { submissionId: string; sopId: string; contentJson: string };
+  submissionContents: {
+    submissionId: string;
+    sopId: string;
+    title: string;
+    code: string;
+    contentJson: string;
+  };
   media: {
     id: string;
     sopId: string;
     sha256: string;
     width: number;
     height: number;
-    byteCount: number;
-    createdAtMs: number;
+    state: MediaState;
+    /** Set when the member may no longer see the photo. */
+    isReleased: Generated<SqlBoolean>;
   };
   favourites: { sopId: string };
   unfinishedRuns: { id: string; sopId: string; runJson: string };
+  outbox: {
+    sequence: Generated<number>;
+    id: string;
+    sopId: string | null;
+    kind: Change['kind'];
+    changeJson: string;
+  };
+  recoveredChanges: {
+    id: string;
+    sopId: string | null;
+    title: string;
+    reason: RecoveryReason;
+    isOwn: SqlBoolean;
+    recoveredAtMs: number;
+    changeJson: string;
+  };
+  /** One row, in a team workspace. */
+  syncState: {
+    cursor: string | null;
+    isMemberRemoved: SqlBoolean;
+    isRestoring: SqlBoolean;
+    lastSyncedAtMs: number | null;
+  };
+  /** During a pull from the start, the SOPs on this device that the server has not sent yet. */
+  unreconciledSops: { sopId: string };
+  jobs: {
+    kind: JobKind;
+    subjectId: string;
+    token: string;
+    failureCount: Generated<number>;
+    dueAtMs: number;
+    failureReason: Generated<JobFailureReason | null>;
+  };
   libraryRows: {
     rowId: Generated<number>;
     sopId: string;
@@ -71,9 +124,10 @@ export interface Tables {
     submissionId: string;
     sopId: string;
     revisionNumber: number;
-    title: string;
-    code: string;
     state: ReviewState;
+    hasUnsyncedDecision: SqlBoolean;
+    starterId: string;
+    approverId: string | null;
     submitterId: string;
     submitterName: string;
     changeSummary: string;

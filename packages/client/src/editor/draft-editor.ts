@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Client } from '../client';
 import { findCodeHolder, type CodeHolder } from '../sops/codes';
-import { getDraftContent, saveDraftChanges } from '../sops/drafts';
+import { getDraftContent, saveTypedChanges } from '../sops/drafts';
 import { UndoHistory } from './undo-history';
 
 /** Counted from the first unsaved change, so continuous typing does not postpone a save. */
@@ -98,12 +98,13 @@ export class DraftEditor {
     return save;
   }
 
-  /** Takes up changes that were stored by other means, such as a new revision. Unsaved edits are never replaced. */
+  /** Takes up changes that were stored by other means, such as a sync. Unsaved edits are never replaced. */
   async reload(): Promise<void> {
     if (!(await this.flush())) return;
     const contentBeforeRead = this.getContent();
     const content = await getDraftContent(this.client, this.sopId);
-    if (this.getContent() !== contentBeforeRead || isSameContent(this.savedContent, content)) return;
+    if (this.getContent() !== contentBeforeRead) return this.reload();
+    if (isSameContent(this.savedContent, content)) return;
     this.savedContent = content;
     this.fallbackCode = content.code;
     this.history.clear();
@@ -153,7 +154,7 @@ export class DraftEditor {
     const storableContent = holder ? { ...content, code: this.fallbackCode } : content;
     const changes = computeFieldChanges(this.savedContent, storableContent);
     // Even an empty write would turn a returned revision into a draft.
-    if (Object.keys(changes).length > 0) await saveDraftChanges(client, sopId, changes);
+    if (Object.keys(changes).length > 0) await saveTypedChanges(client, sopId, changes, this.savedContent);
     this.savedContent = storableContent;
     if (!isTypingCode) this.fallbackCode = storableContent.code;
     return holder && { code: content.code, holder, storedCode: storableContent.code };

@@ -37,6 +37,11 @@ export async function getDraftEditor(client: Client, sopId: string): Promise<Dra
   return editor;
 }
 
+/** Shows what a sync changed in the open editors of `sopIds`. */
+export async function reloadDraftEditors(client: Client, sopIds: string[]): Promise<void> {
+  for (const sopId of sopIds) await editorsByClient.get(client)?.get(sopId)?.reload();
+}
+
 /** Marks `editor` as shown on a screen. Returns the release function; the last release ends the undo history. */
 export function retainDraftEditor(editor: DraftEditor): () => void {
   retainCounts.set(editor, getRetainCount(editor) + 1);

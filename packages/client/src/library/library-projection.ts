@@ -1,17 +1,22 @@
 import {
+  findContentReview,
   formatTitle,
+  hasPermission,
   listPhotos,
   normalizeName,
+  type Member,
   type Revision,
   type RevisionStatus,
   type SopContent,
   type SopState,
 } from '@sop/domain';
+import type { Insertable } from 'kysely';
 
 import type { Client } from '../client';
 import { requireFound } from '../client-error';
-import type { SopLocation } from '../database/tables';
-import { loadRevisionContent, type StoredDraft } from '../sops/stored-sop';
+import type { SopLocation, Tables } from '../database/tables';
+import { writeInChunks } from '../database/write-in-chunks';
+import { loadRevisionContent, type StoredSop } from '../sops/stored-sop';
 import { createSearchColumns } from './search-text';
 
 const SORT_KEY_DIGIT_COUNT = 10;
@@ -36,71 +41,118 @@ function getRowStatus(state: SopState, latestRevision: Revision): RevisionStatus
   return latestRevision.state === 'discarded' ? 'draft' : latestRevision.state;
 }
 
-async function replaceCodesAndTags(
-  { database }: Client,
-  sopId: string,
-  contents: SopContent[],
-): Promise<void> {
-  const codes = [...new Set(contents.map((content) => normalizeName(content.code)))].filter(Boolean);
-  await database.deleteFrom('sopCodes').where('sopId', '=', sopId).execute();
-  if (codes.length > 0) {
-    await database
-      .insertInto('sopCodes')
-      .values(codes.map((normalizedCode) => ({ sopId, normalizedCode, isReserved: 1 })))
-      .execute();
-  }
+interface LibraryEntry {
+  row: Insertable<Tables['libraryRows']>;
+  /** The row's content, then the approved content if that is another. */
+  contents: SopContent[];
+}
 
-  const tagRows = contents
-    .flatMap((content) => content.tags)
-    .map((tag) => ({ sopId, tag, normalizedTag: normalizeName(tag) }));
-  await database.deleteFrom('libraryTags').where('sopId', '=', sopId).execute();
-  if (tagRows.length > 0) await database.insertInto('libraryTags').orIgnore().values(tagRows).execute();
+async function createEntry(
+  client: Client,
+  { sopId, state, draft }: StoredSop,
+  member: Member,
+): Promise<LibraryEntry> {
+  const { approvedRevision } = state;
+  // A reader learns that a revision is in progress, but has none of its content.
+  const openRevision = hasPermission(member, 'readDrafts') ? state.openRevision : null;
+  const latestRevision = requireFound(openRevision ?? approvedRevision, `revision of sopId ${sopId}`);
+  const loadContent = async (revision: Revision): Promise<SopContent> =>
+    findContentReview(revision) ? loadRevisionContent(client, revision) : draft.content;
+  const content = await loadContent(latestRevision);
+  const latestReview = latestRevision.reviews.at(-1);
+  const title = formatTitle(content);
+
+  return {
+    contents: openRevision && approvedRevision ? [content, await loadContent(approvedRevision)] : [content],
+    row: {
+      sopId,
+      location: getLocation(state),
+      title,
+      titleSortKey: createSortKey(title),
+      code: content.code.trim(),
+      codeSortKey: createSortKey(content.code),
+      documentType: content.documentType,
+      categoryId: content.category?.id ?? null,
+      status: getRowStatus(state, latestRevision),
+      revisionNumber: latestRevision.number,
+      approvedRevisionNumber: approvedRevision?.number ?? null,
+      isSuspended: Number(Boolean(approvedRevision?.suspension)),
+      thumbnailMediaId: listPhotos(content)[0]?.mediaId ?? null,
+      updatedAtMs: Math.max(draft.updatedAtMs, latestReview?.decision?.time.timeMs ?? 0),
+      deletedAtMs: state.deletion && (state.deletion.receivedAtMs ?? state.deletion.time.timeMs),
+    },
+  };
+}
+
+async function replaceRowsAndSearchEntries({ database }: Client, entries: LibraryEntry[]): Promise<void> {
+  const sopIds = entries.map(({ row }) => row.sopId);
+  const oldRows = await database
+    .deleteFrom('libraryRows')
+    .where('sopId', 'in', sopIds)
+    .returning('rowId')
+    .execute();
+  if (oldRows.length > 0)
+    await database
+      .deleteFrom('searchIndex')
+      .where(
+        'rowid',
+        'in',
+        oldRows.map((row) => row.rowId),
+      )
+      .execute();
+
+  const { lastRowId } = await database
+    .selectFrom('libraryRows')
+    .select(({ fn }) => fn.max<number | null>('rowId').as('lastRowId'))
+    .executeTakeFirstOrThrow();
+  const firstRowId = (lastRowId ?? 0) + 1;
+  await database
+    .insertInto('libraryRows')
+    .values(entries.map(({ row }, index) => ({ ...row, rowId: firstRowId + index })))
+    .execute();
+  await database
+    .insertInto('searchIndex')
+    .values(
+      entries.map(({ contents }, index) => ({ rowid: firstRowId + index, ...createSearchColumns(contents) })),
+    )
+    .execute();
+}
+
+async function replaceCodesAndTags({ database }: Client, entries: LibraryEntry[]): Promise<void> {
+  const sopContents = entries.flatMap(({ row, contents }) =>
+    contents.map((content) => ({ sopId: row.sopId, content })),
+  );
+  const codeRows = sopContents
+    .map(({ sopId, content }) => ({ sopId, normalizedCode: normalizeName(content.code), isReserved: 1 }))
+    .filter((row) => row.normalizedCode !== '');
+  const tagRows = sopContents.flatMap(({ sopId, content }) =>
+    content.tags.map((tag) => ({ sopId, tag, normalizedTag: normalizeName(tag) })),
+  );
+
+  const sopIds = entries.map(({ row }) => row.sopId);
+  await database.deleteFrom('sopCodes').where('sopId', 'in', sopIds).execute();
+  await database.deleteFrom('libraryTags').where('sopId', 'in', sopIds).execute();
+  await writeInChunks(codeRows, (chunk) =>
+    database.insertInto('sopCodes').orIgnore().values(chunk).execute(),
+  );
+  await writeInChunks(tagRows, (chunk) =>
+    database.insertInto('libraryTags').orIgnore().values(chunk).execute(),
+  );
 }
 
 /**
- * Rewrites the SOP's Library row, codes, tags and search entry. The row shows the latest revision; codes,
- * tags and search cover the approved revision too, since that is the one that people read.
+ * Rewrites the Library rows, codes, tags and search entries of `sops`, as `member` sees them. A row shows
+ * the latest revision; codes, tags and search cover the approved one too, since people read that one.
  */
 export async function updateLibraryProjection(
   client: Client,
-  sopId: string,
-  state: SopState,
-  draft: StoredDraft,
+  sops: StoredSop[],
+  member: Member,
 ): Promise<void> {
-  const { database } = client;
-  const { approvedRevision, openRevision } = state;
-  const latestRevision = requireFound(openRevision ?? approvedRevision, `revision of sopId ${sopId}`);
-  const approvedContent = approvedRevision && (await loadRevisionContent(client, approvedRevision));
-  const content = openRevision || !approvedContent ? draft.content : approvedContent;
-  const contents = approvedContent ? [content, approvedContent] : [content];
-  const latestDecision = latestRevision.reviews.at(-1)?.decision;
-
-  const values = {
-    location: getLocation(state),
-    title: formatTitle(content),
-    titleSortKey: createSortKey(formatTitle(content)),
-    code: content.code.trim(),
-    codeSortKey: createSortKey(content.code),
-    documentType: content.documentType,
-    categoryId: content.category?.id ?? null,
-    status: getRowStatus(state, latestRevision),
-    revisionNumber: latestRevision.number,
-    approvedRevisionNumber: approvedRevision?.number ?? null,
-    isSuspended: Number(Boolean(approvedRevision?.suspension)),
-    thumbnailMediaId: listPhotos(content)[0]?.mediaId ?? null,
-    updatedAtMs: Math.max(draft.updatedAtMs, latestDecision?.time.timeMs ?? 0),
-    deletedAtMs: state.deletion?.time.timeMs ?? null,
-  };
-  const { rowId } = await database
-    .insertInto('libraryRows')
-    .values({ sopId, ...values })
-    .onConflict((conflict) => conflict.column('sopId').doUpdateSet(values))
-    .returning('rowId')
-    .executeTakeFirstOrThrow();
-
-  await database
-    .replaceInto('searchIndex')
-    .values({ rowid: rowId, ...createSearchColumns(contents) })
-    .execute();
-  await replaceCodesAndTags(client, sopId, contents);
+  const entries: LibraryEntry[] = [];
+  for (const sop of sops) entries.push(await createEntry(client, sop, member));
+  await writeInChunks(entries, async (chunk) => {
+    await replaceRowsAndSearchEntries(client, chunk);
+    await replaceCodesAndTags(client, chunk);
+  });
 }

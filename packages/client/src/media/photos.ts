@@ -1,17 +1,47 @@
 import { listPhotos, type Photo, type SopContent } from '@sop/domain';
+import { sql } from 'kysely';
 
 import { runTransaction, type Client } from '../client';
+import { ClientError } from '../client-error';
+import type { MediaState } from '../database/tables';
+import { writeInChunks } from '../database/write-in-chunks';
+import { enqueueJobs } from '../jobs/job-queue';
+import { getWorkspace } from '../workspace/workspace';
 
 export function getMediaPath(mediaId: string): string {
   return `media/${mediaId}.jpg`;
 }
 
-async function insertMediaRow(client: Client, sopId: string, photo: Photo, byteCount: number): Promise<void> {
-  const { mediaId: id, sha256, width, height } = photo;
-  await client.database
-    .insertInto('media')
-    .values({ id, sopId, sha256, width, height, byteCount, createdAtMs: client.clock.getTime().timeMs })
-    .execute();
+async function storeLocalPhotoRows(client: Client, sopId: string, photos: Photo[]): Promise<void> {
+  const rows = photos.map(({ mediaId: id, sha256, width, height }) => ({
+    id,
+    sopId,
+    sha256,
+    width,
+    height,
+    state: 'local' as const,
+  }));
+  await writeInChunks(rows, (chunk) => client.database.insertInto('media').values(chunk).execute());
+  if ((await getWorkspace(client)).mode === 'team')
+    await enqueueJobs(
+      client,
+      'upload',
+      rows.map((row) => row.id),
+    );
+}
+
+/** Runs `write`, and deletes the files of `mediaIds` if it fails: a purge finds a file only by its row. */
+async function deleteFilesOnFailure<Result>(
+  client: Client,
+  mediaIds: string[],
+  write: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await write();
+  } catch (error) {
+    for (const mediaId of mediaIds) await client.fileStore.deleteFile(getMediaPath(mediaId));
+    throw error;
+  }
 }
 
 /**
@@ -31,64 +61,126 @@ export async function storePhoto(
     height,
     annotations: [],
   };
-  // The row comes first, so that no file exists that a purge would not find.
-  await insertMediaRow(client, sopId, photo, bytes.length);
-  await client.fileStore.writeFile(getMediaPath(photo.mediaId), bytes);
+  await deleteFilesOnFailure(client, [photo.mediaId], async () => {
+    await client.fileStore.writeFile(getMediaPath(photo.mediaId), bytes);
+    await runTransaction(client, (transaction) => storeLocalPhotoRows(transaction, sopId, [photo]));
+  });
   return photo;
 }
 
-/**
- * Copies the photos of `content` for `sopId`, and passes the content that refers to the copies to
- * `createSop`. Both happen in one transaction, so `deleteOrphanedMedia` cannot run between them.
- */
-export async function copyContentPhotos<Result>(
-  client: Client,
-  sopId: string,
-  content: SopContent,
-  createSop: (transaction: Client, content: SopContent) => Promise<Result>,
-): Promise<Result> {
-  const copyIds = new Map(listPhotos(content).map((photo) => [photo.mediaId, client.generateId()]));
+export function mapContentPhotos(content: SopContent, replace: (photo: Photo) => Photo | null): SopContent {
   const replacePhoto = <Item extends { photo: Photo | null }>(item: Item): Item => ({
     ...item,
-    photo: item.photo && { ...item.photo, mediaId: copyIds.get(item.photo.mediaId) ?? item.photo.mediaId },
+    photo: item.photo && replace(item.photo),
   });
-
-  try {
-    return await runTransaction(client, async (transaction) => {
-      for (const [mediaId, copyId] of copyIds) {
-        const row = await transaction.database
-          .selectFrom('media')
-          .selectAll()
-          .where('id', '=', mediaId)
-          .executeTakeFirstOrThrow();
-        await transaction.database
-          .insertInto('media')
-          .values({ ...row, id: copyId, sopId })
-          .execute();
-        await client.fileStore.writeFile(
-          getMediaPath(copyId),
-          await client.fileStore.readFile(getMediaPath(mediaId)),
-        );
-      }
-      return createSop(transaction, {
-        ...content,
-        steps: content.steps.map(replacePhoto),
-        energySources: content.energySources.map(replacePhoto),
-        references: content.references.map(replacePhoto),
-      });
-    });
-  } catch (error) {
-    for (const copyId of copyIds.values()) await client.fileStore.deleteFile(getMediaPath(copyId));
-    throw error;
-  }
+  return {
+    ...content,
+    steps: content.steps.map(replacePhoto),
+    energySources: content.energySources.map(replacePhoto),
+    references: content.references.map(replacePhoto),
+  };
 }
 
-/** Deletes the photos of purged SOPs. Each row goes after its file, so an interrupted call can be repeated. */
+/** Copies the photos of `content` from `source` to `sopId` in `target`, and passes the content with the copies to `createSop`. */
+export async function copyContentPhotos<Result>(
+  { source, target, sopId, content }: { source: Client; target: Client; sopId: string; content: SopContent },
+  createSop: (transaction: Client, content: SopContent) => Promise<Result>,
+): Promise<Result> {
+  await assertPhotosOnDevice(source, content);
+  const originalIdsByCopyId = new Map<string, string>();
+  const copiedContent = mapContentPhotos(content, (photo) => {
+    const mediaId = target.generateId();
+    originalIdsByCopyId.set(mediaId, photo.mediaId);
+    return { ...photo, mediaId };
+  });
+
+  return deleteFilesOnFailure(target, [...originalIdsByCopyId.keys()], async () => {
+    for (const [copyId, originalId] of originalIdsByCopyId) {
+      await target.fileStore.writeFile(
+        getMediaPath(copyId),
+        await source.fileStore.readFile(getMediaPath(originalId)),
+      );
+    }
+    // The rows and the SOP commit together, so that `deleteOrphanedMedia` cannot run between them.
+    return runTransaction(target, async (transaction) => {
+      await storeLocalPhotoRows(transaction, sopId, listPhotos(copiedContent));
+      return createSop(transaction, copiedContent);
+    });
+  });
+}
+
+/** Queues the download of those photos that this device lacks, at once even if an earlier try failed. */
+export async function registerRemotePhotos(
+  client: Client,
+  sops: { sopId: string; photos: Photo[] }[],
+): Promise<void> {
+  const rows = sops.flatMap(({ sopId, photos }) =>
+    photos.map(({ mediaId: id, sha256, width, height }) => ({
+      id,
+      sopId,
+      sha256,
+      width,
+      height,
+      state: 'remote' as const,
+    })),
+  );
+  if (rows.length === 0 || (await getWorkspace(client)).mode === 'solo') return;
+  await writeInChunks(rows, async (chunk) => {
+    const storedRows = await client.database
+      .insertInto('media')
+      .values(chunk)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ isReleased: 0 }))
+      .returning(['id', 'state'])
+      .execute();
+    await enqueueJobs(
+      client,
+      'download',
+      storedRows.filter((row) => row.state === 'remote').map((row) => row.id),
+    );
+  });
+}
+
+/** Returns null for a photo that this device does not know. */
+export async function findMediaState({ database }: Client, mediaId: string): Promise<MediaState | null> {
+  return (
+    (await database.selectFrom('media').select('state').where('id', '=', mediaId).executeTakeFirst())
+      ?.state ?? null
+  );
+}
+
+/** Returns the ids of the photos of `content` that still have to be downloaded. */
+export async function listMissingMediaIds({ database }: Client, content: SopContent): Promise<string[]> {
+  const mediaIds = listPhotos(content).map((photo) => photo.mediaId);
+  const rows = await database
+    .selectFrom('media')
+    .select('id')
+    .where('id', 'in', mediaIds)
+    .where('state', '=', 'remote')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function assertPhotosOnDevice(client: Client, content: SopContent): Promise<void> {
+  const missingIds = await listMissingMediaIds(client, content);
+  if (missingIds.length > 0)
+    throw new ClientError('media_missing', `mediaIds ${missingIds.join(', ')} are not downloaded`);
+}
+
+/**
+ * Deletes the photos of SOPs that are gone and those that the member may no longer see, except the ones
+ * that a recovered change needs. Each row goes after its file, so an interrupted call can be repeated.
+ */
 export async function deleteOrphanedMedia({ database, fileStore }: Client): Promise<void> {
   const rows = await database
     .selectFrom('media')
     .select('id')
-    .where('sopId', 'not in', database.selectFrom('drafts').select('sopId'))
+    .where((builder) =>
+      builder.or([
+        builder('isReleased', '=', 1),
+        builder('sopId', 'not in', builder.selectFrom('drafts').select('drafts.sopId')),
+      ]),
+    )
+    .where(sql<boolean>`not exists (select 1 from recovered_changes where instr(change_json, media.id) > 0)`)
     .execute();
   for (const { id } of rows) {
     await fileStore.deleteFile(getMediaPath(id));

@@ -2,9 +2,11 @@ import { computeContentHash, findReview, isOwnSubmission, normalizeContent } fro
 
 import { runTransaction, type Client } from '../client';
 import { ClientError, requireFound } from '../client-error';
+import { assertPhotosOnDevice } from '../media/photos';
 import { appendEvent } from '../sops/append-event';
 import { findCodeHolder } from '../sops/codes';
 import { getDraftContent } from '../sops/drafts';
+import { loadSubmissionContent } from '../sops/stored-sop';
 import { getWorkspace } from '../workspace/workspace';
 
 export interface ReviewTarget {
@@ -12,8 +14,13 @@ export interface ReviewTarget {
   submissionId: string;
 }
 
-/** Freezes the draft as a submission. From revision 2, `changeSummary` is required. */
-export function submitForReview(client: Client, sopId: string, changeSummary = ''): Promise<ReviewTarget> {
+/** Freezes the draft as a submission. From revision 2, `changeSummary` is required. A null `approverId` asks any approver. */
+export function submitForReview(
+  client: Client,
+  sopId: string,
+  changeSummary = '',
+  approverId: string | null = null,
+): Promise<ReviewTarget> {
   return runTransaction(client, async (transaction) => {
     const content = normalizeContent(await getDraftContent(transaction, sopId));
     if (await findCodeHolder(transaction, content.code, sopId))
@@ -27,15 +34,17 @@ export function submitForReview(client: Client, sopId: string, changeSummary = '
         contentJson,
         contentHash: computeContentHash(contentJson),
         changeSummary: changeSummary.trim(),
-        approverId: null,
+        approverId,
       };
     });
     return { sopId, submissionId: submission.id };
   });
 }
 
+/** Rejects with "media_missing" until this device holds every photo of the submission. */
 export async function approveReview(client: Client, { sopId, submissionId }: ReviewTarget): Promise<void> {
   const { member } = await getWorkspace(client);
+  await assertPhotosOnDevice(client, await loadSubmissionContent(client, submissionId));
   await appendEvent(client, sopId, (state) => {
     const { review } = requireFound(findReview(state, submissionId), `submissionId ${submissionId}`);
     return {
@@ -63,11 +72,7 @@ export async function addComment(
   client: Client,
   { sopId, submissionId }: ReviewTarget,
   text: string,
+  stepId: string | null = null,
 ): Promise<void> {
-  await appendEvent(client, sopId, () => ({
-    kind: 'commentAdded',
-    submissionId,
-    stepId: null,
-    text: text.trim(),
-  }));
+  await appendEvent(client, sopId, () => ({ kind: 'commentAdded', submissionId, stepId, text: text.trim() }));
 }

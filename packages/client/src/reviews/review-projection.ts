@@ -1,40 +1,37 @@
-import { findReview, parseContentJson, type SopEvent, type SopState } from '@sop/domain';
+import { findUnsyncedDecision } from '@sop/domain';
 
 import type { Client } from '../client';
-import { requireFound } from '../client-error';
+import { writeInChunks } from '../database/write-in-chunks';
+import type { StoredSop } from '../sops/stored-sop';
 
-/** Adds the row of a submission, or updates it after a decision. `state` includes `event`. */
-export async function updateReviewProjection(
-  { database }: Client,
-  state: SopState,
-  event: SopEvent,
-): Promise<void> {
-  if (event.kind !== 'reviewSubmitted' && !('submissionId' in event)) return;
-  const submissionId = event.kind === 'reviewSubmitted' ? event.id : event.submissionId;
-  const { revision, review } = requireFound(findReview(state, submissionId), `submissionId ${submissionId}`);
-
-  if (event.kind !== 'reviewSubmitted') {
-    await database
-      .updateTable('reviewRows')
-      .set({ state: review.state })
-      .where('submissionId', '=', submissionId)
-      .execute();
-    return;
-  }
-  const { title, code } = parseContentJson(event.contentJson);
-  await database
-    .insertInto('reviewRows')
-    .values({
-      submissionId,
-      sopId: event.sopId,
-      revisionNumber: revision.number,
-      title,
-      code,
-      state: review.state,
-      submitterId: event.actor.memberId,
-      submitterName: event.actor.name,
-      changeSummary: event.changeSummary,
-      submittedAtMs: event.time.timeMs,
-    })
-    .execute();
+/** Rewrites the review rows of `sops`. */
+export async function updateReviewProjection({ database }: Client, sops: StoredSop[]): Promise<void> {
+  const rows = sops.flatMap(({ sopId, state }) =>
+    state.revisions.flatMap((revision) =>
+      revision.reviews.map(({ submission, state: reviewState }) => ({
+        submissionId: submission.id,
+        sopId,
+        revisionNumber: revision.number,
+        state: reviewState,
+        hasUnsyncedDecision: Number(findUnsyncedDecision(state, submission.id) !== null),
+        submitterId: submission.actor.memberId,
+        submitterName: submission.actor.name,
+        starterId: revision.start.actor.memberId,
+        approverId: submission.approverId,
+        changeSummary: submission.changeSummary,
+        submittedAtMs: submission.time.timeMs,
+      })),
+    ),
+  );
+  await writeInChunks(sops, (chunk) =>
+    database
+      .deleteFrom('reviewRows')
+      .where(
+        'sopId',
+        'in',
+        chunk.map((sop) => sop.sopId),
+      )
+      .execute(),
+  );
+  await writeInChunks(rows, (chunk) => database.insertInto('reviewRows').values(chunk).execute());
 }

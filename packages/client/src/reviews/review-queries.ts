@@ -4,8 +4,10 @@ import {
   findReview,
   findRevision,
   isOwnSubmission,
+  listAskedApprovers,
   type CommentEvent,
   type ContentChange,
+  type Member,
   type Review,
   type Revision,
   type SopContent,
@@ -16,48 +18,71 @@ import type { SelectQueryBuilder } from 'kysely';
 import { runSnapshot, type Client } from '../client';
 import { requireFound } from '../client-error';
 import type { Tables } from '../database/tables';
+import { listMissingMediaIds } from '../media/photos';
 import { loadRevisionContent, loadSopState, loadSubmissionContent } from '../sops/stored-sop';
+import { listMembers } from '../workspace/members';
 import { getWorkspace } from '../workspace/workspace';
 import type { ReviewTarget } from './review-actions';
 
-export type ReviewRow = Tables['reviewRows'];
+export type ReviewRow = Tables['reviewRows'] & { title: string; code: string };
+
+type ReviewQuery<Row> = SelectQueryBuilder<Tables, 'reviewRows' | 'submissionContents', Row>;
 
 /** Reviews of archived and deleted SOPs are hidden until the SOP is back in the Library. */
-function selectVisibleReviews({ database }: Client): SelectQueryBuilder<Tables, 'reviewRows', object> {
+function selectVisibleReviews({ database }: Client): ReviewQuery<ReviewRow> {
   const hiddenSopIds = database
     .selectFrom('libraryRows')
     .select('sopId')
     .where('location', 'in', ['archive', 'trash']);
-  return database.selectFrom('reviewRows').where('sopId', 'not in', hiddenSopIds);
+  return database
+    .selectFrom('reviewRows')
+    .innerJoin('submissionContents', 'submissionContents.submissionId', 'reviewRows.submissionId')
+    .selectAll('reviewRows')
+    .select(['title', 'code'])
+    .where('reviewRows.sopId', 'not in', hiddenSopIds);
 }
 
-/** Returns the first `limit` reviews that wait for a decision, oldest first. */
-export function listPendingReviews(client: Client, limit: number): Promise<ReviewRow[]> {
-  return selectVisibleReviews(client)
-    .selectAll()
+/** Returns the first `limit` reviews that this device's member is asked to decide, oldest first. */
+export async function listPendingReviews(client: Client, limit: number): Promise<ReviewRow[]> {
+  const { mode, member } = await getWorkspace(client);
+  const rows = await selectVisibleReviews(client)
     .where('state', '=', 'pending')
     .orderBy('submittedAtMs')
-    .limit(limit)
     .execute();
+  if (mode === 'solo') return rows.slice(0, limit);
+
+  const members = await listMembers(client);
+  const isAsked = (row: ReviewRow): boolean =>
+    listAskedApprovers(members, [row.submitterId, row.starterId], row.approverId).some(
+      ({ id }) => id === member.id,
+    );
+  return rows.filter(isAsked).slice(0, limit);
 }
 
+/** A review that was decided here, and only waits for the sync, is not counted. */
 export async function countPendingReviews(client: Client): Promise<number> {
-  const { reviewCount } = await selectVisibleReviews(client)
-    .select(({ fn }) => fn.countAll<number>().as('reviewCount'))
-    .where('state', '=', 'pending')
-    .executeTakeFirstOrThrow();
-  return reviewCount;
+  return (await listPendingReviews(client, Infinity)).filter((row) => !row.hasUnsyncedDecision).length;
 }
 
 /** Returns the first `limit` submissions of this device's member, newest first. */
 export async function listSubmittedReviews(client: Client, limit: number): Promise<ReviewRow[]> {
   const { member } = await getWorkspace(client);
   return selectVisibleReviews(client)
-    .selectAll()
     .where('submitterId', '=', member.id)
     .orderBy('submittedAtMs', 'desc')
     .limit(limit)
     .execute();
+}
+
+/** Returns the members who could approve the open revision of `sopId`, if this device's member submitted it. */
+export async function listApproverChoices(client: Client, sopId: string): Promise<Member[]> {
+  const { member } = await getWorkspace(client);
+  const { openRevision } = await loadSopState(client, sopId);
+  return listAskedApprovers(
+    await listMembers(client),
+    [member.id, openRevision?.start.actor.memberId ?? member.id],
+    null,
+  );
 }
 
 export interface ReviewView extends ReviewTarget {
@@ -73,6 +98,12 @@ export interface ReviewView extends ReviewTarget {
   comments: CommentEvent[];
   /** True when an approval by this device's member would be a self-approval. */
   isOwnSubmission: boolean;
+  /** In a team, the members who are asked to decide. Empty when nobody is eligible. */
+  askedApprovers: Member[];
+  /** True until the server has accepted the submission. */
+  isUnsynced: boolean;
+  /** The submission's photos that this device has not downloaded. It cannot be approved until there are none. */
+  missingPhotoCount: number;
 }
 
 async function loadComments(client: Client, sopId: string, reviews: Review[]): Promise<CommentEvent[]> {
@@ -96,7 +127,8 @@ export function getReviewView(client: Client, { sopId, submissionId }: ReviewTar
       findReview(state, submissionId),
       `submissionId ${submissionId}`,
     );
-    const { member } = await getWorkspace(snapshot);
+    const { member, mode } = await getWorkspace(snapshot);
+    const { submission } = review;
     const content = await loadSubmissionContent(snapshot, submissionId);
     const previousRevision = findRevision(state, revision.previousRevisionId);
     const earlierReviews = revision.reviews.slice(0, revision.reviews.indexOf(review));
@@ -119,6 +151,13 @@ export function getReviewView(client: Client, { sopId, submissionId }: ReviewTar
       },
       comments: await loadComments(snapshot, sopId, [...earlierReviews, review]),
       isOwnSubmission: isOwnSubmission(state, submissionId, member.id),
+      askedApprovers: listAskedApprovers(
+        await listMembers(snapshot),
+        [submission.actor.memberId, revision.start.actor.memberId],
+        submission.approverId,
+      ),
+      isUnsynced: mode === 'team' && submission.receivedAtMs === undefined,
+      missingPhotoCount: (await listMissingMediaIds(snapshot, content)).length,
     };
   });
 }

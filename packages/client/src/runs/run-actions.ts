@@ -37,7 +37,7 @@ export function startRun(client: Client, sopId: string): Promise<void> {
       stepCompletionTimesMs: {},
     };
     await transaction.database
-      .insertInto('unfinishedRuns')
+      .replaceInto('unfinishedRuns')
       .values({ id: run.id, sopId, runJson: JSON.stringify(run) })
       .execute();
   });

@@ -1,17 +1,29 @@
-import { checklistRunSchema, runEventSchema, type ChecklistRun, type RunEvent } from '@sop/domain';
+import {
+  checklistRunSchema,
+  findRevision,
+  runEventSchema,
+  type ChecklistRun,
+  type RunEvent,
+} from '@sop/domain';
 
 import { runSnapshot, type Client } from '../client';
 import { requireFound } from '../client-error';
 import type { Tables } from '../database/tables';
 import { getRevisionView, type RevisionView } from '../sops/revision-view';
+import { loadSopState } from '../sops/stored-sop';
 
 /** An unfinished run with the revision that it started on, which may no longer be the approved one. */
 export interface UnfinishedRun extends RevisionView {
   run: ChecklistRun;
 }
 
-async function parseUnfinishedRun(client: Client, row: Tables['unfinishedRuns']): Promise<UnfinishedRun> {
+/** Returns null while the run's approval is missing, as it can be after a restore of the server. */
+async function parseUnfinishedRun(
+  client: Client,
+  row: Tables['unfinishedRuns'],
+): Promise<UnfinishedRun | null> {
   const run = checklistRunSchema.parse(JSON.parse(row.runJson));
+  if (findRevision(await loadSopState(client, row.sopId), run.revisionId)?.state !== 'approved') return null;
   return { ...(await getRevisionView(client, row.sopId, run.revisionId)), run };
 }
 
@@ -30,10 +42,12 @@ export function findUnfinishedRun(client: Client, sopId: string): Promise<Unfini
 /** Returns the runs that can be resumed or stopped, newest first. */
 export function listUnfinishedRuns(client: Client): Promise<UnfinishedRun[]> {
   return runSnapshot(client, async (snapshot) => {
-    const runs: UnfinishedRun[] = [];
+    const runs: (UnfinishedRun | null)[] = [];
     for (const row of await snapshot.database.selectFrom('unfinishedRuns').selectAll().execute())
       runs.push(await parseUnfinishedRun(snapshot, row));
-    return runs.sort((left, right) => right.run.startedAtMs - left.run.startedAtMs);
+    return runs
+      .filter((run) => run !== null)
+      .sort((left, right) => right.run.startedAtMs - left.run.startedAtMs);
   });
 }
 

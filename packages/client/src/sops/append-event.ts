@@ -5,7 +5,10 @@ import { ClientError } from '../client-error';
 import { updateLibraryProjection } from '../library/library-projection';
 import { updateReviewProjection } from '../reviews/review-projection';
 import { updateRunProjection } from '../runs/run-projection';
+import { enqueueChange } from '../sync/outbox';
 import { getWorkspace } from '../workspace/workspace';
+import { replaceSopWithTombstone } from './erase-sop';
+import { storeEvents } from './event-store';
 import { loadDraft, loadSopState } from './stored-sop';
 
 async function computeEventTimestamp(client: Client, sopId: string, timeMs: number): Promise<number> {
@@ -17,25 +20,9 @@ async function computeEventTimestamp(client: Client, sopId: string, timeMs: numb
   return Math.max(timeMs, (latestMs ?? 0) + 1);
 }
 
-async function insertEvent({ database }: Client, event: SopEvent): Promise<void> {
-  const { id, sopId, kind, timestampMs } = event;
-  // JSON.stringify omits an undefined property; submission_contents holds the content.
-  const eventJson = JSON.stringify({ ...event, contentJson: undefined });
-  await database
-    .insertInto('events')
-    .values({ id, sopId, kind, timestampMs, isWorkflow: Number(isWorkflowEvent(event)), eventJson })
-    .execute();
-  if (event.kind === 'reviewSubmitted') {
-    await database
-      .insertInto('submissionContents')
-      .values({ submissionId: id, sopId, contentJson: event.contentJson })
-      .execute();
-  }
-}
-
 /**
  * Signs the event that `createPayload` returns as this device's member, validates it against the SOP's
- * state, and stores it with its projections, all in one transaction.
+ * state, and stores it with its projections and, in a team, its outbox row, all in one transaction.
  */
 export function appendEvent(
   client: Client,
@@ -57,13 +44,22 @@ export function appendEvent(
     const rejection = validateEvent(state, event, { ...member, workspaceMode: mode });
     if (rejection)
       throw new ClientError(rejection, `event ${event.kind} on sopId ${sopId} was rejected: ${rejection}`);
+    if (event.kind === 'sopPurged') {
+      await replaceSopWithTombstone(transaction, event);
+      return event;
+    }
 
-    await insertEvent(transaction, event);
-    if (event.kind === 'checklistRunEnded') await updateRunProjection(transaction, state, event);
+    await storeEvents(transaction, [event], { isUnsynced: mode === 'team' });
+    if (mode === 'team') await enqueueChange(transaction, { id: event.id, kind: 'event', event });
+    if (event.kind === 'checklistRunEnded') await updateRunProjection(transaction, state, [event]);
     if (isWorkflowEvent(event)) {
-      const updatedState = await loadSopState(transaction, sopId);
-      await updateLibraryProjection(transaction, sopId, updatedState, await loadDraft(transaction, sopId));
-      await updateReviewProjection(transaction, updatedState, event);
+      const sop = {
+        sopId,
+        state: await loadSopState(transaction, sopId),
+        draft: await loadDraft(transaction, sopId),
+      };
+      await updateLibraryProjection(transaction, [sop], member);
+      await updateReviewProjection(transaction, [sop]);
     }
     return event;
   });

@@ -1,22 +1,27 @@
 import {
-  applyFieldChanges,
   canEditDraft,
   computeFieldChanges,
+  createChangedFields,
   createSopContent,
+  hasPermission,
   MAX_STEP_COUNT,
   MAX_TITLE_LENGTH,
   resolveCategory,
   type DocumentType,
   type FieldChanges,
   type FieldMap,
+  type FieldWriter,
   type SopContent,
+  type SopState,
 } from '@sop/domain';
 
 import { runSnapshot, runTransaction, type Client } from '../client';
 import { ClientError, requireFound } from '../client-error';
 import { updateLibraryProjection } from '../library/library-projection';
 import { copyContentPhotos } from '../media/photos';
-import { getWorkspace } from '../workspace/workspace';
+import { enqueueDraftFields } from '../sync/outbox';
+import { storeRecoveredChanges } from '../sync/recovered-store';
+import { assertPermission, getWorkspace } from '../workspace/workspace';
 import { appendEvent } from './append-event';
 import { findCodeHolder, suggestCode } from './codes';
 import {
@@ -25,41 +30,64 @@ import {
   loadDraftFields,
   loadRevisionContent,
   loadSopState,
-  storeDraft,
+  storeDrafts,
   type StoredDraft,
 } from './stored-sop';
 
 const COPY_TITLE_SUFFIX = ' (copy)';
 
+/** Stores `changes` over `fields`. Returns the draft, and the fields that were written. */
 async function writeDraftFields(
   client: Client,
   sopId: string,
   fields: FieldMap,
   changes: FieldChanges,
-): Promise<StoredDraft> {
-  const { deviceId } = await getWorkspace(client);
-  const { timeMs } = client.clock.getTime();
-  const draft = createStoredDraft(applyFieldChanges(fields, changes, { deviceId, timeMs }), timeMs);
+  writer: FieldWriter,
+): Promise<{ draft: StoredDraft; changedFields: FieldMap }> {
+  const changedFields = createChangedFields(fields, changes, writer);
+  const draft = createStoredDraft({ ...fields, ...changedFields }, writer.timeMs);
   const stepCount = draft.content.steps.length;
-  if (stepCount > MAX_STEP_COUNT) {
+  // A merge can exceed the limit, and the author must then be able to edit the draft down.
+  if (
+    stepCount > MAX_STEP_COUNT &&
+    stepCount > createStoredDraft(fields, 0).content.steps.length &&
+    !writer.unseenPaths?.size
+  ) {
     throw new ClientError(
       'too_many_steps',
       `stepCount ${stepCount} exceeds MAX_STEP_COUNT ${MAX_STEP_COUNT}`,
     );
   }
-  await storeDraft(client, sopId, draft);
-  return draft;
+  await storeDrafts(client, [{ sopId, draft }]);
+  return { draft, changedFields };
 }
 
 function insertSop(client: Client, sopId: string, content: SopContent): Promise<string> {
   return runTransaction(client, async (transaction) => {
     if (await findCodeHolder(transaction, content.code, sopId))
       throw new ClientError('code_taken', `code "${content.code}" is in use`);
+    const { deviceId, mode } = await getWorkspace(transaction);
     const code = content.code || (await suggestCode(transaction, content.documentType));
-    await writeDraftFields(transaction, sopId, {}, computeFieldChanges({}, { ...content, code }));
+    const writer = { deviceId, timeMs: transaction.clock.getTime().timeMs };
+    const { changedFields } = await writeDraftFields(
+      transaction,
+      sopId,
+      {},
+      computeFieldChanges({}, { ...content, code }),
+      writer,
+    );
     await appendEvent(transaction, sopId, () => ({ kind: 'sopCreated' }));
+    if (mode === 'team') await enqueueDraftFields(transaction, sopId, changedFields, {});
     return sopId;
   });
+}
+
+/** Creates a draft in `target` with a new code and its own copies of the photos, which `source` holds. */
+export function copyContentToNewSop(source: Client, target: Client, content: SopContent): Promise<string> {
+  const sopId = target.generateId();
+  return copyContentPhotos({ source, target, sopId, content }, (transaction, copiedContent) =>
+    insertSop(transaction, sopId, { ...copiedContent, code: '' }),
+  );
 }
 
 /** Creates revision 1 as a draft and returns the SOP's id. Without a `code`, it gets the next one of its type. */
@@ -80,10 +108,7 @@ export async function duplicateSop(client: Client, sopId: string, revisionId?: s
     source.title && source.title.length + COPY_TITLE_SUFFIX.length <= MAX_TITLE_LENGTH
       ? source.title + COPY_TITLE_SUFFIX
       : source.title;
-  const copyId = client.generateId();
-  return copyContentPhotos(client, copyId, source, (transaction, content) =>
-    insertSop(transaction, copyId, { ...content, title, code: '' }),
-  );
+  return copyContentToNewSop(client, client, { ...source, title });
 }
 
 /** Returns the draft as it was typed, blank items included. */
@@ -94,6 +119,47 @@ export function getDraftContent(client: Client, sopId: string): Promise<SopConte
   });
 }
 
+async function writeDraftChanges(
+  client: Client,
+  sopId: string,
+  state: SopState,
+  changes: FieldChanges,
+  seenContent?: SopContent,
+): Promise<SopContent> {
+  const { deviceId, mode, member, categories } = await getWorkspace(client);
+  const { fields } = await loadDraftFields(client, sopId);
+  const { code, ...otherChanges } = changes;
+  const isCodeTaken = typeof code === 'string' && (await findCodeHolder(client, code, sopId)) !== null;
+  const unseenChanges =
+    seenContent &&
+    computeFieldChanges(seenContent, resolveCategory(createStoredDraft(fields, 0).content, categories));
+  const writer = {
+    deviceId,
+    timeMs: client.clock.getTime().timeMs,
+    unseenPaths: new Set(Object.keys(unseenChanges ?? {})),
+  };
+  const { draft, changedFields } = await writeDraftFields(
+    client,
+    sopId,
+    fields,
+    isCodeTaken ? otherChanges : changes,
+    writer,
+  );
+  if (mode === 'team') await enqueueDraftFields(client, sopId, changedFields, fields);
+
+  const returnedReview =
+    canEditDraft(state) && state.openRevision?.state === 'returned'
+      ? state.openRevision.reviews.at(-1)
+      : undefined;
+  if (returnedReview)
+    await appendEvent(client, sopId, () => ({
+      kind: 'draftReopened',
+      submissionId: returnedReview.submission.id,
+    }));
+  else await updateLibraryProjection(client, [{ sopId, state, draft }], member);
+  return draft.content;
+}
+
 /**
  * Writes `changes`, from `computeFieldChanges`, and returns the stored content. The first change to a
  * returned revision makes it a draft again. A code that another SOP uses is left out, and the other
@@ -101,26 +167,39 @@ export function getDraftContent(client: Client, sopId: string): Promise<SopConte
  */
 export function saveDraftChanges(client: Client, sopId: string, changes: FieldChanges): Promise<SopContent> {
   return runTransaction(client, async (transaction) => {
-    const { fields } = await loadDraftFields(transaction, sopId);
+    assertPermission(await getWorkspace(transaction), 'editDrafts');
     const state = await loadSopState(transaction, sopId);
     if (!canEditDraft(state))
       throw new ClientError('draft_locked', `sopId ${sopId} has no editable revision`);
+    return writeDraftChanges(transaction, sopId, state, changes);
+  });
+}
 
-    const { code, ...otherChanges } = changes;
-    const isCodeTaken = typeof code === 'string' && (await findCodeHolder(transaction, code, sopId)) !== null;
-    const draft = await writeDraftFields(transaction, sopId, fields, isCodeTaken ? otherChanges : changes);
+/**
+ * Saves what an author typed while their screen showed `seenContent`. In a team, a sync may have changed
+ * the draft, its state or the author's rights since then; neither the typed nor the synced text is lost.
+ */
+export function saveTypedChanges(
+  client: Client,
+  sopId: string,
+  changes: FieldChanges,
+  seenContent: SopContent,
+): Promise<unknown> {
+  return runTransaction(client, async (transaction) => {
+    const { mode, member, deviceId } = await getWorkspace(transaction);
+    if (mode === 'solo') return saveDraftChanges(transaction, sopId, changes);
+    const state = await loadSopState(transaction, sopId);
+    const canEdit = hasPermission(member, 'editDrafts');
+    if (canEdit && state.revisions.length > 0)
+      return writeDraftChanges(transaction, sopId, state, changes, seenContent);
 
-    const returnedReview =
-      state.openRevision?.state === 'returned' ? state.openRevision.reviews.at(-1) : undefined;
-    if (returnedReview) {
-      await appendEvent(transaction, sopId, () => ({
-        kind: 'draftReopened',
-        submissionId: returnedReview.submission.id,
-      }));
-    } else {
-      await updateLibraryProjection(transaction, sopId, state, draft);
-    }
-    return draft.content;
+    const fields = createChangedFields({}, changes, { deviceId, timeMs: transaction.clock.getTime().timeMs });
+    const change = { id: transaction.generateId(), kind: 'draft', sopId, fields } as const;
+    return storeRecoveredChanges(transaction, [change], {
+      reason: canEdit ? 'sop_purged' : 'role_missing',
+      isOwn: true,
+      fallbackTitle: seenContent.title,
+    });
   });
 }
 

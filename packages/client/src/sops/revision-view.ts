@@ -14,13 +14,13 @@ import {
 
 import { runSnapshot, type Client } from '../client';
 import { requireFound } from '../client-error';
-import { getWorkspace } from '../workspace/workspace';
+import { assertPermission, getWorkspace, type Workspace } from '../workspace/workspace';
 import { loadRevisionContent, loadSopState } from './stored-sop';
 
 export interface RevisionSummary {
   revision: Revision;
   status: RevisionStatus;
-  /** The submitter, or this device's member for a draft. Empty until that member has given a name. */
+  /** The submitter, or for a draft the member who started it. Empty until a solo member has given a name. */
   authorName: string;
   /** Empty for a draft. */
   changeSummary: string;
@@ -36,12 +36,18 @@ export interface RevisionView extends RevisionSummary {
   isFavourite: boolean;
 }
 
-function summarizeRevision(state: SopState, revision: Revision, memberName: string): RevisionSummary {
+function summarizeRevision(
+  state: SopState,
+  revision: Revision,
+  { mode, member }: Workspace,
+): RevisionSummary {
+  // A solo member may have started the revision before giving a name.
+  const starterName = mode === 'solo' ? member.displayName : revision.start.actor.name;
   const submission = findContentReview(revision)?.submission;
   return {
     revision,
     status: getRevisionStatus(state, revision),
-    authorName: submission?.actor.name ?? memberName,
+    authorName: submission?.actor.name ?? starterName,
     changeSummary: submission?.changeSummary ?? '',
   };
 }
@@ -57,16 +63,17 @@ export function getRevisionView(client: Client, sopId: string, revisionId?: stri
       candidate?.state === 'discarded' ? null : candidate,
       `revision ${revisionId ?? 'default'} of sopId ${sopId}`,
     );
-    const { member, categories } = await getWorkspace(snapshot);
+    const workspace = await getWorkspace(snapshot);
+    if (revision.state !== 'approved') assertPermission(workspace, 'readDrafts');
     const storedContent = await loadRevisionContent(snapshot, revision);
-    const resolvedContent = resolveCategory(storedContent, categories);
+    const resolvedContent = resolveCategory(storedContent, workspace.categories);
     const favourite = await snapshot.database
       .selectFrom('favourites')
       .select('sopId')
       .where('sopId', '=', sopId)
       .executeTakeFirst();
     return {
-      ...summarizeRevision(state, revision, member.displayName),
+      ...summarizeRevision(state, revision, workspace),
       sopId,
       state,
       content: findContentReview(revision) ? storedContent : resolvedContent,
@@ -87,9 +94,9 @@ export interface SopHistory {
 export function getSopHistory(client: Client, sopId: string): Promise<SopHistory> {
   return runSnapshot(client, async (snapshot) => {
     const { state, content } = await getRevisionView(snapshot, sopId);
-    const { member } = await getWorkspace(snapshot);
+    const workspace = await getWorkspace(snapshot);
     const revisions = state.revisions
-      .map((revision) => summarizeRevision(state, revision, member.displayName))
+      .map((revision) => summarizeRevision(state, revision, workspace))
       .reverse();
     return { title: content.title, code: content.code, state, revisions };
   });

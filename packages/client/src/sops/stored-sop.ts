@@ -16,11 +16,18 @@ import {
 
 import type { Client } from '../client';
 import { requireFound } from '../client-error';
+import { writeInChunks } from '../database/write-in-chunks';
 
 export interface StoredDraft {
   fields: FieldMap;
   content: SopContent;
   updatedAtMs: number;
+}
+
+export interface StoredSop {
+  sopId: string;
+  state: SopState;
+  draft: StoredDraft;
 }
 
 export function createStoredDraft(fields: FieldMap, updatedAtMs: number): StoredDraft {
@@ -45,32 +52,38 @@ export async function loadDraft(client: Client, sopId: string): Promise<StoredDr
   return createStoredDraft(fields, updatedAtMs);
 }
 
-export async function storeDraft(client: Client, sopId: string, draft: StoredDraft): Promise<void> {
-  const values = { fieldsJson: JSON.stringify(draft.fields), updatedAtMs: draft.updatedAtMs };
-  await client.database
-    .insertInto('drafts')
-    .values({ sopId, ...values })
-    .onConflict((conflict) =>
-      conflict.column('sopId').doUpdateSet(({ ref }) => ({
-        fieldsJson: ref('excluded.fieldsJson'),
-        updatedAtMs: ref('excluded.updatedAtMs'),
-      })),
-    )
-    .execute();
+export function storeDrafts({ database }: Client, sops: Pick<StoredSop, 'sopId' | 'draft'>[]): Promise<void> {
+  const rows = sops.map(({ sopId, draft }) => ({
+    sopId,
+    fieldsJson: JSON.stringify(draft.fields),
+    updatedAtMs: draft.updatedAtMs,
+  }));
+  return writeInChunks(rows, (chunk) => database.replaceInto('drafts').values(chunk).execute());
 }
 
-export async function loadWorkflowEvents(client: Client, sopId: string): Promise<WorkflowEvent[]> {
-  const rows = await client.database
+/** An SOP without events has the state of one that was never created. */
+export async function loadSopStates(
+  { database }: Client,
+  sopIds: string[],
+): Promise<(sopId: string) => SopState> {
+  const eventsBySopId = new Map<string, { synced: WorkflowEvent[]; unsynced: WorkflowEvent[] }>();
+  const rows = await database
     .selectFrom('events')
-    .select('eventJson')
-    .where('sopId', '=', sopId)
+    .select(['sopId', 'isUnsynced', 'eventJson'])
+    .where('sopId', 'in', sopIds)
     .where('isWorkflow', '=', 1)
     .execute();
-  return rows.map((row) => workflowEventSchema.parse(JSON.parse(row.eventJson)));
+  for (const { sopId, isUnsynced, eventJson } of rows) {
+    const events = eventsBySopId.get(sopId) ?? { synced: [], unsynced: [] };
+    events[isUnsynced ? 'unsynced' : 'synced'].push(workflowEventSchema.parse(JSON.parse(eventJson)));
+    eventsBySopId.set(sopId, events);
+  }
+  return (sopId) =>
+    deriveSopState(eventsBySopId.get(sopId)?.synced ?? [], eventsBySopId.get(sopId)?.unsynced);
 }
 
 export async function loadSopState(client: Client, sopId: string): Promise<SopState> {
-  return deriveSopState(await loadWorkflowEvents(client, sopId));
+  return (await loadSopStates(client, [sopId]))(sopId);
 }
 
 export async function loadSubmissionContent(client: Client, submissionId: string): Promise<SopContent> {

@@ -1,13 +1,15 @@
 import {
-  applyFieldChanges,
   assembleFields,
   computeFieldChanges,
+  createChangedFields,
   fieldMapSchema,
+  hasPermission,
   MAX_NAME_LENGTH,
-  roleSchema,
+  rolesSchema,
   workspaceSettingsSchema,
   type FieldMap,
   type Member,
+  type Permission,
   type Role,
   type WorkspaceMode,
   type WorkspaceSettings,
@@ -15,6 +17,8 @@ import {
 
 import { runTransaction, type Client } from '../client';
 import { ClientError, requireFound } from '../client-error';
+import type { Tables } from '../database/tables';
+import { enqueueChange } from '../sync/outbox';
 
 export interface Workspace extends WorkspaceSettings {
   id: string;
@@ -28,21 +32,60 @@ export interface Workspace extends WorkspaceSettings {
 const SOLO_ROLES: Role[] = ['owner', 'author', 'approver'];
 const INITIAL_CATEGORY_NAMES = ['Production', 'Utilities', 'Warehouse'];
 
+/** A device's id is in every field that it writes, so it is short. 48 random bits suffice within a workspace. */
+const DEVICE_ID_LENGTH = 12;
+
+export function parseMemberRow({ id, displayName, rolesJson, joinedAtMs }: Tables['members']): Member {
+  return { id, displayName, joinedAtMs, roles: rolesSchema.parse(JSON.parse(rolesJson)) };
+}
+
+export function toMemberRow({ roles, ...member }: Member): Tables['members'] {
+  return { ...member, rolesJson: JSON.stringify(roles) };
+}
+
+export async function insertWorkspace(
+  client: Client,
+  id: string,
+  mode: WorkspaceMode,
+  member: Omit<Member, 'joinedAtMs'>,
+): Promise<void> {
+  const { timeMs } = client.clock.getTime();
+  const deviceId = client.generateId().slice(-DEVICE_ID_LENGTH);
+  await client.database
+    .insertInto('members')
+    .values(toMemberRow({ ...member, joinedAtMs: timeMs }))
+    .execute();
+  await client.database
+    .insertInto('workspace')
+    .values({ id, mode, createdAtMs: timeMs, deviceId, memberId: member.id, fieldsJson: '{}' })
+    .execute();
+}
+
+export function assertPermission({ member }: Workspace, permission: Permission): void {
+  if (!hasPermission(member, permission))
+    throw new ClientError('role_missing', `memberId ${member.id} lacks permission ${permission}`);
+}
+
 /** Returns null before onboarding. */
 export async function findWorkspace(client: Client): Promise<Workspace | null> {
   const row = await client.database
     .selectFrom('workspace')
     .innerJoin('members', 'members.id', 'workspace.memberId')
-    .select(['workspace.id', 'mode', 'deviceId', 'memberId', 'fieldsJson', 'displayName', 'rolesJson'])
+    .select([
+      'workspace.id',
+      'mode',
+      'deviceId',
+      'memberId',
+      'fieldsJson',
+      'displayName',
+      'rolesJson',
+      'joinedAtMs',
+    ])
     .executeTakeFirst();
   if (!row) return null;
 
   const fields = fieldMapSchema.parse(JSON.parse(row.fieldsJson));
-  const member = {
-    id: row.memberId,
-    displayName: row.displayName,
-    roles: roleSchema.array().parse(JSON.parse(row.rolesJson)),
-  };
+  const member = parseMemberRow({ ...row, id: row.memberId });
   return {
     id: row.id,
     mode: row.mode,
@@ -61,24 +104,12 @@ export async function getWorkspace(client: Client): Promise<Workspace> {
 export function createSoloWorkspace(client: Client): Promise<void> {
   return runTransaction(client, async (transaction) => {
     if (await findWorkspace(transaction)) return;
-    const { database, generateId } = transaction;
-    const { timeMs } = transaction.clock.getTime();
-    const memberId = generateId();
-    await database
-      .insertInto('members')
-      .values({ id: memberId, displayName: '', rolesJson: JSON.stringify(SOLO_ROLES), joinedAtMs: timeMs })
-      .execute();
-    await database
-      .insertInto('workspace')
-      .values({
-        id: generateId(),
-        mode: 'solo',
-        createdAtMs: timeMs,
-        deviceId: generateId(),
-        memberId,
-        fieldsJson: '{}',
-      })
-      .execute();
+    const { generateId } = transaction;
+    await insertWorkspace(transaction, generateId(), 'solo', {
+      id: generateId(),
+      displayName: '',
+      roles: SOLO_ROLES,
+    });
     const categories = INITIAL_CATEGORY_NAMES.map((name) => ({ id: generateId(), name }));
     await updateWorkspaceSettings(transaction, (settings) => ({ ...settings, categories }));
   });
@@ -89,16 +120,24 @@ export function updateWorkspaceSettings(
   update: (settings: WorkspaceSettings) => WorkspaceSettings,
 ): Promise<void> {
   return runTransaction(client, async (transaction) => {
-    const { name, categories, fields, deviceId } = await getWorkspace(transaction);
+    const workspace = await getWorkspace(transaction);
+    assertPermission(workspace, 'manageWorkspace');
+    const { name, categories, fields, deviceId, mode } = workspace;
     const changes = computeFieldChanges({ name, categories }, update({ name, categories }));
-    const updatedFields = applyFieldChanges(fields, changes, {
+    const changedFields = createChangedFields(fields, changes, {
       deviceId,
       timeMs: transaction.clock.getTime().timeMs,
     });
     await transaction.database
       .updateTable('workspace')
-      .set({ fieldsJson: JSON.stringify(updatedFields) })
+      .set({ fieldsJson: JSON.stringify({ ...fields, ...changedFields }) })
       .execute();
+    if (mode === 'team')
+      await enqueueChange(transaction, {
+        id: transaction.generateId(),
+        kind: 'settings',
+        fields: changedFields,
+      });
   });
 }
 
@@ -119,7 +158,7 @@ export function renameWorkspace(client: Client, name: string): Promise<void> {
   return updateWorkspaceSettings(client, (settings) => ({ ...settings, name: parseName(name) }));
 }
 
-/** Existing records keep the name that they were signed with. */
+/** Sets the name in a solo workspace; in a team it is the account's. Existing records keep the name that they were signed with. */
 export function setDisplayName(client: Client, displayName: string): Promise<void> {
   return runTransaction(client, async (transaction) => {
     const { member } = await getWorkspace(transaction);

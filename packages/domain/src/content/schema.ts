@@ -42,7 +42,7 @@ const annotationSchema = z.discriminatedUnion('shape', [
   z.object({ id: idSchema, shape: z.literal('label'), start: pointSchema, text: z.string() }),
 ]);
 
-const photoSchema = z.object({
+export const photoSchema = z.object({
   mediaId: idSchema,
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
   width: z.int().positive(),

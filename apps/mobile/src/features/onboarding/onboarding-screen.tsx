@@ -1,8 +1,8 @@
-import { createSoloWorkspace } from '@sop/client';
+import { startSoloWorkspace } from '@sop/client';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useClient } from '../../data/client-provider';
+import { useSession } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -46,7 +46,7 @@ function ExampleStep(): ReactNode {
 
 export function OnboardingScreen(): ReactNode {
   const styles = useStyles();
-  const client = useClient();
+  const session = useSession();
   const { runAction, isBusy } = useAction();
   return (
     <Screen>
@@ -63,7 +63,7 @@ export function OnboardingScreen(): ReactNode {
         <Button
           label="Use on this device only"
           isBusy={isBusy}
-          onPress={() => runAction(() => createSoloWorkspace(client))}
+          onPress={() => runAction(() => startSoloWorkspace(session))}
         />
         <Text variant="caption" color="textMuted" style={styles.footnote}>
           No account needed.

@@ -94,7 +94,7 @@ it('keeps the typed reason when the disk is full', async () => {
   await openDetail();
   await chooseFromMenu('Suspend');
   await enterText('What is wrong with it?', 'DS-12 feeds P-4.');
-  device.services.sqlConnection.setDiskFull(true);
+  device.services.setDiskFull(true);
 
   await press('Suspend');
 

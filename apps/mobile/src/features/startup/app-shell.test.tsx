@@ -8,7 +8,7 @@ import {
 
 it('asks for an update when the database is from a newer release', async () => {
   const device = await createTestDevice();
-  await device.services.sqlConnection.execute('pragma user_version = 999', []);
+  await device.services.openSqlConnection('registry').execute('pragma user_version = 999', []);
 
   await renderApp(device);
 
@@ -24,7 +24,7 @@ it('shows onboarding for a link that is opened before it', async () => {
 it('names a full disk when the workspace cannot be created', async () => {
   const device = createFakeServices();
   await renderApp(device);
-  device.services.sqlConnection.setDiskFull(true);
+  device.services.setDiskFull(true);
 
   await press('Use on this device only');
 

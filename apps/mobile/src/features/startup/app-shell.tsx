@@ -1,4 +1,4 @@
-import { openClient, type Client } from '@sop/client';
+import { openSession, type Session } from '@sop/client';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
 import { ClientProvider } from '../../data/client-provider';
@@ -10,14 +10,14 @@ import { loadFonts } from './load-fonts';
 type StartupState =
   | { phase: 'loading' }
   | { phase: 'failed'; error: unknown }
-  | { phase: 'ready'; services: Services; client: Client };
+  | { phase: 'ready'; services: Services; session: Session };
 
 async function startApp(createServices: () => Promise<Services>): Promise<StartupState> {
   let services: Services | undefined;
   try {
     services = await createServices();
-    const [client] = await Promise.all([openClient(services), loadFonts()]);
-    return { phase: 'ready', services, client };
+    const [session] = await Promise.all([openSession(services), loadFonts()]);
+    return { phase: 'ready', services, session };
   } catch (error) {
     services?.device.hideSplashScreen();
     return { phase: 'failed', error };
@@ -41,7 +41,7 @@ export function AppShell({
     return <FailureScreen title="SOP Builder could not start" error={state.error} onRetry={start} />;
   return (
     <ServicesContext value={state.services}>
-      <ClientProvider client={state.client}>{children}</ClientProvider>
+      <ClientProvider session={state.session}>{children}</ClientProvider>
     </ServicesContext>
   );
 }

@@ -6,7 +6,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useServices } from '../../services/services-context';
+import { useClient } from '../../data/client-provider';
 import { Icon } from '../icon';
 import { createStyles, RADII } from '../theme';
 import { Touchable } from '../touchable';
@@ -25,7 +25,7 @@ interface MediaImageProps {
 /** A stored photo in a frame that `style` sizes. A file that cannot be read shows as a crossed-out picture. */
 export function MediaImage({ mediaId, fit, isFullResolution = false, style }: MediaImageProps): ReactNode {
   const styles = useStyles();
-  const { fileStore } = useServices();
+  const { fileStore } = useClient();
   const [failedMediaId, setFailedMediaId] = useState<string | null>(null);
   return (
     <View style={[styles.frame, style]}>

@@ -1,0 +1,68 @@
+import { subscribeToCommits, type Client } from '../client';
+import type { JobKind } from '../database/tables';
+import { ServerError } from '../server/server-error';
+import {
+  computeRetryDelay,
+  computeWaitMs,
+  listJobs,
+  recordJobOutcome,
+  type Job,
+  type JobOutcome,
+} from './job-queue';
+
+/** It resolves with a delay to run again after, or with nothing when the job is done. It rejects to be retried. */
+export type JobHandler = (
+  subjectId: string,
+  signal: AbortSignal,
+) => Promise<{ repeatAfterMs: number } | void>;
+
+async function runJob(client: Client, job: Job, handler: JobHandler, signal: AbortSignal): Promise<void> {
+  let outcome: JobOutcome;
+  try {
+    const result = await handler(job.subjectId, signal);
+    outcome = result ? { status: 'repeat', delayMs: result.repeatAfterMs } : { status: 'done' };
+  } catch (error) {
+    if (signal.aborted) return;
+    if (!(error instanceof ServerError)) console.warn(error);
+    outcome = { status: 'failed', reason: error instanceof ServerError ? error.reason : 'device_error' };
+  }
+  await recordJobOutcome(client, job, outcome);
+}
+
+/** Runs each job of `kind` once, whether or not it is due. */
+export async function runJobsOnce(client: Client, kind: JobKind, handler: JobHandler): Promise<void> {
+  const { signal } = new AbortController();
+  for (const job of await listJobs(client, kind)) await runJob(client, job, handler, signal);
+}
+
+/** Runs the jobs of `kind` as they become due, one at a time, until `signal` aborts. It never rejects. */
+export async function runJobsUntilAborted(
+  client: Client,
+  kind: JobKind,
+  handler: JobHandler,
+  signal: AbortSignal,
+): Promise<void> {
+  let wake = (): void => {};
+  const unsubscribe = subscribeToCommits(client, () => wake());
+  signal.addEventListener('abort', () => wake());
+
+  while (!signal.aborted) {
+    // Created before the read, so that a commit during the read ends the wait too.
+    const woken = new Promise<void>((resolve) => (wake = resolve));
+    let waitMs: number | null;
+    try {
+      const [job] = await listJobs(client, kind, 1);
+      waitMs = job ? computeWaitMs(job, client.clock.getTime().timeMs) : null;
+      if (job && waitMs === 0) await runJob(client, job, handler, signal);
+    } catch (error) {
+      // The queue itself cannot be written, as on a full disk.
+      console.warn(error);
+      waitMs = computeRetryDelay(1);
+    }
+    if (waitMs === 0 || signal.aborted) continue;
+    const timer = waitMs === null ? undefined : setTimeout(wake, waitMs);
+    await woken;
+    clearTimeout(timer);
+  }
+  unsubscribe();
+}

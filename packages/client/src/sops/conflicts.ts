@@ -1,0 +1,50 @@
+import {
+  conflictEventSchema,
+  describeConflict,
+  REMOVED_FIELD_NAME,
+  type ConflictDescription,
+  type ConflictEvent,
+} from '@sop/domain';
+
+import { runSnapshot, type Client } from '../client';
+import { saveDraftChanges } from './drafts';
+import { loadDraft } from './stored-sop';
+
+export interface Conflict extends ConflictDescription {
+  event: ConflictEvent;
+}
+
+/** Returns the values that lost to another member's edit while `revisionId` was the latest revision, oldest first. */
+export function listConflicts(client: Client, sopId: string, revisionId: string): Promise<Conflict[]> {
+  return runSnapshot(client, async (snapshot) => {
+    const rows = await snapshot.database
+      .selectFrom('events')
+      .select('eventJson')
+      .where('sopId', '=', sopId)
+      .where('isWorkflow', '=', 0)
+      .where('kind', '=', 'conflictLogged')
+      .orderBy('timestampMs')
+      .execute();
+    const events = rows
+      .map((row) => conflictEventSchema.parse(JSON.parse(row.eventJson)))
+      .filter((event) => event.revisionId === revisionId);
+    if (events.length === 0) return [];
+    const { content, fields } = await loadDraft(snapshot, sopId);
+    return events.map((event) => ({ event, ...describeConflict(event, content, fields) }));
+  });
+}
+
+/** Writes the losing value back to the draft, and brings back the step or item that holds it. */
+export async function restoreConflictValue(
+  client: Client,
+  { sopId, fieldPath, losingValue }: ConflictEvent,
+): Promise<void> {
+  const segments = fieldPath.split('.');
+  const itemPaths = [2, 4]
+    .filter((length) => length < segments.length)
+    .map((length) => segments.slice(0, length).join('.'));
+  const restorations = Object.fromEntries(
+    itemPaths.map((itemPath) => [`${itemPath}.${REMOVED_FIELD_NAME}`, false]),
+  );
+  await saveDraftChanges(client, sopId, { ...restorations, [fieldPath]: losingValue });
+}

@@ -1,0 +1,132 @@
+import {
+  fieldMapSchema,
+  hasPermission,
+  listPhotos,
+  mergeDraftFields,
+  type FieldMap,
+  type SopChanges,
+} from '@sop/domain';
+
+import type { Client } from '../client';
+import { writeInChunks } from '../database/write-in-chunks';
+import { updateLibraryProjection } from '../library/library-projection';
+import { registerRemotePhotos } from '../media/photos';
+import { updateReviewProjection } from '../reviews/review-projection';
+import { updateRunProjection } from '../runs/run-projection';
+import { eraseSop, replaceSopWithTombstone } from '../sops/erase-sop';
+import { storeEvents } from '../sops/event-store';
+import { createStoredDraft, loadSopStates, storeDrafts, type StoredSop } from '../sops/stored-sop';
+import { deleteOutboxChanges, listOutboxChanges } from './outbox';
+import { reconcileSop, type ReconcileContext } from './reconcile';
+import { deleteReturnedChanges, storeRecoveredChanges } from './recovered-store';
+
+/** Handles the purged SOPs among `sops`, and returns the others. */
+async function applyTombstones(client: Client, sops: SopChanges[]): Promise<SopChanges[]> {
+  const liveSops: SopChanges[] = [];
+  for (const sop of sops) {
+    const tombstone = sop.events.find((event) => event.kind === 'sopPurged');
+    if (!tombstone) {
+      liveSops.push(sop);
+      continue;
+    }
+    await storeRecoveredChanges(client, await listOutboxChanges(client, sop.sopId), {
+      reason: 'sop_purged',
+      isOwn: true,
+    });
+    await client.database.deleteFrom('outbox').where('sopId', '=', sop.sopId).execute();
+    await replaceSopWithTombstone(client, tombstone);
+  }
+  return liveSops;
+}
+
+export async function loadFieldMaps({ database }: Client, sopIds: string[]): Promise<Map<string, FieldMap>> {
+  const rows = await database
+    .selectFrom('drafts')
+    .select(['sopId', 'fieldsJson'])
+    .where('sopId', 'in', sopIds)
+    .execute();
+  return new Map(rows.map((row) => [row.sopId, fieldMapSchema.parse(JSON.parse(row.fieldsJson))]));
+}
+
+/** A device with a wrong clock must not keep its SOP at the top of the Library. */
+function computeEditTimeMs(fields: FieldMap, timeMs: number): number {
+  return Math.min(
+    timeMs,
+    Object.values(fields).reduce((latestMs, field) => Math.max(latestMs, field.timestampMs), 0),
+  );
+}
+
+async function writeSops(
+  { client, workspace: { member } }: ReconcileContext,
+  sops: StoredSop[],
+): Promise<void> {
+  const isVisible = ({ state }: StoredSop): boolean =>
+    state.approvedRevision !== null || (state.openRevision !== null && hasPermission(member, 'readDrafts'));
+  const visibleSops = sops.filter(isVisible);
+  for (const { sopId } of sops.filter((sop) => !isVisible(sop))) await eraseSop(client, sopId);
+  await storeDrafts(client, visibleSops);
+  await updateLibraryProjection(client, visibleSops, member);
+  await updateReviewProjection(client, visibleSops);
+  await registerRemotePhotos(
+    client,
+    visibleSops.map(({ sopId, draft }) => ({ sopId, photos: listPhotos(draft.content) })),
+  );
+}
+
+/** Merges what the server sent for `allSops`, at most a page, and rewrites their projections. */
+export async function applySopChanges(context: ReconcileContext, allSops: SopChanges[]): Promise<void> {
+  const { client } = context;
+  const { database } = client;
+  const allSopIds = allSops.map((sop) => sop.sopId);
+  const unreconciledRows = await database
+    .deleteFrom('unreconciledSops')
+    .where('sopId', 'in', allSopIds)
+    .returning('sopId')
+    .execute();
+  const unreconciledIds = new Set(unreconciledRows.map((row) => row.sopId));
+  const sops = await applyTombstones(client, allSops);
+  const sopIds = sops.map((sop) => sop.sopId);
+
+  const fieldMaps = await loadFieldMaps(client, sopIds);
+  for (const sop of sops) {
+    const localFields = fieldMaps.get(sop.sopId);
+    const needsReconciling = localFields !== undefined && unreconciledIds.has(sop.sopId);
+    fieldMaps.set(
+      sop.sopId,
+      needsReconciling ? await reconcileSop(context, sop) : mergeDraftFields(localFields ?? {}, sop.fields),
+    );
+  }
+
+  const events = sops.flatMap((sop) => sop.events);
+  await storeEvents(client, events, { isUnsynced: false });
+  // An event can arrive while it is still queued, when the answer to its push was lost.
+  await writeInChunks(events, (chunk) =>
+    deleteOutboxChanges(
+      client,
+      chunk.map(({ id }) => id),
+    ),
+  );
+
+  const getState = await loadSopStates(client, sopIds);
+  const { timeMs } = client.clock.getTime();
+  const storedSops = [...fieldMaps].map(([sopId, fields]) => ({
+    sopId,
+    state: getState(sopId),
+    draft: createStoredDraft(fields, computeEditTimeMs(fields, timeMs)),
+  }));
+  await writeSops(context, storedSops);
+
+  const recoveredRows = await database
+    .selectFrom('recoveredChanges')
+    .select('sopId')
+    .distinct()
+    .where('reason', '=', 'server_restored')
+    .execute();
+  const recoveredIds = new Set(recoveredRows.map((row) => row.sopId));
+  for (const sop of sops) {
+    const runEvents = sop.events.filter((event) => event.kind === 'checklistRunEnded');
+    if (runEvents.length > 0) await updateRunProjection(client, getState(sop.sopId), runEvents);
+    if (recoveredIds.has(sop.sopId))
+      await deleteReturnedChanges(client, sop.sopId, fieldMaps.get(sop.sopId) ?? {}, sop.events);
+  }
+}

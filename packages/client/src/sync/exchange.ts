@@ -1,0 +1,146 @@
+import {
+  MAX_CHANGE_LENGTH,
+  MAX_PUSH_CHANGE_COUNT,
+  MAX_WAIT_SECONDS,
+  SYNC_ENDPOINTS,
+  type Change,
+  type ChangeResult,
+  type SyncPage,
+} from '@sop/domain';
+
+import { subscribeToCommits, type Client } from '../client';
+import { reloadDraftEditors } from '../editor/editor-registry';
+import { deleteOrphanedMedia } from '../media/photos';
+import type { ServerApi } from '../server/server-api';
+import { isServerError } from '../server/server-error';
+import { getWorkspace } from '../workspace/workspace';
+import { applySyncPage } from './apply-page';
+import { clearWorkspace } from './clear-workspace';
+import { isOutboxEmpty, parseChangeRow } from './outbox';
+import { getSyncState } from './sync-state';
+
+/** A batch stops after the change that takes it past this length, so that a slow link can finish it. */
+const TARGET_BATCH_LENGTH = 500_000;
+
+interface Batch {
+  changes: Change[];
+  /** The answers for changes that the server would refuse as too large, together with the rest of their batch. */
+  localResults: ChangeResult[];
+}
+
+async function loadBatch({ database }: Client): Promise<Batch> {
+  const batch: Batch = { changes: [], localResults: [] };
+  let batchLength = 0;
+  for (const row of await database
+    .selectFrom('outbox')
+    .select(['id', 'changeJson'])
+    .orderBy('sequence')
+    .limit(MAX_PUSH_CHANGE_COUNT)
+    .execute()) {
+    if (row.changeJson.length > MAX_CHANGE_LENGTH)
+      batch.localResults.push({ id: row.id, rejection: 'too_large' });
+    else batch.changes.push(parseChangeRow(row));
+    batchLength += row.changeJson.length;
+    if (batchLength > TARGET_BATCH_LENGTH) break;
+  }
+  return batch;
+}
+
+/** Waits for the server's next change. Resolves with null if this device queues one of its own first. */
+async function waitForPage(
+  client: Client,
+  api: ServerApi,
+  querystring: { workspaceId: string; since?: string },
+  signal: AbortSignal,
+): Promise<SyncPage | null> {
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const abortIfChanged = (): void => void isOutboxEmpty(client).then((isEmpty) => isEmpty || abort(), abort);
+  const unsubscribe = subscribeToCommits(client, abortIfChanged);
+  signal.addEventListener('abort', abort);
+  abortIfChanged();
+  try {
+    if (signal.aborted) return null;
+    return await api.call(SYNC_ENDPOINTS.pull, {
+      querystring: { ...querystring, wait: MAX_WAIT_SECONDS },
+      signal: controller.signal,
+    });
+  } catch (error) {
+    if (controller.signal.aborted) return null;
+    throw error;
+  } finally {
+    unsubscribe();
+    signal.removeEventListener('abort', abort);
+  }
+}
+
+interface ExchangeResult {
+  /** True when nothing was left to push or to pull. */
+  isSettled: boolean;
+  hasPushed: boolean;
+}
+
+async function exchangeOnce(
+  client: Client,
+  api: ServerApi,
+  signal: AbortSignal,
+  mayWait: boolean,
+): Promise<ExchangeResult> {
+  const { id: workspaceId } = await getWorkspace(client);
+  const { cursor } = await getSyncState(client);
+  const isReconciling =
+    cursor === null ||
+    (await client.database.selectFrom('unreconciledSops').select('sopId').limit(1).executeTakeFirst()) !==
+      undefined;
+  // Nothing is pushed during a pull from the start, which may yet queue older changes.
+  const { changes, localResults } = isReconciling
+    ? { changes: [], localResults: [] }
+    : await loadBatch(client);
+  const target = { workspaceId, since: cursor ?? undefined };
+  const hasPushed = changes.length > 0;
+
+  let answer: (SyncPage & { results?: ChangeResult[] }) | null;
+  if (hasPushed) answer = await api.call(SYNC_ENDPOINTS.push, { body: { ...target, changes }, signal });
+  else if (mayWait && (await isOutboxEmpty(client))) answer = await waitForPage(client, api, target, signal);
+  else answer = await api.call(SYNC_ENDPOINTS.pull, { querystring: target, signal });
+
+  if (!answer || !(await applySyncPage(client, cursor, answer, [...localResults, ...(answer.results ?? [])])))
+    return { isSettled: false, hasPushed };
+  const editedSops = answer.sops.filter((sop) => Object.keys(sop.fields).length > 0);
+  await reloadDraftEditors(
+    client,
+    editedSops.map((sop) => sop.sopId),
+  );
+  // Only a purge and the end of a pull from the start leave photos behind.
+  const hasPurge = answer.sops.some((sop) => sop.events.some((event) => event.kind === 'sopPurged'));
+  if (hasPurge || ((isReconciling || answer.reset) && !answer.hasMore)) await deleteOrphanedMedia(client);
+  return {
+    isSettled:
+      !answer.hasMore && (await getSyncState(client)).cursor !== null && (await isOutboxEmpty(client)),
+    hasPushed,
+  };
+}
+
+/**
+ * Pushes and pulls until this device and the server agree. With `mayWait`, the first pull waits for a
+ * change. Resolves with null when the member has been removed and the workspace has been cleared.
+ */
+export async function exchangeChanges(
+  client: Client,
+  api: ServerApi,
+  signal: AbortSignal,
+  mayWait: boolean,
+): Promise<{ hasPushed: boolean } | null> {
+  let hasPushed = false;
+  try {
+    for (let isFirst = true; !(await getSyncState(client)).isMemberRemoved; isFirst = false) {
+      const result = await exchangeOnce(client, api, signal, mayWait && isFirst);
+      hasPushed ||= result.hasPushed;
+      if (result.isSettled) return { hasPushed };
+    }
+  } catch (error) {
+    if (!isServerError(error, 'member_removed')) throw error;
+    await clearWorkspace(client, { keepOwnWork: true });
+  }
+  return null;
+}

@@ -1,0 +1,82 @@
+import { changeSchema, isSameWrite, type Change, type FieldMap } from '@sop/domain';
+
+import type { Client } from '../client';
+import type { Tables } from '../database/tables';
+
+/** Returns null for a change of the workspace's settings. */
+export function getChangeSopId(change: Change): string | null {
+  if (change.kind === 'settings') return null;
+  return change.kind === 'draft' ? change.sopId : change.event.sopId;
+}
+
+export function parseChangeRow({ changeJson }: Pick<Tables['outbox'], 'changeJson'>): Change {
+  return changeSchema.parse(JSON.parse(changeJson));
+}
+
+export async function enqueueChange({ database }: Client, change: Change): Promise<void> {
+  await database
+    .insertInto('outbox')
+    .values({
+      id: change.id,
+      sopId: getChangeSopId(change),
+      kind: change.kind,
+      changeJson: JSON.stringify(change),
+    })
+    .execute();
+}
+
+/**
+ * Queues `changedFields`, which were written over `previousFields`. Consecutive edits of a draft become
+ * one change under a new id; sending a field twice is harmless.
+ */
+export async function enqueueDraftFields(
+  client: Client,
+  sopId: string,
+  changedFields: FieldMap,
+  previousFields: FieldMap,
+): Promise<void> {
+  if (Object.keys(changedFields).length === 0) return;
+  const lastRow = await client.database
+    .selectFrom('outbox')
+    .select('changeJson')
+    .where('sopId', '=', sopId)
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const lastChange = lastRow && parseChangeRow(lastRow);
+  // A queued value that lost to a synced one must still reach the server, which logs the conflict.
+  const isMergeable =
+    lastChange?.kind === 'draft' &&
+    Object.entries(lastChange.fields).every(
+      ([path, field]) => !(path in changedFields) || isSameWrite(previousFields[path], field),
+    );
+  if (isMergeable) await deleteOutboxChanges(client, [lastChange.id]);
+  await enqueueChange(client, {
+    id: client.generateId(),
+    kind: 'draft',
+    sopId,
+    fields: isMergeable ? { ...lastChange.fields, ...changedFields } : changedFields,
+  });
+}
+
+/** Returns the queued changes in order: all of them, or those of `sopId`, where null selects the settings. */
+export async function listOutboxChanges({ database }: Client, sopId?: string | null): Promise<Change[]> {
+  const query = database.selectFrom('outbox').select('changeJson').orderBy('sequence');
+  return (await (sopId === undefined ? query : query.where('sopId', 'is', sopId)).execute()).map(
+    parseChangeRow,
+  );
+}
+
+export async function isOutboxEmpty({ database }: Client): Promise<boolean> {
+  return (await database.selectFrom('outbox').select('id').limit(1).executeTakeFirst()) === undefined;
+}
+
+/** Returns the changes that were still queued. */
+export async function deleteOutboxChanges({ database }: Client, changeIds: string[]): Promise<Change[]> {
+  const rows = await database
+    .deleteFrom('outbox')
+    .where('id', 'in', changeIds)
+    .returning('changeJson')
+    .execute();
+  return rows.map(parseChangeRow);
+}

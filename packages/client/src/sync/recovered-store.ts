@@ -1,0 +1,65 @@
+import { isFieldCovering, type Change, type FieldMap, type SopEvent } from '@sop/domain';
+
+import type { Client } from '../client';
+import type { RecoveryReason } from '../database/tables';
+import { getChangeSopId, parseChangeRow } from './outbox';
+
+interface RecoveryOptions {
+  reason: RecoveryReason;
+  /** False for another member's change, which a restore of the server took back. */
+  isOwn: boolean;
+  /** Used when the SOP is no longer in the Library. */
+  fallbackTitle?: string;
+}
+
+/** Keeps `changes`, which the server does not hold, until the user dismisses them. Call it before the SOP is erased. */
+export async function storeRecoveredChanges(
+  { database, clock }: Client,
+  changes: Change[],
+  { reason, isOwn, fallbackTitle = '' }: RecoveryOptions,
+): Promise<void> {
+  for (const change of changes) {
+    const sopId = getChangeSopId(change);
+    const libraryRow =
+      sopId === null
+        ? undefined
+        : await database
+            .selectFrom('libraryRows')
+            .select('title')
+            .where('sopId', '=', sopId)
+            .executeTakeFirst();
+    await database
+      .replaceInto('recoveredChanges')
+      .values({
+        id: change.id,
+        sopId,
+        title: libraryRow?.title ?? fallbackTitle,
+        reason,
+        isOwn: Number(isOwn),
+        recoveredAtMs: clock.getTime().timeMs,
+        changeJson: JSON.stringify(change),
+      })
+      .execute();
+  }
+}
+
+/** Deletes what a restore took back from `sopId` and the server now has again, among `fields` and `events`. */
+export async function deleteReturnedChanges(
+  { database }: Client,
+  sopId: string | null,
+  fields: FieldMap,
+  events: SopEvent[],
+): Promise<void> {
+  const rows = await database
+    .selectFrom('recoveredChanges')
+    .select('changeJson')
+    .where('sopId', 'is', sopId)
+    .where('reason', '=', 'server_restored')
+    .execute();
+  const hasReturned = (change: Change): boolean =>
+    change.kind === 'event'
+      ? events.some(({ id }) => id === change.id)
+      : Object.entries(change.fields).every(([path, field]) => isFieldCovering(fields[path], field));
+  for (const { id } of rows.map(parseChangeRow).filter(hasReturned))
+    await database.deleteFrom('recoveredChanges').where('id', '=', id).execute();
+}

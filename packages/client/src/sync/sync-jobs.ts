@@ -1,0 +1,54 @@
+import type { Client } from '../client';
+import { listJobs, makeJobsDue } from '../jobs/job-queue';
+import { runJobsOnce, runJobsUntilAborted, type JobHandler } from '../jobs/job-runner';
+import { downloadMedia, uploadMedia } from '../media/media-transfer';
+import type { ServerApi } from '../server/server-api';
+import { exchangeChanges } from './exchange';
+
+/** Continuous typing is sent at most this often. */
+const PUSH_INTERVAL_MS = 600;
+
+function createSyncHandler(client: Client, api: ServerApi, mayWait: () => Promise<boolean>): JobHandler {
+  return async (_subjectId, signal) => {
+    const result = await exchangeChanges(client, api, signal, await mayWait());
+    if (result) return { repeatAfterMs: result.hasPushed ? PUSH_INTERVAL_MS : 0 };
+  };
+}
+
+function createMediaHandlers(client: Client, api: ServerApi): Record<'upload' | 'download', JobHandler> {
+  return {
+    upload: (mediaId, signal) => uploadMedia(client, api, mediaId, signal),
+    download: (mediaId, signal) => downloadMedia(client, api, mediaId, signal),
+  };
+}
+
+/** Runs every job of a team workspace once, without waiting for further changes. Failures go to the job queue. */
+export async function runSyncJobsOnce(client: Client, api: ServerApi): Promise<void> {
+  const { upload, download } = createMediaHandlers(client, api);
+  await runJobsOnce(client, 'upload', upload);
+  await runJobsOnce(
+    client,
+    'sync',
+    createSyncHandler(client, api, async () => false),
+  );
+  await runJobsOnce(client, 'download', download);
+}
+
+/** Keeps a team workspace in sync until `signal` aborts. Each kind of job runs beside the others. */
+export async function runSyncJobsUntilAborted(
+  client: Client,
+  api: ServerApi,
+  signal: AbortSignal,
+): Promise<void> {
+  // On a full disk the jobs keep their times, and the runners report the error themselves.
+  await makeJobsDue(client).catch(console.warn);
+  // The first pull, and one after a failure, answers at once, so that the status on screen is soon true.
+  const mayWait = async (): Promise<boolean> =>
+    (await listJobs(client, 'sync')).every((job) => job.failureCount === 0 && job.dueAtMs > 0);
+  const { upload, download } = createMediaHandlers(client, api);
+  await Promise.all([
+    runJobsUntilAborted(client, 'sync', createSyncHandler(client, api, mayWait), signal),
+    runJobsUntilAborted(client, 'upload', upload, signal),
+    runJobsUntilAborted(client, 'download', download, signal),
+  ]);
+}
