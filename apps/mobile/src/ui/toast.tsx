@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
@@ -6,6 +7,7 @@ import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, TYPOGRAPHY, useTheme } from './t
 
 /** Clears the tab bar and a screen's bottom bar. */
 const BOTTOM_CLEARANCE = 88;
+const KEYBOARD_CLEARANCE = 12;
 const LONG_DURATION_MS = 7000;
 
 export function showToast(message: string): void {
@@ -37,10 +39,11 @@ export function showUndoToast(message: string, onUndo: () => void): void {
 
 export function ToastHost(): ReactNode {
   const { colors, isDark } = useTheme();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <Toaster
       position="bottom-center"
-      offset={useSafeAreaInsets().bottom + BOTTOM_CLEARANCE}
+      offset={Math.max(useSafeAreaInsets().bottom + BOTTOM_CLEARANCE, keyboardHeight + KEYBOARD_CLEARANCE)}
       theme={isDark ? 'dark' : 'light'}
       visibleToasts={1}
       maxFontSizeMultiplier={MAX_FONT_SCALE}

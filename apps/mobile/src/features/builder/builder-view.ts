@@ -38,8 +38,10 @@ export function useBuilderViewStore(): BuilderViewStore {
   return viewStore;
 }
 
+/** Without `stepId`, the Steps tab returns to the step that was active. */
 export function showLocation(viewStore: BuilderViewStore, { tab, stepId }: BuilderLocation): void {
-  viewStore.setState(stepId ? { tab, activeStepId: stepId, scrollRequest: { stepId } } : { tab });
+  const activeStepId = stepId ?? viewStore.getState().activeStepId;
+  viewStore.setState({ tab, activeStepId, scrollRequest: activeStepId ? { stepId: activeStepId } : null });
 }
 
 const SAFETY_FIELD_PATTERN = /^(ppeItem|isPpeNotRequired|safetyNote|energySource)/;

@@ -45,7 +45,7 @@ export function StepNotePanel({
           multiline
           scrollEnabled
           label={`What to do in step ${stepNumber}`}
-          placeholder="Close suction valve V-31 and chain it."
+          placeholder="One action, starting with a verb"
           value={step.text}
           createUpdate={(text) => (content) => updateItem(content, 'steps', step.id, { text })}
           style={styles.note}
@@ -67,7 +67,7 @@ export function StepNotePanel({
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
-  photo: { flex: 1, borderRadius: 24 },
+  photo: { flex: 1, borderRadius: 0, backgroundColor: 'transparent' },
   form: { justifyContent: 'space-between', gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
   note: { maxHeight: 120 },
   buttons: { flexDirection: 'row', gap: 10 },

@@ -133,7 +133,7 @@ export function AnswerEditor({ topic }: { topic: QuestionTopic }): ReactNode {
     case 'hazards':
       return <HazardAnswer />;
     case 'ppe':
-      return <PpeEditor />;
+      return <PpeEditor isInitiallyExpanded />;
     case 'energySources':
       return <EnergySourcesEditor />;
     case 'steps':

@@ -55,7 +55,15 @@ export function openPhotoViewer(photo: Photo, label: string): void {
 }
 
 /** The whole photo, never cropped, which opens full screen. `label` is text such as "Photo of step 2". */
-export function PhotoView({ photo, label }: { photo: Photo; label: string }): ReactNode {
+export function PhotoView({
+  photo,
+  label,
+  maxHeight = 440,
+}: {
+  photo: Photo;
+  label: string;
+  maxHeight?: number;
+}): ReactNode {
   const aspectRatio = Math.max(photo.width / photo.height, MIN_FRAME_ASPECT_RATIO);
   return (
     <Touchable
@@ -63,11 +71,7 @@ export function PhotoView({ photo, label }: { photo: Photo; label: string }): Re
       accessibilityHint="Opens it full screen"
       onPress={() => openPhotoViewer(photo, label)}
     >
-      <MediaImage
-        mediaId={photo.mediaId}
-        fit="contain"
-        style={{ width: '100%', aspectRatio, maxHeight: 440 }}
-      />
+      <MediaImage mediaId={photo.mediaId} fit="contain" style={{ width: '100%', aspectRatio, maxHeight }} />
     </Touchable>
   );
 }

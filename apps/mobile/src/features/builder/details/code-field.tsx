@@ -15,21 +15,22 @@ const LOCATION_SUFFIXES: Record<SopLocation, string> = {
   trash: ' in Trash',
 };
 
-function formatConflict({ holder, storedCode }: CodeConflict): string {
-  const usage = `“${holder.title}”${LOCATION_SUFFIXES[holder.location]} already uses this code.`;
-  return storedCode ? `${usage} Yours stays ${storedCode} until you choose another.` : usage;
+function formatConflict({ holder }: CodeConflict): string {
+  return `“${holder.title}”${LOCATION_SUFFIXES[holder.location]} already uses this code.`;
 }
 
-function CodeSuggestion(): ReactNode {
+function CodeSuggestions(): ReactNode {
   const { editor } = useDraftSession();
   const documentType = useDraftContent((content) => content.documentType);
   const { data: code } = useClientQuery(['suggestedCode', documentType], (client) =>
     suggestCode(client, documentType),
   );
-  if (!code) return null;
+  const storedCode = useEditorState((state) => state.codeConflict?.storedCode);
+  const setCode = (value: string): void => editor.edit((content) => ({ ...content, code: value }));
   return (
     <ChipGroup>
-      <Chip label={`Use ${code}`} onPress={() => editor.edit((content) => ({ ...content, code }))} />
+      {storedCode ? <Chip label={`Keep ${storedCode}`} onPress={() => setCode(storedCode)} /> : null}
+      {code && code !== storedCode ? <Chip label={`Use ${code}`} onPress={() => setCode(code)} /> : null}
     </ChipGroup>
   );
 }
@@ -51,7 +52,7 @@ export function CodeField(): ReactNode {
         returnKeyType="done"
         style={styles.input}
       />
-      {error && <CodeSuggestion />}
+      {error && <CodeSuggestions />}
     </View>
   );
 }

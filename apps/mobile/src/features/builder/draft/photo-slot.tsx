@@ -6,6 +6,9 @@ import { PhotoView } from '../../../ui/sop/photo';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 
+/** Leaves room for the text and the tools around the photo. */
+const MAX_PHOTO_HEIGHT = 220;
+
 interface PhotoSlotProps {
   photo: Photo | null;
   label: string;
@@ -15,7 +18,7 @@ interface PhotoSlotProps {
 /** An item's whole photo, or the progress of the one that is being stored. */
 export function PhotoSlot({ photo, label, isStoring }: PhotoSlotProps): ReactNode {
   const { colors } = useTheme();
-  if (!isStoring) return photo && <PhotoView photo={photo} label={label} />;
+  if (!isStoring) return photo && <PhotoView photo={photo} label={label} maxHeight={MAX_PHOTO_HEIGHT} />;
   return (
     <View style={styles.progress}>
       <ActivityIndicator aria-hidden color={colors.primary} />

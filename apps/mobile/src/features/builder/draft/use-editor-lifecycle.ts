@@ -17,7 +17,7 @@ async function saveOnLeaving(editor: DraftEditor): Promise<void> {
 
   const title = formatTitle(content);
   showErrorToast(
-    `Your changes to “${title}” are not saved yet. ${formatError(saveError)} They are kept while the app stays open.`,
+    `Your changes to “${title}” are not saved yet. Keep the app open. ${formatError(saveError)}`,
   );
   const unsubscribe = editor.store.subscribe(({ saveStatus }) => {
     if (saveStatus !== 'saved') return;

@@ -23,13 +23,13 @@ import { editWithUndoToast } from '../draft/edit-toasts';
 const COMMON_PPE_COUNT = 6;
 const NORMALIZED_STANDARD_NAMES = STANDARD_PPE_NAMES.map(normalizeName);
 
-export function PpeEditor(): ReactNode {
+export function PpeEditor({ isInitiallyExpanded = false }: { isInitiallyExpanded?: boolean }): ReactNode {
   const { editor, runAction } = useDraftSession();
   const { generateId, device } = useServices();
   const dialogs = useDialogs();
   const ppeItems = useDraftContent((content) => content.ppeItems);
   const isPpeNotRequired = useDraftContent((content) => content.isPpeNotRequired);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const standardNames = STANDARD_PPE_NAMES.filter(
     (name, index) => isExpanded || index < COMMON_PPE_COUNT || hasPpeItem(ppeItems, name),
   );
