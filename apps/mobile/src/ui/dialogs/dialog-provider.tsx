@@ -75,5 +75,6 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  closed: { pointerEvents: 'none' },
+  // A closing dialog absorbs the second tap of a double tap, which would reach whatever lies beneath it.
+  closed: { pointerEvents: 'box-only' },
 });
