@@ -2,10 +2,12 @@ import {
   approveReview,
   createSoloWorkspace,
   createSop,
+  getRevisionView,
   openClient,
   setDisplayName,
   startRevision,
   submitForReview,
+  suspendRevision,
   updateDraft,
   type Client,
   type ClientDependencies,
@@ -67,4 +69,10 @@ export async function approveNextRevision(
 ): Promise<void> {
   await reviseSop(client, sopId, overrides);
   await approveReview(client, await submitForReview(client, sopId, 'Updated after the walk-down.'));
+}
+
+/** Suspends the approved revision with the reason "Wrong breaker." */
+export async function suspendApprovedRevision(client: Client, sopId: string): Promise<void> {
+  const { revision } = await getRevisionView(client, sopId);
+  await suspendRevision(client, sopId, revision.id, 'Wrong breaker.');
 }

@@ -47,7 +47,7 @@ export function RevisionSummaryCard({ view }: { view: RevisionView }): ReactNode
         <PageDrawing watermark={watermark} width={76} />
         <View style={styles.texts}>
           <Text variant="labelStrong" color={watermark ? 'danger' : 'success'}>
-            {watermark ? `Every page is marked ${watermark}` : 'Approved copy'}
+            {watermark ? `Every page is marked\n${watermark}` : 'Approved copy'}
           </Text>
           <Text variant="caption" color="textMuted">
             {explanation}

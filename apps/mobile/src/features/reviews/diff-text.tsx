@@ -16,6 +16,20 @@ function formatSpokenText(segments: TextSegment[]): string {
     .join(', ');
 }
 
+/** An underlined space at the edge of a change would read as an underscore, so it is marked only when alone. */
+function ChangedWords({ kind, text }: { kind: 'added' | 'removed'; text: string }): ReactNode {
+  const styles = useStyles();
+  const words = text.trim() || text;
+  const startIndex = text.indexOf(words);
+  return (
+    <>
+      {text.slice(0, startIndex)}
+      <Text style={[styles.paragraph, styles[kind]]}>{words}</Text>
+      {text.slice(startIndex + words.length)}
+    </>
+  );
+}
+
 /** Removed words are struck through, and added words are bold and underlined. */
 export function DiffText({ segments }: { segments: TextSegment[] }): ReactNode {
   const styles = useStyles();
@@ -25,7 +39,7 @@ export function DiffText({ segments }: { segments: TextSegment[] }): ReactNode {
         <Fragment key={index}>
           {/* Without the gap, an old "2" and a new "5" would read as "25". */}
           {kind === 'added' && segments[index - 1]?.kind === 'removed' ? ' ' : null}
-          {kind === 'unchanged' ? text : <Text style={[styles.paragraph, styles[kind]]}>{text}</Text>}
+          {kind === 'unchanged' ? text : <ChangedWords kind={kind} text={text} />}
         </Fragment>
       ))}
     </Text>

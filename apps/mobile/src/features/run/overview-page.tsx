@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Card } from '../../ui/card';
+import { Section } from '../../ui/card';
 import { SafetyOverview } from '../../ui/sop/content-list';
-import { LabelledValue } from '../../ui/sop/energy-source-card';
 import { Text } from '../../ui/text';
 import { RunFrame, type RunContext } from './run-frame';
 
@@ -10,16 +10,18 @@ export function OverviewPage({ context, footer }: { context: RunContext; footer:
   const { content } = context.view;
   return (
     <RunFrame context={context} title="Before you start" footer={footer}>
-      <Text role="heading" variant="title">
-        {content.title}
-      </Text>
-      {content.equipment || content.scope ? (
-        <Card>
-          <LabelledValue label="Equipment" value={content.equipment} />
-          <LabelledValue label="Scope" value={content.scope} />
-        </Card>
-      ) : null}
+      <View>
+        <Text role="heading" variant="title">
+          {content.title}
+        </Text>
+        {content.equipment ? <Text color="textMuted">{content.equipment}</Text> : null}
+      </View>
       <SafetyOverview content={content} />
+      {content.scope ? (
+        <Section title="Scope">
+          <Text>{content.scope}</Text>
+        </Section>
+      ) : null}
     </RunFrame>
   );
 }

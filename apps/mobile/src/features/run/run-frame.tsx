@@ -7,7 +7,6 @@ import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } 
 import { Banner } from '../../ui/banner';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen, ScreenHeader } from '../../ui/screen';
-import { formatRevisionReference } from '../../ui/sop/sop-heading';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import type { ScrollTrackingProps } from './use-scroll-end';
@@ -54,16 +53,15 @@ export function RunFrame(props: RunFrameProps): ReactNode {
   return (
     <Screen footer={footer}>
       <ScreenHeader title={title} backKind="close" onBack={onClose}>
-        <Text
-          variant="code"
-          color="textMuted"
-          numberOfLines={2}
-          ellipsizeMode="head"
-          maxFontSizeMultiplier={1.2}
+        <View
           style={[styles.reference, { maxWidth: maxReferenceWidth }, !headerButton && styles.lastInHeader]}
         >
-          {formatRevisionReference(content.code, revision.number)}
-        </Text>
+          {[content.code, `Rev ${revision.number}`].map((text, index) => (
+            <Text key={index} variant="code" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {text}
+            </Text>
+          ))}
+        </View>
         {headerButton}
       </ScreenHeader>
       <View style={styles.pinned}>
@@ -90,7 +88,7 @@ export function RunFrame(props: RunFrameProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  reference: { textAlign: 'right' },
+  reference: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 10 },
   lastInHeader: { marginRight: 12 },
   pinned: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   content: { gap: 12, padding: SCREEN_MARGIN, paddingTop: 6 },

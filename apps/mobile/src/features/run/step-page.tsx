@@ -75,7 +75,7 @@ function StepLabels({ context, run, step, stepIndex }: StepPageProps): ReactNode
 export function StepPage(props: StepPageProps): ReactNode {
   const { context, run, step, stepIndex, onAnswer, onNext, onBack, onShowOverview, onStop } = props;
   const { content } = context.view;
-  const { scrollProps, hasReachedEnd, scrollDown } = useScrollEnd();
+  const { scrollProps, hasReachedEnd, scrollDown, scrollToEnd } = useScrollEnd();
   const stepNumber = stepIndex + 1;
   const blocker = findStepBlocker(run, step);
   const hasChecks = step.checklist.length > 0;
@@ -145,12 +145,14 @@ export function StepPage(props: StepPageProps): ReactNode {
         </ListGroup>
       )}
       {blocker === 'critical_check_not_passed' && (
-        <Banner
-          tone="danger"
-          icon={OctagonX}
-          title="Do not go on"
-          message="A critical check failed. Keep the equipment safe, stop the run and tell your supervisor."
-        />
+        <View onLayout={scrollToEnd}>
+          <Banner
+            tone="danger"
+            icon={OctagonX}
+            title="Do not go on"
+            message="A critical check failed. Keep the equipment safe, stop the run and tell your supervisor."
+          />
+        </View>
       )}
       {blocker === 'checks_unanswered' && (
         <Text variant="caption" color="textMuted" style={styles.hint}>

@@ -1,8 +1,10 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
+import { SCREEN_MARGIN } from '../../ui/theme';
+
 /** The padding below the last line need not be on screen. */
-const END_TOLERANCE = 24;
+const END_TOLERANCE = SCREEN_MARGIN;
 /** Part of the old view stays visible, so that no line is skipped. */
 const PAGE_FRACTION = 0.8;
 
@@ -13,6 +15,7 @@ interface ScrollEnd {
   /** True once the end of the content has been on screen. */
   hasReachedEnd: boolean;
   scrollDown(): void;
+  scrollToEnd(): void;
 }
 
 export function useScrollEnd(): ScrollEnd {
@@ -37,5 +40,6 @@ export function useScrollEnd(): ScrollEnd {
     },
     hasReachedEnd: hasScrolledToEnd || viewportHeight === 0 || isEndVisibleAt(0),
     scrollDown: () => ref.current?.scrollTo({ y: offsetRef.current + viewportHeight * PAGE_FRACTION }),
+    scrollToEnd: () => ref.current?.scrollToEnd(),
   };
 }

@@ -1,0 +1,299 @@
+import { archiveSop, completeStep, deleteSop, findUnfinishedRun, listRunRows, startRun } from '@sop/client';
+import { createChecklistItem, createSafetyNote } from '@sop/domain';
+import {
+  approveNextRevision,
+  buildStep,
+  buildSteps,
+  createApprovedSop,
+  createDraftSop,
+  suspendApprovedRevision,
+} from '@sop/fakes';
+import { fireEvent } from 'expo-router/testing-library';
+
+import {
+  advanceTime,
+  createTestDevice,
+  enterText,
+  press,
+  renderApp,
+  restartApp,
+  screen,
+} from '../../../../../test/support/render-app';
+import { TAP_GUARD_MS } from './guarded-button';
+
+const PLAIN_STEPS = buildSteps('Notify the operators.', 'Press STOP.', 'Open DS-12.');
+const CHECKED_STEP = buildStep({
+  text: 'Open drain V-33.',
+  checklist: [
+    createChecklistItem({ id: 'hose', text: 'Hose secured' }),
+    createChecklistItem({ id: 'gauge', text: 'Gauge at 0 psi' }),
+  ],
+});
+const CRITICAL_STEP = { ...CHECKED_STEP, isCritical: true };
+
+async function openRun(content, arrange = startRun) {
+  const device = await createTestDevice();
+  const sopId = await createApprovedSop(device.client, content);
+  await arrange(device.client, sopId);
+  await renderApp(device, `/sop/${sopId}/run`);
+  const getRun = async () => (await findUnfinishedRun(device.client, sopId))?.run;
+  return { ...device, sopId, getRun };
+}
+
+const openOverview = (content) => openRun(content, async () => {});
+
+async function pressAfterGuard(name) {
+  await screen.findByRole('button', { name });
+  await advanceTime(TAP_GUARD_MS);
+  await press(name);
+}
+
+async function chooseAnswer(checkText, answerName) {
+  await press(`Other answers for ${checkText}`);
+  await press(answerName, 'radio');
+}
+
+describe('starting', () => {
+  it('shows the PPE without creating a run', async () => {
+    const { getRun } = await openOverview({});
+
+    expect(await screen.findByText('Safety glasses')).toBeOnTheScreen();
+    expect(await getRun()).toBeUndefined();
+  });
+
+  it("asks for the user's name first", async () => {
+    await openRun({ steps: PLAIN_STEPS }, ({ database }) =>
+      database.updateTable('members').set({ displayName: '' }).execute(),
+    );
+
+    await pressAfterGuard(/^Start/);
+    await enterText('Full name', 'Dana Ruiz');
+    await press('Continue');
+
+    expect(await screen.findByText('Step 1 of 3')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/Rev 1 is suspended: Wrong breaker/, createApprovedSop, suspendApprovedRevision],
+    [/This procedure is out of use/, createApprovedSop, archiveSop],
+    [/Restore this procedure/, createApprovedSop, deleteSop],
+    [/once it has been approved/, createDraftSop, async () => {}],
+  ])('refuses with %s', async (expectedText, createSop, changeStatus) => {
+    const device = await createTestDevice();
+    const sopId = await createSop(device.client);
+    await changeStatus(device.client, sopId);
+
+    await renderApp(device, `/sop/${sopId}/run`);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Start/ })).toBeNull();
+  });
+});
+
+describe('steps', () => {
+  it("puts a step's warning before its text", async () => {
+    const note = createSafetyNote({
+      id: 'hot',
+      level: 'caution',
+      text: 'Hot water.',
+      stepId: CHECKED_STEP.id,
+    });
+    await openRun({ steps: [CHECKED_STEP], safetyNotes: [note] });
+
+    const texts = await screen.findAllByText(/Hot water|Open drain/);
+
+    expect(texts.map((text) => text.props.children)).toEqual(['Hot water.', 'Open drain V-33.']);
+  });
+
+  it('completes only one step on a double tap', async () => {
+    const { getRun } = await openRun({ steps: PLAIN_STEPS });
+
+    await pressAfterGuard('Done, next');
+    await screen.findByText('Step 2 of 3');
+    await advanceTime(300);
+    await press('Done, next');
+
+    expect(Object.keys((await getRun()).stepCompletionTimesMs)).toEqual([PLAIN_STEPS[0].id]);
+  });
+
+  it('goes back to a completed step', async () => {
+    await openRun({ steps: PLAIN_STEPS });
+    await pressAfterGuard('Done, next');
+
+    await press('Previous step');
+
+    expect(screen.getByText('Notify the operators.')).toBeOnTheScreen();
+    expect(screen.getByText('Done 09:00')).toBeOnTheScreen();
+  });
+
+  it('returns from the PPE and hazards to the same step', async () => {
+    await openRun({ steps: PLAIN_STEPS });
+    await pressAfterGuard('Done, next');
+
+    await press('PPE and hazards');
+    await pressAfterGuard('Go to step 2');
+
+    expect(screen.getByText('Press STOP.')).toBeOnTheScreen();
+  });
+
+  it('resumes at the right step with its answers after a kill', async () => {
+    const device = await openRun({ steps: [PLAIN_STEPS[0], CHECKED_STEP] });
+    await pressAfterGuard('Done, next');
+    await press(/Hose secured/, 'checkbox');
+
+    await restartApp(device, `/sop/${device.sopId}/run`);
+
+    expect(await screen.findByText('Step 2 of 2')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Hose secured, Passed · 09:00' })).toBeChecked();
+  });
+
+  it('stays on a step whose completion cannot be stored, and says why', async () => {
+    const { services } = await openRun({ steps: PLAIN_STEPS });
+    services.sqlConnection.setDiskFull(true);
+
+    await pressAfterGuard('Done, next');
+
+    expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+    expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+  });
+});
+
+describe('checks', () => {
+  it('counts the checks that block the step', async () => {
+    await openRun({ steps: [CHECKED_STEP] });
+
+    await press(/Hose secured/, 'checkbox');
+
+    expect(await screen.findByRole('button', { name: '1 check left' })).toBeDisabled();
+  });
+
+  it('stores fast taps on different checks', async () => {
+    const { getRun } = await openRun({ steps: [CHECKED_STEP] });
+
+    for (const checkbox of await screen.findAllByRole('checkbox')) fireEvent.press(checkbox);
+    await advanceTime(10);
+
+    expect((await getRun()).answers).toMatchObject({
+      hose: { result: 'passed' },
+      gauge: { result: 'passed' },
+    });
+  });
+
+  it('clears a passed check on a second tap', async () => {
+    const { getRun } = await openRun({ steps: [CHECKED_STEP] });
+    await press(/Hose secured/, 'checkbox');
+
+    await press(/Hose secured, Passed/, 'checkbox');
+
+    expect((await getRun()).answers).toEqual({});
+  });
+
+  it('does not pass a failed check on a single tap', async () => {
+    const { getRun } = await openRun({ steps: [CHECKED_STEP] });
+    await chooseAnswer('Hose secured', 'Failed');
+
+    await press(/Hose secured, Failed/, 'checkbox');
+
+    expect((await getRun()).answers.hose.result).toBe('failed');
+  });
+
+  it('offers no "Not applicable" on a critical step', async () => {
+    await openRun({ steps: [CRITICAL_STEP] });
+
+    await press('Other answers for Hose secured');
+
+    expect(screen.getByRole('radio', { name: 'Failed' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Not applicable' })).toBeNull();
+  });
+
+  it('leads from a failed critical check to a stopped run', async () => {
+    await openRun({ steps: [CRITICAL_STEP] });
+    await chooseAnswer('Gauge at 0 psi', 'Failed');
+
+    await pressAfterGuard('Stop the run');
+    await enterText('Why are you stopping?', 'V-31 is passing.');
+    await press('Stop and record');
+
+    expect(await screen.findByText('Run record')).toBeOnTheScreen();
+    expect(screen.getByText('V-31 is passing.')).toBeOnTheScreen();
+  });
+});
+
+describe('ending', () => {
+  it("lists the failed checks and the user's name before finishing", async () => {
+    await openRun({ steps: [CHECKED_STEP] });
+    await chooseAnswer('Hose secured', 'Not applicable');
+    await chooseAnswer('Gauge at 0 psi', 'Failed');
+
+    await pressAfterGuard('Done, next');
+
+    expect(await screen.findByText('Failed · Step 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Run by: Maintenance Tech')).toBeOnTheScreen();
+  });
+
+  it('records a finished run and opens its record', async () => {
+    const { client } = await openRun({ steps: [PLAIN_STEPS[0]] }, async (client, sopId) => {
+      await startRun(client, sopId);
+      await completeStep(client, sopId, PLAIN_STEPS[0].id);
+    });
+
+    await pressAfterGuard('Finish run');
+
+    expect(await screen.findByText('Run record')).toBeOnTheScreen();
+    expect(await listRunRows(client, 10)).toMatchObject([{ outcome: 'completed' }]);
+  });
+
+  it('keeps the run to resume later, and lets the screen sleep again', async () => {
+    const { getRun, state } = await openRun({ steps: PLAIN_STEPS });
+    await press('Close');
+    expect(state.isScreenKeptAwake).toBe(true);
+
+    await press(/Resume later/);
+
+    expect(await getRun()).toBeDefined();
+    expect(state.isScreenKeptAwake).toBe(false);
+  });
+
+  it('does not stop without a reason', async () => {
+    const { getRun } = await openRun({ steps: PLAIN_STEPS });
+    await press('Close');
+    await press(/Stop with a reason/);
+
+    await press('Stop and record');
+
+    expect(screen.getByText(/Give a reason/)).toBeOnTheScreen();
+    expect(await getRun()).toBeDefined();
+  });
+});
+
+describe('a revision that changes status during its run', () => {
+  const openRunAfter = (changeStatus) =>
+    openRun({ steps: PLAIN_STEPS }, async (client, sopId) => {
+      await startRun(client, sopId);
+      await changeStatus(client, sopId);
+    });
+
+  it('can only be stopped once it is suspended', async () => {
+    await openRunAfter(suspendApprovedRevision);
+
+    expect(await screen.findByText('Do not use rev 1')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Stop the run' })).toBeOnTheScreen();
+    expect(screen.queryByText('Notify the operators.')).toBeNull();
+  });
+
+  it.each([
+    [
+      'Rev 2 has replaced rev 1',
+      (client, sopId) => approveNextRevision(client, sopId, { steps: [CHECKED_STEP] }),
+    ],
+    ['This procedure was archived', archiveSop],
+    ['This procedure was moved to Trash', deleteSop],
+  ])('goes on under the warning "%s"', async (expectedWarning, changeStatus) => {
+    await openRunAfter(changeStatus);
+
+    await pressAfterGuard('Done, next');
+
+    expect(await screen.findByText('Press STOP.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+  });
+});

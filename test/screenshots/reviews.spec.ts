@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../browser/support/fixtures';
+
+async function openReview(page: Page, name: RegExp, listName = 'Pending for me') {
+  await page.getByRole('tab', { name: listName }).click();
+  await page.getByRole('button', { name }).first().click();
+  await expect(page.getByRole('heading', { name: 'Review', exact: true })).toBeVisible();
+}
+
+async function scrollBy(page: Page, distance: number) {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, distance);
+}
+
+test('empty lists', async ({ page, device, capture }) => {
+  await device.launch('empty', '/reviews');
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await capture('reviews-pending-empty');
+  await page.getByRole('tab', { name: 'Submitted by me' }).click();
+  await expect(page.getByText('Nothing submitted yet')).toBeVisible();
+  await capture('reviews-submitted-empty');
+});
+
+test.describe('with the samples', () => {
+  test.beforeEach(({ device }) => device.launch('samples', '/reviews'));
+
+  test('lists', async ({ page, capture }) => {
+    await expect(page.getByText('Air receiver weekly check')).toBeVisible();
+    await capture('reviews-pending');
+    await page.getByRole('tab', { name: 'Submitted by me' }).click();
+    await expect(page.getByText('Conveyor belt tensioning')).toBeVisible();
+    await capture('reviews-submitted');
+  });
+
+  test('changes and the full procedure', async ({ page, capture }) => {
+    await openReview(page, /Pump P-3 lockout/);
+    await expect(page.getByText('PPE · Removed')).toBeVisible();
+    await capture('review-changes');
+    await scrollBy(page, 620);
+    await capture('review-changes-steps');
+    await scrollBy(page, 5000);
+    await capture('review-comments');
+    await page.getByRole('tab', { name: 'Full procedure' }).click();
+    await expect(page.getByText('Required PPE')).toBeVisible();
+    await capture('review-full');
+  });
+
+  test('revision 1 and its dialogs', async ({ page, capture }) => {
+    await openReview(page, /Air receiver weekly check/);
+    await expect(page.getByText('First issue.')).toBeVisible();
+    await capture('review-first-issue');
+    await page.getByRole('button', { name: 'Approve', exact: true }).click();
+    await expect(page.getByText('Approve rev 1?')).toBeVisible();
+    await capture('review-approve');
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await page.getByRole('button', { name: 'Withdraw' }).click();
+    await expect(page.getByText('Withdraw rev 1?')).toBeVisible();
+    await capture('review-withdraw');
+    await page.getByRole('button', { name: 'Cancel' }).last().click();
+    await page.getByRole('button', { name: 'Return', exact: true }).click();
+    await page.getByRole('button', { name: 'Return it' }).click();
+    await expect(page.getByText(/Give a reason/)).toBeVisible();
+    await capture('review-return');
+  });
+
+  test('resubmission', async ({ page, capture }) => {
+    await openReview(page, /Replacing the return-line filter/);
+    await expect(page.getByText(/Returned earlier by/)).toBeVisible();
+    await capture('review-resubmitted');
+  });
+
+  for (const [name, title, expectedText] of [
+    ['review-returned', /Conveyor belt tensioning/, /Returned by/],
+    ['review-approved', /Battery spill response/, /Self-approved/],
+  ] as const) {
+    test(name, async ({ page, capture }) => {
+      await openReview(page, title, 'Submitted by me');
+      await expect(page.getByText(expectedText)).toBeVisible();
+      await capture(name);
+    });
+  }
+
+  test('suspended revision', async ({ page, capture }) => {
+    await page.getByRole('tab', { name: 'Submitted by me' }).click();
+    await expect(page.getByText('Conveyor belt tensioning')).toBeVisible();
+    await scrollBy(page, 5000);
+    await page.getByRole('button', { name: /Cardboard baler/ }).click();
+    await expect(page.getByText('Do not use rev 1')).toBeVisible();
+    await capture('review-suspended');
+  });
+});
