@@ -19,7 +19,7 @@ import { requestFocus, useDraftContent, useDraftSession, useEditorState } from '
 import { showEditToast } from './draft/edit-toasts';
 import { requireSaved, SaveFailureBanner, SaveStatus } from './draft/save-status';
 
-/** On a shorter screen, the title gives up its space while the keyboard is open. */
+/** On a shorter screen, the title gives up its space to the keyboard and to a save failure. */
 const MIN_TALL_SCREEN_HEIGHT = 700;
 
 function UndoButton(): ReactNode {
@@ -44,7 +44,8 @@ function TitleAndCode(): ReactNode {
   const { title, code } = useDraftContent((content) => ({ title: content.title, code: content.code }));
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { height } = useWindowDimensions();
-  if (isKeyboardVisible && height < MIN_TALL_SCREEN_HEIGHT) return null;
+  const hasSaveFailed = useEditorState((state) => state.saveStatus === 'failed');
+  if ((isKeyboardVisible || hasSaveFailed) && height < MIN_TALL_SCREEN_HEIGHT) return null;
   return (
     <Touchable
       accessibilityHint="Edits the title"

@@ -71,7 +71,11 @@ export function PhotoView({
       accessibilityHint="Opens it full screen"
       onPress={() => openPhotoViewer(photo, label)}
     >
-      <MediaImage mediaId={photo.mediaId} fit="contain" style={{ width: '100%', aspectRatio, maxHeight }} />
+      <MediaImage
+        mediaId={photo.mediaId}
+        fit="contain"
+        style={{ width: '100%', aspectRatio, maxHeight, alignSelf: 'center' }}
+      />
     </Touchable>
   );
 }

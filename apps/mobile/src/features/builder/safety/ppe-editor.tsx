@@ -1,3 +1,4 @@
+import type { ContentUpdate } from '@sop/client';
 import {
   addPpeItem,
   hasPpeItem,
@@ -30,8 +31,9 @@ export function PpeEditor({ isInitiallyExpanded = false }: { isInitiallyExpanded
   const ppeItems = useDraftContent((content) => content.ppeItems);
   const isPpeNotRequired = useDraftContent((content) => content.isPpeNotRequired);
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const offeredNames = isExpanded ? STANDARD_PPE_NAMES : STANDARD_PPE_NAMES.slice(0, COMMON_PPE_COUNT);
   const standardNames = STANDARD_PPE_NAMES.filter(
-    (name, index) => isExpanded || index < COMMON_PPE_COUNT || hasPpeItem(ppeItems, name),
+    (name) => offeredNames.includes(name) || hasPpeItem(ppeItems, name),
   );
   const customNames = ppeItems
     .map((item) => item.name)
@@ -43,11 +45,11 @@ export function PpeEditor({ isInitiallyExpanded = false }: { isInitiallyExpanded
 
   function toggleItem(name: string): void {
     device.playHaptic('selection');
-    if (!hasPpeItem(ppeItems, name)) addItem(name);
-    // The chip of a less common item disappears, so it cannot be tapped again.
-    else if (STANDARD_PPE_NAMES.slice(0, isExpanded ? undefined : COMMON_PPE_COUNT).includes(name))
-      editor.edit((content) => removePpeItem(content, name));
-    else editWithUndoToast(editor, `${name} removed`, (content) => removePpeItem(content, name));
+    if (!hasPpeItem(ppeItems, name)) return addItem(name);
+    const update: ContentUpdate = (content) => removePpeItem(content, name);
+    // Only an offered item keeps its chip, which adds it again.
+    if (offeredNames.includes(name)) editor.edit(update);
+    else editWithUndoToast(editor, `${name} removed`, update);
   }
 
   function toggleNotRequired(): void {
