@@ -4,8 +4,9 @@ import { networkInterfaces } from 'node:os';
 import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
+import { DatabaseUnreachableError, startDevServer, type DevServer } from '@sop/dev-server';
 import { findChromiumExecutable } from '@sop/fakes/chromium';
-import { OFFLINE_EXPO_ENVIRONMENT, PREVIEW_DIRECTORY, startPreviewServer } from '@sop/preview/server';
+import { createExpoEnvironment, PREVIEW_DIRECTORY, startPreviewServer } from '@sop/preview/server';
 import concurrently from 'concurrently';
 
 const MOBILE_DIRECTORY = fileURLToPath(new URL('../../apps/mobile', import.meta.url));
@@ -67,18 +68,46 @@ function requireChromium(): void {
   }
 }
 
+/** Returns the error when PostgreSQL cannot be used, since the app runs without the server. */
+async function startTeamServer(
+  port: number,
+  inboxPort: number,
+): Promise<DevServer | DatabaseUnreachableError> {
+  try {
+    // A phone reaches the server over the network, as it does Metro.
+    return await startDevServer({ port, inboxPort, host: '0.0.0.0' });
+  } catch (error) {
+    if (error instanceof DatabaseUnreachableError) return error;
+    throw error;
+  }
+}
+
 requireChromium();
 const previewPort = await resolvePort('PREVIEW_PORT', 8090);
 const previewMetroPort = await resolvePort('PREVIEW_METRO_PORT', previewPort + 1);
+const serverPort = await resolvePort('SERVER_PORT', previewPort + 2);
+const inboxPort = await resolvePort('INBOX_PORT', previewPort + 3);
 const metroPort = await resolvePort('METRO_PORT', 8081);
 
-const previewMetroUrl = `http://localhost:${previewMetroPort}`;
-await startPreviewServer(previewPort, { metroUrl: previewMetroUrl });
+const teamServer = await startTeamServer(serverPort, inboxPort);
+const startFailure =
+  teamServer instanceof Error ? `${teamServer.message}\nThen run npm run dev again.` : null;
+const serverUrl = `http://localhost:${serverPort}`;
+const lanServerUrl = `http://${findLanAddress()}:${serverPort}`;
+const inboxUrl = `http://127.0.0.1:${inboxPort}`;
 
-const env = OFFLINE_EXPO_ENVIRONMENT;
+const previewMetroUrl = `http://localhost:${previewMetroPort}`;
+await startPreviewServer(previewPort, { metroUrl: previewMetroUrl }, { serverUrl, inboxUrl, startFailure });
+
+const env = createExpoEnvironment();
 const { result } = concurrently(
   [
-    { name: 'phone', cwd: MOBILE_DIRECTORY, env, command: `expo start --dev-client --port ${metroPort}` },
+    {
+      name: 'phone',
+      cwd: MOBILE_DIRECTORY,
+      env: { ...env, EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL || lanServerUrl },
+      command: `expo start --dev-client --port ${metroPort}`,
+    },
     {
       name: 'preview',
       cwd: PREVIEW_DIRECTORY,
@@ -89,16 +118,34 @@ const { result } = concurrently(
   { prefix: 'name', prefixColors: ['cyan', 'magenta'], killOthersOn: ['success', 'failure'] },
 );
 
-// concurrently has already printed which command failed.
+async function stopAndExit(exitCode: number): Promise<never> {
+  if (!(teamServer instanceof Error)) await teamServer.close();
+  process.exit(exitCode);
+}
+
+// concurrently ends both commands on Ctrl-C, and has already printed which command failed.
 void result.then(
-  () => process.exit(0),
-  () => process.exit(1),
+  () => stopAndExit(0),
+  () => stopAndExit(1),
 );
+
+const serverLines =
+  startFailure === null
+    ? [
+        `Team server               ${serverUrl}, or ${lanServerUrl} from a phone`,
+        `Mail inbox                ${inboxUrl}`,
+      ]
+    : [
+        '',
+        'The team server is not running, so the app works on the device only.',
+        ...startFailure.split('\n'),
+      ];
 
 await waitForMetro(previewMetroUrl);
 console.log(`
   Browser preview           http://localhost:${previewPort}/preview/
   Metro for a phone build   http://${findLanAddress()}:${metroPort}
+  ${serverLines.join('\n  ')}
 
   The first load builds the bundle. Ctrl-C stops everything.
 `);

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-import { OFFLINE_EXPO_ENVIRONMENT } from '@sop/preview/server';
+import { createExpoEnvironment } from '@sop/preview/server';
 
 export const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, '../../apps/mobile');
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
@@ -10,7 +10,7 @@ const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 export function runMobileCommand(command: string, commandArguments: string[]): string {
   return execFileSync('npx', ['--no', '--', command, ...commandArguments], {
     cwd: MOBILE_DIRECTORY,
-    env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT },
+    env: { ...process.env, ...createExpoEnvironment() },
     encoding: 'utf8',
     maxBuffer: MAX_OUTPUT_BYTES,
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { getServices } from './support/services';
 
 const JPEG_START_MARKER_LENGTH = 2;
 /** An APP1 segment whose only EXIF tag is Orientation 6: rotate 90° clockwise. */
@@ -8,13 +9,6 @@ const ROTATED_EXIF_SEGMENT = Buffer.from(
   'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000',
   'hex',
 );
-
-function getServices(page: Page) {
-  return page.evaluateHandle(() => {
-    if (!window.previewDevice) throw new Error('The device has not started');
-    return window.previewDevice.getServices();
-  });
-}
 
 async function createRotatedJpeg(page: Page, width: number, height: number): Promise<Buffer> {
   const jpeg = await page.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width, height } });
@@ -62,20 +56,86 @@ test('rejects an SQL write on a full disk', async ({ page, device }) => {
   const services = await getServices(page);
   await device.setDiskFull(true);
 
-  const write = services.evaluate(({ sqlConnection }) => sqlConnection.execute('delete from members', []));
+  const write = services.evaluate(({ openSqlConnection }) =>
+    openSqlConnection('test').execute('create table notes (text)', []),
+  );
 
   await expect(write).rejects.toThrow('database or disk is full');
 });
 
 test('answers an SQL read on a full disk', async ({ page, device }) => {
   const services = await getServices(page);
+  await services.evaluate(({ openSqlConnection }) =>
+    openSqlConnection('test').execute('create table notes as select 1', []),
+  );
   await device.setDiskFull(true);
 
-  const rows = await services.evaluate(({ sqlConnection }) =>
-    sqlConnection.execute('select id from members', []),
+  const rows = await services.evaluate(({ openSqlConnection }) =>
+    openSqlConnection('test').execute('select * from notes', []),
   );
 
   expect(rows).toHaveLength(1);
+});
+
+test('keeps 12 databases apart after a restart', async ({ page, device }) => {
+  const names = Array.from({ length: 12 }, (_, index) => `team-${index}`);
+  const services = await getServices(page);
+  await services.evaluate(
+    ({ openSqlConnection }, databaseNames) =>
+      Promise.all(
+        databaseNames.map((name) =>
+          openSqlConnection(name).execute(`create table notes as select '${name}' as name`, []),
+        ),
+      ),
+    names,
+  );
+
+  await device.restart();
+
+  const restartedServices = await getServices(page);
+  const results = await restartedServices.evaluate(
+    ({ openSqlConnection }, databaseNames) =>
+      Promise.all(databaseNames.map((name) => openSqlConnection(name).execute('select name from notes', []))),
+    names,
+  );
+  expect(results).toEqual(names.map((name) => [{ name }]));
+});
+
+test.describe('with a stored secret', () => {
+  async function readSecret(page: Page): Promise<string | null> {
+    return (await getServices(page)).evaluate(({ secretStore }) => secretStore.getSecret('token'));
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await (await getServices(page)).evaluate(({ secretStore }) => secretStore.setSecret('token', 'abc'));
+  });
+
+  test('keeps it after a restart', async ({ page, device }) => {
+    await device.restart();
+
+    expect(await readSecret(page)).toBe('abc');
+  });
+
+  test('erases it with the device', async ({ page, device }) => {
+    await device.launch('none');
+
+    expect(await readSecret(page)).toBeNull();
+  });
+
+  test('hides it from another device', async ({ createDevice }) => {
+    const other = await createDevice();
+    await other.device.launch('none');
+
+    expect(await readSecret(other.page)).toBeNull();
+  });
+});
+
+test('hands shared text to the test', async ({ page, device }) => {
+  const services = await getServices(page);
+
+  await services.evaluate(({ sharing }) => sharing.shareText('Join North Plant'));
+
+  expect(await device.readSharedText()).toBe('Join North Plant');
 });
 
 test('renders HTML as a PDF', async ({ page }) => {

@@ -1,3 +1,3 @@
-export { OFFLINE_EXPO_ENVIRONMENT } from './expo-environment';
+export { createExpoEnvironment } from './expo-environment';
 export { PREVIEW_DIRECTORY } from './page-assets';
 export { startPreviewServer } from './preview-server';

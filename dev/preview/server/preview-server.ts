@@ -4,6 +4,7 @@ import { renderPdfWithChromium } from '@sop/fakes/chromium';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
+import { SERVER_INFO_PATH, type ServerInfo } from '../src/device/server-info';
 import { buildPageAssets } from './page-assets';
 
 /** The HTML of an export carries its photos as base64. */
@@ -54,7 +55,11 @@ async function addAppRoutes(server: FastifyInstance, source: AppSource): Promise
  * Serves the preview page, the PDF renderer and the app from one origin, on the loopback interface only.
  * Port 0 selects a free port.
  */
-export async function startPreviewServer(port: number, source: AppSource): Promise<FastifyInstance> {
+export async function startPreviewServer(
+  port: number,
+  source: AppSource,
+  serverInfo: ServerInfo,
+): Promise<FastifyInstance> {
   const server = Fastify({ forceCloseConnections: true });
   // Another site could otherwise reach this server through DNS rebinding.
   server.addHook('onRequest', async (request, reply) => {
@@ -63,6 +68,7 @@ export async function startPreviewServer(port: number, source: AppSource): Promi
     }
   });
   await addPageRoutes(server);
+  server.get(SERVER_INFO_PATH, () => serverInfo);
   addPdfRoute(server);
   await addAppRoutes(server, source);
   await server.listen({ host: 'localhost', port });

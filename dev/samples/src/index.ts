@@ -1,2 +1,2 @@
 export { getIllustrationUri, ILLUSTRATION_NAMES } from './illustrations/illustrations';
-export { createEmptyWorkspace, loadSampleWorkspace } from './load-workspace';
+export { loadSampleWorkspace } from './load-workspace';

@@ -1,4 +1,4 @@
-import { getSopHistory, listRunRows, openClient } from '@sop/client';
+import { createSoloWorkspace, getSopHistory, listRunRows, openClient } from '@sop/client';
 import { DOCUMENT_TYPES, STATUS_LABELS } from '@sop/domain';
 import { createFakeDependencies } from '@sop/fakes';
 import { describe, expect, it } from 'vitest';
@@ -6,13 +6,14 @@ import { describe, expect, it } from 'vitest';
 import { loadSampleWorkspace } from './load-workspace';
 
 async function loadSamples() {
-  const dependencies = createFakeDependencies();
-  const sopIds = await loadSampleWorkspace(dependencies, async (uri) => ({
+  const client = await openClient(createFakeDependencies());
+  await createSoloWorkspace(client);
+  const sopIds = await loadSampleWorkspace(client, async (uri) => ({
     bytes: new TextEncoder().encode(uri),
     width: 3,
     height: 2,
   }));
-  return { client: await openClient(dependencies), sopIds };
+  return { client, sopIds };
 }
 
 describe('loadSampleWorkspace', () => {

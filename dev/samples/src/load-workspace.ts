@@ -1,13 +1,10 @@
 import {
   addCategory,
-  createSoloWorkspace,
   getWorkspace,
-  openClient,
   renameWorkspace,
   runTransaction,
   setDisplayName,
   type Client,
-  type ClientDependencies,
 } from '@sop/client';
 
 import { getIllustrationUri, type IllustrationName } from './illustrations/illustrations';
@@ -53,8 +50,7 @@ function createCachedEncoder(encodeJpeg: EncodeJpeg): (name: IllustrationName) =
   };
 }
 
-async function createNamedWorkspace(client: Client): Promise<void> {
-  await createSoloWorkspace(client);
+async function setUpWorkspace(client: Client): Promise<void> {
   await renameWorkspace(client, WORKSPACE_NAME);
   const { categories } = await getWorkspace(client);
   for (const name of CATEGORY_NAMES) {
@@ -62,22 +58,17 @@ async function createNamedWorkspace(client: Client): Promise<void> {
   }
 }
 
-/** Leaves an empty database as onboarding does: with a workspace, but no SOP and no user name. */
-export async function createEmptyWorkspace(dependencies: ClientDependencies): Promise<void> {
-  await createSoloWorkspace(await openClient(dependencies));
-}
-
-/** Fills an empty database with the sample workspace, all or nothing. Returns the SOPs' ids by code. */
+/** Fills a new device-only workspace with the samples, all or nothing. Returns the SOPs' ids by code. */
 export async function loadSampleWorkspace(
-  dependencies: ClientDependencies,
+  soloClient: Client,
   encodeJpeg: EncodeJpeg,
 ): Promise<Record<string, string>> {
-  const clock = createReplayClock(dependencies.clock);
+  const clock = createReplayClock(soloClient.clock);
   const encodeIllustration = createCachedEncoder(encodeJpeg);
 
-  return runTransaction(await openClient(dependencies), async (transaction) => {
+  return runTransaction(soloClient, async (transaction) => {
     const client = { ...transaction, clock };
-    await createNamedWorkspace(client);
+    await setUpWorkspace(client);
     const sopIdsByCode: Record<string, string> = {};
     for (const sample of SAMPLE_SOPS) {
       sopIdsByCode[sample.content.code] = await replaySop(client, sample, encodeIllustration);

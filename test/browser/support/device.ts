@@ -56,6 +56,19 @@ export class Device {
     return this.page.evaluate(() => window.previewDevice?.simulateAppSwitch());
   }
 
+  /** Waits for the app's QR scanner, and holds a code with `text` in front of it until it closes. */
+  async scanQrCode(text: string): Promise<void> {
+    await this.page.waitForFunction(() => window.previewDevice?.readSettings().isQrScannerOpen);
+    await this.updateSettings({ qrCodeText: text });
+  }
+
+  /** Waits for the share sheet, closes it and returns its text. */
+  async readSharedText(): Promise<string> {
+    const text = await this.page.waitForFunction(() => window.previewDevice?.readSettings().sharedText);
+    await this.updateSettings({ sharedText: '' });
+    return String(await text.jsonValue());
+  }
+
   private async startApp(path: string): Promise<SampleSopIds> {
     // The bundle's script runs before the load event, so `previewDevice` exists unless the script failed.
     await this.page.goto(path, { timeout: START_TIMEOUT_MS });

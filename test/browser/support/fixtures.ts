@@ -1,11 +1,25 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import { fetchServerInfo, type ServerInfo } from '@sop/preview/device';
 
 import { captureScreen } from './capture';
 import { Device } from './device';
+import { prepareDeviceContext } from './device-context';
+import { createEmail, Inbox } from './inbox';
 
-interface Fixtures {
+export interface DeviceFixtures {
+  page: Page;
   device: Device;
   capture(name: string): Promise<void>;
+}
+
+interface Fixtures extends Omit<DeviceFixtures, 'page'> {
+  /** Returns one more device, with its own storage. Call `device.launch` on it. */
+  createDevice(): Promise<DeviceFixtures>;
+  serverInfo: ServerInfo;
+  serverUrl: string;
+  createEmail: typeof createEmail;
+  listMail: Inbox['listMail'];
+  readSignInCode: Inbox['readSignInCode'];
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -13,19 +27,50 @@ export const test = baseTest.extend<Fixtures>({
   baseURL: process.env.PREVIEW_URL,
 
   context: async ({ context }, provide) => {
-    const uncaughtErrors: string[] = [];
-    context.on('weberror', (webError) =>
-      uncaughtErrors.push(webError.error().stack ?? String(webError.error())),
-    );
-    // Metro's sockets stay unconnected, so that saving a file does not reload the app during a test.
-    await context.routeWebSocket(/\/(hot|message)$/, () => {});
+    const assertNoUncaughtErrors = await prepareDeviceContext(context);
     await provide(context);
-    expect(uncaughtErrors, 'Uncaught errors in the page').toEqual([]);
+    assertNoUncaughtErrors();
   },
 
   device: ({ page }, provide) => provide(new Device(page)),
 
   capture: ({ page }, provide) => provide((name) => captureScreen(page, name)),
+
+  createDevice: async ({ browser }, provide) => {
+    const openDevices: { context: BrowserContext; assertNoUncaughtErrors(): void }[] = [];
+    await provide(async () => {
+      // Playwright applies the test's options, such as the viewport, to a new context.
+      const context = await browser.newContext();
+      openDevices.push({ context, assertNoUncaughtErrors: await prepareDeviceContext(context) });
+      const page = await context.newPage();
+      return { page, device: new Device(page), capture: (name) => captureScreen(page, name) };
+    });
+    for (const { context, assertNoUncaughtErrors } of openDevices) {
+      assertNoUncaughtErrors();
+      await context.close();
+    }
+  },
+
+  serverInfo: async ({ baseURL }, provide) => {
+    if (!baseURL) throw new Error('PREVIEW_URL is not set');
+    const serverInfo = await fetchServerInfo(baseURL);
+    if (serverInfo.startFailure)
+      throw new Error(`The team server is not running. ${serverInfo.startFailure}`);
+    await provide(serverInfo);
+  },
+
+  serverUrl: ({ serverInfo }, provide) => provide(serverInfo.serverUrl),
+
+  // Playwright would call a function value as the fixture itself, and requires the object pattern.
+  // eslint-disable-next-line no-empty-pattern
+  createEmail: ({}, provide) => provide(createEmail),
+
+  listMail: ({ serverInfo }, provide) => provide((email) => new Inbox(serverInfo.inboxUrl).listMail(email)),
+
+  readSignInCode: ({ serverInfo }, provide) => {
+    const inbox = new Inbox(serverInfo.inboxUrl);
+    return provide((email) => inbox.readSignInCode(email));
+  },
 });
 
 export { expect };

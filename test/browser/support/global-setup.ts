@@ -4,7 +4,8 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { OFFLINE_EXPO_ENVIRONMENT, PREVIEW_DIRECTORY, startPreviewServer } from '@sop/preview/server';
+import { createTestDatabaseUrl, dropDatabase, startDevServer } from '@sop/dev-server';
+import { createExpoEnvironment, PREVIEW_DIRECTORY, startPreviewServer } from '@sop/preview/server';
 
 function exportPreview(exportDirectory: string): void {
   const expoCliPath = createRequire(PREVIEW_DIRECTORY).resolve('expo/bin/cli');
@@ -13,24 +14,36 @@ function exportPreview(exportDirectory: string): void {
     [expoCliPath, 'export', '--platform', 'web', '--no-minify', '--output-dir', exportDirectory],
     {
       cwd: PREVIEW_DIRECTORY,
-      env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT },
+      env: { ...process.env, ...createExpoEnvironment() },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
   if (status !== 0) throw new Error(`expo export exited with status ${status}`);
 }
 
-/** Builds and serves the preview on a free port, unless PREVIEW_URL names a running one. Returns the teardown. */
+/**
+ * Builds and serves the preview, with a team server on a new database, on free ports. Does nothing
+ * when PREVIEW_URL names a running preview. Returns the teardown.
+ */
 export default async function setUpPreview(): Promise<(() => Promise<void>) | undefined> {
   if (process.env.PREVIEW_URL) return undefined;
 
-  const exportDirectory = mkdtempSync(path.join(tmpdir(), 'sop-preview-'));
-  process.once('exit', () => rmSync(exportDirectory, { recursive: true, force: true }));
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'sop-preview-'));
+  process.once('exit', () => rmSync(temporaryDirectory, { recursive: true, force: true }));
+  const exportDirectory = path.join(temporaryDirectory, 'export');
   console.log('Building the preview…');
   exportPreview(exportDirectory);
 
-  const server = await startPreviewServer(0, { exportDirectory });
+  const databaseUrl = createTestDatabaseUrl();
+  const mediaDirectory = path.join(temporaryDirectory, 'media');
+  const teamServer = await startDevServer({ port: 0, inboxPort: 0, databaseUrl, mediaDirectory });
+  const serverInfo = { serverUrl: teamServer.url, inboxUrl: teamServer.inboxUrl, startFailure: null };
+  const previewServer = await startPreviewServer(0, { exportDirectory }, serverInfo);
   // Worker processes inherit this environment.
-  process.env.PREVIEW_URL = `http://localhost:${new URL(server.listeningOrigin).port}`;
-  return () => server.close();
+  process.env.PREVIEW_URL = `http://localhost:${new URL(previewServer.listeningOrigin).port}`;
+
+  return async () => {
+    await Promise.all([previewServer.close(), teamServer.close()]);
+    await dropDatabase(databaseUrl);
+  };
 }

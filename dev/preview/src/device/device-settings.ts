@@ -7,6 +7,11 @@ const deviceSettingsSchema = z.object({
   isDiskFull: z.boolean().default(false),
   cameraPermission: z.enum(['undetermined', 'granted', 'denied', 'blocked']).default('granted'),
   screenSize: z.enum(['320', '390', '430', 'tablet']).default('390'),
+  isQrScannerOpen: z.boolean().default(false),
+  /** The text of the QR code in front of the camera, or an empty string. */
+  qrCodeText: z.string().default(''),
+  /** The text on the share sheet, or an empty string. */
+  sharedText: z.string().default(''),
   /** When not null, the next start erases the device and then creates this workspace. */
   pendingReset: z.enum(['none', 'empty', 'samples']).nullable().default(null),
 });

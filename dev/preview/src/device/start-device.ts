@@ -1,5 +1,6 @@
+import { openSession, startSoloWorkspace } from '@sop/client';
 import type { Services } from '@sop/mobile/services';
-import { createEmptyWorkspace, loadSampleWorkspace } from '@sop/samples';
+import { loadSampleWorkspace } from '@sop/samples';
 
 import { openServices } from '../services/open-services';
 import { simulateAppSwitch } from './app-state';
@@ -25,12 +26,11 @@ async function createWorkspace(
   services: Services,
   workspace: DeviceSettings['pendingReset'],
 ): Promise<SampleSopIds> {
-  if (workspace === 'samples') {
-    setNotice('Loading the sample workspace…');
-    return loadSampleWorkspace(services, services.imageEncoder.encodeJpeg);
-  }
-  if (workspace === 'empty') await createEmptyWorkspace(services);
-  return {};
+  if (workspace === null || workspace === 'none') return {};
+  const client = await startSoloWorkspace(await openSession(services));
+  if (workspace === 'empty') return {};
+  setNotice('Loading the sample workspace…');
+  return loadSampleWorkspace(client, services.imageEncoder.encodeJpeg);
 }
 
 async function prepareDevice(): Promise<{ services: Services; sampleSopIds: SampleSopIds }> {
@@ -39,7 +39,8 @@ async function prepareDevice(): Promise<{ services: Services; sampleSopIds: Samp
   try {
     const services = await openServices(pendingReset !== null);
     const sampleSopIds = await createWorkspace(services, pendingReset);
-    updateSettings({ pendingReset: null });
+    // A killed app leaves its scanner and its share sheet open in the settings.
+    updateSettings({ pendingReset: null, isQrScannerOpen: false, qrCodeText: '', sharedText: '' });
     return { services, sampleSopIds };
   } finally {
     clearTimeout(noticeTimer);
@@ -54,6 +55,7 @@ export async function startDevice(): Promise<Services> {
   window.previewDevice = {
     waitUntilStarted: async () => (await preparation).sampleSopIds,
     getServices: async () => (await preparation).services,
+    readSettings,
     updateSettings,
     simulateAppSwitch,
   };

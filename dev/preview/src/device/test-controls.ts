@@ -12,6 +12,7 @@ declare global {
       /** The result is empty unless this start loaded the samples. */
       waitUntilStarted(): Promise<SampleSopIds>;
       getServices(): Promise<Services>;
+      readSettings(): DeviceSettings;
       updateSettings(changes: Partial<DeviceSettings>): void;
       simulateAppSwitch(): void;
     };

@@ -9,6 +9,19 @@
     <script type="module" src="page.js"></script>
   </head>
   <body>
+    <aside id="server-panel">
+      <section>
+        <h2>Team server</h2>
+        <code id="server-url"></code>
+      </section>
+      <section id="server-failure" role="status" hidden>
+        <h2>The server is not running</h2>
+        <p id="server-failure-reason"></p>
+        <p>The app still works on this device only.</p>
+      </section>
+      <iframe id="inbox" title="Mail inbox" hidden></iframe>
+    </aside>
+
     <main>
       <div id="phone"><iframe title="Phone" src="/"></iframe></div>
     </main>
@@ -22,11 +35,26 @@
         </div>
       </header>
 
+      <form id="qr-scanner" class="prompt" hidden>
+        <h2><label for="qr-text">QR code in front of the camera</label></h2>
+        <input id="qr-text" type="text" placeholder="Paste the code's text" autocomplete="off" required />
+        <button class="primary">Scan</button>
+      </form>
+
+      <section id="share-sheet" class="prompt" hidden>
+        <h2>Share sheet</h2>
+        <p id="shared-text"></p>
+        <div class="row">
+          <button id="copy-text" class="primary">Copy</button>
+          <button id="dismiss-text">Dismiss</button>
+        </div>
+      </section>
+
       <section>
         <h2>Data</h2>
         <button id="load-samples" class="primary">Load sample workspace</button>
         <button id="reset-device">Reset device</button>
-        <a id="open-device" target="_blank"></a>
+        <div id="device-links" class="row"></div>
       </section>
 
       <section>

@@ -63,7 +63,7 @@ main {
   --screen-radius: 20px;
 }
 
-iframe {
+#phone iframe {
   display: block;
   border: 0;
   border-radius: var(--screen-radius);
@@ -77,7 +77,8 @@ aside {
 }
 
 header,
-section {
+section,
+form {
   display: flex;
   gap: 10px;
   padding: 20px 24px;
@@ -88,7 +89,8 @@ header {
   align-items: center;
 }
 
-section {
+section,
+form {
   flex-direction: column;
 }
 
@@ -105,7 +107,7 @@ p {
 }
 
 button,
-a {
+.row a {
   padding: 12px;
   border: 0;
   border-radius: 12px;
@@ -123,11 +125,20 @@ button.primary {
   color: var(--on-primary);
 }
 
-:is(button, a):hover {
+:is(button, .row a):hover {
   filter: brightness(0.95);
 }
 
-input {
+.row {
+  display: flex;
+  gap: 10px;
+}
+
+.row > * {
+  flex: 1;
+}
+
+input[name] {
   margin: 0;
   appearance: none;
   cursor: pointer;
@@ -183,11 +194,54 @@ input {
   border-radius: inherit;
 }
 
+#server-failure,
 section:has(#settings-hint:not([hidden])) {
   background: var(--attention-subtle);
 }
 
+#server-failure h2,
 #settings-hint {
   color: var(--attention);
   font-weight: 600;
+}
+
+.prompt {
+  box-shadow: inset 4px 0 var(--primary);
+}
+
+#qr-text {
+  padding: 11px 12px;
+  border: 1px solid var(--text-muted);
+  border-radius: 12px;
+  font: inherit;
+}
+
+#shared-text,
+#server-failure p {
+  color: var(--text);
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+
+#shared-text a {
+  color: var(--primary);
+}
+
+#server-panel {
+  display: flex;
+  flex-direction: column;
+}
+
+/* Lines up with the inbox page's margin. */
+#server-panel section {
+  padding-inline: 16px;
+}
+
+#inbox {
+  flex: 1;
+  border: 0;
+}
+
+[hidden] {
+  display: none !important;
 }

@@ -1,20 +1,19 @@
 import { readSettings, updateSettings, type InitialWorkspace } from '../device/device-settings';
 import { OPEN_SETTINGS_MESSAGE } from '../device/page-messages';
 import { SCREEN_SIZES } from '../device/screen-sizes';
+import { createLink, getElement } from './elements';
+import { setUpQrPanel } from './qr-panel';
+import { setUpServerPanel } from './server-panel';
+import { setUpSharePanel } from './share-panel';
 
 /** The bezel and the margin around it, above and below the screen together. */
 const FRAME_HEIGHT_PX = 72;
-
-function getElement<Type extends HTMLElement>(selector: string, type: new () => Type): Type {
-  const element = document.querySelector(selector);
-  if (!(element instanceof type)) throw new Error(`selector "${selector}" matches no ${type.name}`);
-  return element;
-}
+const DEVICE_NUMBERS = [1, 2, 3];
 
 const phone = getElement('#phone', HTMLElement);
-const appFrame = getElement('iframe', HTMLIFrameElement);
+const appFrame = getElement('#phone iframe', HTMLIFrameElement);
 const settingsHint = getElement('#settings-hint', HTMLElement);
-const settingInputs = document.querySelectorAll('input');
+const settingInputs = document.querySelectorAll<HTMLInputElement>('input[name]');
 
 function renderSettings(): void {
   const settings = readSettings();
@@ -30,14 +29,16 @@ function renderSettings(): void {
   phone.style.scale = String(Math.min(1, window.innerHeight / (height + FRAME_HEIGHT_PX)));
 }
 
-/** Device n is served from `device-n.localhost`, so the browser gives it separate storage. */
+/** Device 1 is served from `localhost` and device n from `device-n.localhost`, so each has separate storage. */
 function renderDeviceLinks(): void {
-  const deviceNumber = Number(/^device-(\d+)\./.exec(location.hostname)?.[1] ?? 1);
-  const link = getElement('#open-device', HTMLAnchorElement);
-  link.href = `http://device-${deviceNumber + 1}.localhost:${location.port}/preview/`;
-  link.textContent = deviceNumber === 1 ? 'Open a second device' : 'Open another device';
-  getElement('#device-name', HTMLElement).textContent = `Device ${deviceNumber}`;
-  document.title = `Device ${deviceNumber} · SOP Builder preview`;
+  const currentNumber = Number(/^device-(\d+)\./.exec(location.hostname)?.[1] ?? 1);
+  const links = DEVICE_NUMBERS.filter((number) => number !== currentNumber).map((number) => {
+    const hostname = number === 1 ? 'localhost' : `device-${number}.localhost`;
+    return createLink(`http://${hostname}:${location.port}/preview/`, `Open device ${number}`);
+  });
+  getElement('#device-links', HTMLElement).append(...links);
+  getElement('#device-name', HTMLElement).textContent = `Device ${currentNumber}`;
+  document.title = `Device ${currentNumber} · SOP Builder preview`;
 }
 
 function resetDevice(workspace: InitialWorkspace, question: string): void {
@@ -72,3 +73,6 @@ window.addEventListener('resize', renderSettings);
 
 renderDeviceLinks();
 renderSettings();
+setUpQrPanel();
+setUpSharePanel();
+await setUpServerPanel();

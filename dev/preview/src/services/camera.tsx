@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { readSettings, updateSettings } from '../device/device-settings';
 import { createBlob } from './blob-bytes';
 import { imageEncoder } from './image-encoder';
+import { QrScanner } from './qr-scanner';
 
 /** Larger than MAX_PHOTO_EDGE_PX, as a phone's sensor is, so that the app must resize every photo. */
 const SENSOR_EDGE_PX = 3024;
@@ -68,4 +69,4 @@ async function requestPermission(): Promise<PermissionStatus> {
   return getPermission();
 }
 
-export const camera: Camera = { View: Viewfinder, getPermission, requestPermission };
+export const camera: Camera = { View: Viewfinder, QrScanner, getPermission, requestPermission };

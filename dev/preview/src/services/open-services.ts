@@ -1,15 +1,18 @@
 import { systemClock } from '@sop/client';
 import type { Services } from '@sop/mobile/services';
 
+import { fetchServerInfo } from '../device/server-info';
 import { camera } from './camera';
 import { device } from './device';
 import { openFileStore } from './file-store';
 import { gallery } from './gallery';
+import { createFetch } from './http';
 import { imageEncoder } from './image-encoder';
 import { network } from './network';
 import { printer } from './printer';
+import { openSecretStore } from './secret-store';
 import { sharing } from './sharing';
-import { openSqlConnection } from './sql-connection';
+import { startSqlite } from './sql-connection';
 
 async function computeSha256(bytes: Uint8Array): Promise<string> {
   const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes.slice()));
@@ -17,10 +20,13 @@ async function computeSha256(bytes: Uint8Array): Promise<string> {
 }
 
 export async function openServices(shouldErase: boolean): Promise<Services> {
-  // The database opens first: its lock keeps a second tab from erasing files that are in use.
-  const sqlConnection = await openSqlConnection(shouldErase);
+  // SQLite starts first: its lock keeps a second tab from erasing files that are in use.
+  const openSqlConnection = await startSqlite(shouldErase);
+  const { serverUrl } = await fetchServerInfo(location.origin);
   return {
-    sqlConnection,
+    openSqlConnection,
+    secretStore: await openSecretStore(shouldErase),
+    fetch: createFetch(),
     fileStore: await openFileStore(shouldErase),
     clock: systemClock,
     generateId: () => crypto.randomUUID(),
@@ -32,5 +38,6 @@ export async function openServices(shouldErase: boolean): Promise<Services> {
     sharing,
     network,
     device,
+    defaultServerUrl: serverUrl,
   };
 }

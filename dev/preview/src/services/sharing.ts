@@ -1,5 +1,6 @@
 import type { ExportedFile, Sharing } from '@sop/mobile/services';
 
+import { updateSettings } from '../device/device-settings';
 import { createBlob } from './blob-bytes';
 
 const MIME_TYPES: Record<ExportedFile['format'], string> = {
@@ -18,4 +19,7 @@ async function downloadFile(file: ExportedFile): Promise<void> {
   link.click();
 }
 
-export const sharing: Sharing = { shareFile: downloadFile };
+export const sharing: Sharing = {
+  shareFile: downloadFile,
+  shareText: async (sharedText) => updateSettings({ sharedText }),
+};
