@@ -12,6 +12,7 @@ import type { ServerConfig } from './config';
 import type { ServerContext } from './context';
 import { registerExpiredRowCleanup } from './database/expired-rows';
 import { ApiError } from './http/api-error';
+import { registerConnectionDraining } from './http/connection-draining';
 import { sendError } from './http/error-handler';
 import { createLoggerOptions, registerRequestLog, type LogStream } from './http/logging';
 import { registerResponseHeaders } from './http/response-headers';
@@ -47,6 +48,7 @@ export function createApp(config: ServerConfig, logStream?: LogStream): FastifyI
 }
 
 export async function registerFeatures(app: FastifyInstance, context: ServerContext): Promise<void> {
+  registerConnectionDraining(app);
   registerRequestLog(app);
   registerResponseHeaders(app);
   registerAuthentication(app, context);
