@@ -20,6 +20,7 @@ import { registerHealthRoute, registerOpenApi } from './http/service-routes';
 import { registerMailSender } from './mail/outbox';
 import { registerMediaRoutes } from './media/routes';
 import { registerShareRoutes } from './share/routes';
+import { registerSyncRoutes } from './sync/routes';
 import { registerTeamRoutes } from './teams/routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
@@ -64,6 +65,7 @@ export async function registerFeatures(app: FastifyInstance, context: ServerCont
   registerAuthRoutes(app, context);
   registerAccountRoutes(app, context);
   registerTeamRoutes(app, context);
+  registerSyncRoutes(app, context);
   await registerMediaRoutes(app, context);
   await registerShareRoutes(app, context);
 

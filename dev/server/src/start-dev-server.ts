@@ -13,7 +13,7 @@ export { createTestDatabaseUrl, DatabaseUnreachableError, dropDatabase } from '.
 export { getSignInCode, type ReceivedMail } from './smtp-inbox';
 
 const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(new URL('../.media', import.meta.url));
-const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(([\w-]+\.)?localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const PREFLIGHT_CACHE_SECONDS = 600;
 
 export interface DevServerOptions {
@@ -57,6 +57,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   try {
     const inboxUrl = await inboxApp.listen({ host: '127.0.0.1', port: options.inboxPort });
     const config = parseConfig({
+ // Browser tests give each device an address of its own, for the rate limits.
+ TRUST_PROXY: 'loopback',
       DATABASE_URL: databaseUrl,
       SMTP_URL: inbox.smtpUrl,
       MAIL_FROM: 'sop-builder@example.com',

@@ -1,4 +1,4 @@
-import type { MemberLogEntry, Invite, Role, SopEvent } from '@sop/domain';
+import type { ChangeRejection, Invite, MemberLogEntry, Role, SopEvent } from '@sop/domain';
 import type { Generated } from 'kysely';
 
 interface UsersTable {
@@ -100,14 +100,39 @@ interface SopsTable {
   workspaceId: string;
   id: string;
   version: number;
-  readerVersion: number | null;
-  createdVersion: number;
-  byteCount: number;
+  /** The version of the latest change that readers may see, or null while there is none. */
+ readerVersion: number | null;
+ /** About the size of its fields and events, by which pages are cut. */
+ byteCount: number;
+ /** The `timestampMs` of its latest event. */
+ latestTimestampMs: number;
   deletedAtMs: number | null;
   isPurged: Generated<boolean>;
-  fieldsJson: string;
-  fieldVersionsJson: string;
+  /** The members who have edited the draft since the latest approval. */
   editorIds: string[];
+}
+
+interface DraftFieldsTable {
+  workspaceId: string;
+  sopId: string;
+  path: string;
+  version: number;
+  fieldJson: string;
+}
+
+interface SopCodesTable {
+  workspaceId: string;
+  codeKey: string;
+  sopId: string;
+  /** False for a purged SOP, whose code may be typed again but is never assigned. */
+  isReserved: boolean;
+}
+
+interface ChangeResultsTable {
+  workspaceId: string;
+  memberId: string;
+  id: string;
+  rejection: ChangeRejection | null;
 }
 
 interface EventsTable {
@@ -122,6 +147,8 @@ interface EventsTable {
   /** The event without a submission's content. */
   eventJson: string;
   contentJson: string | null;
+ /** The key of a submission's code. */
+ codeKey: string | null;
 }
 
 interface MediaTable {
@@ -148,6 +175,9 @@ export interface Tables {
   invites: InvitesTable;
   shareLinks: ShareLinksTable;
   sops: SopsTable;
-  events: EventsTable;
+  draftFields: DraftFieldsTable;
+ sopCodes: SopCodesTable;
+ changeResults: ChangeResultsTable;
+ events: EventsTable;
   media: MediaTable;
 }

@@ -10,7 +10,10 @@ interface EndpointSchemas<Params, Query, Body, Response> {
   response: z.ZodType<Response>;
 }
 
-type EndpointOptions = Pick<RouteShorthandOptions, 'bodyLimit' | 'config' | 'compress' | 'logLevel'>;
+type EndpointOptions = Pick<
+  RouteShorthandOptions,
+  'bodyLimit' | 'preParsing' | 'config' | 'compress' | 'logLevel'
+>;
 
 /**
  * Registers `endpoint`. `handler` receives parsed `params`, `query` and `body`, and `userId` unless the

@@ -22,10 +22,8 @@ export async function insertSopEvents(
       workspaceId,
       id: TEST_SOP_ID,
       version: 0,
-      createdVersion: 0,
+      latestTimestampMs: 0,
       byteCount: 0,
-      fieldsJson: '{}',
-      fieldVersionsJson: '{}',
       editorIds: [],
     })
     .onConflict((conflict) => conflict.doNothing())

@@ -41,7 +41,8 @@ img { height: auto !important; border-radius: 12px; background: var(--surface-mu
 .banner strong { color: var(--danger); font-size: 1.1875rem; }
 table, .detail { font-size: 0.9375rem; }
 th, td { padding: 8px 10px; border-color: var(--border); }
-thead th { background: var(--surface-muted); }
+table { table-layout: auto; }
+thead th { background: var(--surface-muted); white-space: nowrap; }
 .detail { padding: 4px 0 0 8em; }
 table + .detail { padding-top: 16px; }
 .detail span { width: 8em; margin-left: -8em; }
@@ -77,6 +78,7 @@ tbody th { margin: -8px 0 8px; padding: 8px 14px; border: 0; background: var(--s
 td { display: flex; gap: 10px; padding: 4px 14px; border: 0; }
 td::before { flex: 0 0 36%; color: var(--text-muted); content: attr(data-heading); }
 .column { display: block; width: auto; padding: 0; }
+.ppe-item { width: 50%; min-width: 9rem; padding-right: 8px; }
 .step-row { flex-direction: column-reverse; align-items: stretch; }
 .step-row img, figure { width: 100% !important; }
 figure { padding-right: 0; }`;
@@ -98,4 +100,5 @@ ${CONTENT_RULES}
 @page { margin: 36pt; }
 @media screen {${THEME_RULES}${FRAME_RULES}${DOCUMENT_RULES}}
 @media screen and (max-width: 700px) {${NARROW_SCREEN_RULES}}
+@media screen and (max-width: 370px) { .button.primary .icon { display: none; } .status { padding: 5px 8px; font-size: 0.75rem; } }
 @media print {${PRINT_RULES}}`;
