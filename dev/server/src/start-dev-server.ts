@@ -57,8 +57,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   try {
     const inboxUrl = await inboxApp.listen({ host: '127.0.0.1', port: options.inboxPort });
     const config = parseConfig({
- // Browser tests give each device an address of its own, for the rate limits.
- TRUST_PROXY: 'loopback',
+      // Browser tests give each device an address of its own, for the rate limits.
+      TRUST_PROXY: 'loopback',
       DATABASE_URL: databaseUrl,
       SMTP_URL: inbox.smtpUrl,
       MAIL_FROM: 'sop-builder@example.com',

@@ -57,7 +57,10 @@ export interface HttpResponse {
   arrayBuffer(): Promise<ArrayBuffer>;
 }
 
-/** What a device needs to hold several workspaces and to reach a server. */
+/**
+ * What a device needs to hold several workspaces and to reach a server. Its `fileStore` holds a directory
+ * per workspace; a photo's path is relative to that, so read photos through `Client.fileStore`.
+ */
 export interface SessionDependencies extends Omit<ClientDependencies, 'sqlConnection'> {
   /** Returns the connection to the database `name`, which consists of letters, digits and hyphens. The same name gives the same connection. */
   openSqlConnection(name: string): SqlConnection;

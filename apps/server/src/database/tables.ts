@@ -101,11 +101,11 @@ interface SopsTable {
   id: string;
   version: number;
   /** The version of the latest change that readers may see, or null while there is none. */
- readerVersion: number | null;
- /** About the size of its fields and events, by which pages are cut. */
- byteCount: number;
- /** The `timestampMs` of its latest event. */
- latestTimestampMs: number;
+  readerVersion: number | null;
+  /** About the size of its fields and events, by which pages are cut. */
+  byteCount: number;
+  /** The `timestampMs` of its latest event. */
+  latestTimestampMs: number;
   deletedAtMs: number | null;
   isPurged: Generated<boolean>;
   /** The members who have edited the draft since the latest approval. */
@@ -147,8 +147,8 @@ interface EventsTable {
   /** The event without a submission's content. */
   eventJson: string;
   contentJson: string | null;
- /** The key of a submission's code. */
- codeKey: string | null;
+  /** The key of a submission's code. */
+  codeKey: string | null;
 }
 
 interface MediaTable {
@@ -176,8 +176,8 @@ export interface Tables {
   shareLinks: ShareLinksTable;
   sops: SopsTable;
   draftFields: DraftFieldsTable;
- sopCodes: SopCodesTable;
- changeResults: ChangeResultsTable;
- events: EventsTable;
+  sopCodes: SopCodesTable;
+  changeResults: ChangeResultsTable;
+  events: EventsTable;
   media: MediaTable;
 }

@@ -135,7 +135,7 @@ export interface Tables {
   };
   runRows: {
     runId: string;
-    eventId: string;
+
     sopId: string;
     revisionNumber: number;
     title: string;

@@ -18,8 +18,7 @@ export async function updateRunProjection(
     const rows = events
       .filter(({ run }) => run.revisionId === revisionId)
       .map(({ id, sopId, actor, time, run }) => ({
-        eventId: id,
-        runId: run.id,
+        runId: id,
         sopId,
         revisionNumber: revision.number,
         title,

@@ -68,7 +68,7 @@ export function getRunRecord(client: Client, runId: string): Promise<RunRecord> 
   return runSnapshot(client, async (snapshot) => {
     const row = await snapshot.database
       .selectFrom('runRows')
-      .innerJoin('events', 'events.id', 'runRows.eventId')
+      .innerJoin('events', 'events.id', 'runRows.runId')
       .select('eventJson')
       .where('runId', '=', runId)
       .executeTakeFirst();

@@ -33,9 +33,10 @@ export function appendEvent(
     const { member, mode } = await getWorkspace(transaction);
     const state = await loadSopState(transaction, sopId);
     const time = transaction.clock.getTime();
+    const payload = createPayload(state);
     const event: SopEvent = {
-      ...createPayload(state),
-      id: transaction.generateId(),
+      ...payload,
+      id: payload.kind === 'checklistRunEnded' ? payload.run.id : transaction.generateId(),
       sopId,
       actor: { memberId: member.id, name: member.displayName },
       time,

@@ -66,6 +66,6 @@ export function deleteEvents({ database }: Client, eventIds: string[]): Promise<
   return writeInChunks(eventIds, async (ids) => {
     await database.deleteFrom('events').where('id', 'in', ids).execute();
     await database.deleteFrom('submissionContents').where('submissionId', 'in', ids).execute();
-    await database.deleteFrom('runRows').where('eventId', 'in', ids).execute();
+    await database.deleteFrom('runRows').where('runId', 'in', ids).execute();
   });
 }

@@ -77,7 +77,8 @@ async function waitForPage(
 interface ExchangeResult {
   /** True when nothing was left to push or to pull. */
   isSettled: boolean;
-  hasPushed: boolean;
+  /** True when a change went either way. */
+  hasChanges: boolean;
 }
 
 async function exchangeOnce(
@@ -97,15 +98,15 @@ async function exchangeOnce(
     ? { changes: [], localResults: [] }
     : await loadBatch(client);
   const target = { workspaceId, since: cursor ?? undefined };
-  const hasPushed = changes.length > 0;
 
   let answer: (SyncPage & { results?: ChangeResult[] }) | null;
-  if (hasPushed) answer = await api.call(SYNC_ENDPOINTS.push, { body: { ...target, changes }, signal });
+  if (changes.length > 0)
+    answer = await api.call(SYNC_ENDPOINTS.push, { body: { ...target, changes }, signal });
   else if (mayWait && (await isOutboxEmpty(client))) answer = await waitForPage(client, api, target, signal);
   else answer = await api.call(SYNC_ENDPOINTS.pull, { querystring: target, signal });
 
   if (!answer || !(await applySyncPage(client, cursor, answer, [...localResults, ...(answer.results ?? [])])))
-    return { isSettled: false, hasPushed };
+    return { isSettled: false, hasChanges: false };
   const editedSops = answer.sops.filter((sop) => Object.keys(sop.fields).length > 0);
   await reloadDraftEditors(
     client,
@@ -117,7 +118,7 @@ async function exchangeOnce(
   return {
     isSettled:
       !answer.hasMore && (await getSyncState(client)).cursor !== null && (await isOutboxEmpty(client)),
-    hasPushed,
+    hasChanges: changes.length + answer.sops.length > 0,
   };
 }
 
@@ -130,13 +131,13 @@ export async function exchangeChanges(
   api: ServerApi,
   signal: AbortSignal,
   mayWait: boolean,
-): Promise<{ hasPushed: boolean } | null> {
-  let hasPushed = false;
+): Promise<{ hasChanges: boolean } | null> {
+  let hasChanges = false;
   try {
     for (let isFirst = true; !(await getSyncState(client)).isMemberRemoved; isFirst = false) {
       const result = await exchangeOnce(client, api, signal, mayWait && isFirst);
-      hasPushed ||= result.hasPushed;
-      if (result.isSettled) return { hasPushed };
+      hasChanges ||= result.hasChanges;
+      if (result.isSettled) return { hasChanges };
     }
   } catch (error) {
     if (!isServerError(error, 'member_removed')) throw error;

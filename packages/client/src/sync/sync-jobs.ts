@@ -5,13 +5,13 @@ import { downloadMedia, uploadMedia } from '../media/media-transfer';
 import type { ServerApi } from '../server/server-api';
 import { exchangeChanges } from './exchange';
 
-/** Continuous typing is sent at most this often. */
-const PUSH_INTERVAL_MS = 600;
+/** The pause after an exchange of changes, so that continuous typing travels in batches. */
+const BUSY_PAUSE_MS = 500;
 
 function createSyncHandler(client: Client, api: ServerApi, mayWait: () => Promise<boolean>): JobHandler {
   return async (_subjectId, signal) => {
     const result = await exchangeChanges(client, api, signal, await mayWait());
-    if (result) return { repeatAfterMs: result.hasPushed ? PUSH_INTERVAL_MS : 0 };
+    if (result) return { repeatAfterMs: result.hasChanges ? BUSY_PAUSE_MS : 0 };
   };
 }
 

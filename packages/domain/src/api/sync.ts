@@ -62,7 +62,7 @@ const changeResultSchema = z.object({
 });
 export type ChangeResult = z.infer<typeof changeResultSchema>;
 
-const cursorSchema = z.string().max(120).optional();
+const cursorSchema = z.string().max(160).optional();
 
 export const SYNC_ENDPOINTS = {
   push: {

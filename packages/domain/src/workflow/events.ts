@@ -74,6 +74,7 @@ export const commentEventSchema = eventStampSchema.extend({
 });
 export type CommentEvent = z.infer<typeof commentEventSchema>;
 
+/** Its id is that of its run. */
 export const runEventSchema = eventStampSchema.extend({
   kind: z.literal('checklistRunEnded'),
   run: runResultSchema,

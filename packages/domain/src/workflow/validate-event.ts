@@ -203,7 +203,9 @@ function validateTransition(state: SopState, event: SopEvent, member: ActingMemb
       return null;
     case 'checklistRunEnded':
       // The work took place, so its record is accepted even if the revision is no longer in use.
-      return requireCurrent(findRevision(state, event.run.revisionId)?.state === 'approved');
+      return requireCurrent(
+        event.run.id === event.id && findRevision(state, event.run.revisionId)?.state === 'approved',
+      );
   }
 }
 

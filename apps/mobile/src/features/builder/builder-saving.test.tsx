@@ -25,7 +25,7 @@ async function openReturnedSop() {
 
 async function typeOnFullDisk() {
   const draft = await openDraft();
-  draft.services.sqlConnection.setDiskFull(true);
+  draft.services.setDiskFull(true);
   await enterText('Step 1', 'Close V-31.');
   await waitForAutosave();
   return draft;
@@ -81,7 +81,7 @@ it('shows the cause of a failed save and keeps the text', async () => {
 
 it('saves on Retry', async () => {
   const { services, getSavedDraft } = await typeOnFullDisk();
-  services.sqlConnection.setDiskFull(false);
+  services.setDiskFull(false);
 
   await press('Retry');
 

@@ -1,4 +1,4 @@
-import { getMediaPath, getRevisionView, getWorkspace, type Client } from '@sop/client';
+import { assertPhotosOnDevice, getMediaPath, getRevisionView, getWorkspace, type Client } from '@sop/client';
 import type { ExportDocument, ExportOptions } from '@sop/documents/export';
 import { formatEnergySourceLabel, type PaperSize, type Photo, type SopContent } from '@sop/domain';
 
@@ -46,7 +46,8 @@ function describePhoto({ steps, energySources }: SopContent, { mediaId }: Photo)
 }
 
 function createPhotoLoader(
-  { imageEncoder, fileStore }: Services,
+  { fileStore }: Client,
+  { imageEncoder }: Services,
   content: SopContent,
 ): ExportOptions['loadPhoto'] {
   return async (photo, maxEdgePx) => {
@@ -70,10 +71,11 @@ export async function createExportedFile(
   const { createExportFileName, exportDocx, exportPdf } = await import('@sop/documents/export');
   const { printer } = services;
   const document = await createExportDocument(client, request);
+  await assertPhotosOnDevice(client, document.content);
   const options: ExportOptions = {
     ...controls,
     paperSize: request.paperSize,
-    loadPhoto: createPhotoLoader(services, document.content),
+    loadPhoto: createPhotoLoader(client, services, document.content),
   };
 
   const format = request.format === 'docx' ? 'docx' : 'pdf';

@@ -237,7 +237,7 @@ describe('comments', () => {
     const { services } = await openFirstReview();
     await press('Add a comment');
     await enterText('Comment', 'Check the label.');
-    services.sqlConnection.setDiskFull(true);
+    services.setDiskFull(true);
 
     await press('Add comment');
 

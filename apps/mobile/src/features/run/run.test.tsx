@@ -149,7 +149,7 @@ describe('steps', () => {
 
   it('stays on a step whose completion cannot be stored, and says why', async () => {
     const { services } = await openRun({ steps: PLAIN_STEPS });
-    services.sqlConnection.setDiskFull(true);
+    services.setDiskFull(true);
 
     await pressAfterGuard('Done, next');
 

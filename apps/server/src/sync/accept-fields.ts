@@ -1,0 +1,91 @@
+import {
+  areFieldsValid,
+  fieldMapSchema,
+  hasPermission,
+  listFieldConflicts,
+  MAX_CHANGE_LENGTH,
+  MAX_TIME_MS,
+  mergeDraftFields,
+  selectWinningFields,
+  sopContentSchema,
+  workspaceSettingsSchema,
+  type ChangeRejection,
+  type FieldMap,
+} from '@sop/domain';
+
+import { updateCodes } from './codes';
+import { logConflicts } from './conflicts';
+import { findSopRow, loadFields, storeFields, updateSopRow, type MemberWrite } from './sop-store';
+
+/** Every device reads the settings with the member list, so they stay small. */
+const MAX_SETTINGS_LENGTH = 200_000;
+
+/** The bound rises with the server's clock, so a later write can always follow the highest accepted one. */
+export function isTimestampAcceptable(timestampMs: number, serverTimeMs: number): boolean {
+  return timestampMs <= MAX_TIME_MS + serverTimeMs;
+}
+
+function hasAcceptableTimestamps(fields: FieldMap, serverTimeMs: number): boolean {
+  return Object.values(fields).every((field) => isTimestampAcceptable(field.timestampMs, serverTimeMs));
+}
+
+/**
+ * Merges `fields` into the draft, in any state of the SOP: an edit that arrives after a submission is
+ * not part of it, and is offered again with the next draft.
+ */
+export async function acceptDraftFields(
+  write: MemberWrite,
+  sopId: string,
+  fields: FieldMap,
+): Promise<ChangeRejection | null> {
+  const { member } = write;
+  if (!hasPermission(member, 'editDrafts')) return 'role_missing';
+  if (!areFieldsValid(fields, sopContentSchema) || !hasAcceptableTimestamps(fields, write.timeMs))
+    return 'change_invalid';
+  const sop = await findSopRow(write, sopId);
+  if (!sop) return 'target_not_current';
+  if (sop.isPurged) return 'sop_purged';
+
+  const storedFields = await loadFields(write, sopId);
+  const winningFields = selectWinningFields(storedFields, fields);
+  const storedLength = JSON.stringify(storedFields).length;
+  const mergedLength = JSON.stringify({ ...storedFields, ...winningFields }).length;
+  if (mergedLength > Math.max(storedLength, MAX_CHANGE_LENGTH)) return 'too_large';
+
+  await storeFields(write, sopId, winningFields);
+  await updateSopRow(
+    write,
+    sopId,
+    { editorIds: [...new Set([...sop.editorIds, member.id])] },
+    mergedLength - storedLength,
+  );
+  await logConflicts(write, sopId, listFieldConflicts(storedFields, fields));
+  if (winningFields.code) await updateCodes(write, sopId);
+  return null;
+}
+
+/** Merges `fields` into the workspace's name and categories. */
+export async function acceptSettingsFields(
+  write: MemberWrite,
+  fields: FieldMap,
+): Promise<ChangeRejection | null> {
+  const { transaction, workspaceId, version } = write;
+  if (!hasPermission(write.member, 'manageWorkspace')) return 'role_missing';
+  if (!areFieldsValid(fields, workspaceSettingsSchema) || !hasAcceptableTimestamps(fields, write.timeMs))
+    return 'change_invalid';
+  const stored = await transaction
+    .selectFrom('workspaces')
+    .select('fieldsJson')
+    .where('id', '=', workspaceId)
+    .executeTakeFirstOrThrow();
+  const fieldsJson = JSON.stringify(
+    mergeDraftFields(fieldMapSchema.parse(JSON.parse(stored.fieldsJson)), fields),
+  );
+  if (fieldsJson.length > MAX_SETTINGS_LENGTH) return 'too_large';
+  await transaction
+    .updateTable('workspaces')
+    .set({ fieldsJson, rosterVersion: version })
+    .where('id', '=', workspaceId)
+    .execute();
+  return null;
+}

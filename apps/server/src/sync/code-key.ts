@@ -1,0 +1,9 @@
+import { normalizeName } from '@sop/domain';
+
+/** A draft's code can be any text, while an index key is limited in length and cannot hold NUL. */
+const MAX_KEY_LENGTH = 100;
+
+/** Two codes are the same when their keys are. */
+export function createCodeKey(code: string): string {
+  return normalizeName(code).replaceAll('\0', '').slice(0, MAX_KEY_LENGTH);
+}

@@ -1,0 +1,97 @@
+import {
+  compareEvents,
+  type ChangeRejection,
+  type Member,
+  type SopChanges,
+  type SYNC_ENDPOINTS,
+} from '@sop/domain';
+import type { z } from 'zod';
+
+import type { ServerContext } from '../context';
+import type { Database } from '../database/database';
+import { ApiError } from '../http/api-error';
+import { requireMember } from '../teams/require-member';
+import { advanceWorkspaceVersion, lockWorkspace } from '../teams/workspace-version';
+import { acceptEvent } from './accept-event';
+import { acceptDraftFields, acceptSettingsFields, isTimestampAcceptable } from './accept-fields';
+import { storeTombstone } from './purge';
+import {
+  findEventRow,
+  findSopRow,
+  insertSopRow,
+  loadWorkflow,
+  updateSopRow,
+  type MemberWrite,
+} from './sop-store';
+
+function assertAccepted(rejection: ChangeRejection | null, subject: string): void {
+  if (rejection) throw new ApiError('import_invalid', `${subject} was rejected: ${rejection}`);
+}
+
+/** Replays the SOP's history under the rules of a solo workspace. */
+async function importSop(write: MemberWrite, { sopId, fields, events }: SopChanges): Promise<void> {
+  const isConsistent = events.every(
+    (event) =>
+      event.sopId === sopId &&
+      event.actor.memberId === write.member.id &&
+      isTimestampAcceptable(event.timestampMs, write.timeMs),
+  );
+  if (!isConsistent || (await findSopRow(write, sopId))) assertAccepted('change_invalid', `sopId ${sopId}`);
+
+  const tombstone = events.find((event) => event.kind === 'sopPurged');
+  if (tombstone) {
+    if (await findEventRow(write, tombstone.id)) assertAccepted('change_invalid', `event ${tombstone.id}`);
+    await insertSopRow(write, sopId);
+    return storeTombstone(write, tombstone);
+  }
+  for (const event of [...events].sort(compareEvents))
+    assertAccepted(await acceptEvent(write, event, 'solo'), `event ${event.id}`);
+  assertAccepted(await acceptDraftFields(write, sopId, fields), `the draft of sopId ${sopId}`);
+  // Otherwise the owner would be named as an editor of the next revision of an approved SOP.
+  if (!(await loadWorkflow(write, sopId)).state.openRevision)
+    await updateSopRow(write, sopId, { editorIds: [] });
+}
+
+/** Returns the user's member, if they own `workspaceId` and it waits for its import. */
+export async function requireAwaitingImport(
+  database: Database,
+  workspaceId: string,
+  userId: string,
+): Promise<Member> {
+  const member = await requireMember(database, workspaceId, userId, 'manageWorkspace');
+  const { isAwaitingImport } = await database
+    .selectFrom('workspaces')
+    .select('isAwaitingImport')
+    .where('id', '=', workspaceId)
+    .executeTakeFirstOrThrow();
+  if (!isAwaitingImport)
+    throw new ApiError('workspace_not_empty', `workspace ${workspaceId} does not wait for an import`);
+  return member;
+}
+
+export function importWorkspace(
+  { database, clock }: ServerContext,
+  userId: string,
+  workspaceId: string,
+  { settingsFields, sops }: z.infer<typeof SYNC_ENDPOINTS.importWorkspace.body>,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockWorkspace(transaction, workspaceId);
+    const member = await requireAwaitingImport(transaction, workspaceId, userId);
+
+    const write = {
+      transaction,
+      workspaceId,
+      member,
+      timeMs: clock.getTimeMs(),
+      version: await advanceWorkspaceVersion(transaction, workspaceId),
+    };
+    assertAccepted(await acceptSettingsFields(write, settingsFields), 'settingsFields');
+    for (const sop of sops) await importSop(write, sop);
+    await transaction
+      .updateTable('workspaces')
+      .set({ isAwaitingImport: false })
+      .where('id', '=', workspaceId)
+      .execute();
+  });
+}
