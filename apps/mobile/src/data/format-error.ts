@@ -1,4 +1,4 @@
-import { ClientError, type ClientErrorReason } from '@sop/client';
+import { ClientError, ServerError, type ClientErrorReason, type ServerErrorReason } from '@sop/client';
 import { MAX_NAME_LENGTH, MAX_STEP_COUNT } from '@sop/domain';
 
 const REASON_MESSAGES: Record<ClientErrorReason, string> = {
@@ -26,6 +26,40 @@ const REASON_MESSAGES: Record<ClientErrorReason, string> = {
   step_incomplete: 'Finish the earlier steps and checks first.',
 };
 
+const SERVER_REASON_MESSAGES: Record<ServerErrorReason, string> = {
+  unreachable: 'The team server cannot be reached. Check your connection, then try again.',
+  response_invalid:
+    'The answer did not come from a SOP Builder server. Check the server address, and whether this Wi-Fi needs a sign-in.',
+  unavailable: 'The team server is not available right now. Try again in a few minutes.',
+  internal: 'The team server had a problem. Try again in a few minutes.',
+  storage_full: 'The team server is out of storage. Tell whoever runs it.',
+  rate_limited: 'Too many tries. Wait 10 minutes, then try again.',
+  request_invalid: 'The team server did not accept this. Check that the app is up to date.',
+  too_large: 'This is too large for the team server.',
+  code_invalid: 'That code is wrong or has expired. Check the newest email, or send a new code.',
+  invite_invalid: 'That invite code is wrong, has expired or was revoked. Ask a team owner for a new one.',
+  token_invalid: 'The team server did not accept your sign-in. Try again.',
+  session_ended: 'You were signed out. Sign in again to continue.',
+  role_missing: REASON_MESSAGES.role_missing,
+  name_missing: REASON_MESSAGES.name_missing,
+  not_found: REASON_MESSAGES.not_found,
+  team_creation_restricted:
+    'Your account cannot create teams on this server. Ask a team owner for an invite.',
+  member_removed: 'You are no longer a member of this team.',
+  workspace_unknown: 'The team server does not know this team. Tell whoever runs it.',
+  last_owner: 'A team needs an owner. Make another member an owner first.',
+  workspace_exists: 'This workspace already belongs to another account on the server.',
+  workspace_not_empty: 'This team already has procedures, so these cannot be moved into it.',
+  import_invalid: 'The team server did not accept these procedures. They are still on this phone.',
+  media_invalid: 'The team server could not read this photo. Replace it with a new one.',
+  media_conflict: 'The team server holds a different copy of this photo. Replace it with a new one.',
+  revision_not_approved: 'Only an approved revision can be shared.',
+};
+
+export function formatServerErrorReason(reason: ServerErrorReason): string {
+  return SERVER_REASON_MESSAGES[reason];
+}
+
 /** The wording of SQLite, of POSIX and Android, and of iOS. */
 const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out of space/i;
 
@@ -39,6 +73,7 @@ export function isDiskFullError(error: unknown): boolean {
 /** Returns what to tell the user about `error`. An unexpected error is also logged, as its text is never shown. */
 export function formatError(error: unknown): string {
   if (error instanceof ClientError) return REASON_MESSAGES[error.reason];
+  if (error instanceof ServerError) return formatServerErrorReason(error.reason);
   if (error instanceof UserFacingError) return error.message;
   if (isDiskFullError(error)) return 'This phone is out of storage. Free some space, then try again.';
   console.warn(error);
