@@ -9,16 +9,16 @@ import { computeKeyedHash } from './keyed-hash';
 export const RATE_LIMIT_WINDOW_MS = 10 * MS_PER_MINUTE;
 
 /**
- * Requests allowed in one window. A limit per email is higher than its limit per email and network, so
- * a stranger on one network cannot use it up.
+ * Requests allowed in one window. A limit per email exceeds twice its limit per email and network, because
+ * one window can overlap two of another counter. So a stranger on one network cannot use it up.
  */
 export const RATE_LIMITS = {
   codesPerNetwork: 100,
   codesPerEmailAndNetwork: 5,
-  codesPerEmail: 10,
+  codesPerEmail: 12,
   guessesPerNetwork: 200,
   guessesPerEmailAndNetwork: 5,
-  guessesPerEmail: 10,
+  guessesPerEmail: 12,
   inviteGuessesPerNetwork: 200,
   inviteGuessesPerUser: 10,
   docxDownloadsPerLink: 60,

@@ -19,7 +19,7 @@ body { padding: 0; font-size: 1rem; background: var(--background); color: var(--
 .button.primary { background: var(--primary); color: var(--on-primary); }
 .button:hover, .button:active { opacity: 0.85; }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
-.sheet { max-width: 880px; margin: 24px auto 0; padding: 40px 48px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
+.sheet { max-width: min(880px, 100% - 32px); margin: 24px auto 0; padding: 40px 48px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
 .link-note { max-width: 880px; margin: 0 auto; padding: 20px 16px 40px; color: var(--text-muted); font-size: 0.875rem; text-align: center; }
 .print-header, .print-footer, .watermark { display: none; }
 .notice { display: flex; flex-direction: column; gap: 12px; align-items: center; max-width: 28rem; margin: 0 auto; padding: 22vh 24px 48px; text-align: center; }
@@ -42,7 +42,8 @@ img { height: auto !important; border-radius: 12px; background: var(--surface-mu
 table, .detail { font-size: 0.9375rem; }
 th, td { padding: 8px 10px; border-color: var(--border); }
 table { table-layout: auto; }
-thead th { background: var(--surface-muted); white-space: nowrap; }
+th { white-space: nowrap; }
+thead th { background: var(--surface-muted); }
 .detail { padding: 4px 0 0 8em; }
 table + .detail { padding-top: 16px; }
 .detail span { width: 8em; margin-left: -8em; }
@@ -68,7 +69,7 @@ const NARROW_SCREEN_RULES = `
 body { background: var(--surface); }
 .button { padding: 0 14px; }
 .long-label { position: absolute; overflow: hidden; width: 1px; height: 1px; clip-path: inset(50%); }
-.sheet { margin: 0; padding: 20px 16px 24px; border-width: 0 0 1px; border-radius: 0; }
+.sheet { max-width: none; margin: 0; padding: 20px 16px 24px; border-width: 0 0 1px; border-radius: 0; }
 h1 { font-size: 1.625rem; }
 thead { display: none; }
 table, tbody, tr, th { display: block; }
