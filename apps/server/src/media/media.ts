@@ -104,11 +104,8 @@ export async function storeMedia(
   }
 }
 
-/**
- * Deletes an SOP's photos. Call it after the purge has committed: a rollback cannot bring files back.
- * The rows go last, so that `deletePurgedMedia` finishes a call that was interrupted.
- */
-export async function deleteSopMedia({ config, database }: ServerContext, key: SopKey): Promise<void> {
+/** The rows go last, so that the next `deletePurgedMedia` finishes a call that was interrupted. */
+async function deleteSopMedia({ config, database }: ServerContext, key: SopKey): Promise<void> {
   await rm(getSopDirectory(config.mediaDirectory, key), { recursive: true, force: true });
   await database
     .deleteFrom('media')
@@ -117,6 +114,7 @@ export async function deleteSopMedia({ config, database }: ServerContext, key: S
     .execute();
 }
 
+/** Deletes the photos of every purged SOP. Call it after a purge commits: a rollback cannot bring files back. */
 export async function deletePurgedMedia(context: ServerContext): Promise<void> {
   const keys = await context.database
     .selectFrom('media')
