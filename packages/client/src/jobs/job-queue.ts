@@ -11,6 +11,9 @@ export type Job = Selectable<Tables['jobs']>;
 const FIRST_RETRY_DELAYS_MS = [30_000, 2 * MS_PER_MINUTE];
 const MAX_RETRY_DELAY_MS = 10 * MS_PER_MINUTE;
 
+/** A job that repeats after a success never waits longer than this. */
+const MAX_REPEAT_DELAY_MS = 1000;
+
 /** Returns the wait after failure number `failureCount`: 30 s, 2 min, then always 10 min. */
 export function computeRetryDelay(failureCount: number): number {
   return FIRST_RETRY_DELAYS_MS[failureCount - 1] ?? MAX_RETRY_DELAY_MS;
@@ -49,10 +52,11 @@ export function listJobs({ database }: Client, kind: JobKind, limit = -1): Promi
     .execute();
 }
 
-/** A wait beyond the longest delay means that the clock has gone back, so the job is due. */
+/** A wait beyond the job's own delay means that the clock has gone back, so the job is due. */
 export function computeWaitMs(job: Job, timeMs: number): number {
   const waitMs = job.dueAtMs - timeMs;
-  return waitMs > MAX_RETRY_DELAY_MS ? 0 : Math.max(0, waitMs);
+  const longestWaitMs = job.failureCount > 0 ? computeRetryDelay(job.failureCount) : MAX_REPEAT_DELAY_MS;
+  return waitMs > longestWaitMs ? 0 : Math.max(0, waitMs);
 }
 
 export type JobOutcome =
