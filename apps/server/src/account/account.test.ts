@@ -39,16 +39,16 @@ describe('PATCH /account', () => {
     const user = await server.signIn();
     const members = [await createTeam(user), await createTeam(user)];
 
-    await user.call(updateAccount, { body: { displayName: 'Ana Silva' } });
+    await user.call(updateAccount, { body: { displayName: 'Safety Lead' } });
 
     const rows = await Promise.all(members.map(getMemberRow));
-    expect(rows.map(({ displayName }) => displayName)).toEqual(['Ana Silva', 'Ana Silva']);
+    expect(rows.map(({ displayName }) => displayName)).toEqual(['Safety Lead', 'Safety Lead']);
   });
 
   it('advances the roster version', async () => {
     const owner = await createTeam(await server.signIn());
 
-    await owner.call(updateAccount, { body: { displayName: 'Ana Silva' } });
+    await owner.call(updateAccount, { body: { displayName: 'Safety Lead' } });
 
     const query = server.database.selectFrom('workspaces').selectAll().where('id', '=', owner.workspaceId);
     expect(await query.executeTakeFirst()).toMatchObject({ version: 1, rosterVersion: 1 });
@@ -75,15 +75,15 @@ describe('DELETE /account', () => {
 
   it('keeps the name on the member record and in the log', async () => {
     const owner = await createTeam(await server.signIn());
-    const author = await addMember(owner, await server.signIn(undefined, 'Ana Silva'), ['author']);
+    const author = await addMember(owner, await server.signIn(undefined, 'Safety Lead'), ['author']);
 
     await author.call(deleteAccount);
 
     const { log } = await owner.call(TEAM_ENDPOINTS.listMembers, { params: owner });
-    expect(log[0]).toMatchObject({ action: 'account_deleted', memberName: 'Ana Silva' });
+    expect(log[0]).toMatchObject({ action: 'account_deleted', memberName: 'Safety Lead' });
     expect(await getMemberRow(author)).toMatchObject({
       userId: null,
-      displayName: 'Ana Silva',
+      displayName: 'Safety Lead',
       removedAtMs: expect.any(Number),
     });
   });

@@ -67,7 +67,7 @@ describe('links', () => {
   it('lists a created link', async () => {
     const { owner, link } = await shareRevision();
 
-    expect(await listLinks(owner)).toEqual([{ ...link, revisionNumber: 1, creatorName: 'Sam Rivera' }]);
+    expect(await listLinks(owner)).toEqual([{ ...link, revisionNumber: 1, creatorName: 'Team Member' }]);
   });
 
   it('refuses a revision that is not approved', async () => {

@@ -10,8 +10,8 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 async function createOwnerAndMember(roles = ['author']) {
-  const owner = await createTeam(await server.signIn(undefined, 'Olga Owner'));
-  return { owner, member: await addMember(owner, await server.signIn(undefined, 'Ana Silva'), roles) };
+  const owner = await createTeam(await server.signIn(undefined, 'Plant Manager'));
+  return { owner, member: await addMember(owner, await server.signIn(undefined, 'Safety Lead'), roles) };
 }
 
 function getMember({ workspaceId, user }) {
@@ -48,14 +48,14 @@ it('logs each change, newest first', async () => {
   expect((await owner.call(listMembers, { params: owner })).log).toMatchObject([
     {
       action: 'removed',
-      actorName: 'Olga Owner',
-      memberName: 'Ana Silva',
+      actorName: 'Plant Manager',
+      memberName: 'Safety Lead',
       previousRoles: ['author'],
       roles: [],
     },
     { action: 'roles_changed', previousRoles: ['reader'], roles: ['author'] },
-    { action: 'joined', actorName: 'Ana Silva', roles: ['reader'] },
-    { action: 'team_created', actorName: 'Olga Owner', roles: ['owner'] },
+    { action: 'joined', actorName: 'Safety Lead', roles: ['reader'] },
+    { action: 'team_created', actorName: 'Plant Manager', roles: ['owner'] },
   ]);
 });
 

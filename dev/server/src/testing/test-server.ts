@@ -79,7 +79,7 @@ export async function startTestServer(options: { environment?: Environment } = {
     inbox,
     logLines,
     environment,
-    signIn: (email = createUniqueEmail(), displayName = 'Sam Rivera') =>
+    signIn: (email = createUniqueEmail(), displayName = 'Team Member') =>
       signIn(app, inbox, email, displayName),
     sendDueMail: () => sendDueMail(context, app.log),
     startInstance,
