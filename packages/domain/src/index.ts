@@ -1,4 +1,5 @@
 export * from './api/account';
+export * from './api/ai';
 export * from './api/endpoint';
 export * from './api/errors';
 export * from './api/media';
@@ -7,6 +8,7 @@ export * from './api/teams';
 export * from './content/codes';
 export * from './content/content-hash';
 export * from './content/energy-sources';
+export * from './content/generated-content';
 export * from './content/labels';
 export * from './content/limits';
 export * from './content/normalize';

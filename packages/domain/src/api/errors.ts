@@ -6,6 +6,7 @@ export const API_ERROR_STATUSES = {
   code_invalid: 400,
   invite_invalid: 400,
   media_invalid: 400,
+  audio_invalid: 400,
   /** The access token is missing or expired. A refresh may help. */
   token_invalid: 401,
   /** The session was revoked or has expired. Only a new sign-in helps. */
@@ -25,8 +26,11 @@ export const API_ERROR_STATUSES = {
   media_conflict: 409,
   revision_not_approved: 409,
   too_large: 413,
+  audio_too_long: 413,
   rate_limited: 429,
   internal: 500,
+  /** The operator has configured no transcriber. */
+  transcriber_missing: 501,
   /** The database or the mail server cannot be reached. */
   unavailable: 503,
   storage_full: 507,
