@@ -1,1 +1,2 @@
 export type * from './services';
+export type * from './voice-services';

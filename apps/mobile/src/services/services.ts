@@ -4,6 +4,8 @@ import type { PaperSize } from '@sop/domain';
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { VoiceServices } from './voice-services';
+
 /** "blocked" means that the system no longer shows its prompt, so only its settings can grant access. */
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
@@ -95,7 +97,7 @@ export interface Device {
 }
 
 /** Everything outside the app's own code. An entry point creates it and passes it to `registerApp`. */
-export interface Services extends SessionDependencies {
+export interface Services extends SessionDependencies, VoiceServices {
   camera: Camera;
   gallery: Gallery;
   imageEncoder: ImageEncoder;
