@@ -4,7 +4,13 @@ import { networkInterfaces } from 'node:os';
 import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
-import { DatabaseUnreachableError, startDevServer, type DevServer } from '@sop/dev-server';
+import {
+  DatabaseUnreachableError,
+  selectDevAi,
+  startDevServer,
+  type DevAi,
+  type DevServer,
+} from '@sop/dev-server';
 import { findChromiumExecutable } from '@sop/fakes/chromium';
 import { createExpoEnvironment, PREVIEW_DIRECTORY, startPreviewServer } from '@sop/preview/server';
 import concurrently from 'concurrently';
@@ -72,10 +78,11 @@ function requireChromium(): void {
 async function startTeamServer(
   port: number,
   inboxPort: number,
+  ai: DevAi,
 ): Promise<DevServer | DatabaseUnreachableError> {
   try {
     // A phone reaches the server over the network, as it does Metro.
-    return await startDevServer({ port, inboxPort, host: '0.0.0.0' });
+    return await startDevServer({ port, inboxPort, host: '0.0.0.0', ...ai.serverOptions });
   } catch (error) {
     if (error instanceof DatabaseUnreachableError) return error;
     throw error;
@@ -89,7 +96,8 @@ const serverPort = await resolvePort('SERVER_PORT', previewPort + 2);
 const inboxPort = await resolvePort('INBOX_PORT', previewPort + 3);
 const metroPort = await resolvePort('METRO_PORT', 8081);
 
-const teamServer = await startTeamServer(serverPort, inboxPort);
+const ai = await selectDevAi(process.env).catch((error: unknown) => exitWithMessage(String(error)));
+const teamServer = await startTeamServer(serverPort, inboxPort, ai);
 const startFailure =
   teamServer instanceof Error ? `${teamServer.message}\nThen run npm run dev again.` : null;
 const serverUrl = `http://localhost:${serverPort}`;
@@ -134,6 +142,8 @@ const serverLines =
     ? [
         `Team server               ${serverUrl}, or ${lanServerUrl} from a phone`,
         `Mail inbox                ${inboxUrl}`,
+        `Transcriber               ${ai.transcriberDescription}`,
+        `Drafter                   ${ai.drafterDescription}`,
       ]
     : [
         '',

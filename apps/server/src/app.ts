@@ -6,6 +6,7 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerAccountRoutes } from './account/routes';
+import { registerAiRoutes } from './ai/routes';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/routes';
 import type { ServerConfig } from './config';
@@ -69,6 +70,7 @@ export async function registerFeatures(app: FastifyInstance, context: ServerCont
   registerSyncRoutes(app, context);
   await registerMediaRoutes(app, context);
   await registerShareRoutes(app, context);
+  await registerAiRoutes(app, context);
 
   registerMailSender(app, context);
   registerExpiredRowCleanup(app, context);

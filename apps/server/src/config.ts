@@ -2,6 +2,8 @@ import { isAbsolute } from 'node:path';
 
 import { z } from 'zod';
 
+import { aiEnvironmentSchema, createAiConfig, type AiConfig } from './ai/config';
+
 const MIN_SECRET_LENGTH = 32;
 
 /** A comma-separated list. */
@@ -44,12 +46,13 @@ export interface ServerConfig {
   /** Emails and `@domain` entries, or null when every user may create a team. */
   teamCreators: string[] | null;
   logLevel: string;
+  ai: AiConfig;
 }
 
 /** Throws an error that names every invalid variable, and never a value. An empty variable counts as unset. */
 export function parseConfig(environment: Environment): ServerConfig {
   const setVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const { data, error } = environmentSchema.safeParse(setVariables);
+  const { data, error } = environmentSchema.and(aiEnvironmentSchema).safeParse(setVariables);
   if (error) {
     const lines = error.issues.map(({ path, message }) => {
       const name = String(path[0]);
@@ -69,5 +72,6 @@ export function parseConfig(environment: Environment): ServerConfig {
     trustedProxies: data.TRUST_PROXY,
     teamCreators: data.TEAM_CREATORS ?? null,
     logLevel: data.LOG_LEVEL,
+    ai: createAiConfig(data),
   };
 }

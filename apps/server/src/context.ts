@@ -1,5 +1,6 @@
 import type { webcrypto } from 'node:crypto';
 
+import type { AiServices } from './ai/services';
 import type { ServerConfig } from './config';
 import type { Database } from './database/database';
 import type { Mailer } from './mail/mailer';
@@ -14,5 +15,6 @@ export interface ServerContext {
   database: Database;
   clock: Clock;
   mailer: Mailer;
+  ai: AiServices;
   accessTokenKey: webcrypto.CryptoKey;
 }

@@ -1,3 +1,9 @@
+export type { AiConfig } from './ai/config';
+export { createAiServices } from './ai/create-services';
+export { createFfmpegDecoder } from './ai/ffmpeg-decoder';
+export { BYTES_PER_MS, BYTES_PER_SAMPLE, SAMPLE_RATE_HZ } from './ai/pcm';
+export type { AiServices, AudioDecoder, Drafter, Transcriber, TranscriptionRequest } from './ai/services';
+export { withTemporaryDirectory } from './ai/temporary-directory';
 export { parseConfig, type Environment } from './config';
 export type { Clock, ServerContext } from './context';
 export type { Database } from './database/database';

@@ -1,12 +1,14 @@
 import closeWithGrace from 'close-with-grace';
 
+import { createAiServices } from './ai/create-services';
 import { parseConfig } from './config';
 import { startServer } from './start-server';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 try {
-  const server = await startServer(parseConfig(process.env));
+  const config = parseConfig(process.env);
+  const server = await startServer(config, { ai: createAiServices(config.ai) });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ signal, err }) => {
     if (err) server.app.log.fatal({ err }, 'shutting down after an uncaught error');
     else server.app.log.info({ signal }, 'shutting down');

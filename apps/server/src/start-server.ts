@@ -2,6 +2,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 
 import type { FastifyInstance } from 'fastify';
 
+import type { AiServices } from './ai/services';
 import { createApp, registerFeatures } from './app';
 import { createAccessTokenKey } from './auth/access-tokens';
 import type { ServerConfig } from './config';
@@ -12,6 +13,7 @@ import type { LogStream } from './http/logging';
 import { createSmtpMailer } from './mail/mailer';
 
 export interface ServerOptions {
+  ai: AiServices;
   clock?: Clock;
   /** Standard output by default. */
   logStream?: LogStream;
@@ -28,13 +30,14 @@ export interface RunningServer {
 }
 
 /** Checks the media directory, migrates the database and listens. */
-export async function startServer(config: ServerConfig, options: ServerOptions = {}): Promise<RunningServer> {
+export async function startServer(config: ServerConfig, options: ServerOptions): Promise<RunningServer> {
   const app = createApp(config, options.logStream);
   const context: ServerContext = {
     config,
     database: createDatabase(config, (error) => app.log.warn({ err: error }, 'database connection lost')),
     clock: options.clock ?? { getTimeMs: Date.now },
     mailer: createSmtpMailer(config),
+    ai: options.ai,
     accessTokenKey: await createAccessTokenKey(config),
   };
 

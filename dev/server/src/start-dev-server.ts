@@ -2,13 +2,15 @@ import { randomBytes } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 
 import cors from '@fastify/cors';
-import { parseConfig, startServer } from '@sop/server';
+import { parseConfig, startServer, type Environment } from '@sop/server';
 import type { FastifyInstance } from 'fastify';
 
+import { createDevAiServices, type AiOverrides } from './ai/dev-ai-services';
 import { createInboxApp } from './inbox-page';
 import { getDevelopmentDatabaseUrl, prepareDatabase } from './local-database';
 import { startSmtpInbox, type ReceivedMail } from './smtp-inbox';
 
+export { selectDevAi, type DevAi } from './ai/select-dev-ai';
 export { createTestDatabaseUrl, DatabaseUnreachableError, dropDatabase } from './local-database';
 export { getSignInCode, type ReceivedMail } from './smtp-inbox';
 
@@ -16,7 +18,7 @@ const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(new URL('../.media', import.meta.u
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(([\w-]+\.)?localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const PREFLIGHT_CACHE_SECONDS = 600;
 
-export interface DevServerOptions {
+export interface DevServerOptions extends AiOverrides {
   port: number;
   inboxPort: number;
   /** DATABASE_URL by default, or else the local development database. It is created if it is missing. */
@@ -24,6 +26,8 @@ export interface DevServerOptions {
   mediaDirectory?: string;
   /** Loopback by default. The inbox is always on loopback. */
   host?: string;
+  /** More of the server's variables, such as WHISPER_URL. */
+  environment?: Environment;
 }
 
 export interface DevServer {
@@ -69,8 +73,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       PORT: String(options.port),
       TEAM_CREATORS: process.env.TEAM_CREATORS,
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+      ...options.environment,
     });
-    const server = await startServer(config, { registerPlugins: allowPreviewOrigin });
+    const ai = createDevAiServices(config.ai, options);
+    const server = await startServer(config, { ai, registerPlugins: allowPreviewOrigin });
     return {
       url: server.url,
       inboxUrl,

@@ -1,5 +1,9 @@
+export { createPocketSphinxTranscriber } from '../ai/pocketsphinx-transcriber';
+export { createPcm, getSpeechLikeSample } from '../ai/synthetic-pcm';
+export { createFakeDrafter, createFakeTranscriber } from '../ai/fakes';
 export { getSignInCode } from '../smtp-inbox';
 export { createApiCaller } from './api-caller';
+export { postRecording } from './recordings';
 export { startTestServer, type TestServer } from './test-server';
 export { addMember, createTeam, createUniqueEmail, type TestMember, type TestUser } from './test-users';
 export { buildJpeg, insertSopEvents, TEST_SOP_ID, uploadMedia } from './stored-sops';

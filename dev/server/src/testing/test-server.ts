@@ -12,6 +12,7 @@ import {
   type RunningServer,
 } from '@sop/server';
 
+import { createDevAiServices, type AiOverrides } from '../ai/dev-ai-services';
 import { createTestDatabaseUrl, dropDatabase, prepareDatabase } from '../local-database';
 import { startSmtpInbox, type SmtpInbox } from '../smtp-inbox';
 import { createTestClock, type TestClock } from './test-clock';
@@ -36,7 +37,9 @@ export interface TestServer extends RunningServer {
 }
 
 /** Starts the real server on a new database, with real SMTP. `environment` overrides its variables. */
-export async function startTestServer(options: { environment?: Environment } = {}): Promise<TestServer> {
+export async function startTestServer(
+  options: { environment?: Environment } & AiOverrides = {},
+): Promise<TestServer> {
   const databaseUrl = createTestDatabaseUrl();
   await prepareDatabase(databaseUrl);
   const inbox = await startSmtpInbox();
@@ -56,7 +59,9 @@ export async function startTestServer(options: { environment?: Environment } = {
   const instances: RunningServer[] = [];
   async function startInstance(overrides: Environment = {}): Promise<RunningServer> {
     const logStream = { write: (line: string) => logLines.push(line) };
-    const instance = await startServer(parseConfig({ ...environment, ...overrides }), { clock, logStream });
+    const config = parseConfig({ ...environment, ...overrides });
+    const ai = createDevAiServices(config.ai, options);
+    const instance = await startServer(config, { ai, clock, logStream });
     instances.push(instance);
     return instance;
   }
