@@ -3,3 +3,4 @@ export * from './content-builders';
 export * from './fake-dependencies';
 export * from './event-builders';
 export * from './node-sql-connection';
+export * from './voice-builders';

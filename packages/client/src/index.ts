@@ -55,6 +55,7 @@ export * from './sops/suspended-rows';
 export * from './sync/recovered-items';
 export * from './sync/sync-status';
 export * from './system-clock';
+export * from './voice';
 export * from './workspace/categories';
 export * from './workspace/members';
 export * from './workspace/preferences';

@@ -52,6 +52,9 @@ const SERVER_REASON_MESSAGES: Record<ServerErrorReason, string> = {
   workspace_not_empty: 'This team already has procedures, so these cannot be moved into it.',
   import_invalid: 'The team server did not accept these procedures. They are still on this phone.',
   media_invalid: 'The team server could not read this photo. Replace it with a new one.',
+  audio_invalid: 'The team server could not read this recording.',
+  audio_too_long: 'This recording is too long for the team server.',
+  transcriber_missing: 'The team server has no speech recognition set up.',
   media_conflict: 'The team server holds a different copy of this photo. Replace it with a new one.',
   revision_not_approved: 'Only an approved revision can be shared.',
 };

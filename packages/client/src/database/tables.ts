@@ -11,6 +11,7 @@ import type {
 import type { Generated, Kysely } from 'kysely';
 
 import type { ServerErrorReason } from '../server/server-error';
+import type { VoiceTables } from '../voice/voice-tables';
 
 export type SopLocation = 'library' | 'archive' | 'trash';
 
@@ -19,14 +20,14 @@ export type MediaState = 'local' | 'uploading' | 'uploaded' | 'failed' | 'remote
 
 export type RecoveryReason = ChangeRejection | 'server_restored' | 'member_removed';
 
-export type JobKind = 'sync' | 'upload' | 'download';
+export type JobKind = 'sync' | 'upload' | 'download' | 'transcribe' | 'draft';
 export type JobFailureReason = ServerErrorReason | 'device_error';
 
 /** SQLite stores a boolean as 0 or 1. */
 type SqlBoolean = number;
 
 /** The tables that `migrations.ts` creates, with their names in camel case. */
-export interface Tables {
+export interface Tables extends VoiceTables {
   workspace: {
     id: string;
     mode: WorkspaceMode;

@@ -6,6 +6,7 @@ import { ClientError } from '../client-error';
 import type { MediaState } from '../database/tables';
 import { writeInChunks } from '../database/write-in-chunks';
 import { enqueueJobs } from '../jobs/job-queue';
+import { deleteOrphanedVoiceData } from '../voice/audio-files';
 import { getWorkspace } from '../workspace/workspace';
 
 export function getMediaPath(mediaId: string): string {
@@ -167,10 +168,12 @@ export async function assertPhotosOnDevice(client: Client, content: SopContent):
 }
 
 /**
- * Deletes the photos of SOPs that are gone and those that the member may no longer see, except the ones
- * that a recovered change needs. Each row goes after its file, so an interrupted call can be repeated.
+ * Deletes the photos and recordings of SOPs that are gone and the photos that the member may no longer see,
+ * except those that a recovered change needs. Each row goes after its file, so an interrupted call can be repeated.
  */
-export async function deleteOrphanedMedia({ database, fileStore }: Client): Promise<void> {
+export async function deleteOrphanedMedia(client: Client): Promise<void> {
+  const { database, fileStore } = client;
+  await deleteOrphanedVoiceData(client);
   const rows = await database
     .selectFrom('media')
     .select('id')

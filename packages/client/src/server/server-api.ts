@@ -1,4 +1,11 @@
-import { ACCOUNT_ENDPOINTS, getMediaUrlPath, type Endpoint } from '@sop/domain';
+import {
+  ACCOUNT_ENDPOINTS,
+  AI_ENDPOINTS,
+  AUDIO_CONTENT_TYPES,
+  getMediaUrlPath,
+  type AudioFormat,
+  type Endpoint,
+} from '@sop/domain';
 import type { z } from 'zod';
 
 import type { SessionDependencies } from '../dependencies';
@@ -8,6 +15,8 @@ import { isServerError, ServerError } from './server-error';
 /** Longer than a long poll. */
 const DEFAULT_TIMEOUT_MS = 45_000;
 const MEDIA_TIMEOUT_MS = 180_000;
+/** Covers the upload, and a recognizer that is slower than the speech. */
+const TRANSCRIBE_TIMEOUT_MS = 600_000;
 
 export type MediaAddress = Parameters<typeof getMediaUrlPath>[0];
 
@@ -33,6 +42,11 @@ export interface ServerApi {
   ): Promise<z.output<Description['response']>>;
   putMedia(address: MediaAddress, bytes: Uint8Array, signal?: AbortSignal): Promise<void>;
   getMedia(address: MediaAddress, signal?: AbortSignal): Promise<Uint8Array>;
+  transcribeAudio(
+    workspaceId: string,
+    audio: { bytes: Uint8Array; format: AudioFormat },
+    signal?: AbortSignal,
+  ): Promise<string>;
 }
 
 interface ServerApiOptions {
@@ -51,6 +65,19 @@ function formatPath(endpoint: Endpoint, { params = {}, querystring = {} }: Untyp
     value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
   );
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+}
+
+function parseResponse<Response>(
+  endpoint: { url: string; response: z.ZodType<Response> },
+  text: string,
+): Response {
+  const result = endpoint.response.safeParse(parseJsonBody(text));
+  if (!result.success)
+    throw new ServerError(
+      'response_invalid',
+      `${endpoint.url} answered with an unexpected body: ${result.error.message}`,
+    );
+  return result.data;
 }
 
 /** The access token stays in memory, and is fetched at the first call and again when it has expired. */
@@ -97,14 +124,7 @@ export function createServerApi({
       readBody: (response) => response.text(),
     };
     const text = await (endpoint.isPublic ? sendRequest(fetch, options) : sendAuthorized(options));
-    const responseSchema: z.ZodType<Response> = endpoint.response;
-    const result = responseSchema.safeParse(parseJsonBody(text));
-    if (!result.success)
-      throw new ServerError(
-        'response_invalid',
-        `${endpoint.url} answered with an unexpected body: ${result.error.message}`,
-      );
-    return result.data;
+    return parseResponse(endpoint, text);
   }
 
   const createMediaOptions = (
@@ -138,5 +158,18 @@ export function createServerApi({
         headers: {},
         readBody: async (response) => new Uint8Array(await response.arrayBuffer()),
       }),
+    async transcribeAudio(workspaceId, { bytes, format }, signal) {
+      const endpoint = AI_ENDPOINTS.transcribe;
+      const text = await sendAuthorized({
+        url: serverUrl + formatPath(endpoint, { querystring: { workspaceId } }),
+        method: endpoint.method,
+        headers: { 'content-type': AUDIO_CONTENT_TYPES[format] },
+        body: new Uint8Array(bytes),
+        timeoutMs: TRANSCRIBE_TIMEOUT_MS,
+        signal,
+        readBody: (response) => response.text(),
+      });
+      return parseResponse(endpoint, text).text;
+    },
   };
 }

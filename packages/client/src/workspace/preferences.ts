@@ -8,6 +8,10 @@ const preferencesSchema = z.object({
   /** Null means the usual size of the device's region. */
   paperSize: z.enum(PAPER_SIZES).nullable().default(null),
   librarySort: z.enum(LIBRARY_SORTS).default('updated'),
+  /** Whether audio may go to the platform's speech service. Null until the user has been asked. */
+  onlineRecognition: z.enum(['allowed', 'refused']).nullable().default(null),
+  /** "record_only" records without a live transcript, and transcribes the file afterwards. */
+  recordingMode: z.enum(['live', 'record_only']).default('live'),
 });
 
 /** Choices that stay on this device. */

@@ -1,3 +1,4 @@
+import { listCurrentMarks } from './dictations';
 import type { EnergySource, Reference, SopContent, Step } from './schema';
 
 function normalizeStep(step: Step): Step {
@@ -55,5 +56,6 @@ export function normalizeContent(content: SopContent): SopContent {
       .map(normalizeReference)
       .filter((reference) => reference.title !== '' || reference.url !== '' || reference.photo !== null),
     steps: steps.slice(0, steps.map(hasContent).lastIndexOf(true) + 1),
+    unconfirmedDictations: listCurrentMarks(content),
   };
 }

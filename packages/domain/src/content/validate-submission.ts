@@ -14,6 +14,7 @@ const FAILURE_CONDITIONS = {
   ppe_contradictory: ({ ppeItems, isPpeNotRequired }) => ppeItems.length > 0 && isPpeNotRequired,
   isolation_point_missing: ({ energySources }) =>
     energySources.some((source) => source.isolationPoint === ''),
+  dictation_unconfirmed: ({ unconfirmedDictations }) => unconfirmedDictations.length > 0,
 } satisfies Record<string, (content: SopContent) => boolean>;
 
 export type SubmissionProblem = keyof typeof FAILURE_CONDITIONS;

@@ -1,6 +1,7 @@
 import type { CodeHolder } from '@sop/client';
 import {
   formatEnergySourceLabel,
+  listDictatedItems,
   MAX_CODE_LENGTH,
   MAX_STEP_COUNT,
   MAX_TITLE_LENGTH,
@@ -19,6 +20,7 @@ export interface SubmissionFix extends BuilderLocation {
   /** The input to focus. */
   inputKey?: string;
   shouldAddStep?: boolean;
+  shouldConfirmDictation?: boolean;
 }
 
 export interface SubmissionChecks {
@@ -88,6 +90,12 @@ const FIX_DESCRIPTIONS: Record<SubmissionProblem, (content: SopContent) => Submi
   ppe_missing: () => ({ ...PPE_TARGET, message: 'Add the PPE for this job, or choose “No PPE required”.' }),
   ppe_contradictory: () => ({ ...PPE_TARGET, message: 'Choose either PPE or “No PPE required”, not both.' }),
   isolation_point_missing: describeMissingIsolationPoints,
+  dictation_unconfirmed: (content) => ({
+    message: `Confirm ${formatCount(listDictatedItems(content).length, 'item')} that came from speech.`,
+    buttonLabel: 'Check what was heard',
+    tab: 'steps',
+    shouldConfirmDictation: true,
+  }),
 };
 
 /** Describes what `content`, from `normalizeContent`, has and lacks for a submission. */
