@@ -23,7 +23,7 @@ export default defineConfig({
         },
       },
       {
-        // These tests start LibreOffice, which only .ci/run installs.
+        // These tests need PostgreSQL, and start LibreOffice, ffmpeg and PocketSphinx, which only .ci/run installs.
         test: {
           name: 'system',
           include: ['test/system/**/*.test.ts'],
