@@ -1,22 +1,45 @@
 import type { Answers, GeneratedContent } from '@sop/domain';
 
-import { createRawDraft } from './raw-draft';
+import { listEquipmentTags } from './facts/recognize-facts';
+import { parseEnergySources } from './fields/energy-sources';
+import { createTitle, renderEquipment, renderParagraph } from './fields/header';
+import { isNoPpeAnswer, parsePpe } from './fields/ppe';
+import { listHazardNotes } from './fields/safety-notes';
+import { cleanSpeech, isEmptyAnswer } from './speech/clean-speech';
+import { createSteps } from './steps/sections';
+import type { Token } from './text/tokens';
 
-export function normalizeDictation(text: string): string {
-  const words = text.split(/\s+/).filter((word) => word !== '' && !/^(um|uh),?$/i.test(word));
-  const sentence = words.join(' ');
-  if (sentence === '') return '';
-  return sentence.charAt(0).toUpperCase() + sentence.slice(1) + (/[.!?]$/.test(sentence) ? '' : '.');
+function readAnswer(answer: string | undefined): Token[] {
+  const tokens = cleanSpeech(answer);
+  return isEmptyAnswer(tokens) ? [] : tokens;
 }
 
+/** Drafts by rules. Words that the rules cannot interpret reach the draft verbatim. */
 export function createDraftFromAnswers(answers: Answers): GeneratedContent {
-  const draft = createRawDraft(answers);
-  const steps = draft.steps.flatMap(({ text, sectionTitle }) =>
-    text.split(/(?<=[.!?]) | (?:and )?then /).map((part, index) => ({
-      text: normalizeDictation(part),
-      critical: /\b(lock|isolate|disconnect|verify)\b/i.test(part),
-      ...(index === 0 && sectionTitle && { sectionTitle }),
-    })),
-  );
-  return { ...draft, steps };
+  const purposeTokens = readAnswer(answers.purpose);
+  const equipment = renderEquipment(readAnswer(answers.equipment));
+  const ppeTokens = cleanSpeech(answers.ppe);
+  const ppe = parsePpe(ppeTokens);
+  const energy = parseEnergySources(readAnswer(answers.energySources));
+  const isolationTags = energy.sources.flatMap((source) => listEquipmentTags(source.isolationPoint));
+  return {
+    title: createTitle(purposeTokens, equipment),
+    purpose: renderParagraph(purposeTokens),
+    scope: renderParagraph(readAnswer(answers.scope)),
+    equipment,
+    ppe: ppe.items,
+    isPpeNotRequired: isNoPpeAnswer(ppeTokens),
+    safetyNotes: [...listHazardNotes(readAnswer(answers.hazards)), ...ppe.notes, ...energy.notes],
+    energySources: energy.sources,
+    steps: createSteps(answers, isolationTags),
+  };
+}
+
+/** Cleans one dictated step or note without splitting it. Line breaks stay. */
+export function normalizeDictation(text: string): string {
+  return text
+    .split(/[\r\n]+/)
+    .map((line) => renderParagraph(cleanSpeech(line)))
+    .filter((line) => line !== '')
+    .join('\n');
 }
