@@ -8,8 +8,8 @@ it('acceptance 1: choosing device only shows the empty Library with three create
   await press('Use on this device only');
 
   expect(await screen.findByText('No procedures yet')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Guided interview' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Photo steps' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Voice interview' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Photo + voice' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Blank (text)' })).toBeOnTheScreen();
 });
 

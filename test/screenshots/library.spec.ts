@@ -20,7 +20,7 @@ test('the Library', async ({ page, device, capture }) => {
   await expect(page.getByText(/^Offline/)).toBeVisible();
   await capture('library-offline');
   await page.getByRole('button', { name: 'New SOP' }).click();
-  await expect(page.getByText('Guided interview')).toBeVisible();
+  await expect(page.getByText('Voice interview')).toBeVisible();
   await capture('create-chooser');
 });
 

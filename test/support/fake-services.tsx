@@ -11,6 +11,8 @@ import type {
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
+import { createFakeVoice } from './fake-voice';
+
 /** A valid 3 by 2 JPEG. */
 export const JPEG_BYTES = new Uint8Array(
   Buffer.from(
@@ -33,7 +35,14 @@ function readFont(path: string) {
 /** Services on real SQLite. `state` holds what a test sets, and what the app has handed to the system. */
 export function createFakeServices() {
   const networkListeners = new Set<(isOnline: boolean) => void>();
+  const dependencies = createFakeSessionDependencies((url, request) => state.fetch(url, request));
+  const { files, getUri } = dependencies.fileStore;
+  const { services: voiceServices, voice } = createFakeVoice(
+    (uri) => [...files].find(([path]) => getUri(path) === uri)?.[1],
+  );
+  let isDeviceOnline = true;
   const state = {
+    voice,
     cameraPermission: 'granted' as PermissionStatus,
     /** What the user answers to the system's prompt. */
     requestedCameraPermission: 'granted' as PermissionStatus,
@@ -45,11 +54,15 @@ export function createFakeServices() {
     /** The text of the QR code in front of the camera. */
     qrCodeText: null as string | null,
     fetch: (() => Promise.reject(new TypeError('Network request failed'))) as Services['fetch'],
-    setOnline: (isOnline: boolean) => networkListeners.forEach((listener) => listener(isOnline)),
+    setOnline(isOnline: boolean) {
+      isDeviceOnline = isOnline;
+      networkListeners.forEach((listener) => listener(isOnline));
+    },
   };
 
   const services = {
-    ...createFakeSessionDependencies((url, request) => state.fetch(url, request)),
+    ...dependencies,
+    ...voiceServices,
     defaultServerUrl: '',
     camera: {
       View: FakeCameraView,
@@ -81,6 +94,7 @@ export function createFakeServices() {
     network: {
       subscribe(listener: (isOnline: boolean) => void) {
         networkListeners.add(listener);
+        listener(isDeviceOnline);
         return () => void networkListeners.delete(listener);
       },
     },

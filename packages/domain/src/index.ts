@@ -23,7 +23,6 @@ export * from './draft/field-paths';
 export * from './draft/merge-fields';
 export * from './editing/add-generated-content';
 export * from './editing/dictated-text';
-export * from './editing/interview-answers';
 export * from './editing/items';
 export * from './editing/safety';
 export * from './editing/step-text';

@@ -51,6 +51,21 @@ export class Device {
     return this.updateSettings({ cameraPermission });
   }
 
+  setVoiceConditions(
+    conditions: Partial<Pick<DeviceSettings, 'microphonePermission' | 'recognitionSupport' | 'isOnCall'>>,
+  ): Promise<void> {
+    return this.updateSettings(conditions);
+  }
+
+  /** Says each utterance once the app listens. One that ends in "…" stays a partial result. */
+  async say(...utterances: string[]): Promise<void> {
+    for (const heardText of utterances) {
+      await this.page.waitForFunction(() => window.previewDevice?.readSettings().isListening);
+      await this.updateSettings({ heardText });
+      await this.page.waitForFunction(() => window.previewDevice?.readSettings().heardText === '');
+    }
+  }
+
   /** Sends the app to the background and brings it back. */
   switchApps(): Promise<void> {
     return this.page.evaluate(() => window.previewDevice?.simulateAppSwitch());

@@ -83,6 +83,8 @@ export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 720;
 export const MAX_FONT_SCALE = 2;
 export const FLOATING_SHADOW = '0 6px 18px rgba(4, 20, 24, 0.22)';
+/** Means only that the microphone is recording. */
+export const RECORDING_COLOR = '#FF5A5F';
 export const SCRIM_COLOR = 'rgba(4, 12, 14, 0.55)';
 
 interface Theme {

@@ -2,10 +2,21 @@ import { z } from 'zod';
 
 export const SETTINGS_STORAGE_KEY = 'preview-device-settings';
 
+const permissionSchema = z.enum(['undetermined', 'granted', 'denied', 'blocked']).default('granted');
+
 const deviceSettingsSchema = z.object({
   isOffline: z.boolean().default(false),
   isDiskFull: z.boolean().default(false),
-  cameraPermission: z.enum(['undetermined', 'granted', 'denied', 'blocked']).default('granted'),
+  cameraPermission: permissionSchema,
+  microphonePermission: permissionSchema,
+  /** "downloadable" is an Android phone that recognizes only online until it has the offline language. */
+  recognitionSupport: z.enum(['on_device', 'downloadable', 'online', 'none']).default('on_device'),
+  isOnCall: z.boolean().default(false),
+  isListening: z.boolean().default(false),
+  /** The utterance in front of the microphone, until it has been heard. */
+  heardText: z.string().default(''),
+  /** What the phone said last. */
+  spokenText: z.string().default(''),
   screenSize: z.enum(['320', '390', '430', 'tablet']).default('390'),
   isQrScannerOpen: z.boolean().default(false),
   /** The text of the QR code in front of the camera, or an empty string. */

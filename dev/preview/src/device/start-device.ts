@@ -39,8 +39,9 @@ async function prepareDevice(): Promise<{ services: Services; sampleSopIds: Samp
   try {
     const services = await openServices(pendingReset !== null);
     const sampleSopIds = await createWorkspace(services, pendingReset);
-    // A killed app leaves its scanner and its share sheet open in the settings.
+    // A killed app leaves its scanner, its share sheet and its microphone open in the settings.
     updateSettings({ pendingReset: null, isQrScannerOpen: false, qrCodeText: '', sharedText: '' });
+    updateSettings({ isListening: false, heardText: '', spokenText: '' });
     return { services, sampleSopIds };
   } finally {
     clearTimeout(noticeTimer);
@@ -52,6 +53,7 @@ async function prepareDevice(): Promise<{ services: Services; sampleSopIds: Samp
 export async function startDevice(): Promise<Services> {
   const preparation = prepareDevice();
   subscribeToSetting('cameraPermission', simulateAppSwitch);
+  subscribeToSetting('microphonePermission', simulateAppSwitch);
   window.previewDevice = {
     waitUntilStarted: async () => (await preparation).sampleSopIds,
     getServices: async () => (await preparation).services,

@@ -50,6 +50,24 @@
         </div>
       </section>
 
+      <form id="microphone">
+        <h2>Microphone: <span id="microphone-state"></span></h2>
+        <p id="spoken-text"></p>
+        <fieldset>
+          <input
+            id="heard-text"
+            type="text"
+            aria-label="What the microphone hears"
+            placeholder="Type what it hears, then Enter"
+            autocomplete="off"
+            required
+          />
+          <select id="heard-phrase" aria-label="Phrase to say">
+            <option value="">Or pick a phrase</option>
+          </select>
+        </fieldset>
+      </form>
+
       <section>
         <h2>Data</h2>
         <button id="load-samples" class="primary">Load sample workspace</button>
@@ -61,6 +79,7 @@
         <h2>Conditions</h2>
         <label class="switch">Offline <input type="checkbox" role="switch" name="isOffline" /></label>
         <label class="switch">Disk full <input type="checkbox" role="switch" name="isDiskFull" /></label>
+        <label class="switch">Phone call <input type="checkbox" role="switch" name="isOnCall" /></label>
       </section>
 
       <section id="camera-permission">
@@ -71,6 +90,25 @@
           <label><input type="radio" name="cameraPermission" value="blocked" />Deny</label>
         </div>
         <p id="settings-hint" role="status" hidden>The app opened Settings. Choose Allow to return to it.</p>
+      </section>
+
+      <section id="microphone-permission">
+        <h2 id="microphone-title">Microphone permission</h2>
+        <div class="segments" role="radiogroup" aria-labelledby="microphone-title">
+          <label><input type="radio" name="microphonePermission" value="granted" />Allow</label>
+          <label><input type="radio" name="microphonePermission" value="undetermined" />Ask</label>
+          <label><input type="radio" name="microphonePermission" value="blocked" />Deny</label>
+        </div>
+      </section>
+
+      <section>
+        <h2 id="recognition-title">Speech recognition</h2>
+        <div class="segments" role="radiogroup" aria-labelledby="recognition-title">
+          <label><input type="radio" name="recognitionSupport" value="on_device" />Device</label>
+          <label><input type="radio" name="recognitionSupport" value="downloadable" />Android</label>
+          <label><input type="radio" name="recognitionSupport" value="online" />Online</label>
+          <label><input type="radio" name="recognitionSupport" value="none" />None</label>
+        </div>
       </section>
 
       <section>

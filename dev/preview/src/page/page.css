@@ -209,7 +209,27 @@ section:has(#settings-hint:not([hidden])) {
   box-shadow: inset 4px 0 var(--primary);
 }
 
-#qr-text {
+#microphone fieldset {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+
+#microphone fieldset:disabled {
+  opacity: 0.5;
+}
+
+#spoken-text:empty {
+  display: none;
+}
+
+#qr-text,
+#heard-text,
+#heard-phrase {
   padding: 11px 12px;
   border: 1px solid var(--text-muted);
   border-radius: 12px;

@@ -2,6 +2,7 @@ import { readSettings, updateSettings, type InitialWorkspace } from '../device/d
 import { OPEN_SETTINGS_MESSAGE } from '../device/page-messages';
 import { SCREEN_SIZES } from '../device/screen-sizes';
 import { createLink, getElement } from './elements';
+import { setUpMicrophonePanel } from './microphone-panel';
 import { setUpQrPanel } from './qr-panel';
 import { setUpServerPanel } from './server-panel';
 import { setUpSharePanel } from './share-panel';
@@ -66,13 +67,15 @@ for (const input of settingInputs) {
 window.addEventListener('message', (event) => {
   if (event.source !== appFrame.contentWindow || event.data !== OPEN_SETTINGS_MESSAGE) return;
   settingsHint.hidden = false;
-  getElement('#camera-permission input', HTMLElement).focus();
+  const isCameraAllowed = readSettings().cameraPermission === 'granted';
+  getElement(`#${isCameraAllowed ? 'microphone' : 'camera'}-permission input`, HTMLElement).focus();
 });
 window.addEventListener('storage', renderSettings);
 window.addEventListener('resize', renderSettings);
 
 renderDeviceLinks();
 renderSettings();
+setUpMicrophonePanel();
 setUpQrPanel();
 setUpSharePanel();
 await setUpServerPanel();

@@ -1,11 +1,11 @@
-import type { Camera, CameraViewProps, PermissionStatus } from '@sop/mobile/services';
+import type { Camera, CameraViewProps } from '@sop/mobile/services';
 import { getIllustrationUri, ILLUSTRATION_NAMES } from '@sop/samples';
 import { useImperativeHandle, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { readSettings, updateSettings } from '../device/device-settings';
 import { createBlob } from './blob-bytes';
 import { imageEncoder } from './image-encoder';
+import { createPermission } from './permission';
 import { QrScanner } from './qr-scanner';
 
 /** Larger than MAX_PHOTO_EDGE_PX, as a phone's sensor is, so that the app must resize every photo. */
@@ -57,16 +57,4 @@ function Viewfinder({ ref, style, isTorchOn, onReady, onError }: CameraViewProps
   );
 }
 
-async function getPermission(): Promise<PermissionStatus> {
-  return readSettings().cameraPermission;
-}
-
-async function requestPermission(): Promise<PermissionStatus> {
-  const status = await getPermission();
-  if (status === 'granted' || status === 'blocked') return status;
-  const isAllowed = window.confirm('Allow “SOP Builder” to use the camera?');
-  updateSettings({ cameraPermission: isAllowed ? 'granted' : 'blocked' });
-  return getPermission();
-}
-
-export const camera: Camera = { View: Viewfinder, QrScanner, getPermission, requestPermission };
+export const camera: Camera = { View: Viewfinder, QrScanner, ...createPermission('camera') };

@@ -8,10 +8,12 @@ import { openFileStore } from './file-store';
 import { gallery } from './gallery';
 import { createFetch } from './http';
 import { imageEncoder } from './image-encoder';
+import { microphone } from './microphone';
 import { network } from './network';
 import { printer } from './printer';
 import { openSecretStore } from './secret-store';
 import { sharing } from './sharing';
+import { speaker, speechRecognizer } from './speech';
 import { startSqlite } from './sql-connection';
 
 async function computeSha256(bytes: Uint8Array): Promise<string> {
@@ -32,6 +34,9 @@ export async function openServices(shouldErase: boolean): Promise<Services> {
     generateId: () => crypto.randomUUID(),
     computeSha256,
     camera,
+    microphone,
+    speechRecognizer,
+    speaker,
     gallery,
     imageEncoder,
     printer,

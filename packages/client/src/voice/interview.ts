@@ -97,7 +97,9 @@ export function saveTypedAnswer(
   answerKey: AnswerKey,
   typedText: string,
 ): Promise<void> {
-  return runTransaction(client, async ({ database }) => {
+  return runTransaction(client, async (transaction) => {
+    const { database } = transaction;
+    await setInterviewPosition(transaction, sopId, answerKey);
     await database.replaceInto('interviewAnswers').values({ sopId, answerKey, typedText }).execute();
     await database
       .updateTable('voiceCaptures')

@@ -1,5 +1,11 @@
-import { DICTATED_FIELD_NAMES, DICTATED_LIST_NAMES, type DictationMark } from '../content/dictations';
+import {
+  DICTATED_FIELD_NAMES,
+  DICTATED_LIST_NAMES,
+  PPE_NOT_REQUIRED_PATH,
+  type DictationMark,
+} from '../content/dictations';
 import type { SopContent } from '../content/schema';
+import { removeStep } from './steps';
 
 /** Replaces a mark that has the same id. */
 export function markDictation(content: SopContent, mark: DictationMark): SopContent {
@@ -25,6 +31,17 @@ export function setDictatedText(content: SopContent, textPath: string, text: str
     ...content,
     [listName]: content[listName].map((item) => (item.id === itemId ? { ...item, [fieldName]: text } : item)),
   };
+}
+
+/** Empties a field or removes a list item, with its mark. A step's safety notes stay, for the whole SOP. */
+export function removeDictatedItem(markedContent: SopContent, itemPath: string): SopContent {
+  const content = confirmDictation(markedContent, itemPath);
+  if (itemPath === PPE_NOT_REQUIRED_PATH) return { ...content, isPpeNotRequired: false };
+  const [name, itemId = ''] = itemPath.split('.');
+  const listName = DICTATED_LIST_NAMES.find((candidate) => candidate === name);
+  if (!listName) return setDictatedText(content, itemPath, '');
+  if (listName === 'steps') return removeStep(content, itemId, { keepNotes: true });
+  return { ...content, [listName]: content[listName].filter((item) => item.id !== itemId) };
 }
 
 /** Joins with a space, unless `text` is empty or ends in white space, such as the line break that starts a step. */

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen, ScreenScroll } from '../../ui/screen';
+import { VoiceBanners } from '../voice/voice-banners';
 import { BuilderHeader } from './builder-header';
 import { BuilderViewContext, createBuilderViewStore, useBuilderViewStore } from './builder-view';
 import { DetailsForm } from './details/details-form';
@@ -79,6 +80,7 @@ function Builder({ revision }: { revision: Revision }): ReactNode {
     <BuilderViewContext value={viewStore}>
       <Screen footer={<Footer revision={revision} />}>
         <BuilderHeader revision={revision} />
+        <VoiceBanners />
         <TabContent revision={revision} />
       </Screen>
     </BuilderViewContext>

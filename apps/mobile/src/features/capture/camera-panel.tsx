@@ -3,20 +3,17 @@ import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isDiskFullError, UserFacingError } from '../../data/format-error';
 import { useAction } from '../../data/use-action';
+import { usePermission } from '../../data/use-permission';
 import type { CameraHandle } from '../../services';
 import { useServices } from '../../services/services-context';
 import { Button, IconButton } from '../../ui/button';
 import { LoadingState } from '../../ui/empty-state';
-import { BUTTON_HEIGHT, createStyles, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { BUTTON_HEIGHT, createStyles, RADII, useTheme } from '../../ui/theme';
+import { CameraControls, Shutter, Viewfinder } from './camera-frame';
 import { CameraNotice } from './camera-notice';
-import { useCameraPermission } from './use-camera-permission';
-
-const SHUTTER_SIZE = 80;
 
 interface CameraPanelProps {
   isTorchOn: boolean;
@@ -36,10 +33,9 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
   const { isTorchOn, onTorchChange, getMaxImageCount, onImages, children, trailingControl } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const { camera, gallery, device } = useServices();
   const { runAction, isBusy } = useAction();
-  const { status, requestPermission } = useCameraPermission();
+  const { status, requestPermission } = usePermission(camera, { shouldAsk: true });
   const cameraRef = useRef<CameraHandle>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const canShoot = status === 'granted' && cameraState === 'ready';
@@ -109,53 +105,38 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
 
   return (
     <>
-      <View style={styles.viewfinder}>{renderViewfinder()}</View>
+      <Viewfinder>{renderViewfinder()}</Viewfinder>
       {children}
-      <View style={[styles.controls, { marginBottom: insets.bottom }]}>
+      <CameraControls>
         <IconButton
           variant="large"
           icon={Images}
           label="Choose from gallery"
           onPress={() => runAction(pickImages)}
         />
-        <Touchable
+        <Shutter
           aria-label="Take photo"
           aria-busy={isBusy}
           disabled={!canShoot}
           onPress={() => runAction(takePhoto)}
-          style={[styles.shutter, !canShoot && !isBusy && styles.disabledShutter]}
+          style={!canShoot && !isBusy && styles.disabledShutter}
         >
           <View style={styles.shutterDisc}>
             {isBusy && <ActivityIndicator aria-hidden color={colors.background} />}
           </View>
-        </Touchable>
+        </Shutter>
         {trailingControl ?? <View style={styles.controlSpacer} />}
-      </View>
+      </CameraControls>
     </>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  viewfinder: { flex: 1, borderRadius: 24, overflow: 'hidden', backgroundColor: colors.surface },
   torch: { position: 'absolute', top: 12, right: 12 },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-evenly',
-    paddingVertical: 14,
-  },
-  shutter: {
-    width: SHUTTER_SIZE,
-    height: SHUTTER_SIZE,
-    padding: 4,
-    borderRadius: SHUTTER_SIZE / 2,
-    borderWidth: 4,
-    borderColor: colors.text,
-  },
   shutterDisc: {
     flex: 1,
     justifyContent: 'center',
-    borderRadius: SHUTTER_SIZE / 2,
+    borderRadius: RADII.pill,
     backgroundColor: colors.text,
   },
   disabledShutter: { opacity: 0.25 },

@@ -1,4 +1,12 @@
-import { countFreeSteps, createStep, findStepIndex, insertSteps, updateItem, type Photo } from '@sop/domain';
+import {
+  countFreeSteps,
+  createStep,
+  findStep,
+  findStepIndex,
+  insertSteps,
+  updateItem,
+  type Photo,
+} from '@sop/domain';
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
@@ -20,27 +28,41 @@ import { editWithUndoToast, STEP_LIMIT_MESSAGE } from '../builder/draft/edit-toa
 import { SaveFailureBanner, SaveStatus } from '../builder/draft/save-status';
 import { deleteStep } from '../builder/steps/step-actions';
 import { routes } from '../navigation/routes';
+import { useRequestVoiceAccess } from '../voice/voice-access';
 import { CameraPanel } from './camera-panel';
 import { StepNotePanel } from './step-note-panel';
 import { StepStrip } from './step-strip';
 import { useStorePhoto } from './use-store-photo';
+import { VoiceNotePanel } from './voice-note-panel';
+
+type StepView = 'voice' | 'text' | 'retake';
 
 function Capture(): ReactNode {
   const { editor, runAction } = useDraftSession();
   const { generateId } = useServices();
   const dialogs = useDialogs();
   const storePhotoFromUri = useStorePhoto(editor.sopId);
+  const requestVoiceAccess = useRequestVoiceAccess();
   const steps = useDraftContent((content) => content.steps);
   const [isTorchOn, setIsTorchOn] = useState(false);
   /** The step whose note or retake is on screen. Without one, the camera adds a step. */
-  const [openStep, setOpenStep] = useState<{ id: string; isRetaking: boolean } | null>(null);
+  const [openStep, setOpenStep] = useState<{ id: string; view: StepView } | null>(null);
+  /** The author's last choice holds for the next shots. */
+  const [prefersTyping, setPrefersTyping] = useState(false);
   const stepIndex = steps.findIndex(({ id }) => id === openStep?.id);
   const step = steps[stepIndex];
-  const isRetaking = step !== undefined && openStep?.isRetaking === true;
+  const isRetaking = step !== undefined && openStep?.view === 'retake';
 
-  const openNote = (id: string | undefined): void => setOpenStep(id ? { id, isRetaking: false } : null);
+  const openNote = (id: string | undefined): void => setOpenStep(id ? { id, view: 'text' } : null);
   const closeStep = (): void => openNote(isRetaking ? step.id : undefined);
+  const finishCapture = (): void => router.replace(routes.builder(editor.sopId));
   useAndroidBack(step !== undefined, closeStep);
+
+  async function promptForNote(id: string | undefined, shouldType = prefersTyping): Promise<void> {
+    setPrefersTyping(shouldType);
+    if (id && !shouldType && (await requestVoiceAccess())) setOpenStep({ id, view: 'voice' });
+    else openNote(id);
+  }
 
   function requireFreeSteps(): number {
     const freeStepCount = countFreeSteps(editor.getContent());
@@ -66,7 +88,7 @@ function Capture(): ReactNode {
         errors.push(error);
       }
     }
-    openNote(stepIds[0]);
+    await promptForNote(stepIds[0]);
     if (errors.length > 0)
       showErrorToast(`${formatCount(errors.length, 'photo')} could not be added. ${formatError(errors[0])}`);
   }
@@ -75,13 +97,14 @@ function Capture(): ReactNode {
     if (!uri) return;
     const photo = await storePhotoFromUri(uri);
     editWithUndoToast(editor, 'Photo updated', (content) => updateItem(content, 'steps', stepId, { photo }));
-    openNote(stepId);
+    if (findStep(editor.getContent(), stepId)?.text) openNote(stepId);
+    else await promptForNote(stepId);
   }
 
-  function openNextNote(stepId: string): void {
+  function openNextNote(stepId: string): Promise<void> {
     const content = editor.getContent();
     const laterSteps = content.steps.slice(findStepIndex(content, stepId) + 1);
-    openNote(laterSteps.find(({ text }) => text === '')?.id);
+    return promptForNote(laterSteps.find(({ text }) => text === '')?.id);
   }
 
   function renderPanel(): ReactNode {
@@ -113,13 +136,28 @@ function Capture(): ReactNode {
           onImages={(uris) => replacePhoto(step.id, uris)}
         />
       );
+    const startRetake = (): void => setOpenStep({ id: step.id, view: 'retake' });
+    if (openStep?.view === 'voice')
+      return (
+        <VoiceNotePanel
+          key={step.id}
+          step={step}
+          onRetake={startRetake}
+          onType={() => promptForNote(step.id, true)}
+          onNext={() => openNextNote(step.id)}
+          onFinish={finishCapture}
+        >
+          <StepStrip steps={steps} onOpen={openNote} />
+        </VoiceNotePanel>
+      );
     return (
       <StepNotePanel
         step={step}
         stepNumber={stepIndex + 1}
-        onRetake={() => setOpenStep({ id: step.id, isRetaking: true })}
+        onRetake={startRetake}
+        onSpeak={() => runAction(() => promptForNote(step.id, false))}
         onDelete={() => runAction(() => deleteStep(editor, dialogs, step.id))}
-        onNext={() => openNextNote(step.id)}
+        onNext={() => runAction(() => openNextNote(step.id))}
       />
     );
   }
@@ -132,11 +170,7 @@ function Capture(): ReactNode {
         onBack={step ? closeStep : navigateBack}
       >
         {steps.length > 0 && <SaveStatus />}
-        <Button
-          label="Finish"
-          onPress={() => router.replace(routes.builder(editor.sopId))}
-          style={styles.finish}
-        />
+        <Button label="Finish" onPress={finishCapture} style={styles.finish} />
       </ScreenHeader>
       <SaveFailureBanner />
       {renderPanel()}

@@ -1,5 +1,6 @@
-import { updateItem, type Step } from '@sop/domain';
+import { getItemPath, updateItem, type Step } from '@sop/domain';
 import Camera from 'lucide-react-native/icons/camera';
+import Mic from 'lucide-react-native/icons/mic';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -7,16 +8,21 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { isPermissionRefused, usePermission } from '../../data/use-permission';
+import { useServices } from '../../services/services-context';
 import { Button, IconButton } from '../../ui/button';
 import { MediaImage } from '../../ui/sop/photo';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { DraftField } from '../builder/draft/draft-field';
+import { DictationNotes } from '../voice/dictation-notes';
+import { MicrophoneOffBanner } from '../voice/microphone-off-banner';
 
 interface StepNotePanelProps {
   step: Step;
   stepNumber: number;
   onRetake(): void;
   onDelete(): void;
+  onSpeak(): void;
   onNext(): void;
 }
 
@@ -26,9 +32,13 @@ export function StepNotePanel({
   stepNumber,
   onRetake,
   onDelete,
+  onSpeak,
   onNext,
 }: StepNotePanelProps): ReactNode {
   const bottomInset = useSafeAreaInsets().bottom;
+  const isMicrophoneOff = isPermissionRefused(
+    usePermission(useServices().microphone, { shouldAsk: false }).status,
+  );
   return (
     <KeyboardAvoidingView
       automaticOffset
@@ -38,18 +48,22 @@ export function StepNotePanel({
     >
       {step.photo && <MediaImage mediaId={step.photo.mediaId} fit="contain" style={styles.photo} />}
       <View style={[styles.form, !step.photo && styles.panel, { marginBottom: bottomInset }]}>
-        <DraftField
-          key={step.id}
-          inputKey={step.id}
-          autoFocus={step.text === ''}
-          multiline
-          scrollEnabled
-          label={`What to do in step ${stepNumber}`}
-          placeholder="One action, starting with a verb"
-          value={step.text}
-          createUpdate={(text) => (content) => updateItem(content, 'steps', step.id, { text })}
-          style={styles.note}
-        />
+        <View style={styles.fields}>
+          {isMicrophoneOff && <MicrophoneOffBanner />}
+          <DraftField
+            key={step.id}
+            inputKey={step.id}
+            autoFocus={step.text === ''}
+            multiline
+            scrollEnabled
+            label={`What to do in step ${stepNumber}`}
+            placeholder="One action, starting with a verb"
+            value={step.text}
+            createUpdate={(text) => (content) => updateItem(content, 'steps', step.id, { text })}
+            style={styles.note}
+          />
+          <DictationNotes itemPath={getItemPath('steps', step.id)} />
+        </View>
         <View style={styles.buttons}>
           <IconButton variant="large" icon={Trash2} label={`Delete step ${stepNumber}`} onPress={onDelete} />
           <IconButton
@@ -58,7 +72,10 @@ export function StepNotePanel({
             label={step.photo ? 'Retake photo' : 'Add photo'}
             onPress={onRetake}
           />
-          <Button label="Next step" onPress={onNext} style={styles.panel} />
+          {!isMicrophoneOff && (
+            <IconButton variant="large" icon={Mic} label="Speak the note" onPress={onSpeak} />
+          )}
+          <Button label="Next" accessibilityLabel="Next step" onPress={onNext} style={styles.panel} />
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -69,6 +86,7 @@ const styles = StyleSheet.create({
   panel: { flex: 1 },
   photo: { flex: 1, borderRadius: 0, backgroundColor: 'transparent' },
   form: { justifyContent: 'space-between', gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  fields: { gap: 8 },
   note: { maxHeight: 120 },
   buttons: { flexDirection: 'row', gap: 10 },
 });

@@ -1,29 +1,40 @@
 import Camera from 'lucide-react-native/icons/camera';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 
+import { isPermissionRefused, usePermission } from '../../data/use-permission';
+import { useServices } from '../../services/services-context';
 import { ListGroup, ListRow } from '../../ui/list';
 
 /** The key in `routes` of the screen that opens on the new draft. */
 export type CreateMethod = 'interview' | 'capture' | 'builder';
 
 const CREATE_METHODS = {
-  interview: {
-    title: 'Guided interview',
-    description: 'Answer a few questions, one at a time',
-    icon: MessagesSquare,
-  },
-  capture: { title: 'Photo steps', description: 'Shoot each step and add what to do', icon: Camera },
+  interview: { title: 'Voice interview', description: 'Answer a few questions, hands-free', icon: Mic },
+  capture: { title: 'Photo + voice', description: 'Shoot each step and say what to do', icon: Camera },
   builder: { title: 'Blank (text)', description: 'Type it yourself', icon: Type },
 };
 
+const METHODS_WITHOUT_MICROPHONE = {
+  ...CREATE_METHODS,
+  interview: {
+    ...CREATE_METHODS.interview,
+    description: 'Microphone is off. Type the answers',
+    icon: MicOff,
+  },
+  capture: { ...CREATE_METHODS.capture, description: 'Microphone is off. Type the notes' },
+};
+
 export function CreateOptions({ onChoose }: { onChoose(method: CreateMethod): void }): ReactNode {
+  const { status } = usePermission(useServices().microphone, { shouldAsk: false });
+  const methods = isPermissionRefused(status) ? METHODS_WITHOUT_MICROPHONE : CREATE_METHODS;
   return (
     <ListGroup>
-      <ListRow {...CREATE_METHODS.interview} onPress={() => onChoose('interview')} />
-      <ListRow {...CREATE_METHODS.capture} onPress={() => onChoose('capture')} />
-      <ListRow {...CREATE_METHODS.builder} onPress={() => onChoose('builder')} />
+      <ListRow {...methods.interview} onPress={() => onChoose('interview')} />
+      <ListRow {...methods.capture} onPress={() => onChoose('capture')} />
+      <ListRow {...methods.builder} onPress={() => onChoose('builder')} />
     </ListGroup>
   );
 }

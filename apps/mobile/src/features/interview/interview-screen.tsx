@@ -1,91 +1,173 @@
-import { canResumeInterview } from '@sop/domain';
+import { findAnswer, listDraftableAnswers } from '@sop/client';
+import type { AnswerKey } from '@sop/domain';
 import { Redirect, router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileText from 'lucide-react-native/icons/file-text';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { formatError } from '../../data/format-error';
+import { useKeepAwake } from '../../services/use-keep-awake';
+import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
+import { useDialogs } from '../../ui/dialogs/use-dialogs';
+import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { BUTTON_HEIGHT, createStyles, ForcedDarkTheme, SCREEN_MARGIN } from '../../ui/theme';
+import { BUTTON_HEIGHT, ForcedDarkTheme, SCREEN_MARGIN } from '../../ui/theme';
 import { useAndroidBack } from '../../ui/use-android-back';
 import { DraftGate } from '../builder/draft/draft-gate';
-import { useDraftContent, useDraftSession } from '../builder/draft/draft-session';
-import { SaveFailureBanner } from '../builder/draft/save-status';
+import { useDraftSession } from '../builder/draft/draft-session';
 import { routes } from '../navigation/routes';
-import { AnswerEditor } from './answer-editor';
-import { findResumeIndex, isAnswered, listQuestions } from './questions';
+import { EndCauseBanner } from '../voice/end-cause-banner';
+import { LanguageDownloadBanner } from '../voice/language-download-banner';
+import { MicrophoneOffBanner } from '../voice/microphone-off-banner';
+import { OfferCard } from '../voice/offer-card';
+import { RecordingCard } from '../voice/recording-card';
+import { useVoiceNotes } from '../voice/use-voice-notes';
+import { VoiceSettings } from '../voice/voice-settings';
+import { SpokenAnswerCard, TypedAnswerCard } from './answer-card';
+import type { InterviewController } from './interview-controller';
+import { BAR_PADDING, TypingControls, VoiceControls } from './interview-controls';
+import { useInterview } from './use-interview';
 
-const BAR_PADDING = 12;
 /** The caret stays above the buttons, which ride on the keyboard. */
 const KEYBOARD_CLEARANCE = BUTTON_HEIGHT + 2 * BAR_PADDING + SCREEN_MARGIN;
-/** On a shorter screen, a question in the display size would leave no room to type above the keyboard. */
-const MIN_DISPLAY_SCREEN_HEIGHT = 700;
+/** On a shorter screen, the question and the controls at full size would leave no room for the answer. */
+const MIN_REGULAR_SCREEN_HEIGHT = 700;
 
-function Interview(): ReactNode {
-  const styles = useStyles();
-  const bottomInset = useSafeAreaInsets().bottom;
-  const { height } = useWindowDimensions();
-  const { editor } = useDraftSession();
-  const questions = listQuestions(useDraftContent((content) => content.documentType));
-  const [index, setIndex] = useState(() => findResumeIndex(editor.getContent(), questions));
-  const question = questions[index];
-  const hasAnswer = useDraftContent(
-    (content) => question !== undefined && isAnswered(content, question.topic),
+/** Shown only while the microphone is off, which would otherwise record the playback. */
+function AnswerRecordings({ answerKey }: { answerKey: AnswerKey }): ReactNode {
+  const { captures, offers } = useVoiceNotes();
+  return (
+    <>
+      {offers
+        .filter((offer) => offer.answerKey === answerKey)
+        .map((offer) => (
+          <OfferCard key={offer.id} offer={offer} captures={captures} />
+        ))}
+      {captures
+        .filter((capture) => capture.answerKey === answerKey)
+        .map((capture, index) => (
+          <RecordingCard
+            key={capture.id}
+            capture={capture}
+            title={`Note ${index + 1}`}
+            hasTranscript={false}
+          />
+        ))}
+    </>
   );
-  const canResume = useDraftContent(canResumeInterview);
-  const isLast = index === questions.length - 1;
-  useAndroidBack(index > 0, () => setIndex(index - 1));
-  if (!question || !canResume) return <Redirect href={routes.builder(editor.sopId)} />;
+}
 
-  function advance(): void {
-    if (isLast) router.replace(routes.builder(editor.sopId));
-    else setIndex(index + 1);
+function OptionsButton({ controller }: { controller: InterviewController }): ReactNode {
+  const dialogs = useDialogs();
+
+  async function showOptions(): Promise<void> {
+    const wasHandsFree = controller.isHandsFree();
+    controller.pause();
+    await dialogs.showSheet({ title: 'Voice options' }, (close) => (
+      <>
+        <VoiceSettings />
+        <Button label="Done" onPress={() => close()} />
+      </>
+    ));
+    if (wasHandsFree) controller.listen();
   }
 
+  return <IconButton icon={SlidersHorizontal} label="Voice options" onPress={() => void showOptions()} />;
+}
+
+function DraftingNotice({ sopId }: { sopId: string }): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader backKind="close" />
+      <EmptyState
+        icon={FileText}
+        title="Writing your draft"
+        message="Your answers are saved. They go into the draft even if you leave."
+        action={{ label: 'Open the draft', onPress: () => router.replace(routes.builder(sopId)) }}
+      />
+      <LoadingState />
+    </Screen>
+  );
+}
+
+function Interview(): ReactNode {
+  const { sopId } = useDraftSession().editor;
+  const { controller, isMicrophoneOff } = useInterview();
+  const { phase, question, interview, unsavedText, endCause, error } = useStore(controller.store);
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
+  const questionCount = controller.answerKeys.length;
+  const index = controller.answerKeys.indexOf(question.answerKey);
+  useKeepAwake();
+  useAndroidBack(index > 0 && phase !== 'finished', () => controller.move(-1));
+
+  if (phase === 'loading')
+    return (
+      <Screen>
+        <LoadingState />
+      </Screen>
+    );
+  if (phase === 'finished') {
+    const isDrafting = listDraftableAnswers(interview).length > 0;
+    return isDrafting ? <DraftingNotice sopId={sopId} /> : <Redirect href={routes.builder(sopId)} />;
+  }
+
+  const isTyping = phase === 'typing';
+  const controlsProps = { controller, isFirst: index === 0, isLast: index === questionCount - 1 };
+  const hasAnswer = Boolean(unsavedText ?? findAnswer(interview, question.answerKey)?.text);
   return (
     <Screen>
       <ScreenHeader backKind="close" title={question.title}>
         <Text variant="caption" color="textMuted" style={styles.counter}>
-          {`${index + 1} of ${questions.length}`}
+          {`${index + 1} of ${questionCount}`}
         </Text>
+        {!isMicrophoneOff && <OptionsButton controller={controller} />}
       </ScreenHeader>
       <View style={styles.progress}>
-        <ProgressBar value={index + 1} total={questions.length} label="Questions" />
+        <ProgressBar value={index + 1} total={questionCount} label="Questions" />
       </View>
-      <SaveFailureBanner />
       <ScreenScroll
-        key={question.topic}
+        key={question.answerKey}
         bottomOffset={KEYBOARD_CLEARANCE}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={isCompact ? styles.compactContent : styles.content}
       >
-        <Text
-          role="heading"
-          variant={height < MIN_DISPLAY_SCREEN_HEIGHT ? 'title' : 'display'}
-          maxFontSizeMultiplier={1.5}
-        >
+        {error !== null && (
+          <Banner
+            tone="danger"
+            icon={CircleAlert}
+            title={formatError(error)}
+            action={{
+              label: 'Retry',
+              onPress: () => (isTyping ? controller.startTyping() : controller.listen()),
+            }}
+          />
+        )}
+        {isMicrophoneOff && <MicrophoneOffBanner />}
+        {endCause && phase === 'paused' && (
+          <EndCauseBanner cause={endCause} onResume={() => controller.listen()} />
+        )}
+        <Text role="heading" variant={isCompact ? 'title' : 'display'} maxFontSizeMultiplier={1.5}>
           {question.text}
         </Text>
-        <AnswerEditor topic={question.topic} />
+        {isTyping ? (
+          <TypedAnswerCard controller={controller} />
+        ) : (
+          <SpokenAnswerCard controller={controller} />
+        )}
+        {!controller.isHandsFree() && <AnswerRecordings answerKey={question.answerKey} />}
+        {index === 0 && !isMicrophoneOff && <LanguageDownloadBanner />}
       </ScreenScroll>
-      <KeyboardStickyView offset={{ opened: bottomInset }}>
-        <View style={[styles.bar, { paddingBottom: bottomInset + BAR_PADDING }]}>
-          {index > 0 && (
-            <IconButton
-              variant="large"
-              icon={ChevronLeft}
-              label="Previous question"
-              onPress={() => setIndex(index - 1)}
-            />
-          )}
-          {!hasAnswer && <Button variant="secondary" label="Skip" onPress={advance} style={styles.button} />}
-          <Button label={isLast ? 'Finish' : 'Next'} onPress={advance} style={styles.button} />
-        </View>
-      </KeyboardStickyView>
+      {isTyping ? (
+        <TypingControls {...controlsProps} hasAnswer={hasAnswer} isMicrophoneOff={isMicrophoneOff} />
+      ) : (
+        <VoiceControls {...controlsProps} isCompact={isCompact} />
+      )}
     </Screen>
   );
 }
@@ -99,16 +181,9 @@ export function InterviewScreen(): ReactNode {
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  counter: { paddingHorizontal: 12 },
+const styles = StyleSheet.create({
+  counter: { paddingHorizontal: 8 },
   progress: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
-  content: { paddingTop: 12 },
-  bar: {
-    flexDirection: 'row',
-    gap: 10,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: BAR_PADDING,
-    backgroundColor: colors.background,
-  },
-  button: { flex: 1 },
-}));
+  content: { paddingTop: 16, paddingBottom: 16 },
+  compactContent: { gap: 10, paddingTop: 0, paddingBottom: 4 },
+});

@@ -10,12 +10,14 @@ import { DialogProvider } from '../../ui/dialogs/dialog-provider';
 import { useTheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 import { useBackgroundSync } from '../startup/use-background-sync';
+import { useVoiceJobs } from '../voice/use-voice-jobs';
 
 export function RootLayout(): ReactNode {
   const { device } = useServices();
   const { colors } = useTheme();
   const { client } = useSessionState();
   useBackgroundSync();
+  useVoiceJobs();
   useEffect(() => device.hideSplashScreen(), [device]);
 
   return (

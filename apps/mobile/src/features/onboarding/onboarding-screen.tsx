@@ -1,4 +1,5 @@
 import { startSoloWorkspace } from '@sop/client';
+import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,15 +7,16 @@ import { useSession } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
 import { Screen, ScreenScroll } from '../../ui/screen';
 import { StatusBadge } from '../../ui/sop/badges';
-import { PpePictogram } from '../../ui/sop/ppe';
 import { StepNumber } from '../../ui/sop/step-number';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
+import { Waveform } from '../voice/waveform';
 import { DisconnectDrawing } from './disconnect-drawing';
 
-const EXAMPLE_PPE_NAMES = ['Safety glasses', 'Insulated gloves', 'Hard hat'];
+const EXAMPLE_LEVELS = [0.3, 0.5, 0.4, 0.8, 0.5, 1, 0.9, 0.7, 1, 0.5, 0.9, 0.3, 0.9, 0.3];
 const SOFT_SHADOW = '0 12px 32px rgba(10, 92, 102, 0.16)';
 
 function ExampleStep(): ReactNode {
@@ -35,10 +37,9 @@ function ExampleStep(): ReactNode {
       <View style={styles.stamp}>
         <StatusBadge status="approved" />
       </View>
-      <View style={styles.ppePill}>
-        {EXAMPLE_PPE_NAMES.map((name) => (
-          <PpePictogram key={name} name={name} size={36} />
-        ))}
+      <View style={styles.voicePill}>
+        <Icon icon={Mic} color="primary" />
+        <Waveform levels={EXAMPLE_LEVELS} height={38} />
       </View>
     </View>
   );
@@ -57,7 +58,7 @@ export function OnboardingScreen(): ReactNode {
             Write the procedure where the work is.
           </Text>
           <Text color="textMuted" style={styles.subtitle}>
-            Take photos, write the steps and get it approved. It works without a signal.
+            Talk it through, take photos and get it approved. It works without a signal.
           </Text>
         </View>
         <Button
@@ -82,13 +83,16 @@ const useStyles = createStyles((colors) => ({
   stepRow: { flexDirection: 'row', gap: 10 },
   stepText: { flex: 1 },
   stamp: { position: 'absolute', top: -10, right: -10, transform: [{ rotate: '5deg' }, { scale: 1.25 }] },
-  ppePill: {
+  voicePill: {
     position: 'absolute',
     bottom: -44,
     left: -18,
     flexDirection: 'row',
+    alignItems: 'center',
+    width: 170,
     gap: 8,
-    padding: 8,
+    paddingVertical: 7,
+    paddingHorizontal: 16,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,

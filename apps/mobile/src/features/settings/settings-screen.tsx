@@ -20,6 +20,7 @@ import { ListGroup, ListRow } from '../../ui/list';
 import { Screen, ScreenScroll, TabHeader } from '../../ui/screen';
 import { formatCount, Text } from '../../ui/text';
 import { promptForName } from '../identity/use-require-name';
+import { VoiceSettings } from '../voice/voice-settings';
 import { usePaperSize } from './use-paper-size';
 
 function formatSopCount(sopCount: number | undefined): string | undefined {
@@ -109,6 +110,9 @@ export function SettingsScreen(): ReactNode {
               onPress={() => router.navigate('/trash')}
             />
           </ListGroup>
+        </Section>
+        <Section title="Voice">
+          <VoiceSettings />
         </Section>
         <Text variant="caption" color="textMuted" style={styles.about}>
           SOP Builder {device.appVersion}

@@ -15,6 +15,8 @@ import { useWorkspace } from '../../../data/use-client-query';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
 import { DOCUMENT_TYPE_ICONS } from '../../../ui/sop/badges';
 import { promptForCategoryName } from '../../settings/prompt-for-category';
+import { DictationNotes } from '../../voice/dictation-notes';
+import { RecordingsRow } from '../../voice/recordings-row';
 import { useBuilderViewStore } from '../builder-view';
 import { ContentField, DraftField, VERBATIM_INPUT_PROPS, WRAPPING_INPUT_PROPS } from '../draft/draft-field';
 import { useDraftContent, useDraftSession } from '../draft/draft-session';
@@ -24,6 +26,8 @@ import { ReferencesEditor } from './references-editor';
 import { TagsField } from './tags-field';
 
 const TITLE_COUNTER_THRESHOLD = 100;
+/** Keeps the notes closer to their own field than to the next. */
+const DICTATION_STYLE = { marginTop: -10 };
 
 function TitleField(): ReactNode {
   const title = useDraftContent((content) => content.title);
@@ -112,6 +116,7 @@ export function DetailsForm(): ReactNode {
   return (
     <>
       <TitleField />
+      <DictationNotes itemPath="title" style={DICTATION_STYLE} />
       <CodeField />
       <DocumentTypeField />
       <ContentField
@@ -121,11 +126,15 @@ export function DetailsForm(): ReactNode {
         label="Equipment"
         placeholder="Name, tag and location"
       />
+      <DictationNotes itemPath="equipment" style={DICTATION_STYLE} />
       <ContentField multiline name="purpose" label="Purpose" placeholder="Why this procedure exists" />
+      <DictationNotes itemPath="purpose" style={DICTATION_STYLE} />
       <ContentField multiline name="scope" label="Scope" placeholder="Who it is for, and when it applies" />
+      <DictationNotes itemPath="scope" style={DICTATION_STYLE} />
       <CategoryField />
       <TagsField />
       <ReferencesEditor />
+      <RecordingsRow />
     </>
   );
 }

@@ -4,6 +4,7 @@ import {
   ENERGY_TYPE_LABELS,
   ENERGY_TYPES,
   formatEnergySourceLabel,
+  getItemPath,
   removeItem,
   setEnergyType,
   updateItem,
@@ -26,6 +27,7 @@ import { StepNumber } from '../../../ui/sop/step-number';
 import { Text } from '../../../ui/text';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { DictationNotes } from '../../voice/dictation-notes';
 import { DraftField, VERBATIM_INPUT_PROPS, WRAPPING_INPUT_PROPS } from '../draft/draft-field';
 import { requestFocus, useDraftContent, useDraftSession } from '../draft/draft-session';
 import { editWithUndoToast } from '../draft/edit-toasts';
@@ -122,6 +124,7 @@ const EnergySourceEditor = memo(function EnergySourceEditor({ source }: { source
           createUpdate={(text) => createUpdate({ [name]: text })}
         />
       ))}
+      <DictationNotes itemPath={getItemPath('energySources', source.id)} />
       <PhotoSlot photo={source.photo} label={photoLabel} isStoring={isStoringPhoto} />
     </Card>
   );

@@ -24,13 +24,13 @@ import { editWithUndoToast } from '../draft/edit-toasts';
 const COMMON_PPE_COUNT = 6;
 const NORMALIZED_STANDARD_NAMES = STANDARD_PPE_NAMES.map(normalizeName);
 
-export function PpeEditor({ isInitiallyExpanded = false }: { isInitiallyExpanded?: boolean }): ReactNode {
+export function PpeEditor(): ReactNode {
   const { editor, runAction } = useDraftSession();
   const { generateId, device } = useServices();
   const dialogs = useDialogs();
   const ppeItems = useDraftContent((content) => content.ppeItems);
   const isPpeNotRequired = useDraftContent((content) => content.isPpeNotRequired);
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpanded, setIsExpanded] = useState(false);
   const offeredNames = isExpanded ? STANDARD_PPE_NAMES : STANDARD_PPE_NAMES.slice(0, COMMON_PPE_COUNT);
   const standardNames = STANDARD_PPE_NAMES.filter(
     (name) => offeredNames.includes(name) || hasPpeItem(ppeItems, name),

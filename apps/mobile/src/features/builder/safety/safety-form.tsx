@@ -5,6 +5,7 @@ import { useServices } from '../../../services/services-context';
 import { Button } from '../../../ui/button';
 import { Section } from '../../../ui/card';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
+import { DictationNotes, PPE_GROUP_PATH } from '../../voice/dictation-notes';
 import { useDraftContent, useDraftSession } from '../draft/draft-session';
 import { EnergySourcesEditor } from './energy-sources-editor';
 import { PpeEditor } from './ppe-editor';
@@ -48,6 +49,7 @@ export function SafetyForm(): ReactNode {
     <>
       <Section title="Required PPE">
         <PpeEditor />
+        <DictationNotes itemPath={PPE_GROUP_PATH} />
       </Section>
       <Section title="Safety notes">
         <SafetyNotesEditor />

@@ -1,4 +1,4 @@
-import { SAFETY_LEVEL_STYLES, updateItem, type SafetyNote } from '@sop/domain';
+import { getItemPath, SAFETY_LEVEL_STYLES, updateItem, type SafetyNote } from '@sop/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { Text } from '../../../ui/text';
 import { TextInput } from '../../../ui/text-field';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { DictationNotes } from '../../voice/dictation-notes';
 import { useDraftSession, useFocusTarget } from '../draft/draft-session';
 import { showSafetyNoteMenu } from './safety-note-actions';
 
@@ -54,6 +55,7 @@ export const SafetyNoteEditor = memo(function SafetyNoteEditor({
         }
         style={styles.input}
       />
+      <DictationNotes itemPath={getItemPath('safetyNotes', note.id)} style={styles.dictation} />
     </SafetyNoteFrame>
   );
 });
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 13,
   },
+  dictation: { marginTop: 8 },
   input: { minHeight: MIN_TOUCH_SIZE, marginVertical: -10, paddingTop: 12, paddingBottom: 12 },
 });

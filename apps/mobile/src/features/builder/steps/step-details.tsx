@@ -20,6 +20,7 @@ import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { DictateStepButton } from '../../voice/dictate-step-button';
 import { requestFocus, useDraftContent, useDraftSession } from '../draft/draft-session';
 import { PhotoSlot } from '../draft/photo-slot';
 import { usePhotoMenu } from '../draft/use-photo-menu';
@@ -105,6 +106,7 @@ export function StepDetails({ step, stepNumber, onOpenMenu }: StepDetailsProps):
           }
           style={styles.tool}
         />
+        <DictateStepButton stepId={step.id} stepNumber={stepNumber} style={styles.tool} />
         <IconButton
           variant="filled"
           icon={ListPlus}

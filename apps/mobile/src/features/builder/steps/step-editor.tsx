@@ -1,4 +1,4 @@
-import { findStep } from '@sop/domain';
+import { findStep, getItemPath } from '@sop/domain';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { memo, type ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { Text } from '../../../ui/text';
 import { TextInput } from '../../../ui/text-field';
 import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { DictationNotes } from '../../voice/dictation-notes';
 import { useBuilderViewStore } from '../builder-view';
 import { useDraftContent, useFocusTarget } from '../draft/draft-session';
 import { StepDetails } from './step-details';
@@ -113,6 +114,7 @@ export const StepEditor = memo(function StepEditor({
           )}
           <DragHandle stepNumber={stepNumber} onPress={() => actions.openStepMenu(stepId)} />
         </View>
+        <DictationNotes itemPath={getItemPath('steps', stepId)} style={styles.dictation} />
         {isActive ? (
           <StepDetails step={step} stepNumber={stepNumber} onOpenMenu={() => actions.openStepMenu(stepId)} />
         ) : (
@@ -139,6 +141,7 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   number: { minWidth: ROW_HEIGHT, minHeight: ROW_HEIGHT, padding: 12 },
   input: { flex: 1, minHeight: ROW_HEIGHT, paddingTop: 15, paddingBottom: 13 },
+  dictation: { paddingHorizontal: 12, paddingBottom: 12 },
   thumbnail: { marginLeft: 8, paddingVertical: 10 },
   handle: { width: MIN_TOUCH_SIZE, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));

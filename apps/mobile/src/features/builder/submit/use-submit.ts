@@ -7,6 +7,7 @@ import { useServices } from '../../../services/services-context';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
 import { useRequireName } from '../../identity/use-require-name';
 import { routes } from '../../navigation/routes';
+import { useConfirmPendingSpeech } from '../../voice/use-confirm-pending-speech';
 import { showLocation, useBuilderViewStore } from '../builder-view';
 import { requestFocus, useDraftSession } from '../draft/draft-session';
 import { requireSaved } from '../draft/save-status';
@@ -20,12 +21,14 @@ export function useSubmit(): (revision: Revision) => void {
   const dialogs = useDialogs();
   const { device } = useServices();
   const requireName = useRequireName();
+  const confirmPendingSpeech = useConfirmPendingSpeech();
   const session = useDraftSession();
   const viewStore = useBuilderViewStore();
   const { appendStep } = useStepActions();
   const { editor } = session;
 
   function showFix(fix: SubmissionFix): void {
+    if (fix.shouldConfirmDictation) return router.push(routes.confirm(editor.sopId));
     const firstStep = editor.getContent().steps[0];
     if (fix.shouldAddStep && !firstStep) return appendStep();
     const target = fix.shouldAddStep ? { ...fix, stepId: firstStep?.id, inputKey: firstStep?.id } : fix;
@@ -54,6 +57,7 @@ export function useSubmit(): (revision: Revision) => void {
       return fix && showFix(fix);
     }
 
+    if (!(await confirmPendingSpeech())) return;
     if (!(await requireName())) return;
     if (revision.number === 1) return submitAndLeave();
     await dialogs.promptText({

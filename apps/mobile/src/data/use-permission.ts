@@ -1,0 +1,44 @@
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { Camera, PermissionStatus } from '../services';
+import { showErrorToast } from '../ui/toast';
+import { formatError } from './format-error';
+
+interface Permission {
+  /** Null until the system has answered. */
+  status: PermissionStatus | null;
+  requestPermission(): void;
+}
+
+/** Checks again whenever the app returns to the foreground. With `shouldAsk`, it asks if the system never has. */
+export function usePermission(
+  source: Pick<Camera, 'getPermission' | 'requestPermission'>,
+  { shouldAsk }: { shouldAsk: boolean },
+): Permission {
+  const [status, setStatus] = useState<PermissionStatus | null>(null);
+  const updateStatus = useCallback((result: Promise<PermissionStatus>) => {
+    result.then(setStatus, (error: unknown) => {
+      setStatus('denied');
+      showErrorToast(formatError(error));
+    });
+  }, []);
+
+  useEffect(() => {
+    updateStatus(
+      source
+        .getPermission()
+        .then((found) => (shouldAsk && found === 'undetermined' ? source.requestPermission() : found)),
+    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') updateStatus(source.getPermission());
+    });
+    return () => subscription.remove();
+  }, [source, shouldAsk, updateStatus]);
+
+  return { status, requestPermission: () => updateStatus(source.requestPermission()) };
+}
+
+export function isPermissionRefused(status: PermissionStatus | null): boolean {
+  return status === 'denied' || status === 'blocked';
+}

@@ -1,0 +1,33 @@
+import { listDraftableAnswers } from '@sop/client';
+
+import { formatCount } from '../../ui/text';
+import type { VoiceNotes } from './use-voice-notes';
+
+export interface PendingSpeech {
+  message: string;
+  actionLabel: string;
+  /** The key in `routes` of the screen that resolves it. */
+  route: 'interview' | 'recordings';
+}
+
+/** Returns what was said and is not in the draft yet, or null. */
+export function describePendingSpeech({ captures, offers, interview }: VoiceNotes): PendingSpeech | null {
+  const hasAnswers = interview?.answers.some((answer) => answer.text !== '' || answer.captures.length > 0);
+  if (hasAnswers && !interview?.isFinished)
+    return { message: 'Finish the interview to add its answers', actionLabel: 'Resume', route: 'interview' };
+
+  const describe = (message: string): PendingSpeech => ({
+    message,
+    actionLabel: 'View',
+    route: 'recordings',
+  });
+  const untranscribed = captures.filter(({ state, transcript }) => state !== 'done' && transcript === '');
+  if (untranscribed.length > 0) {
+    const status = untranscribed.every(({ state }) => state === 'failed')
+      ? 'Not transcribed'
+      : 'Awaiting transcription';
+    return describe(`${status}: ${formatCount(untranscribed.length, 'recording')}`);
+  }
+  if (listDraftableAnswers(interview).length > 0) return describe('Adding your answers to the draft');
+  return offers.length > 0 ? describe(`${formatCount(offers.length, 'transcript')} to add or ignore`) : null;
+}

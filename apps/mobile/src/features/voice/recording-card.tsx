@@ -1,0 +1,86 @@
+import { deliverTranscript, requestTranscription, type VoiceCapture } from '@sop/client';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useClient } from '../../data/client-provider';
+import { useAction } from '../../data/use-action';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { useDialogs } from '../../ui/dialogs/use-dialogs';
+import { Text } from '../../ui/text';
+import { describeCapture, getCaptureBadge } from './capture-status';
+import { formatDuration } from './live-parts';
+import { PlayButton } from './play-button';
+
+interface RecordingCardProps {
+  capture: VoiceCapture;
+  title: string;
+  /** False where the text is shown, and can be typed, beside the card. */
+  hasTranscript: boolean;
+}
+
+export function RecordingCard({ capture, title, hasTranscript }: RecordingCardProps): ReactNode {
+  const client = useClient();
+  const dialogs = useDialogs();
+  const { runAction } = useAction();
+  const badge = getCaptureBadge(capture);
+  const description = describeCapture(capture);
+  const transcript = capture.transcript.trim();
+  const canTranscribeAgain =
+    capture.audioFormat !== null && (capture.state === 'done' || capture.state === 'failed');
+  const canType = hasTranscript && transcript === '';
+
+  function promptForTranscript(): Promise<boolean> {
+    return dialogs.promptText({
+      title: 'Type what you said',
+      label: title,
+      submitLabel: 'Save',
+      requiredMessage: 'Type the text first.',
+      inputProps: { multiline: true },
+      onSubmit: (text) => deliverTranscript(client, capture.id, text),
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <PlayButton capture={capture} />
+        <View style={styles.titles}>
+          <Text variant="labelStrong">{title}</Text>
+          {badge && <Badge {...badge} />}
+        </View>
+        <Text variant="code" color="textMuted">
+          {formatDuration(capture.durationMs)}
+        </Text>
+      </View>
+      {hasTranscript && transcript !== '' && <Text color="textMuted">{`“${transcript}”`}</Text>}
+      {description && (
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+      )}
+      {(canTranscribeAgain || canType) && (
+        <View style={styles.actions}>
+          {canTranscribeAgain && (
+            <Button
+              variant="text"
+              label="Transcribe again"
+              onPress={() => runAction(() => requestTranscription(client, capture.id))}
+            />
+          )}
+          {canType && (
+            <Button variant="text" label="Type it instead" onPress={() => runAction(promptForTranscript)} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  titles: { flex: 1, gap: 4 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8, marginTop: -6, marginBottom: -12 },
+});

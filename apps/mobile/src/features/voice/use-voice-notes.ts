@@ -1,0 +1,30 @@
+import {
+  findInterview,
+  listTranscriptOffers,
+  listVoiceCaptures,
+  type Interview,
+  type TranscriptOffer,
+  type VoiceCapture,
+} from '@sop/client';
+
+import { useClientQuery } from '../../data/use-client-query';
+import { useDraftSession } from '../builder/draft/draft-session';
+
+export interface VoiceNotes {
+  captures: VoiceCapture[];
+  offers: TranscriptOffer[];
+  interview: Interview | null;
+}
+
+const NO_VOICE_NOTES: VoiceNotes = { captures: [], offers: [], interview: null };
+
+/** The open draft's recordings. The result keeps its identity across commits that change none of it. */
+export function useVoiceNotes(): VoiceNotes {
+  const { sopId } = useDraftSession().editor;
+  const { data } = useClientQuery<VoiceNotes>(['voiceNotes', sopId], async (client) => ({
+    captures: (await listVoiceCaptures(client, sopId)).filter(({ state }) => state !== 'recording'),
+    offers: await listTranscriptOffers(client, sopId),
+    interview: await findInterview(client, sopId),
+  }));
+  return data ?? NO_VOICE_NOTES;
+}
