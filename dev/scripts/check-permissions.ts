@@ -11,10 +11,17 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.CAMERA',
   'android.permission.INTERNET',
+  'android.permission.MODIFY_AUDIO_SETTINGS',
+  'android.permission.RECORD_AUDIO',
   'android.permission.VIBRATE',
 ];
 
-const EXPECTED_IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription'];
+const EXPECTED_IOS_PERMISSIONS = [
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSSpeechRecognitionUsageDescription',
+];
 
 const IOS_PERMISSION_KEY_PATTERN = /UsageDescription$|^UIBackgroundModes$|^UIFileSharingEnabled$/;
 

@@ -1,16 +1,7 @@
-import {
-  Camera as ExpoCamera,
-  CameraView,
-  type CameraMountError,
-  type PermissionResponse,
-} from 'expo-camera';
+import { Camera as ExpoCamera, CameraView, type CameraMountError } from 'expo-camera';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import type { Camera, CameraViewProps, PermissionStatus, QrScannerProps } from '../services';
-
-function getPermissionStatus(response: PermissionResponse): PermissionStatus {
-  if (response.granted) return 'granted';
-  return response.canAskAgain ? response.status : 'blocked';
-}
+import type { Camera, CameraViewProps, QrScannerProps } from '../services';
+import { getPermissionStatus } from './permission-status';
 
 function createMountError({ message }: CameraMountError): Error {
   return new Error(`Camera failed to start: ${message}`);

@@ -6,6 +6,8 @@ jest.mock('@op-engineering/op-sqlite', () => ({
   },
 }));
 jest.mock('react-native-keychain', () => ({}));
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo-speech-recognition', () => ({}));
 
 afterEach(() => delete process.env.EXPO_PUBLIC_SERVER_URL);
 

@@ -14,6 +14,9 @@ import { computeSha256 } from './sha256';
 import { sharing } from './sharing';
 import { openSqlConnection } from './sql-connection';
 import { deleteExpiredTemporaryFiles } from './temporary-files';
+import { microphone } from './voice/microphone';
+import { speaker } from './voice/speaker';
+import { speechRecognizer } from './voice/speech-recognizer';
 
 export { keepSplashScreenVisible } from './device';
 
@@ -35,6 +38,9 @@ export async function createNativeServices(): Promise<Services> {
     sharing,
     network,
     device,
+    microphone,
+    speechRecognizer,
+    speaker,
     // Expo inlines the value when it bundles the app.
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
   };
