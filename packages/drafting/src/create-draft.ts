@@ -1,6 +1,5 @@
 import type { Answers, GeneratedContent } from '@sop/domain';
 
-import { listEquipmentTags } from './facts/recognize-facts';
 import { parseEnergySources } from './fields/energy-sources';
 import { createTitle, renderEquipment, renderParagraph } from './fields/header';
 import { isNoPpeAnswer, parsePpe } from './fields/ppe';
@@ -21,7 +20,7 @@ export function createDraftFromAnswers(answers: Answers): GeneratedContent {
   const ppeTokens = cleanSpeech(answers.ppe);
   const ppe = parsePpe(ppeTokens);
   const energy = parseEnergySources(readAnswer(answers.energySources));
-  const isolationTags = energy.sources.flatMap((source) => listEquipmentTags(source.isolationPoint));
+  const isolationPoints = energy.sources.map((source) => source.isolationPoint);
   return {
     title: createTitle(purposeTokens, equipment),
     purpose: renderParagraph(purposeTokens),
@@ -31,7 +30,7 @@ export function createDraftFromAnswers(answers: Answers): GeneratedContent {
     isPpeNotRequired: isNoPpeAnswer(ppeTokens),
     safetyNotes: [...listHazardNotes(readAnswer(answers.hazards)), ...ppe.notes, ...energy.notes],
     energySources: energy.sources,
-    steps: createSteps(answers, isolationTags),
+    steps: createSteps(answers, isolationPoints),
   };
 }
 

@@ -1,9 +1,10 @@
 import { ANSWER_KEYS, type Answers, type GeneratedContent } from '@sop/domain';
 
 import { isNoPpeAnswer } from '../fields/ppe';
-import { cleanSpeech, isEmptyAnswer } from '../speech/clean-speech';
+import { cleanSpeech, isEmptyAnswer, recognizeSpeech } from '../speech/clean-speech';
+import { applyCorrections } from '../speech/corrections';
 import { isFact, type Token } from '../text/tokens';
-import { findNegationDifferences } from './negation-differences';
+import { findNegationDifferences, findProhibitedPpe } from './negation-differences';
 import { isBareOne } from './recognize-facts';
 
 const STEP_ANSWER_KEYS = ['steps', 'verification', 'restoration'] as const;
@@ -74,7 +75,7 @@ function readAnswers(answers: Answers, keys: readonly (keyof Answers)[]): Token[
 }
 
 function readTexts(texts: (string | undefined)[]): Token[][] {
-  return texts.map(cleanSpeech).filter((tokens) => {
+  return texts.map(recognizeSpeech).filter((tokens) => {
     const afterLabel = tokens.slice(tokens.findIndex((token) => token.key === ':') + 1);
     const saysNone = isEmptyAnswer(afterLabel) || isNoPpeAnswer(afterLabel);
     return !saysNone || tokens.some(isFact);
@@ -95,7 +96,7 @@ export function findFactDifferences(answers: Answers, content: GeneratedContent)
     answers,
     ANSWER_KEYS.filter((key) => !STEP_ANSWER_KEYS.some((stepKey) => stepKey === key)),
   );
-  const steps = readTexts(content.steps.flatMap((step) => [step.sectionTitle, step.text]));
+  const steps = readTexts([content.steps.flatMap((step) => [step.sectionTitle ?? '', step.text]).join('\n')]);
   const notes = readTexts((content.safetyNotes ?? []).map((note) => note.text));
   const fields = readTexts([
     content.purpose,
@@ -112,17 +113,24 @@ export function findFactDifferences(answers: Answers, content: GeneratedContent)
   const title = cleanSpeech(content.title);
   const contentFacts = listFacts([title, ...fields, ...notes, ...steps]);
   const stepFacts = listFacts(steps);
-  const claimsNoPpe = content.isPpeNotRequired === true && !isNoPpeAnswer(cleanSpeech(answers.ppe));
+  // A draft may repeat a correction verbatim, which adds neither the withdrawn value nor the "no".
+  const correctedTexts = [...fields, ...notes, ...steps].map(applyCorrections);
+  const ppeAnswer = cleanSpeech(answers.ppe);
+  const claimsNoPpe = content.isPpeNotRequired === true && !isNoPpeAnswer(ppeAnswer);
 
   const differences = [
     // A tag in the table of energy sources does not make up for its absence from the step.
     ...describeFacts('dropped', listMissingFacts(listFacts(stepAnswers), listFacts([...steps, ...notes]))),
     ...describeFacts('dropped', listMissingFacts(listFacts(otherAnswers), contentFacts)),
-    ...describeFacts('added', listMissingFacts(contentFacts, listFacts([...stepAnswers, ...otherAnswers]))),
+    ...describeFacts(
+      'added',
+      listMissingFacts(listFacts([title, ...correctedTexts]), listFacts([...stepAnswers, ...otherAnswers])),
+    ),
     ...stepAnswers
       .filter((tokens) => !mayBeReordered(tokens))
       .flatMap((tokens) => describeFacts('moved', listMisplacedFacts(listFacts([tokens]), stepFacts))),
-    ...findNegationDifferences([...otherAnswers, ...stepAnswers], [...fields, ...notes, ...steps], title),
+    ...findNegationDifferences([...otherAnswers, ...stepAnswers], correctedTexts, title),
+    ...findProhibitedPpe(ppeAnswer, readTexts(content.ppe)),
     ...(claimsNoPpe ? ['added negation "no PPE required"'] : []),
   ];
   return [...new Set(differences)];

@@ -19,6 +19,7 @@ interface NegationIndex {
 }
 
 const NEGATIVE_PHRASES = createPhraseSet('avoid, prohibited, forbidden, absence of, free of, refrain from');
+const INTERJECTIONS = createPhraseSet('no sorry, no wait, no actually, no i mean');
 /** A rewording adds or removes these freely: "no gloves" and "do not wear gloves". */
 const LIGHT_WORDS = createWordSet(`
   wear wearing worn use using used allowed permitted want ever even make sure ensure one still yet really try attempt`);
@@ -45,6 +46,7 @@ function isScopeWord(token: Token | undefined): token is Token {
 }
 
 function isNegationAt(tokens: Token[], index: number): boolean {
+  if (hasPhraseAt(tokens, index, INTERJECTIONS)) return false;
   const isReminder = [0, 1].some((offset) => matchPhrase(tokens, index - offset, REMINDERS) > offset);
   return !isReminder && (isNegation(getKey(tokens, index)) || hasPhraseAt(tokens, index, NEGATIVE_PHRASES));
 }
@@ -111,6 +113,10 @@ function indexNegations(texts: Token[][]): NegationIndex {
   return result;
 }
 
+function isAffirmedMoreOften(phrase: string, source: NegationIndex, target: NegationIndex): boolean {
+  return (target.affirmedCounts.get(phrase) ?? 0) > (source.affirmedCounts.get(phrase) ?? 0);
+}
+
 /** Returns the negations of `source` that `target` turns into an affirmation, and those that it lacks. */
 function listMissingNegations(
   source: NegationIndex,
@@ -135,10 +141,10 @@ function listMissingNegations(
       second === undefined
         ? targetStems.has(head) || targetHeads.has(head)
         : targetPairs.has(`${head} ${second}`) || targetPairs.has(head) || targetPairs.has(second);
-    if ((target.affirmedCounts.get(phrase) ?? 0) > (source.affirmedCounts.get(phrase) ?? 0))
-      affirmed.push(negation);
+    if (isAffirmedMoreOften(phrase, source, target)) affirmed.push(negation);
     else if (isMatched) continue;
     else if ((spareLimitCounts.get(direction) ?? 0) > 0) addCount(spareLimitCounts, direction, -1);
+    else if (isAffirmedMoreOften(head, source, target)) affirmed.push(negation);
     else unmatched.push(negation);
   }
   return { affirmed, unmatched };
@@ -170,4 +176,13 @@ export function findNegationDifferences(
       ({ text }) => `added negation "${text}"`,
     ),
   ];
+}
+
+/** Describes each negation of the PPE answer whose item the PPE list requires. */
+export function findProhibitedPpe(ppeAnswer: Token[], items: Token[][]): string[] {
+  const answer = indexNegations([ppeAnswer]);
+  const requiredStems = indexNegations(items).affirmedCounts;
+  return answer.negations
+    .filter(({ scope: [head = ''] }) => requiredStems.has(head) && !answer.affirmedCounts.has(head))
+    .map(({ text }) => `dropped negation "${text}"`);
 }

@@ -1,7 +1,7 @@
 import { createPhraseSet, createWordSet, getKey, joinKeys, matchPhrase } from '../text/phrases';
 import { joinTokens } from '../text/render';
 import type { Token } from '../text/tokens';
-import { COPULAS, EQUIPMENT_NOUNS, isContentWord, PREPOSITIONS } from '../text/vocabulary';
+import { COPULAS, DETERMINERS, EQUIPMENT_NOUNS, isContentWord, PREPOSITIONS } from '../text/vocabulary';
 import { isCardinalWord } from './number-words';
 import { findNumberEnd, isDigits, parseNumber, type ParsedNumber } from './numbers';
 import { matchUnitName, matchUnitSymbol, type Unit, type UnitMatch } from './units';
@@ -46,14 +46,21 @@ const POINT_MODIFIERS = createWordSet(`
 const AMBIGUOUS_UNIT_NAMES = createWordSet('foot meter metre');
 /** "6 in in the pipe" would read as a typing error. */
 const WORDS_AFTER_SPELLED_INCH = createWordSet('in into inside of');
+const WORDS_BEFORE_READING = createWordSet('at to about around above below over under is reads');
+const WORDS_AFTER_FRACTION = createWordSet('full way open closed of speed');
 const ORDINALS = createWordSet('first fifth sixth seventh ninth');
 
-function isImpliedHundredsCertain(value: number, { words, unit, unitName, next }: Context): boolean {
+function isImpliedHundredsCertain(
+  value: number,
+  { previous, words, unit, unitName, next }: Context,
+): boolean {
   if (words.includes('oh')) return unit?.dimension !== 'length';
   if (!unit || !IMPLIED_HUNDREDS_DIMENSIONS.has(unit.dimension)) return false;
   if (unit.dimension === 'voltage' && STANDARD_VOLTAGES.has(value)) return true;
   // A singular unit before a noun describes counted items: "two twenty amp fuses".
-  return /[a-z]{3}s\b/.test(unitName) || !isContentWord(next);
+  const isPlural = /[a-z]{3}s\b/.test(unitName);
+  const isReading = WORDS_BEFORE_READING.has(previous) && (unit.symbol === 'psi' || unit.symbol === 'rpm');
+  return isPlural || isReading || !isContentWord(next);
 }
 
 /** False when the words have a second plausible reading. */
@@ -97,22 +104,27 @@ function matchUnit(tokens: Token[], index: number, { form }: ParsedNumber): Unit
   const token = tokens[index];
   const next = getKey(tokens, index + 1);
   const startsTag =
-    token?.separator === ' ' && /^[A-Zv]$/.test(token.text) && (isDigits(next) || isCardinalWord(next));
+    token?.separator === ' ' && token.text === 'v' && (isDigits(next) || isCardinalWord(next));
   const isOpeningQuote = token?.kind === 'punctuation' && token.separator !== '';
-  const symbol = startsTag || isOpeningQuote ? null : matchUnitSymbol(token);
+  const isPreposition =
+    token?.key === 'in' && DETERMINERS.has(next) && !isPart && !/[.]/.test(getKey(tokens, index - 1));
+  const symbol = startsTag || isOpeningQuote || isPreposition ? null : matchUnitSymbol(token);
   if (name && (!symbol || name.length > 1)) return { unit: name.unit, length: linkLength + name.length };
   return symbol;
 }
 
-function formatUnit(unitTokens: Token[], { unit, unitName, next }: Context): string {
+function formatUnit(unitTokens: Token[], { unit, unitName, next }: Context, isVerbatim: boolean): string {
   const [first] = unitTokens;
   if (!unit || !first) return '';
+  const nextKey = next?.key ?? '';
+  const isSpelledByLetter = unitTokens.every((token) => token.key.length === 1);
   const isKept =
     unit.isSpelledOut ||
+    (isVerbatim && !isSpelledByLetter) ||
     first.separator === '' ||
     unitName.length === 1 ||
     AMBIGUOUS_UNIT_NAMES.has(unitName) ||
-    (unit.symbol === 'in' && WORDS_AFTER_SPELLED_INCH.has(next?.key ?? ''));
+    (unit.symbol === 'in' && (WORDS_AFTER_SPELLED_INCH.has(nextKey) || DETERMINERS.has(nextKey)));
   if (isKept) return first.separator + joinTokens(unitTokens);
   return unit.symbol === '%' ? '%' : ` ${unit.symbol}`;
 }
@@ -139,7 +151,10 @@ export function matchQuantity(tokens: Token[], index: number): FactMatch | null 
 
   const parsed = parseNumber(words);
   const unitMatch = isStepNumber ? null : matchUnit(tokens, numberEnd, parsed);
-  if (parsed.form === 'fraction' && words.length === 1 && !unitMatch) return null;
+  // Alone, "half" is also a noun: "the coupling half".
+  const isAmount =
+    unitMatch !== null || previous === 'a' || WORDS_AFTER_FRACTION.has(getKey(tokens, numberEnd));
+  if (parsed.form === 'fraction' && words.length === 1 && !isAmount) return null;
 
   const end = numberEnd + (unitMatch?.length ?? 0);
   const unitTokens = tokens.slice(numberEnd, end);
@@ -162,10 +177,7 @@ export function matchQuantity(tokens: Token[], index: number): FactMatch | null 
       number: { ...parsed, value },
       spokenNumber,
       unit,
-      unitText: formatUnit(
-        unitTokens,
-        isVerbatim && unit ? { ...context, unit: { ...unit, isSpelledOut: true } } : context,
-      ),
+      unitText: formatUnit(unitTokens, context, isVerbatim),
       isUnitUncertain: ['in', '"', '”'].includes(context.unitName),
     },
   );

@@ -61,8 +61,9 @@ function readPrefix(tokens: Token[], index: number): { prefix: string; end: numb
   const previous = getKey(tokens, index - 1);
   const isEnglishWord =
     /^[ai]/.test(prefix) && !PREFIXES_WITH_VOWEL.has(prefix) && !EQUIPMENT_NOUNS.has(previous);
-  const isMultiplication = prefix === 'x' && (isDigits(previous) || isCardinalWord(previous));
-  return isEnglishWord || isMultiplication ? null : { prefix, end: index + prefix.length };
+  // "2 x 4" is a size, and "5 w 30" an oil.
+  const isInfix = (prefix === 'x' || prefix === 'w') && (isDigits(previous) || isCardinalWord(previous));
+  return isEnglishWord || isInfix ? null : { prefix, end: index + prefix.length };
 }
 
 /** "Four one" is not read as 41, because of "open v four one turn at a time". */

@@ -135,7 +135,11 @@ export function matchUnitName(tokens: Token[], index: number): UnitMatch | null 
   return unit ? { unit, length } : null;
 }
 
+export function findUnit(symbol: string): Unit | null {
+  return UNITS_BY_SYMBOL.get(symbol) ?? null;
+}
+
 export function matchUnitSymbol(token: Token | undefined): UnitMatch | null {
-  const unit = UNITS_BY_SYMBOL.get(CASE_SENSITIVE_SYMBOLS.get(token?.text ?? '') ?? '');
-  return unit ? { unit, length: 1 } : null;
+  const unit = findUnit(CASE_SENSITIVE_SYMBOLS.get(token?.text ?? '') ?? '');
+  return unit && { unit, length: 1 };
 }

@@ -2,7 +2,7 @@ import type { EnergyType, GeneratedContent } from '@sop/domain';
 
 import { findRangeEnd } from '../facts/ranges';
 import { removeDiscourseWords, startsCondition } from '../steps/lead-ins';
-import { startsAction } from '../steps/verbs';
+import { startsAction, startsStatement } from '../steps/verbs';
 import { createPhraseSet, createWordSet, getKey, hasPhraseAt, skipPhrases } from '../text/phrases';
 import { joinTokens, renderLabel, renderSentence, trimPunctuation } from '../text/render';
 import { isFact, isPause, splitSentences, type Token } from '../text/tokens';
@@ -30,13 +30,14 @@ const MAGNITUDE_DIMENSIONS = createWordSet('voltage current pressure temperature
 const DEVICE_NOUNS = createWordSet(
   'valve valves disconnect breaker switch panel isolator plug cord mcc cock shutoff bucket fuse fuses',
 );
+const MAX_STATEMENT_LENGTH = 10;
 const LOCATION_WORDS = createWordSet('at from on by through via with');
 const LIST_WORDS = createPhraseSet(`
-  and, also, plus, then, there's, there is, there are, you've got, we've got, you have, we have, you got, we got, it's got, it has, it's, the`);
+  and, also, plus, then, there's, there is, there are, you've got, we've got, you have, we have, you got, we got, it's got, it has, it's`);
 /** Words that the source's type already expresses. */
 const REDUNDANT_WORDS = createWordSet(`
-  electrical electric electricity power pneumatic air compressed hydraulic hydraulics steam water gas gravity energy pressure
-  supply is it's that's which at of the a an about comes coming in fed feed isolated isolate it you ,`);
+  just main one electrical electric electricity power pneumatic air compressed hydraulic hydraulics steam water gas gravity energy pressure
+  supply is it's that's which at from on by through via with of the a an comes coming in fed feed isolated isolate it you ,`);
 
 function getType(token: Token | undefined): EnergyType | undefined {
   return token?.quantity?.unit?.dimension === 'voltage' ? 'electrical' : TYPES_BY_WORD.get(token?.key ?? '');
@@ -53,7 +54,8 @@ function isDevice(token: Token): boolean {
 /** Returns the energy that the phrase at `index` starts with: "other" for a bare magnitude, null for none. */
 function findOpeningType(tokens: Token[], index: number): EnergyType | null {
   let type: EnergyType | null = null;
-  for (let next = index; next < index + 4; next += 1) {
+  const start = getKey(tokens, index) === 'the' ? index + 1 : index;
+  for (let next = start; next < start + 4; next += 1) {
     const token = tokens[next];
     if (token?.key !== 'of' && token?.key !== 'no' && !isContentWord(token) && token?.kind !== 'quantity')
       break;
@@ -63,6 +65,16 @@ function findOpeningType(tokens: Token[], index: number): EnergyType | null {
     type = (type === 'other' ? null : type) ?? getType(token) ?? (isMagnitude(token) ? 'other' : type);
   }
   return type;
+}
+
+/** Returns the energy of a statement such as "the ram can fall by gravity" at `index`. */
+function findStatementType(tokens: Token[], index: number): EnergyType | null {
+  if (!startsStatement(tokens, index) || !DETERMINERS.has(getKey(tokens, index))) return null;
+  const words = tokens.slice(index, index + MAX_STATEMENT_LENGTH);
+  const typeIndex = words.findIndex(
+    (token) => getType(token) !== undefined || isDevice(token) || token.key === 'and',
+  );
+  return getType(words[typeIndex]) ?? null;
 }
 
 function splitSources(tokens: Token[]): Token[][] {
@@ -77,12 +89,14 @@ function splitSources(tokens: Token[]): Token[][] {
       const isListed =
         index === 0 ||
         token.key === ',' ||
-        (hasPhraseAt(sentence, index, LIST_WORDS) && token.key !== 'the' && token.key !== "it's");
+        (hasPhraseAt(sentence, index, LIST_WORDS) && token.key !== "it's");
       const followsDevice =
         index > 0 && (sentence[index - 1]?.kind === 'tag' || DEVICE_NOUNS.has(getKey(sentence, index - 1)));
+      const openingIndex =
+        index + skipPhrases(sentence.slice(index, index + MAX_STATEMENT_LENGTH), 0, LIST_WORDS);
       const nextType =
         isListed || followsDevice
-          ? findOpeningType(sentence, skipPhrases(sentence.slice(index, index + 8), 0, LIST_WORDS) + index)
+          ? (findOpeningType(sentence, openingIndex) ?? findStatementType(sentence, openingIndex))
           : null;
       const isOtherEnergy = type !== undefined && nextType !== type && nextType !== 'other';
       const isInRange = findRangeEnd(sentence, index - 1) >= 0;
@@ -146,6 +160,22 @@ function readMagnitude(tokens: Token[]): string {
   return joinTokens(tokens.slice(start, end));
 }
 
+function isRedundant(token: Token): boolean {
+  return REDUNDANT_WORDS.has(token.key);
+}
+
+/** Returns "90 psi" for "compressed air at 90 psi from the", and null when `head` says more than a magnitude. */
+function describeMagnitude(head: Token[]): string | null {
+  const start = head.findIndex((token) => !isRedundant(token));
+  const words = start < 0 ? [] : head.slice(start, head.findLastIndex((token) => !isRedundant(token)) + 1);
+  const hasLocation = words.some(
+    (token, index) => token.key === 'the' && LOCATION_WORDS.has(getKey(words, index - 1)),
+  );
+  if (words.length > 0 && (hasLocation || !words.some(isFact))) return null;
+  return renderLabel(words);
+}
+
+/** Whatever the table's columns cannot express puts the whole sentence into `method`. */
 function createSource(tokens: Token[]): EnergySource {
   const type = tokens.map(getType).find(Boolean) ?? 'other';
   const verbatimSource = {
@@ -155,36 +185,29 @@ function createSource(tokens: Token[]): EnergySource {
     method: renderSentence(tokens),
     verification: '',
   };
-  const point = findIsolationPoint(tokens);
-  const headEnd = point?.start ?? tokens.length;
-  const head = tokens.slice(0, headEnd);
+  const point = findIsolationPoint(tokens) ?? { start: tokens.length, end: tokens.length };
   // In "not at DS-12" and "DS-12 if it runs on line 2", the device alone would mislead.
-  if (
-    tokens.some((token, index) => token.isUnresolvedCorrection || startsCondition(tokens, index)) ||
-    head.some((token) => isNegation(token.key))
-  )
-    return verbatimSource;
-
-  const isolationPoint = point ? renderLabel(tokens.slice(point.start, point.end)) : '';
-  const tail = point ? trimPunctuation(tokens.slice(point.end)) : [];
-  const description = head.slice(
-    0,
-    head.findLastIndex((token) => !REDUNDANT_WORDS.has(token.key) && !LOCATION_WORDS.has(token.key)) + 1,
+  const isQualified = tokens.some(
+    (token, index) =>
+      token.isUnresolvedCorrection ||
+      startsCondition(tokens, index) ||
+      (index < point.start && isNegation(token.key)),
   );
-  const magnitude = readMagnitude(tokens);
-  const methodStart = skipPhrases(tail, 0, LIST_WORDS);
-  const isPlainTail = tail.length === 0 || startsAction(tail, methodStart);
-  if (!isPlainTail || head.some((_, index) => startsAction(head, index) && getKey(head, index) !== 'isolate'))
-    return { ...verbatimSource, magnitude, isolationPoint };
+  if (isQualified) return verbatimSource;
 
-  const method = renderSentence(tail.slice(methodStart));
-  const details = description.filter((token) => !REDUNDANT_WORDS.has(token.key));
-  const isOnlyMagnitude =
-    joinTokens(details) === readMagnitude(description) && !description.some((token) => token.key === 'about');
-  if (isOnlyMagnitude) return { ...verbatimSource, magnitude: joinTokens(details), isolationPoint, method };
-  if (description.some(isFact))
-    return { ...verbatimSource, magnitude: renderLabel(description), isolationPoint, method };
-  return { ...verbatimSource, isolationPoint };
+  const isolationPoint = renderLabel(tokens.slice(point.start, point.end));
+  const actionIndex = tokens.findIndex(
+    (token, index) => token.key !== 'isolate' && startsAction(tokens, index),
+  );
+  const methodStart = actionIndex < 0 ? tokens.length : actionIndex;
+  const magnitude = describeMagnitude(tokens.slice(0, Math.min(point.start, methodStart)));
+  const hasOtherWords = tokens
+    .slice(point.end, methodStart)
+    .some((token) => !isPause(token) && token.key !== 'and');
+  if (magnitude === null || hasOtherWords || isolationPoint + magnitude === '')
+    return { ...verbatimSource, magnitude: readMagnitude(tokens), isolationPoint };
+  const method = renderSentence(tokens.slice(methodStart));
+  return { ...verbatimSource, magnitude: magnitude || readMagnitude(tokens), isolationPoint, method };
 }
 
 /** Returns a row for each source. "No hydraulics", and whatever names no source, becomes a safety note. */

@@ -1,10 +1,10 @@
 import { MAX_NAME_LENGTH } from '@sop/domain';
 
 import { isEmptyAnswer } from '../speech/clean-speech';
+import { startsProhibition } from '../steps/clause-state';
 import { removeDiscourseWords, startsCondition } from '../steps/lead-ins';
 import { isActionVerb } from '../steps/verbs';
 import {
-  containsPhrase,
   createPhraseSet,
   createWordSet,
   getKey,
@@ -15,7 +15,7 @@ import {
 } from '../text/phrases';
 import { renderLabel, renderSentence, trimPunctuation } from '../text/render';
 import { isFact, isPause, splitSentences, type Token } from '../text/tokens';
-import { isAuxiliary, isContentWord, isNegation, REMINDERS, SUBJECT_PRONOUNS } from '../text/vocabulary';
+import { isAuxiliary, isContentWord, isNegation, REMINDERS } from '../text/vocabulary';
 import { createSafetyNote, type SafetyNote } from './safety-notes';
 
 export interface PpeResult {
@@ -30,12 +30,12 @@ const ITEM_NOUNS = createWordSet(`
   coveralls overalls suit coat smock gown jacket shirt pants sleeves clothing clothes hairnet net nets pads covers
   protectors leathers monitor detector cartridges cartridge gear ppe hi-vis`);
 const REQUIREMENT_WORDS = createPhraseSet(`
-  you, we, i, you'll, we'll, you're, will, are, gonna, going to, need, needs, want, to, have to, gotta, must, should, wear,
+  you, we, i, do, you'll, we'll, you're, will, are, gonna, going to, need, needs, want, to, have to, gotta, must, should, wear,
   wearing, use, put on, get, grab, bring, be, make sure, always, also, and, plus, just, then, but, oh, of course, definitely,
   obviously, a, an, the, your, some, a pair of, pair of, don't forget, dont forget, do not forget, never forget, remember,
   as well as, the usual, got, you've, have`);
 const REQUIREMENT_OPENINGS = createPhraseSet(`
-  wear, always wear, use, put on, you need, you'll need, you also need, you want, you'll want, you're gonna, you have to,
+  wear, always wear, use, put on, you need, you do need, you'll need, you also need, you want, you'll want, you're gonna, you have to,
   you must wear, we wear, make sure you wear, don't forget, dont forget, do not forget`);
 const REQUIREMENT_ENDINGS = createPhraseSet(`
   are required, is required, required, are needed, is needed, needed, are mandatory, is mandatory, are a must, is a must,
@@ -45,7 +45,20 @@ const REMOVALS = createPhraseSet(`
   tie back, tuck, leave, forget`);
 const NOT_REQUIRED_PATTERN =
   /^(?:(?:there is|there's) )?(?:(?:no (?:ppe|protective equipment)|none|nothing)(?: (?:is )?(?:required|needed|necessary))?|ppe (?:is not|isn't|not) (?:required|needed|necessary)|(?:you|we) (?:don't|do not) need any(?:thing| ppe)?)(?: (?:for this(?: one| job| task)?|here|at all))?$/;
-const MAX_UNKNOWN_ITEM_LENGTH = 4;
+const CONNECTORS = createPhraseSet('and, but, plus, also, just, so, oh');
+const OTHER_PHRASE_OPENINGS = createPhraseSet(`a, an, your, also, never, don't wear, don't use, do not`);
+/** After an item noun, these continue its name: "shoe covers", "gloves rated for". */
+const COMPOUND_ENDINGS = createWordSet(
+  'rated required needed cartridge cartridges covers protectors ppe gear made only',
+);
+const QUALIFIER_OPENINGS = createWordSet(
+  'with rated for on in at near around over under above during made or (',
+);
+const PLACE_AND_TIME_WORDS = createWordSet('near around at on when while because');
+const RARELY_PROHIBITED_ITEMS = createWordSet(
+  'glasses goggles hat boots toes plugs earplugs muffs protection shield',
+);
+const MAX_MODIFIER_COUNT = 3;
 
 /** True when the whole answer says that no PPE is needed. "No special PPE" does not. */
 export function isNoPpeAnswer(tokens: Token[]): boolean {
@@ -60,30 +73,28 @@ function hasNegativeWord(tokens: Token[]): boolean {
   });
 }
 
-function isPhraseStart(sentence: Token[], index: number): boolean {
+function startsItemName(sentence: Token[], index: number): boolean {
   const token = sentence[index];
-  const previous = getKey(sentence, index - 1);
-  if (token?.isUnresolvedCorrection || previous === 'and' || previous === ',') return false;
-  if (/^(,|and|plus|but)$/.test(token?.key ?? '')) return true;
-  if (!ITEM_NOUNS.has(previous))
-    return (
-      token?.key === 'no' &&
-      isContentWord(sentence[index - 1]) &&
-      !sentence[index - 1]?.isUnresolvedCorrection
-    );
-  // "Gloves not required" and "hard hat liner" continue the item.
-  const startsItem =
-    (isContentWord(token) || isFact(token)) &&
-    [0, 1, 2, 3].some((offset) => ITEM_NOUNS.has(getKey(sentence, index + offset)));
-  const isCompound =
-    /^(rated|required|needed|cartridges?|covers|protectors|ppe|gear|made|only|sleeves)$/.test(
-      token?.key ?? '',
-    );
+  const hasItemNoun = sentence
+    .slice(index, index + MAX_MODIFIER_COUNT + 1)
+    .some(({ key }) => ITEM_NOUNS.has(key));
+  return (isContentWord(token) || isFact(token)) && hasItemNoun && !COMPOUND_ENDINGS.has(token?.key ?? '');
+}
+
+function isPhraseStart(sentence: Token[], index: number): boolean {
+  const key = getKey(sentence, index);
+  const previous = sentence[index - 1];
+  if (sentence[index]?.isUnresolvedCorrection || previous?.key === 'and' || previous?.key === ',')
+    return false;
+  if ([',', 'and', 'plus', 'but'].includes(key)) return true;
+  // In "gloves no", the negation belongs to the item.
+  if (isPause(sentence[index + 1]) && isNegation(key)) return false;
+  if (key === 'no' || key === 'just') return isContentWord(previous) && !previous?.isUnresolvedCorrection;
+  if (!ITEM_NOUNS.has(previous?.key ?? '')) return false;
   return (
-    (startsItem && !isCompound) ||
-    /^(no|never|a|an|your|also)$/.test(token?.key ?? '') ||
+    startsItemName(sentence, index) ||
     hasPhraseAt(sentence, index, REQUIREMENT_OPENINGS) ||
-    (/^(don't|do)$/.test(token?.key ?? '') && /^(wear|use|not)$/.test(getKey(sentence, index + 1)))
+    hasPhraseAt(sentence, index, OTHER_PHRASE_OPENINGS)
   );
 }
 
@@ -96,7 +107,27 @@ function splitPhrases(sentence: Token[]): Token[][] {
   return phrases;
 }
 
-/** Returns the name of the item that `phrase` requires, or null when the phrase says anything else. */
+function isNameWord(token: Token): boolean {
+  return isContentWord(token) || isFact(token);
+}
+
+/** True for a noun phrase, and false for "gloves get caught" and "stay away from gloves". */
+function isItemName(words: Token[]): boolean {
+  const qualifierIndex = words.findIndex(
+    (token, index) => (index > 0 && QUALIFIER_OPENINGS.has(token.key)) || startsCondition(words, index),
+  );
+  const head = qualifierIndex < 0 ? words : words.slice(0, qualifierIndex);
+  const qualifier = words.slice(head.length);
+  const isStatement = !startsCondition(qualifier, 0) && qualifier.some((token) => isAuxiliary(token.key));
+  if (head.length === 0 || isStatement || !head.every(isNameWord)) return false;
+
+  const nounIndex = head.findLastIndex((token) => ITEM_NOUNS.has(token.key));
+  if (nounIndex >= 0)
+    return head.slice(nounIndex + 1).every((token) => isFact(token) || token.key === 'class');
+  return head.length <= MAX_MODIFIER_COUNT + 1 && !head.some((token) => isActionVerb(token.key));
+}
+
+/** Returns the item that `phrase` requires, '' for a phrase without content, and null for any other phrase. */
 function readItem(phrase: Token[]): string | null {
   if (hasNegativeWord(phrase) || phrase.some((token) => token.isUnresolvedCorrection)) return null;
   const words = trimPunctuation(phrase.slice(skipPhrases(phrase, 0, REQUIREMENT_WORDS)));
@@ -104,45 +135,29 @@ function readItem(phrase: Token[]): string | null {
     (_, index) => index + matchPhrase(words, index, REQUIREMENT_ENDINGS) === words.length,
   );
   const name = endingIndex < 0 ? words : words.slice(0, endingIndex);
-  const conditionIndex = name.findIndex((_, index) => startsCondition(name, index));
-  const head = conditionIndex < 0 ? name : name.slice(0, conditionIndex);
-  const isStatement = head.some(
-    (token) =>
-      isAuxiliary(token.key) || SUBJECT_PRONOUNS.has(token.key) || /^(it|that|there)'s$/.test(token.key),
-  );
-  const isKnownItem = head.some((token) => ITEM_NOUNS.has(token.key));
-  const isShortName =
-    head.length <= MAX_UNKNOWN_ITEM_LENGTH &&
-    head.every((token) => isContentWord(token) || isFact(token)) &&
-    !isActionVerb(getKey(head, 0));
   const label = renderLabel(name);
-  if (name.length === 0) return '';
-  return head.length > 0 && !isStatement && (isKnownItem || isShortName) && label.length <= MAX_NAME_LENGTH
-    ? label
-    : null;
+  return label === '' || (isItemName(name) && label.length <= MAX_NAME_LENGTH) ? label : null;
 }
 
-/** True when the note that ends with `previous` may also cover `phrase`: "no rings, watches and gloves". */
+/** True when `note` may also cover `phrase`: "no rings, watches and gloves". */
 function continuesNote(note: Token[][], phrase: Token[]): boolean {
   const [opening = []] = note;
-  const previous = trimPunctuation(note.at(-1) ?? []);
+  const openingStart = skipPhrases(opening, 0, CONNECTORS);
   const start = skipPhrases(phrase, 0, CONNECTORS);
-  if (startsCondition(opening, skipPhrases(opening, 0, CONNECTORS))) return true;
-  if (hasPhraseAt(phrase, start, REQUIREMENT_OPENINGS) && getKey(phrase, 0) !== 'or')
+  if (startsCondition(opening, openingStart)) return true;
+  // "Don't reach in and wear gloves" may be one prohibition.
+  if (hasPhraseAt(phrase, start, REQUIREMENT_OPENINGS))
     return (
       getKey(phrase, 0) === 'and' &&
-      /^(wear|use|put)$/.test(getKey(phrase, 1)) &&
-      isActionVerb(getKey(opening, 1))
+      isActionVerb(getKey(phrase, 1)) &&
+      startsProhibition(opening, openingStart)
     );
-  if (getKey(phrase, start - 1) === 'just') return containsPhrase(opening, PPE_WORD);
-  if (readItem(phrase) === null) return !/^(no|never|don't|do)$/.test(getKey(phrase, start));
-  // The scope of "no gloves near the spindle" has ended.
-  const hasPlace = previous.some((token) => /^(near|around|at|on|when|while|because)$/.test(token.key));
-  return !hasPlace || previous.some((token) => token.isUnresolvedCorrection);
+  if (getKey(phrase, start - 1) === 'just') return opening.some((token) => token.key === 'ppe');
+  if (readItem(phrase) === null) return getKey(phrase, start) !== 'no' && !startsProhibition(phrase, start);
+  // "No gloves near the spindle and safety glasses" does not prohibit glasses.
+  const isNoteComplete = (note.at(-1) ?? []).some((token) => PLACE_AND_TIME_WORDS.has(token.key));
+  return !(isNoteComplete && phrase.some((token) => RARELY_PROHIBITED_ITEMS.has(token.key)));
 }
-
-const CONNECTORS = createPhraseSet('and, but, plus, also, just, so, oh');
-const PPE_WORD = createPhraseSet('ppe');
 
 /** True for "and gloves are not allowed" and "sorry, no gloves", which may also apply to the items before them. */
 function appliesBackwards(phrase: Token[]): boolean {

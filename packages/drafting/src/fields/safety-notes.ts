@@ -3,7 +3,7 @@ import type { GeneratedContent, SafetyLevel } from '@sop/domain';
 import { startsProhibition } from '../steps/clause-state';
 import { removeDiscourseWords, startsCondition } from '../steps/lead-ins';
 import { startsStatement } from '../steps/verbs';
-import { createPhraseSet, getKey, hasPhraseAt } from '../text/phrases';
+import { createPhraseSet, hasPhraseAt } from '../text/phrases';
 import { renderSentence } from '../text/render';
 import { splitSentences, type Token } from '../text/tokens';
 import { isAuxiliary, isNegation } from '../text/vocabulary';
@@ -36,12 +36,12 @@ function splitStatements(sentence: Token[]): Token[][] {
   let hasVerb = false;
   let hasOpenScope = false;
   sentence.forEach((token, index) => {
-    const next = index + (getKey(sentence, index + 1) === 'also' ? 2 : 1);
+    const next = index + 1;
     const startsHazard =
       hasPhraseAt(sentence, next, NEW_HAZARD_OPENINGS) ||
       startsProhibition(sentence, next) ||
       (hasVerb && startsStatement(sentence, next) && !hasPhraseAt(sentence, next, DEPENDENT_OPENINGS));
-    if (token.key === 'and' && startsHazard && !hasOpenScope) {
+    if ((token.key === 'and' || token.key === 'also') && startsHazard && !hasOpenScope) {
       statements.push([]);
       hasVerb = false;
       return;

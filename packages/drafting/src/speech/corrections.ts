@@ -1,4 +1,5 @@
 import { findRangeEnd } from '../facts/ranges';
+import { startsWithVerb } from '../steps/lead-ins';
 import { isActionVerb, startsAction } from '../steps/verbs';
 import {
   containsPhrase,
@@ -9,7 +10,7 @@ import {
   matchPhrase,
 } from '../text/phrases';
 import { isFact, isPause, type Token } from '../text/tokens';
-import { COPULAS, DETERMINERS, isNegation, PROHIBITIONS } from '../text/vocabulary';
+import { COPULAS, DETERMINERS, isNegation, PROHIBITIONS, SUBJECT_PRONOUNS } from '../text/vocabulary';
 import { applyRepair } from './repairs';
 
 const EXPLICIT_CUE_LIST = `
@@ -23,7 +24,7 @@ const RETRACTIONS = createPhraseSet('scratch that, strike that');
 /** These show that the speaker adds or reorders: "no wait, open V-2 first". */
 const ADDITIONS = createPhraseSet('first, too, also, as well, before that, beforehand');
 const CLAUSE_BREAKS = createWordSet('then next finally');
-const REPAIR_BREAKS = createWordSet('then next finally and but so because after if when once until');
+const REPAIR_BREAKS = createWordSet('then next finally and but so because after if when once until okay');
 const MAX_CUE_LENGTH = 12;
 const MAX_CLAUSE_LENGTH = 14;
 
@@ -62,6 +63,7 @@ function readCue(tokens: Token[], index: number): Cue | null {
     containsPhrase(tokens.slice(index, end), EXPLICIT_CUES) ||
     isNoSetOff ||
     (hasNo && parts.length > 1) ||
+    (parts.includes('oh') && parts.includes('wait')) ||
     (parts.includes('actually') && (parts.includes('make') || parts.includes('wait')));
   return isExplicit || hasNo || parts.includes('actually') ? { end, isExplicit } : null;
 }
@@ -79,18 +81,26 @@ function findLastClause(tokens: Token[]): { start: number; end: number } {
   return { start, end };
 }
 
+function endsRepair(tokens: Token[], index: number): boolean {
+  const key = getKey(tokens, index);
+  const previous = getKey(tokens, index - 1);
+  if (findRangeEnd(tokens, index - 1) >= 0 || (key === 'and' && isFact(tokens[index + 1]))) return false;
+  if (REPAIR_BREAKS.has(key) || SUBJECT_PRONOUNS.has(key) || hasPhraseAt(tokens, index, PROHIBITIONS))
+    return true;
+  if (key === 'also') return !isPause(tokens[index + 1]) && !REPAIR_BREAKS.has(getKey(tokens, index + 1));
+  const startsCommand =
+    startsAction(tokens, index) || (isFact(tokens[index - 1]) && startsWithVerb(tokens, index));
+  return startsCommand && !isNegation(previous) && !DETERMINERS.has(previous);
+}
+
 function readRepair(tokens: Token[], start: number): Token[] {
   let end = start;
-  while (end - start < MAX_CLAUSE_LENGTH && !isPause(tokens[end])) {
-    const isInsideRange =
-      findRangeEnd(tokens, end - 1) >= 0 || (getKey(tokens, end) === 'and' && isFact(tokens[end + 1]));
-    const isNewAction =
-      startsAction(tokens, end) &&
-      !isNegation(getKey(tokens, end - 1)) &&
-      !DETERMINERS.has(getKey(tokens, end - 1));
-    if (end > start && !isInsideRange && (REPAIR_BREAKS.has(getKey(tokens, end)) || isNewAction)) break;
+  while (
+    end - start < MAX_CLAUSE_LENGTH &&
+    !isPause(tokens[end]) &&
+    (end === start || !endsRepair(tokens, end))
+  )
     end += 1;
-  }
   return tokens.slice(start, end);
 }
 

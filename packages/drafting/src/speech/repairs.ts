@@ -31,6 +31,7 @@ const CONTRAST_GROUPS = splitPhraseList(`
   red green blue yellow black white orange brown amber, nitrile latex leather rubber neoprene butyl cotton,
   daily weekly monthly quarterly yearly annual`).map(createWordSet);
 
+const SUBJECT_OPENERS = createWordSet('sure that verify confirm ensure if when once until and also');
 const MAX_WORDS_AFTER_REPLACED = 6;
 
 function areContrasting(left: string, right: string): boolean {
@@ -41,7 +42,7 @@ function areContrasting(left: string, right: string): boolean {
 function correctQuantity(previous: Token, next: Token, isAdjacent: boolean): Token | null {
   const [before, after] = [previous.quantity, next.quantity];
   if (!before || !after) return null;
-  const hasUnit = before.unitText !== '';
+  const hasUnit = before.unit !== null && (before.unitText !== '' || !before.isUnitUncertain);
   if (after.unit)
     return (hasUnit ? before.unit?.dimension === after.unit.dimension : isAdjacent) ? next : null;
 
@@ -51,7 +52,7 @@ function correctQuantity(previous: Token, next: Token, isAdjacent: boolean): Tok
     Number.isInteger(newValue) &&
     newValue >= 0 &&
     (!Number.isInteger(oldValue) || oldValue < 0 || (oldValue >= 100 && newValue < 100));
-  if (mayBePartial) return null;
+  if (mayBePartial || (hasUnit && before.unitText === '')) return null;
   if (!hasUnit) return next;
   const numberText = after.number.form === 'cardinal' && newValue >= 0 ? after.number.text : next.text;
   return createQuantityToken(next, numberText, { ...after, unit: before.unit, unitText: before.unitText });
@@ -86,6 +87,16 @@ function endsRange(tokens: Token[], index: number): boolean {
   return findRangeEnd(tokens, index - 2) === index || findRangeEnd(tokens, index - 1) === index;
 }
 
+/** True when the last token, at `index`, belongs to a subject that still lacks its verb: "make sure V-1". */
+function isSubjectAt(tokens: Token[], index: number): boolean {
+  const start = tokens.findLastIndex((token) => SUBJECT_OPENERS.has(token.key)) + 1;
+  const words = tokens.slice(start);
+  const hasVerb =
+    isActionVerb(getKey(words, 0)) ||
+    words.some(({ key }) => isAuxiliary(key) || /^(reads|says|shows|holds)$|'s$/.test(key));
+  return index === tokens.length - 1 && !hasVerb;
+}
+
 function replaceAt(
   { original, repair, isExplicit }: Correction,
   index: number,
@@ -100,15 +111,18 @@ function replaceAt(
   const replacement = correctToken(previous, next, tail.length === 0);
   if (!replacement) return null;
 
-  const repeatedCount = countCommonPrefix(tail, repair.slice(leadCount + 1));
-  const following = repair[leadCount + 1 + repeatedCount];
-  // "V-2 is the drain" is a statement, and "six bolts" is not a number of minutes.
-  if (isAuxiliary(following?.key ?? '')) return null;
-  const isInherited = next.kind === 'quantity' && replacement.text !== next.text && previous.kind !== 'word';
-  if (isContentWord(following) && (isInherited || repeatedCount < tail.length)) return null;
-  // Words that both clauses continue differently, as in "on the left, sorry, 5 mm on the right".
-  if (following && repeatedCount > 0 && repeatedCount < tail.length) return null;
-  if (following && tail.length > repeatedCount && following.key === getKey(tail, repeatedCount)) return null;
+  const afterNext = repair.slice(leadCount + 1);
+  // In "open the valve, I mean close it", the pronoun repeats the object.
+  const isTailPronoun = tail.length > 0 && ['it', 'them'].includes(joinKeys(afterNext));
+  const repeatedCount = isTailPronoun ? 1 : countCommonPrefix(tail, afterNext);
+  const following = afterNext[repeatedCount];
+  // "5 gal of water, sorry, 2 gal of acid" changes more than one token.
+  if (following && repeatedCount < tail.length) return null;
+  // "V-2 is the drain" is a statement.
+  if (isAuxiliary(following?.key ?? '') && !isSubjectAt(original, index)) return null;
+  // "Six bolts" does not inherit the unit of "five minutes".
+  const isInherited = next.kind === 'quantity' && replacement.text !== next.text;
+  if (isInherited && isContentWord(following)) return null;
   return {
     tokens: [...original.slice(0, index), { ...replacement, separator: previous.separator }, ...tail],
     consumedCount: leadCount + 1 + repeatedCount,

@@ -68,12 +68,14 @@ function skipAdverb(tokens: Token[], index: number): number {
 export function startsWithVerb(tokens: Token[], index: number): boolean {
   const verbIndex = skipAdverb(tokens, index);
   const key = getKey(tokens, verbIndex);
-  if (isActionVerb(key) || startsAction(tokens, verbIndex)) return true;
+  if (isActionVerb(key) || startsAction(tokens, verbIndex) || key === 'have') return true;
+  const isInflected = /(ing|ly|ed|[^s]s)$/.test(key);
+  const objectIndex = verbIndex + (/^(out|off|up|down)$/.test(getKey(tokens, verbIndex + 1)) ? 2 : 1);
   return (
     isContentWord(tokens[verbIndex]) &&
-    !/(ing|ly|ed|[^s]s)$/.test(key) &&
+    !isInflected &&
     !STATE_VERBS.has(key) &&
-    startsObject(tokens, verbIndex + 1)
+    startsObject(tokens, objectIndex)
   );
 }
 

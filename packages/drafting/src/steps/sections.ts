@@ -1,9 +1,16 @@
 import type { Answers, GeneratedContent } from '@sop/domain';
 
+import { listEquipmentTags } from '../facts/recognize-facts';
 import { cleanSpeech, isEmptyAnswer } from '../speech/clean-speech';
 import type { Token } from '../text/tokens';
 import { hasStepReference, splitSteps } from './split-steps';
-import { appliesLock, isCriticalStep, isFunctionalTest, isWorkStep, isZeroEnergyTest } from './step-kinds';
+import {
+  appliesLock,
+  isCriticalStep,
+  isFunctionalTest,
+  isPreparationStep,
+  isZeroEnergyTest,
+} from './step-kinds';
 
 type Steps = GeneratedContent['steps'];
 
@@ -22,23 +29,23 @@ function listStepTexts(tokens: Token[]): string[] {
 }
 
 /** Returns the index of the first step that works on the locked machine, or the step count. */
-function findWorkStart(texts: string[]): number {
-  const lastLockIndex = texts.findLastIndex(appliesLock);
-  const workIndex = texts.findIndex((text, index) => index > lastLockIndex && isWorkStep(text));
-  return lastLockIndex < 0 || workIndex < 0 ? texts.length : workIndex;
+function findWorkStart(steps: Steps): number {
+  const lastLockIndex = steps.findLastIndex((step) => appliesLock(step.text));
+  const workIndex = steps.findIndex((step, index) => index > lastLockIndex && !isPreparationStep(step));
+  return lastLockIndex < 0 || workIndex < 0 ? steps.length : workIndex;
 }
 
 /**
  * Keeps the order within each answer. A test for zero energy goes between the lockout and the work, and a
  * test of the running machine follows the restoration.
  */
-export function createSteps(answers: Answers, isolationTags: string[]): Steps {
+export function createSteps(answers: Answers, isolationPoints: string[]): Steps {
   const mainTokens = cleanSpeech(answers.steps);
   const mainTexts = listStepTexts(mainTokens);
   const verificationTexts = listStepTexts(cleanSpeech(answers.verification));
   const lockout = {
-    isLockout: isolationTags.length > 0 || mainTexts.some(appliesLock),
-    isolationTags: new Set(isolationTags),
+    isLockout: isolationPoints.length > 0 || mainTexts.some(appliesLock),
+    isolationTags: new Set(isolationPoints.flatMap(listEquipmentTags)),
   };
 
   const main = mainTexts.map((text) => ({ text, critical: isCriticalStep(text, lockout) }));
@@ -57,7 +64,7 @@ export function createSteps(answers: Answers, isolationTags: string[]): Steps {
   const testsZeroEnergy = verificationTexts.some(isZeroEnergyTest);
   if (!testsZeroEnergy && verificationTexts.some(isFunctionalTest))
     return [...main, ...restoration, ...verification];
-  const workStart = testsZeroEnergy && !hasStepReference(mainTokens) ? findWorkStart(mainTexts) : main.length;
+  const workStart = testsZeroEnergy && !hasStepReference(mainTokens) ? findWorkStart(main) : main.length;
   return [
     ...main.slice(0, workStart),
     ...verification,

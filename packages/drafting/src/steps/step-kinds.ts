@@ -48,7 +48,7 @@ const ZERO_ENERGY_TEST = createPattern(
   String.raw`zero\b(?! the)|dead\b|(?<![\d.,])0 ?(?:V|psi|bar)`,
   String.raw`(?:no|absence of|for) (?:voltage|power|pressure|movement|motion|flow)`,
   String.raw`nothing (?:\S{1,30} )?(?:mov|happen|start|run|turn|com)`,
-  String.raw`(?:not|n['’]t|cannot|never) (?:start|run|move|turn|come on|energi|spin)`,
+  String.raw`(?:not|\w{2,6}n['’]t|cannot|never) (?:start|run|move|turn|come on|energi|spin)`,
   String.raw`try${GAP}(?:start|run|cycl)`,
 );
 const VERIFICATION = createPattern(String.raw`verify\b`, String.raw`test${GAP}(?:atmosphere|oxygen|LEL)\b`);
@@ -60,8 +60,8 @@ const FUNCTIONAL_TEST = createPattern(
   'smooth',
   'noise',
 );
-const WORK =
-  /^(?:[^,.]{1,80}, )?(?:remove|replace|change|swap|unbolt|unscrew|loosen|take|pull|lift|cut|clean|clear|enter|climb|reach|install|repair|grease|inspect|tighten|adjust|disassemble|do the|work|open (?:up )?the (?:\S{1,30} )?(?:cover|guard|casing|housing|hatch|manway))\b/i;
+const PREPARATION =
+  /^(?:[^,.]{1,80}, )?(?:wait|let|allow|tell|notify|call|keep|close|shut|stop|turn off|sign|(?:don't|do not|never)|put (?:the|your) key|(?:open|crack) (?:\S{1,30} ){0,3}(?:valve|drain|vent|bleeder|V-\d+))\b/i;
 
 export function appliesLock(text: string): boolean {
   return LOCK_APPLICATION.test(text) && !LOCK_REMOVAL.test(text);
@@ -75,9 +75,9 @@ export function isFunctionalTest(text: string): boolean {
   return FUNCTIONAL_TEST.test(text);
 }
 
-/** True for a step that exposes someone to the machine, or that ends the lockout. */
-export function isWorkStep(text: string): boolean {
-  return LOCK_REMOVAL.test(text) || (WORK.test(text) && !ISOLATION.test(text));
+/** True for a step that makes the machine safe. Any other step after the lock counts as work on the machine. */
+export function isPreparationStep({ text, critical }: { text: string; critical: boolean }): boolean {
+  return !LOCK_REMOVAL.test(text) && (critical || PREPARATION.test(text));
 }
 
 export function isCriticalStep(text: string, { isLockout, isolationTags }: LockoutContext): boolean {

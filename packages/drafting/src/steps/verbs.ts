@@ -68,7 +68,8 @@ export function startsStatement(tokens: Token[], index: number): boolean {
     const token = tokens[index + offset];
     if (!isContentWord(token) && !isFact(token)) return false;
     const next = getKey(tokens, index + offset + 1);
-    if (isAuxiliary(next)) return !/^(do|don't|have)$/.test(next);
+    if (isAuxiliary(next) || /^(gets|stays?|goes|comes|needs)$/.test(next))
+      return !/^(do|don't|have)$/.test(next);
   }
   return false;
 }

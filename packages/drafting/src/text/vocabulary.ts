@@ -33,7 +33,8 @@ export const HYPOTHETICAL_CONDITIONS = createPhraseSet(
 export const TEMPORAL_CONDITIONS = createPhraseSet(`
   when, whenever, once, after, before, while, as soon as, now that, only when, only after, only once, prior to`);
 
-export const PROHIBITIONS = createPhraseSet(`don't, dont, do not, never, must not, avoid`);
+export const PROHIBITIONS = createPhraseSet(`
+  don't, dont, do not, never, must not, avoid, under no circumstances, at no time, at no point, on no account`);
 
 /** These phrases contain a negation and ask for something. */
 export const REMINDERS = createPhraseSet(`don't forget, dont forget, do not forget, never forget`);
