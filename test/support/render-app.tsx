@@ -37,6 +37,8 @@ export async function renderApp({ services }: TestDevice, url = '/') {
 
 export async function restartApp(device: TestDevice, url = '/') {
   screen.unmount();
+  // The closing screens' last writes must end before a new client opens the same connection.
+  await advanceTime(0);
   await renderApp(device, url);
 }
 

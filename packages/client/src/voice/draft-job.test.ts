@@ -201,3 +201,17 @@ describe('in a team', () => {
     ]);
   });
 });
+
+it('drafts the other answers when an untranscribed recording is deleted', async () => {
+  const interview = await createInterview();
+  const { client, sopId, context } = interview;
+  context.recognizer.getRecognitionSupport = async () => ({ modes: [] });
+  await interview.record('steps', '');
+  await interview.say('verification', 'Press the start button.');
+  await interview.finish();
+
+  await sop.discardVoiceCapture(client, (await sop.listVoiceCaptures(client, sopId))[0]);
+  await interview.runJobs();
+
+  expect(await interview.listStepTexts()).toEqual(['Press the start button.']);
+});

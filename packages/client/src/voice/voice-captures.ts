@@ -133,6 +133,21 @@ export function requestTranscription(client: Client, voiceCaptureId: string): Pr
   });
 }
 
+/** Deletes a recording that has no transcript, so that the answers that wait for it are drafted without it. */
+export async function discardVoiceCapture(client: Client, { id, sopId }: VoiceCapture): Promise<void> {
+  const deletedRow = await runTransaction(client, async (transaction) => {
+    const row = await transaction.database
+      .deleteFrom('voiceCaptures')
+      .where('id', '=', id)
+      .where('transcript', '=', '')
+      .returning('audioFormat')
+      .executeTakeFirst();
+    await enqueueDraftIfComplete(transaction, sopId);
+    return row;
+  });
+  if (deletedRow?.audioFormat) await client.fileStore.deleteFile(getAudioPath(id, deletedRow.audioFormat));
+}
+
 /** Returns null for a capture without audio. */
 export function getAudioUri({ fileStore }: Client, { id, audioFormat }: VoiceCapture): string | null {
   return audioFormat && fileStore.getUri(getAudioPath(id, audioFormat));

@@ -19,6 +19,8 @@ export const LEVEL_COUNT = 40;
 const TICK_MS = 1000;
 /** A recording without words that got this loud may hold speech that the recognizer missed. */
 const SPEECH_LEVEL = 0.35;
+/** A quiet recording shorter than this is only the wait for a tap, and is not worth transcribing. */
+const MIN_QUIET_NOTE_MS = 3000;
 
 export type RecorderServices = Pick<Services, 'microphone' | 'speechRecognizer' | 'speaker' | 'device'> & {
   isOnline(): boolean;
@@ -217,9 +219,11 @@ export class NoteRecorder {
   }
 
   private isTranscriptComplete(note: ActiveNote, transcript: string): boolean {
-    const wasCutOff = note.endCause === 'interrupted' || note.endCause === 'failed';
-    if (this.store.getState().recognition === null || wasCutOff) return false;
-    return transcript.trim() !== '' || note.commandText !== '' || note.peakLevel < SPEECH_LEVEL;
+    const { recognition, elapsedMs } = this.store.getState();
+    const isQuiet = note.peakLevel < SPEECH_LEVEL;
+    if (note.endCause === 'interrupted' || note.endCause === 'failed') return false;
+    if (recognition === null) return isQuiet && elapsedMs < MIN_QUIET_NOTE_MS;
+    return transcript.trim() !== '' || note.commandText !== '' || (isQuiet && elapsedMs < MIN_QUIET_NOTE_MS);
   }
 
   /** A note that cannot be stored stays current, so that the next start or stop tries again. */

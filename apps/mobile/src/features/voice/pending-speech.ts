@@ -1,7 +1,8 @@
-import { listDraftableAnswers } from '@sop/client';
+import { listDraftableAnswers, type Client } from '@sop/client';
 
+import type { Dialogs } from '../../ui/dialogs/use-dialogs';
 import { formatCount } from '../../ui/text';
-import type { VoiceNotes } from './use-voice-notes';
+import { loadVoiceNotes, type VoiceNotes } from './use-voice-notes';
 
 export interface PendingSpeech {
   message: string;
@@ -30,4 +31,21 @@ export function describePendingSpeech({ captures, offers, interview }: VoiceNote
   }
   if (listDraftableAnswers(interview).length > 0) return describe('Adding your answers to the draft');
   return offers.length > 0 ? describe(`${formatCount(offers.length, 'transcript')} to add or ignore`) : null;
+}
+
+/** Resolves true when a submission leaves no speech out, or the author accepts that it does. */
+export async function confirmPendingSpeech(
+  client: Client,
+  dialogs: Dialogs,
+  sopId: string,
+): Promise<boolean> {
+  const pending = describePendingSpeech(await loadVoiceNotes(client, sopId));
+  if (!pending) return true;
+  return dialogs.confirm({
+    title: 'Some of what you said is not in the draft',
+    message: `${pending.message}. The reviewer sees only what is in the draft now.`,
+    confirmLabel: 'Submit without it',
+    cancelLabel: 'Not yet',
+    isDestructive: true,
+  });
 }

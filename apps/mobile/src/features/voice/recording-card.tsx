@@ -1,4 +1,4 @@
-import { deliverTranscript, requestTranscription, type VoiceCapture } from '@sop/client';
+import { deliverTranscript, discardVoiceCapture, requestTranscription, type VoiceCapture } from '@sop/client';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ export function RecordingCard({ capture, title, hasTranscript }: RecordingCardPr
   const transcript = capture.transcript.trim();
   const canTranscribeAgain =
     capture.audioFormat !== null && (capture.state === 'done' || capture.state === 'failed');
-  const canType = hasTranscript && transcript === '';
+  const hasNoText = transcript === '';
 
   function promptForTranscript(): Promise<boolean> {
     return dialogs.promptText({
@@ -40,6 +40,16 @@ export function RecordingCard({ capture, title, hasTranscript }: RecordingCardPr
       inputProps: { multiline: true },
       onSubmit: (text) => deliverTranscript(client, capture.id, text),
     });
+  }
+
+  async function deleteRecording(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Delete this recording?',
+      message: 'It has not been turned into text, so anything said in it is lost.',
+      confirmLabel: 'Delete recording',
+      isDestructive: true,
+    });
+    if (isConfirmed) await discardVoiceCapture(client, capture);
   }
 
   return (
@@ -60,7 +70,7 @@ export function RecordingCard({ capture, title, hasTranscript }: RecordingCardPr
           {description}
         </Text>
       )}
-      {(canTranscribeAgain || canType) && (
+      {(canTranscribeAgain || hasNoText) && (
         <View style={styles.actions}>
           {canTranscribeAgain && (
             <Button
@@ -69,9 +79,10 @@ export function RecordingCard({ capture, title, hasTranscript }: RecordingCardPr
               onPress={() => runAction(() => requestTranscription(client, capture.id))}
             />
           )}
-          {canType && (
+          {hasNoText && hasTranscript && (
             <Button variant="text" label="Type it instead" onPress={() => runAction(promptForTranscript)} />
           )}
+          {hasNoText && <Button variant="text" label="Delete" onPress={() => runAction(deleteRecording)} />}
         </View>
       )}
     </Card>

@@ -7,7 +7,7 @@ import { useServices } from '../../../services/services-context';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
 import { useRequireName } from '../../identity/use-require-name';
 import { routes } from '../../navigation/routes';
-import { useConfirmPendingSpeech } from '../../voice/use-confirm-pending-speech';
+import { confirmPendingSpeech } from '../../voice/pending-speech';
 import { showLocation, useBuilderViewStore } from '../builder-view';
 import { requestFocus, useDraftSession } from '../draft/draft-session';
 import { requireSaved } from '../draft/save-status';
@@ -21,7 +21,6 @@ export function useSubmit(): (revision: Revision) => void {
   const dialogs = useDialogs();
   const { device } = useServices();
   const requireName = useRequireName();
-  const confirmPendingSpeech = useConfirmPendingSpeech();
   const session = useDraftSession();
   const viewStore = useBuilderViewStore();
   const { appendStep } = useStepActions();
@@ -57,7 +56,7 @@ export function useSubmit(): (revision: Revision) => void {
       return fix && showFix(fix);
     }
 
-    if (!(await confirmPendingSpeech())) return;
+    if (!(await confirmPendingSpeech(client, dialogs, editor.sopId))) return;
     if (!(await requireName())) return;
     if (revision.number === 1) return submitAndLeave();
     await dialogs.promptText({

@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+
+function press(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+function getStepInput(page: Page, stepNumber: number) {
+  return page.getByRole('textbox', { name: `Step ${stepNumber}`, exact: true });
+}
+
+test.beforeEach(async ({ page, device }) => {
+  await device.launch('empty');
+  await press(page, /Voice interview/);
+  await press(page, 'Maintenance');
+  await device.say('skip', 'skip', 'skip', 'skip', 'skip');
+});
+
+test('drafts spoken steps and plays their recording', async ({ page, device }) => {
+  await device.say('stop the pump', 'next', 'close valve V-31', 'finish');
+
+  await expect(getStepInput(page, 1)).toHaveValue('Stop the pump.');
+  await expect(getStepInput(page, 2)).toHaveValue('Close valve V-31.');
+  await press(page, 'Play recording');
+  await expect(page.getByRole('button', { name: 'Stop playing' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Stop playing' })).toBeHidden();
+  await expect(page.getByText('cannot be played')).toBeHidden();
+});
+
+test('loses no word when the app is killed in mid-sentence', async ({ page, device }) => {
+  await device.say('stop the pump', 'next', 'close valve…');
+  await page.getByText('0:02 / 3:00').waitFor();
+
+  await device.restart(new URL(page.url()).pathname);
+  await device.say('V-31', 'finish');
+
+  await expect(getStepInput(page, 2)).toHaveValue('Close valve V-31.');
+});
