@@ -1,4 +1,4 @@
-import { createPhraseSet, createWordSet, getKey, joinKeys, matchPhrase } from '../text/phrases';
+import { createPhraseSet, createWordSet, getKey, hasPhraseAt, joinKeys, matchPhrase } from '../text/phrases';
 import { joinTokens } from '../text/render';
 import type { Token } from '../text/tokens';
 import { COPULAS, DETERMINERS, EQUIPMENT_NOUNS, isContentWord, PREPOSITIONS } from '../text/vocabulary';
@@ -32,6 +32,7 @@ interface Context {
 }
 
 const SIGNS = createPhraseSet('minus, negative, plus or minus');
+const ZEROING_PHRASES = createPhraseSet('zero it, zero them, zero the, zero your, zero out');
 const UNIT_LINKS = createPhraseSet('of an, of a, an, a');
 const STANDARD_VOLTAGES = new Set([
   110, 115, 120, 208, 220, 230, 240, 277, 347, 380, 415, 440, 460, 480, 575, 4160,
@@ -45,7 +46,7 @@ const POINT_MODIFIERS = createWordSet(`
 /** These unit names also describe things: "two foot pedals", "two meter leads". */
 const AMBIGUOUS_UNIT_NAMES = createWordSet('foot meter metre');
 /** "6 in in the pipe" would read as a typing error. */
-const WORDS_AFTER_SPELLED_INCH = createWordSet('in into inside of');
+const WORDS_AFTER_SPELLED_INCH = createWordSet('in into inside');
 const WORDS_BEFORE_READING = createWordSet('at to about around above below over under is reads');
 const WORDS_AFTER_FRACTION = createWordSet('full way open closed of speed');
 const ORDINALS = createWordSet('first fifth sixth seventh ninth');
@@ -125,8 +126,17 @@ function formatUnit(unitTokens: Token[], { unit, unitName, next }: Context, isVe
     unitName.length === 1 ||
     AMBIGUOUS_UNIT_NAMES.has(unitName) ||
     (unit.symbol === 'in' && (WORDS_AFTER_SPELLED_INCH.has(nextKey) || DETERMINERS.has(nextKey)));
-  if (isKept) return first.separator + joinTokens(unitTokens);
+  // "Half an inch" becomes "1/2 inch".
+  const linkLength = isVerbatim || unit.isSpelledOut ? 0 : matchPhrase(unitTokens, 0, UNIT_LINKS);
+  if (isKept) return first.separator + joinTokens(unitTokens.slice(linkLength));
   return unit.symbol === '%' ? '%' : ` ${unit.symbol}`;
+}
+
+/** True for "zero the scale", and false for "when it reads zero the line is empty". */
+function isZeroVerb(tokens: Token[], index: number): boolean {
+  const previous = getKey(tokens, index - 1);
+  const isReading = WORDS_BEFORE_READING.has(previous) || /^(be|read|show|see)$|s$/.test(previous);
+  return hasPhraseAt(tokens, index, ZEROING_PHRASES) && !isReading;
 }
 
 export function createQuantityToken(source: Token, numberText: string, quantity: Quantity): Token {
@@ -146,6 +156,7 @@ export function matchQuantity(tokens: Token[], index: number): FactMatch | null 
   const isStepNumber = previous === 'step' && numberStart === index && !first.key.endsWith('ty');
   if (isStepNumber) numberEnd = index + 1;
   const words = tokens.slice(numberStart, numberEnd).map((token) => token.key);
+  if (isZeroVerb(tokens, index)) return null;
   // "Set point fifty psi" has no decimal.
   if (words[0] === 'point' && POINT_MODIFIERS.has(previous) && words[1]?.endsWith('ty')) return null;
 

@@ -1,7 +1,7 @@
 import { createWordSet, getKey } from '../text/phrases';
 import { joinTokens } from '../text/render';
 import type { Token } from '../text/tokens';
-import { EQUIPMENT_NOUNS, isContentWord, PARTICLES, PREPOSITIONS } from '../text/vocabulary';
+import { EQUIPMENT_NOUNS, isContentWord, PARTICLES } from '../text/vocabulary';
 import { isCardinalWord, parseCardinal, parseDigitSequence, parseImpliedHundreds } from './number-words';
 import { findNumberEnd, isDigits } from './numbers';
 import type { FactMatch } from './quantities';
@@ -14,6 +14,8 @@ const LETTER_NAMES = new Map(Object.entries({ vee: 'v', dee: 'd', cee: 'c', pee:
 const PREFIXES_WITH_VOWEL = createWordSet('ahu rtu ats pdu vav fcu mau ef acb ac mov sov pic tic fic lic');
 /** A number after these names a standard, a grade or a reading. */
 const NON_TAG_PREFIXES = createWordSet('iso sae nfpa osha ansi vg nlgi cat nema ip cfr ph ppe awg ok hrc');
+/** These are words even in capitals. */
+const SHORT_WORDS = createWordSet('set add use run cut put fan bay max top row get mix hit key pin lot');
 const ACRONYMS = createWordSet(
   'vfd plc hmi mcc ppe ahu rtu sds msds loto hvac cip scba gfci lel dcs ups ac dc fr',
 );
@@ -46,11 +48,7 @@ function isPrefixWord(token: Token): boolean {
   if (!/^[a-z]{2,4}$/.test(token.key) || NON_TAG_PREFIXES.has(token.key) || isUnitName(token.key))
     return false;
   if (!/[aeiouy]/.test(token.key) || PREFIXES_WITH_VOWEL.has(token.key)) return true;
-  return (
-    /^[A-Z.]{2,3}$/.test(token.text) &&
-    isContentWord(token) &&
-    !/^(set|add|use|run|cut|put|fan|bay|max|top|row)$/.test(token.key)
-  );
+  return /^[A-Z.]{2,3}$/.test(token.text) && isContentWord(token) && !SHORT_WORDS.has(token.key);
 }
 
 function readPrefix(tokens: Token[], index: number): { prefix: string; end: number } | null {
@@ -127,8 +125,7 @@ function matchSpokenTag(tokens: Token[], index: number): FactMatch | null {
   const number = parseTagNumber(words);
   if (number === null || hasUnitAt(tokens, numberEnd)) {
     // "V thirty two turns" is V-30 and two turns, or V-32, so it keeps its words.
-    const isOneQuantity =
-      words.length === 1 || PREPOSITIONS.has(prefixMatch.prefix) || prefixMatch.prefix === 'a';
+    const isOneQuantity = words.length === 1 || prefixMatch.prefix === 'a';
     const text = joinTokens(tokens.slice(index, numberEnd));
     return isOneQuantity ? null : createMatch(tokens, index, numberEnd, 'tag', text);
   }

@@ -1,4 +1,4 @@
-import { createPhraseSet, joinKeys, matchPhrase, splitPhraseList } from '../text/phrases';
+import { createPhraseSet, hasPhraseAt, joinKeys, matchPhrase, splitPhraseList } from '../text/phrases';
 import type { Token } from '../text/tokens';
 
 export interface Unit {
@@ -120,6 +120,11 @@ for (const table of [ABBREVIATED_UNITS, SPELLED_OUT_UNITS]) {
 
 const UNIT_NAMES = createPhraseSet([...UNITS_BY_NAME.keys()].join(','));
 
+/** "Close V-1 turn off the pump" has no unit. */
+const COMMANDS_LIKE_UNITS = createPhraseSet(
+  'turn off, turn on the, turn the, turn it, turn them, inch the, inch it',
+);
+
 export interface UnitMatch {
   unit: Unit;
   length: number;
@@ -130,6 +135,7 @@ export function isUnitName(text: string): boolean {
 }
 
 export function matchUnitName(tokens: Token[], index: number): UnitMatch | null {
+  if (hasPhraseAt(tokens, index, COMMANDS_LIKE_UNITS)) return null;
   const length = matchPhrase(tokens, index, UNIT_NAMES);
   const unit = length > 0 ? UNITS_BY_NAME.get(joinKeys(tokens.slice(index, index + length))) : undefined;
   return unit ? { unit, length } : null;

@@ -1,155 +1,64 @@
-import type { EnergyType, GeneratedContent } from '@sop/domain';
+import type { GeneratedContent } from '@sop/domain';
 
 import { findRangeEnd } from '../facts/ranges';
-import { removeDiscourseWords, startsCondition } from '../steps/lead-ins';
-import { startsAction, startsStatement } from '../steps/verbs';
-import { createPhraseSet, createWordSet, getKey, hasPhraseAt, skipPhrases } from '../text/phrases';
-import { joinTokens, renderLabel, renderSentence, trimPunctuation } from '../text/render';
-import { isFact, isPause, splitSentences, type Token } from '../text/tokens';
+import { startsCondition } from '../steps/lead-ins';
+import { startsAction } from '../steps/verbs';
+import { createWordSet, getKey } from '../text/phrases';
+import { joinTokens, renderLabel, renderSentence } from '../text/render';
+import { isFact, isPause, type Token } from '../text/tokens';
 import { DETERMINERS, isContentWord, isNegation } from '../text/vocabulary';
+import { getEnergyType, isDevice, isMagnitude } from './energy-words';
 import { createSafetyNote, type SafetyNote } from './safety-notes';
+import { splitEnergySources } from './split-energy-sources';
 
 type EnergySource = NonNullable<GeneratedContent['energySources']>[number];
 
-const TYPE_WORDS: [EnergyType, string][] = [
-  ['electrical', 'electrical electric electricity power voltage battery batteries capacitor capacitors'],
-  ['pneumatic', 'pneumatic pneumatics air'],
-  ['hydraulic', 'hydraulic hydraulics accumulator'],
-  ['steam', 'steam condensate'],
-  ['water', 'water'],
-  ['gas', 'gas propane nitrogen hydrogen oxygen argon co2'],
-  ['chemical', 'chemical chemicals caustic acid ammonia chlorine solvent refrigerant bleach'],
-  ['thermal', 'thermal heat'],
-  ['gravity', 'gravity raised suspended counterweight'],
-  ['mechanical', 'mechanical spring springs flywheel tension kinetic'],
-];
-const TYPES_BY_WORD = new Map(
-  TYPE_WORDS.flatMap(([type, words]) => words.split(' ').map((word) => [word, type] as const)),
-);
-const MAGNITUDE_DIMENSIONS = createWordSet('voltage current pressure temperature mass');
-const DEVICE_NOUNS = createWordSet(
-  'valve valves disconnect breaker switch panel isolator plug cord mcc cock shutoff bucket fuse fuses',
-);
-const MAX_STATEMENT_LENGTH = 10;
+const MAX_MODIFIER_COUNT = 3;
+const ELECTRICAL_DEVICES = createWordSet('disconnect breaker mcc fuse fuses cord');
+const MACHINE_NOUNS = createWordSet('pump motor tank fan boiler compressor');
+const PLACE_WORDS = createWordSet('on in at by behind next to near under of the');
 const LOCATION_WORDS = createWordSet('at from on by through via with');
-const LIST_WORDS = createPhraseSet(`
-  and, also, plus, then, there's, there is, there are, you've got, we've got, you have, we have, you got, we got, it's got, it has, it's`);
 /** Words that the source's type already expresses. */
 const REDUNDANT_WORDS = createWordSet(`
   just main one electrical electric electricity power pneumatic air compressed hydraulic hydraulics steam water gas gravity energy pressure
   supply is it's that's which at from on by through via with of the a an comes coming in fed feed isolated isolate it you ,`);
 
-function getType(token: Token | undefined): EnergyType | undefined {
-  return token?.quantity?.unit?.dimension === 'voltage' ? 'electrical' : TYPES_BY_WORD.get(token?.key ?? '');
+/** False for "pull" in "the pull out disconnect". */
+function startsMethod(tokens: Token[], index: number): boolean {
+  return startsAction(tokens, index) && !DETERMINERS.has(getKey(tokens, index - 1));
 }
 
-function isMagnitude(token: Token | undefined): boolean {
-  return MAGNITUDE_DIMENSIONS.has(token?.quantity?.unit?.dimension ?? '');
+function isDeviceModifier(tokens: Token[], index: number): boolean {
+  const key = getKey(tokens, index);
+  const isCompound = ['out', 'off'].includes(key) && DETERMINERS.has(getKey(tokens, index - 2));
+  const isPlural = /[a-z]{2}[^su]s$/.test(key);
+  return isCompound || (isContentWord(tokens[index]) && !isPlural && !startsMethod(tokens, index));
 }
 
-function isDevice(token: Token): boolean {
-  return token.kind === 'tag' || DEVICE_NOUNS.has(token.key);
+/** False for "disconnect the hose", and for the P-3 of "pump P-3", which is the machine. */
+function isIsolatingDevice(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  const isVerb = token?.key === 'disconnect' && DETERMINERS.has(getKey(tokens, index + 1));
+  const namesMachine = token?.kind === 'tag' && MACHINE_NOUNS.has(getKey(tokens, index - 1));
+  return token !== undefined && isDevice(token) && !isVerb && !namesMachine;
 }
 
-/** Returns the energy that the phrase at `index` starts with: "other" for a bare magnitude, null for none. */
-function findOpeningType(tokens: Token[], index: number): EnergyType | null {
-  let type: EnergyType | null = null;
-  const start = getKey(tokens, index) === 'the' ? index + 1 : index;
-  for (let next = start; next < start + 4; next += 1) {
-    const token = tokens[next];
-    if (token?.key !== 'of' && token?.key !== 'no' && !isContentWord(token) && token?.kind !== 'quantity')
-      break;
-    // "The air valve" is a device of the current source.
-    if (DEVICE_NOUNS.has(token?.key ?? '') || startsAction(tokens, next))
-      return isMagnitude(tokens[index]) ? type : null;
-    type = (type === 'other' ? null : type) ?? getType(token) ?? (isMagnitude(token) ? 'other' : type);
-  }
-  return type;
-}
-
-/** Returns the energy of a statement such as "the ram can fall by gravity" at `index`. */
-function findStatementType(tokens: Token[], index: number): EnergyType | null {
-  if (!startsStatement(tokens, index) || !DETERMINERS.has(getKey(tokens, index))) return null;
-  const words = tokens.slice(index, index + MAX_STATEMENT_LENGTH);
-  const typeIndex = words.findIndex(
-    (token) => getType(token) !== undefined || isDevice(token) || token.key === 'and',
-  );
-  return getType(words[typeIndex]) ?? null;
-}
-
-function splitSources(tokens: Token[]): Token[][] {
-  const sources: Token[][] = [];
-  const lineStarts = new Set(tokens.filter((_, index) => tokens[index - 1]?.kind === 'line_break'));
-  let type: EnergyType | undefined;
-  let hasDevice = false;
-  let hasMagnitude = false;
-  let hasNegation = false;
-  for (const sentence of splitSentences(tokens)) {
-    sentence.forEach((token, index) => {
-      const isListed =
-        index === 0 ||
-        token.key === ',' ||
-        (hasPhraseAt(sentence, index, LIST_WORDS) && token.key !== "it's");
-      const followsDevice =
-        index > 0 && (sentence[index - 1]?.kind === 'tag' || DEVICE_NOUNS.has(getKey(sentence, index - 1)));
-      const openingIndex =
-        index + skipPhrases(sentence.slice(index, index + MAX_STATEMENT_LENGTH), 0, LIST_WORDS);
-      const nextType =
-        isListed || followsDevice
-          ? (findOpeningType(sentence, openingIndex) ?? findStatementType(sentence, openingIndex))
-          : null;
-      const isOtherEnergy = type !== undefined && nextType !== type && nextType !== 'other';
-      const isInRange = findRangeEnd(sentence, index - 1) >= 0;
-      const isNew =
-        nextType !== null &&
-        !isInRange &&
-        (isOtherEnergy || (hasDevice && hasMagnitude) || (token.key === 'and' && hasDevice)) &&
-        (index === 0 || !hasNegation);
-      if (sources.length === 0 || lineStarts.has(token) || isNew) {
-        sources.push([]);
-        type = undefined;
-        hasDevice = hasMagnitude = hasNegation = false;
-      }
-      sources.at(-1)?.push(token);
-      type ??= getType(token);
-      hasDevice ||= isDevice(token);
-      hasMagnitude ||= isMagnitude(token);
-      hasNegation ||= isNegation(token.key) && !hasDevice;
-    });
-  }
-  return sources.map((source) => {
-    const words = removeDiscourseWords(source);
-    return trimPunctuation(words.slice(skipPhrases(words, 0, LIST_WORDS)));
-  });
+function continuesDeviceName(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!token || isMagnitude(token) || startsAction(tokens, index)) return false;
+  if (token.key === 'and') return tokens[index + 1]?.kind === 'tag';
+  return PLACE_WORDS.has(token.key) || isContentWord(token) || isFact(token);
 }
 
 /** Returns the bounds of the phrase that names the device: "disconnect DS-12 on the north wall". */
 function findIsolationPoint(tokens: Token[]): { start: number; end: number } | null {
-  const deviceIndex = tokens.findIndex(
-    (token, index) =>
-      isDevice(token) &&
-      !(token.key === 'disconnect' && DETERMINERS.has(getKey(tokens, index + 1))) &&
-      !/^(pump|motor|tank|fan|boiler)$/.test(getKey(tokens, index - 1)),
-  );
+  const deviceIndex = tokens.findIndex((_, index) => isIsolatingDevice(tokens, index));
   if (deviceIndex < 0) return null;
   let start = deviceIndex;
-  while (isContentWord(tokens[start - 1]) && !startsAction(tokens, start - 1) && deviceIndex - start < 3)
-    start -= 1;
+  while (deviceIndex - start < MAX_MODIFIER_COUNT && isDeviceModifier(tokens, start - 1)) start -= 1;
   let end = deviceIndex + 1;
-  while (
-    end < tokens.length &&
-    !isPause(tokens[end]) &&
-    !isMagnitude(tokens[end]) &&
-    !startsAction(tokens, end)
-  ) {
-    const key = getKey(tokens, end);
-    const isLink =
-      /^(on|in|at|by|behind|next|to|near|under|of|the)$/.test(key) ||
-      (key === 'and' && tokens[end + 1]?.kind === 'tag');
-    if (!isLink && !isContentWord(tokens[end]) && !isFact(tokens[end])) break;
-    end += 1;
-  }
-  while (!isContentWord(tokens[end - 1]) && !isFact(tokens[end - 1])) end -= 1;
+  while (continuesDeviceName(tokens, end)) end += 1;
+  while (PLACE_WORDS.has(getKey(tokens, end - 1))) end -= 1;
   return { start, end };
 }
 
@@ -177,7 +86,10 @@ function describeMagnitude(head: Token[]): string | null {
 
 /** Whatever the table's columns cannot express puts the whole sentence into `method`. */
 function createSource(tokens: Token[]): EnergySource {
-  const type = tokens.map(getType).find(Boolean) ?? 'other';
+  const hasElectricalDevice = tokens.some(
+    (token, index) => ELECTRICAL_DEVICES.has(token.key) && !startsMethod(tokens, index),
+  );
+  const type = tokens.map(getEnergyType).find(Boolean) ?? (hasElectricalDevice ? 'electrical' : 'other');
   const verbatimSource = {
     type,
     magnitude: '',
@@ -197,7 +109,7 @@ function createSource(tokens: Token[]): EnergySource {
 
   const isolationPoint = renderLabel(tokens.slice(point.start, point.end));
   const actionIndex = tokens.findIndex(
-    (token, index) => token.key !== 'isolate' && startsAction(tokens, index),
+    (token, index) => token.key !== 'isolate' && startsMethod(tokens, index),
   );
   const methodStart = actionIndex < 0 ? tokens.length : actionIndex;
   const magnitude = describeMagnitude(tokens.slice(0, Math.min(point.start, methodStart)));
@@ -214,9 +126,9 @@ function createSource(tokens: Token[]): EnergySource {
 export function parseEnergySources(tokens: Token[]): { sources: EnergySource[]; notes: SafetyNote[] } {
   const sources: EnergySource[] = [];
   const notes: SafetyNote[] = [];
-  for (const words of splitSources(tokens).filter((source) => !source.every(isPause))) {
+  for (const words of splitEnergySources(tokens)) {
     const cueIndex = words.findIndex(
-      (token) => getType(token) !== undefined || isMagnitude(token) || isDevice(token),
+      (token) => getEnergyType(token) !== undefined || isMagnitude(token) || isDevice(token),
     );
     const isDenied = words.slice(0, cueIndex).some((token) => isNegation(token.key));
     if (cueIndex < 0 || isDenied) notes.push(createSafetyNote(renderSentence(words)));

@@ -9,7 +9,7 @@ import { isNegation } from '../text/vocabulary';
 const PURPOSE_OPENINGS = createPhraseSet(`
   this is, this one is, this one's, it's, it is, this procedure is, this sop is, this procedure covers, this covers,
   this procedure describes, this shows, the purpose is, the purpose of this is, the purpose of this procedure is, the job is,
-  we're, we are, i'm, today, gonna, going to, be, show you, for, about, how to, how we, how you, to, the procedure, a procedure,
+  we need to, you need to, we're, we are, i'm, today, gonna, going to, be, show you, for, about, how to, how we, how you, to, the procedure, a procedure,
   the, a, our, just`);
 const EQUIPMENT_OPENINGS = createPhraseSet(
   `it's, it is, this is, that's, that would be, we're working on, the`,

@@ -33,7 +33,7 @@ const REQUIREMENT_WORDS = createPhraseSet(`
   you, we, i, do, you'll, we'll, you're, will, are, gonna, going to, need, needs, want, to, have to, gotta, must, should, wear,
   wearing, use, put on, get, grab, bring, be, make sure, always, also, and, plus, just, then, but, oh, of course, definitely,
   obviously, a, an, the, your, some, a pair of, pair of, don't forget, dont forget, do not forget, never forget, remember,
-  as well as, the usual, got, you've, have`);
+  as well as, usual, normal stuff, usual stuff, standard stuff, got, you've, have`);
 const REQUIREMENT_OPENINGS = createPhraseSet(`
   wear, always wear, use, put on, you need, you do need, you'll need, you also need, you want, you'll want, you're gonna, you have to,
   you must wear, we wear, make sure you wear, don't forget, dont forget, do not forget`);
@@ -198,7 +198,8 @@ function parseSentence(sentence: Token[], result: PpeResult): void {
   flushItems();
   for (const note of notes) {
     const words = note.flat();
-    result.notes.push(createSafetyNote(renderSentence(words.slice(skipPhrases(words, 0, CONNECTORS)))));
+    const text = renderSentence(words.slice(skipPhrases(words, 0, CONNECTORS)));
+    if (text !== '') result.notes.push(createSafetyNote(text));
   }
 }
 

@@ -1,6 +1,7 @@
+import { startsAction } from '../steps/verbs';
 import { createWordSet, getKey } from '../text/phrases';
 import { isPause, isSentenceEnd, type Token } from '../text/tokens';
-import { PARTICLES, PREPOSITIONS } from '../text/vocabulary';
+import { EQUIPMENT_NOUNS, PARTICLES, PREPOSITIONS } from '../text/vocabulary';
 
 const BULLETS = createWordSet('• ◦ ▪ ● * - –');
 const WORDS_BEFORE_REFERENCE = createWordSet('repeat redo see skip do in on until after before the a one or');
@@ -20,6 +21,15 @@ function isReference(tokens: Token[], index: number): boolean {
   return PREPOSITIONS.has(previous) || (WORDS_BEFORE_REFERENCE.has(previous) && !isParticle);
 }
 
+/** False for "open breaker number one close the door", where the number names the breaker. */
+function startsNumberedCommand(tokens: Token[], index: number, expectedNumber: number): boolean {
+  const previous = getKey(tokens, index - 1);
+  const isInList =
+    isLineStart(tokens, index) ||
+    (expectedNumber > 1 && !EQUIPMENT_NOUNS.has(previous) && !isReference(tokens, index));
+  return isInList && startsAction(tokens, index + 2);
+}
+
 /** Returns the token count of "step two", "number two" or "2." at `index`, or 0. */
 function matchNumberedMarker(tokens: Token[], index: number, expectedNumber: number): number {
   const key = getKey(tokens, index);
@@ -30,7 +40,7 @@ function matchNumberedMarker(tokens: Token[], index: number, expectedNumber: num
     // "Number one pump" names a pump.
     const isMarker =
       key === 'number'
-        ? isSetOff && number === expectedNumber
+        ? number === expectedNumber && (isSetOff || startsNumberedCommand(tokens, index, expectedNumber))
         : number !== null && (isSetOff || (number === expectedNumber && !isReference(tokens, index)));
     if (!isMarker) return 0;
     return /^([,.:)-]|is)$/.test(getKey(tokens, index + 2)) ? 3 : 2;

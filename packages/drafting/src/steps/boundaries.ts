@@ -15,7 +15,7 @@ import { isAdverb, startsAction, startsStatement } from './verbs';
 const INSPECTION_VERBS = createWordSet('check inspect look read measure test examine feel listen verify');
 const EXPECTATIONS = createPhraseSet(`
   it should, they should, there should, you should see, you should hear, you should get, you should read,
-  you should feel, you should have, it shouldn't, it must, it has to, it needs to, you'll hear, you'll see,
+  you should feel, you should have, it shouldn't, it must, it has to, it needs to, it's, it'll, it will, it takes, you'll hear, you'll see,
   you'll feel`);
 const ELLIPTICAL_CONDITIONS = createPhraseSet(
   `if not, if so, it is, it isn't, it does, it's not, they are, they aren't`,
@@ -39,10 +39,18 @@ function containsWord(tokens: Token[], start: number, end: number, word: string)
   return tokens.slice(start, end).some((token) => token.key === word);
 }
 
+/** Keeps the subject in "if you overtighten it you strip the threads", which is no command. */
+export function keepConsequence(leadIn: LeadIn, state: ClauseState): LeadIn {
+  const { subject } = leadIn;
+  if (!subject || subject.mood === 'obligation') return leadIn;
+  const mayBeConsequence = state.isConditional || state.hasPersonalSubject || subject.mood === 'future';
+  return mayBeConsequence ? { ...leadIn, end: subject.start, subject: null } : leadIn;
+}
+
 /** Returns the lead-in of the command that completes an opening condition, when one starts at `index`. */
 export function findMainCommand(tokens: Token[], index: number, state: ClauseState): LeadIn | null {
   const key = getKey(tokens, index);
-  const bareCommand = { end: index, isSequenced: false, hasSubject: false, replacement: [] };
+  const bareCommand = { end: index, isSequenced: false, subject: null, replacement: [] };
   const followsEllipsis = hasPhraseAt(tokens, index - 2, ELLIPTICAL_CONDITIONS) && !STATE_ADJECTIVES.has(key);
   if (followsEllipsis && startsAction(tokens, index)) return bareCommand;
 
@@ -52,7 +60,8 @@ export function findMainCommand(tokens: Token[], index: number, state: ClauseSta
   if (isMarked || COMMAND_SUBJECTS.has(key)) {
     const leadIn = readLeadIn(tokens, index, false);
     // "Before you open it, and remove the guard" continues the condition.
-    if (startsCommand(tokens, leadIn.end) && getKey(tokens, index + 1) !== 'and') return leadIn;
+    if (startsCommand(tokens, leadIn.end) && getKey(tokens, index + 1) !== 'and')
+      return keepConsequence(leadIn, state);
   }
   if (hasPhraseAt(tokens, index, PROHIBITIONS)) return bareCommand;
   return startsUnmarkedCommand(tokens, index, state) && !isAdverb(getKey(tokens, index - 1))
@@ -104,7 +113,7 @@ function isFreeSequencer(tokens: Token[], index: number, { end }: LeadIn, state:
 function startsSequencedStep(tokens: Token[], index: number, leadIn: LeadIn): boolean {
   const { end } = leadIn;
   const key = getKey(tokens, end);
-  if (leadIn.hasSubject || startsCommand(tokens, end) || SUBJECT_PRONOUNS.has(key)) return true;
+  if (leadIn.subject || startsCommand(tokens, end) || SUBJECT_PRONOUNS.has(key)) return true;
   if (startsCondition(tokens, end)) return hasCommandAhead(tokens, end);
   if (createClauseState(tokens, end).isAwaitingCommand) {
     // "First to 30 Nm then to 60 Nm" continues the command.
@@ -146,7 +155,8 @@ function startsStepWithSubject(tokens: Token[], index: number, { end }: LeadIn, 
   const key = getKey(tokens, index);
   const isSetOff = key === 'and' || key === ',' || key === 'okay';
   if (state.isAwaitingVerb || isPause(tokens[end + 1])) return false;
-  if (!SUBJECT_PRONOUNS.has(getKey(tokens, isSetOff ? index + 1 : index))) return false;
+  if (!tokens.slice(index, end).some((token) => SUBJECT_PRONOUNS.has(token.key))) return false;
+  if (containsWord(tokens, index, end, 'so') && key !== 'okay') return false;
   return isSetOff || (!isMidPhrase(tokens, index) && startsAction(tokens, end));
 }
 
@@ -191,12 +201,14 @@ export function isBoundary(tokens: Token[], index: number, state: ClauseState): 
   // The first word of ", and then" has decided.
   if (previous === 'and' || previous === ',' || isLiteralDiscourseWord(tokens, index, state)) return false;
   const leadIn = readLeadIn(tokens, index, false);
+  // "If you force it, it binds, and then you'll break the key" continues the consequence.
+  if (leadIn.subject?.mood === 'future' && (state.isConditional || state.isProhibition)) return false;
   if (leadIn.isSequenced)
     return isFreeSequencer(tokens, index, leadIn, state) && startsSequencedStep(tokens, index, leadIn);
   if (state.isCorrecting) return false;
   if (startsConditionalStep(tokens, index, leadIn, state)) return true;
   if (state.isConditional || state.isProhibition || state.trailingCondition) return false;
-  if (leadIn.hasSubject) return startsStepWithSubject(tokens, index, leadIn, state);
+  if (leadIn.subject) return startsStepWithSubject(tokens, index, leadIn, state);
   if (getKey(tokens, index) === ',') return startsListedCommand(tokens, index, leadIn, state);
   const isCompleteSentence = state.verb !== '' || state.hasAuxiliary || state.isExpectation;
   if (isPause(tokens[index - 1]) || !isCompleteSentence) return false;

@@ -32,6 +32,7 @@ export interface ClauseState {
   isExpectation: boolean;
   /** True once the sentence has "is", "will" or the like. Without that or a command, it may be only a subject. */
   hasAuxiliary: boolean;
+  hasPersonalSubject: boolean;
   /** A condition after a command, which may belong to that command or to the next. */
   trailingCondition: 'if' | 'other' | null;
   /** True from an unresolved correction until the command that it introduces. */
@@ -57,7 +58,7 @@ const STATE_WORDS = createWordSet(
 );
 const WORDS_BEFORE_NON_COMMAND = createWordSet(`
   just only even also first please go help try sure if when once while until till unless before after whether where
-  it's that's guys people folks`);
+  it's that's guys people folks know think like means`);
 /** "Leave the valve open" has no second command. */
 const RESULTATIVE_VERBS = createWordSet('leave keep hold crack prop wedge block chain pin pry swing');
 
@@ -72,6 +73,7 @@ export function createClauseState(tokens: Token[], index: number): ClauseState {
     isProhibition: false,
     isExpectation: false,
     hasAuxiliary: false,
+    hasPersonalSubject: false,
     trailingCondition: null,
     isCorrecting: false,
     followsComma:
@@ -195,6 +197,15 @@ export function advanceClauseState(state: ClauseState, tokens: Token[], index: n
   if (tokens[index]?.isUnresolvedCorrection) state.isCorrecting = true;
   if (startsNegatedCommand(tokens, index, state)) state.isProhibition = true;
   state.hasAuxiliary ||= isAuxiliary(key) || key.endsWith("'s");
+  state.hasPersonalSubject ||= SUBJECT_PRONOUNS.has(key);
+  // "Open it too fast and you trip the breaker" is a condition.
+  if (
+    key === 'too' &&
+    !state.isAwaitingCommand &&
+    isContentWord(tokens[index + 1]) &&
+    !startsAction(tokens, index + 1)
+  )
+    state.trailingCondition ??= 'other';
 
   if (hasPhraseAt(tokens, index - 1, INDIRECT_QUESTIONS)) state.isAwaitingVerb = true;
   else if (opensCondition(tokens, index, state)) {

@@ -1,10 +1,9 @@
 import { createPhraseSet, createWordSet, getKey, hasPhraseAt, matchPhrase } from '../text/phrases';
-import { createInsertedToken, isPause, type Token } from '../text/tokens';
+import { createInsertedToken, isPause, splitSentences, type Token } from '../text/tokens';
 import {
   DETERMINERS,
   HYPOTHETICAL_CONDITIONS,
   isContentWord,
-  isNegation,
   PROHIBITIONS,
   SUBJECT_PRONOUNS,
   TEMPORAL_CONDITIONS,
@@ -16,10 +15,17 @@ export interface LeadIn {
   end: number;
   /** True when the lead-in says that a new step starts: "then", "after that". */
   isSequenced: boolean;
-  /** True when the lead-in ends with a subject, such as "you want to". */
-  hasSubject: boolean;
+  /** The subject that ends the lead-in: "you need to" is an obligation, "you'll" a future. */
+  subject: { start: number; mood: 'obligation' | 'future' | 'present' } | null;
   /** "Do not", when the lead-in is "you don't want to". */
   replacement: Token[];
+}
+
+interface SubjectPhrase {
+  end: number;
+  isObligation: boolean;
+  isFuture: boolean;
+  isNegated: boolean;
 }
 
 const DISCOURSE_WORDS = createPhraseSet(`
@@ -49,7 +55,15 @@ const NEGATED_OBLIGATIONS = createPhraseSet(`
   don't want to, don't wanna, do not want to, don't ever want to, never want to, must not, mustn't`);
 /** "You should see 60 psi" and "you want to have two people" are not commands. */
 const STATE_VERBS = createWordSet('see hear feel have be get know find notice read smell end');
+/** "I usually drain it" is not a command. */
+const HEDGES = createWordSet('usually normally typically probably generally hardly rarely');
+const ALWAYS_DROPPED_WORDS = createWordSet(
+  ', okay ok alright yeah and then finally lastly anyway please also',
+);
+const MODIFYING_WORDS = createWordSet('second third fourth fifth last right well just');
+const CLAUSE_OPENINGS = createWordSet(`it it's there there's let's what with using no step`);
 const MAX_LEAD_IN_LENGTH = 24;
+const MAX_CONSEQUENCE_LENGTH = 8;
 
 export function startsCondition(tokens: Token[], index: number): boolean {
   return (
@@ -58,10 +72,8 @@ export function startsCondition(tokens: Token[], index: number): boolean {
 }
 
 function skipAdverb(tokens: Token[], index: number): number {
-  return isAdverb(getKey(tokens, index)) &&
-    !/^(usually|normally|typically|probably|generally|hardly|rarely)$/.test(getKey(tokens, index))
-    ? index + 1
-    : index;
+  const key = getKey(tokens, index);
+  return isAdverb(key) && !HEDGES.has(key) ? index + 1 : index;
 }
 
 /** True for a known verb, and for an unknown word that takes an object: "deburr the edge". */
@@ -79,72 +91,92 @@ export function startsWithVerb(tokens: Token[], index: number): boolean {
   );
 }
 
+function readSubjectPhrase(tokens: Token[], start: number): SubjectPhrase {
+  const subject = getKey(tokens, start);
+  const end = SUBJECTS.has(subject) ? start + 1 : start;
+  const phrase = { end, isObligation: false, isFuture: subject.endsWith("'ll"), isNegated: false };
+  // "Go ahead and" needs no subject, and "will" does.
+  if (end === start && !hasPhraseAt(tokens, start, OBLIGATIONS)) return phrase;
+  // Nothing is dropped after the negation: "you don't want to just open it" needs its "just".
+  while (phrase.end - start < MAX_LEAD_IN_LENGTH && !phrase.isNegated) {
+    const negationLength = matchPhrase(tokens, phrase.end, NEGATED_OBLIGATIONS);
+    const obligationLength = negationLength || matchPhrase(tokens, phrase.end, OBLIGATIONS);
+    const futureLength = matchPhrase(tokens, phrase.end, FUTURE_AUXILIARIES);
+    const length = obligationLength || futureLength || matchPhrase(tokens, phrase.end, NEUTRAL_AUXILIARIES);
+    if (length === 0) break;
+    phrase.isNegated = negationLength > 0;
+    phrase.isObligation ||= obligationLength > 0;
+    phrase.isFuture ||= futureLength > 0;
+    phrase.end += length;
+  }
+  return phrase;
+}
+
 /** Reads "you're gonna want to" at `index`. Returns null unless what remains is a command with the same meaning. */
-export function readSubject(
+function readSubject(
   tokens: Token[],
   index: number,
   isSequenced: boolean,
-): Pick<LeadIn, 'end' | 'replacement'> | null {
-  const subject = getKey(tokens, index);
-  let end = SUBJECTS.has(subject) ? index + 1 : index;
-  let isObligation = false;
-  let isFuture = subject.endsWith("'ll");
-  let isNegated = false;
-  while (end - index < MAX_LEAD_IN_LENGTH) {
-    const negation: number = end > index && !isNegated ? matchPhrase(tokens, end, NEGATED_OBLIGATIONS) : 0;
-    const obligation = matchPhrase(tokens, end, OBLIGATIONS);
-    const future = end > index ? matchPhrase(tokens, end, FUTURE_AUXILIARIES) : 0;
-    const length =
-      negation || obligation || future || (end > index ? matchPhrase(tokens, end, NEUTRAL_AUXILIARIES) : 0);
-    // "You don't want to just open it" loses its meaning without "just".
-    if (length === 0 || isNegated) break;
-    isNegated = negation > 0;
-    isObligation ||= negation + obligation > 0;
-    isFuture ||= future > 0;
-    end += length;
-  }
+): Omit<LeadIn, 'isSequenced'> | null {
+  const { end, isObligation, isFuture, isNegated } = readSubjectPhrase(tokens, index);
+  if (end === index) return null;
   const verb = getKey(tokens, skipAdverb(tokens, end));
-  if (end === index || (isNegation(verb) && verb !== 'never')) return null;
-  const isState =
-    STATE_VERBS.has(verb) && (isFuture || !isActionVerb(verb)) && !(isObligation && isActionVerb(verb));
+  const isState = STATE_VERBS.has(verb) && (!isActionVerb(verb) || (isFuture && !isObligation));
   // Without "then", "you'll strip the threads" is a consequence.
+  const isPrediction = isFuture && !isObligation && getKey(tokens, end - 1) !== 'should';
+  const [clause = []] = splitSentences(tokens.slice(end, end + MAX_CONSEQUENCE_LENGTH));
+  const hasCondition = clause.some(({ key }) => key === 'if' || key === 'unless');
   const isConsequence =
-    isFuture &&
-    !isObligation &&
-    !isSequenced &&
-    !/^(we|i)/.test(subject) &&
-    getKey(tokens, end - 1) !== 'should';
-  const isCommand =
-    startsWithVerb(tokens, verb === 'never' && !isFuture ? end + 1 : end) ||
-    (isObligation && isContentWord(tokens[end]));
+    isPrediction && (hasCondition || (!isSequenced && getKey(tokens, index).startsWith('you')));
+  const verbIndex = verb === 'never' && !isFuture ? end + 1 : end;
+  const isCommand = startsWithVerb(tokens, verbIndex) || (isObligation && isContentWord(tokens[end]));
   if (isState || isConsequence || !isCommand) return null;
-  return {
-    end,
-    replacement: isNegated ? ['do', 'not'].map((word) => createInsertedToken('word', word)) : [],
-  };
+  const replacement = isNegated ? ['do', 'not'].map((word) => createInsertedToken('word', word)) : [];
+  const tense = isFuture ? 'future' : 'present';
+  return { end, replacement, subject: { start: index, mood: isObligation ? 'obligation' : tense } };
 }
 
-/** False where the previous word is content: "right side", "next to the pump", "second stage". */
-function canFollowLeadIn(tokens: Token[], index: number, word: string): boolean {
+function startsClause(tokens: Token[], index: number): boolean {
   const key = getKey(tokens, index);
-  if (/^(okay|ok|alright|yeah|and|then|finally|lastly|anyway|please)$/.test(word) || isPause(tokens[index]))
-    return true;
-  if (
-    /^(second|third|fourth|fifth|last|right|well|just)$/.test(word) &&
-    (isContentWord(tokens[index]) || startsCondition(tokens, index))
-  )
-    return startsAction(tokens, index) || (word === 'just' && isActionVerb(key));
   return (
     startsWithVerb(tokens, index) ||
     startsCondition(tokens, index) ||
     SUBJECT_PRONOUNS.has(key) ||
-    /^(it|it's|there|there's|let's|what|with|using|no|go|step)$/.test(key) ||
+    CLAUSE_OPENINGS.has(key) ||
     (DETERMINERS.has(key) && key !== 'that') ||
-    (word === 'so' && key !== 'that' && key !== 'long') ||
     [DISCOURSE_WORDS, SEQUENCERS, OPENERS, PROHIBITIONS, OBLIGATIONS].some((phrases) =>
       hasPhraseAt(tokens, index, phrases),
     )
   );
+}
+
+/** False where `word`, which precedes `index`, is content: "right side", "next to the pump", "so that". */
+function canDropLeadWord(tokens: Token[], index: number, word: string): boolean {
+  const key = getKey(tokens, index);
+  if (ALWAYS_DROPPED_WORDS.has(word) || isPause(tokens[index])) return true;
+  if (word === 'so') return key !== 'that' && key !== 'long';
+  if (word === 'just' && isActionVerb(key)) return true;
+  const mayModify =
+    MODIFYING_WORDS.has(word) && (isContentWord(tokens[index]) || startsCondition(tokens, index));
+  return mayModify ? startsAction(tokens, index) : startsClause(tokens, index);
+}
+
+/** Returns the token count of "then", "the next thing you do is" or "what you do is" at `index`, or 0. */
+function matchSequencer(tokens: Token[], index: number, isFirstStep: boolean): number {
+  const length =
+    matchPhrase(tokens, index, SEQUENCERS) || (isFirstStep ? matchPhrase(tokens, index, OPENERS) : 0);
+  const hasNoun = /^(thing|step)$/.test(getKey(tokens, index + length - 1));
+  if (length === 0 || !hasNoun) return length;
+  const fullLength = length + matchPhrase(tokens, index + length, CLEFTS);
+  // "The next thing is the coupling" has no command.
+  return DETERMINERS.has(getKey(tokens, index + fullLength)) ? 0 : fullLength;
+}
+
+function matchDiscourseWords(tokens: Token[], index: number): number {
+  if (getKey(tokens, index) === ',') return 1;
+  const cleftLength = getKey(tokens, index) === 'what' ? matchPhrase(tokens, index + 1, CLEFTS) : 0;
+  // The shorter clefts would match the question "what is".
+  return cleftLength > 2 ? cleftLength + 1 : matchPhrase(tokens, index, DISCOURSE_WORDS);
 }
 
 /** Reads the words before a command that carry no instruction: "okay so then you're gonna want to". */
@@ -153,20 +185,22 @@ export function readLeadIn(tokens: Token[], index: number, isFirstStep: boolean)
   let isSequenced = false;
   while (end - index < MAX_LEAD_IN_LENGTH) {
     const word = getKey(tokens, end);
-    const sequencerLength =
-      matchPhrase(tokens, end, SEQUENCERS) || (isFirstStep ? matchPhrase(tokens, end, OPENERS) : 0);
-    let length = word === ',' ? 1 : sequencerLength || matchPhrase(tokens, end, DISCOURSE_WORDS);
-    if (sequencerLength > 1) length += matchPhrase(tokens, end + length, CLEFTS);
-    if (word === 'what' && matchPhrase(tokens, end + 1, CLEFTS) > 2)
-      length = 1 + matchPhrase(tokens, end + 1, CLEFTS);
+    const sequencerLength = matchSequencer(tokens, end, isFirstStep);
+    const length = sequencerLength || matchDiscourseWords(tokens, end);
     // "To start the pump, press run" states a purpose.
     const isPurpose = word === 'to' && startsObject(tokens, end + length);
-    if (length === 0 || isPurpose || (word !== ',' && !canFollowLeadIn(tokens, end + length, word))) break;
+    if (length === 0 || isPurpose || !canDropLeadWord(tokens, end + length, word)) break;
     isSequenced ||= sequencerLength > 0;
     end += length;
   }
-  const subject = readSubject(tokens, end, isSequenced || isFirstStep);
-  return { end, replacement: [], ...subject, isSequenced, hasSubject: subject !== null };
+  const opensAnswer = isFirstStep && getKey(tokens, end) === "you're";
+  return {
+    end,
+    replacement: [],
+    subject: null,
+    ...readSubject(tokens, end, isSequenced || opensAnswer),
+    isSequenced,
+  };
 }
 
 /** Returns `tokens` without opening words such as "okay so". Sequence words and subjects stay. */
@@ -175,7 +209,8 @@ export function removeDiscourseWords(tokens: Token[]): Token[] {
   for (;;) {
     const word = getKey(tokens, start);
     const length = word === ',' ? 1 : matchPhrase(tokens, start, DISCOURSE_WORDS);
-    if (length === 0 || word === 'just' || (word !== ',' && !canFollowLeadIn(tokens, start + length, word)))
+    // "Just the east line" limits a scope.
+    if (length === 0 || word === 'just' || !canDropLeadWord(tokens, start + length, word))
       return tokens.slice(start);
     start += length;
   }

@@ -1,7 +1,7 @@
 import { createPhraseSet, getKey, hasPhraseAt } from '../text/phrases';
 import { renderSentence } from '../text/render';
 import { createInsertedToken, endsSentenceAt, isPause, type Token } from '../text/tokens';
-import { findMainCommand, isBoundary, startsExpectation } from './boundaries';
+import { findMainCommand, isBoundary, keepConsequence, startsExpectation } from './boundaries';
 import {
   advanceClauseState,
   createClauseState,
@@ -46,7 +46,7 @@ function findAwaitedCommand(
   // A recognizer writes a full stop at any pause, also after "if it leaks".
   const leadIn = readLeadIn(tokens, index + 1, false);
   const isCommand = startsAction(tokens, leadIn.end) || startsProhibition(tokens, leadIn.end);
-  return startsCondition(words, 0) && isCommand ? leadIn : null;
+  return startsCondition(words, 0) && isCommand ? keepConsequence(leadIn, state) : null;
 }
 
 /** True for a further command that stays in the sentence: "stop the pump and check the seal". */

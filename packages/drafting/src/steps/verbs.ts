@@ -1,6 +1,6 @@
 import { createPhraseSet, createWordSet, getKey, hasPhraseAt, matchPhrase } from '../text/phrases';
 import { isFact, isPause, type Token } from '../text/tokens';
-import { DETERMINERS, isAuxiliary, isContentWord, OBJECT_PRONOUNS, PARTICLES } from '../text/vocabulary';
+import { DETERMINERS, isAuxiliary, isContentWord, OBJECT_PRONOUNS } from '../text/vocabulary';
 
 /** Verbs that are rarely a noun or an adjective on a plant floor. */
 const PLAIN_VERBS = createWordSet(`
@@ -10,7 +10,11 @@ const PLAIN_VERBS = createWordSet(`
   install isolate keep lay leave let listen locate look loosen lubricate make measure move notify observe obtain
   pour prepare put raise re-energize read reassemble reattach recheck reconnect reduce refill refit reinstall
   relieve remove reopen repeat replace restore retighten retorque rotate sanitize secure select send shut soak
-  take tell throw tighten try unbolt unclip unhook unload unlock unplug unscrew verify wait wear weigh wipe write`);
+  take tell throw tighten try unbolt unclip unhook unload unlock unplug unscrew verify wait wear weigh wipe write
+  acknowledge activate deactivate deburr decontaminate degrease deploy discontinue disinfect
+  dissolve evacuate extend fasten gather initiate introduce neutralize perform pressurize proceed pry
+   recharge recover relight reload remount repack reposition reseat retest retract retrieve review rub
+  submit tare terminate uncouple unfasten unlatch unthread unwrap update upload`);
 
 /** Verbs that are also nouns or adjectives: "the drain", "the check valve", "the open door". */
 const AMBIGUOUS_VERBS = createWordSet(`
@@ -21,7 +25,8 @@ const AMBIGUOUS_VERBS = createWordSet(`
   position power press prime pull pump purge push radio record release repair report reset restart return rinse
   roll run scan scrape screw scrub seal seat set sign slide slip snug spin spray squeeze stack stand start stay
   step stir stop store strap swap sweep swing switch tag tap tape test thread tie top torque touch turn use
-  vacuum vent walk wash watch wrap zero`);
+  vacuum vent walk wash watch wrap zero barricade bend bond brace bypass couple crank crimp hoist jumper latch
+  level mop plumb pop post tension rack rig sample sand shake shim solder splice strip tilt transfer trim trip twist weld wire`);
 
 /** An ambiguous verb that starts one of these phrases is a verb when an object follows the phrase. */
 const VERB_PHRASES = createPhraseSet(`
@@ -33,7 +38,14 @@ const VERB_PHRASES = createPhraseSet(`
 
 const COMPLETE_COMMANDS = createPhraseSet(`
   make sure, be sure, be careful, double check, double-check, press start, press stop, press reset, press enter,
-  hit start, hit stop, hit reset, stand clear, stand back, stay clear, remember to, call maintenance`);
+  hit start, hit stop, hit reset, stand clear, stand back, stay clear, remember to, call maintenance,
+  look at, look for, look inside, go to, go back, go in, go up, go down, go over, go around, try to, shut off, shut down,
+  wear safety, wear gloves`);
+
+/** These plain verbs often end a clause, so they need an object: "check for wear", "swing the door shut". */
+const CLAUSE_FINAL_VERBS = createWordSet(
+  'wear shut secure go enter look read move engage rotate soak try make',
+);
 
 /** These verbs take an object without an article in terse speech: "close inlet valve". */
 const TERSE_VERBS = createWordSet('open close check record call');
@@ -79,28 +91,32 @@ export function startsObject(tokens: Token[], index: number): boolean {
   return (DETERMINERS.has(key) && key !== 'that') || OBJECT_PRONOUNS.has(key);
 }
 
+/** True for a content word that does not start the next command. */
+function startsBareObject(tokens: Token[], index: number): boolean {
+  const key = getKey(tokens, index);
+  const isCommand = PLAIN_VERBS.has(key) || (AMBIGUOUS_VERBS.has(key) && startsObject(tokens, index + 1));
+  return isContentWord(tokens[index]) && !isAdverb(key) && !isCommand;
+}
+
 function startsAmbiguousAction(tokens: Token[], index: number): boolean {
   const verb = getKey(tokens, index);
-  const next = tokens[index + 1];
   const phraseEnd = index + matchPhrase(tokens, index, VERB_PHRASES);
   if (phraseEnd > index)
     return (
+      verb === 'check' ||
       startsObject(tokens, phraseEnd) ||
       isFact(tokens[phraseEnd]) ||
-      (isContentWord(tokens[phraseEnd]) && !startsCommandWord(tokens, phraseEnd)) ||
-      verb === 'check'
+      startsBareObject(tokens, phraseEnd)
     );
   if (hasPhraseAt(tokens, index + 1, MEASURES) || verb === 'back') return false;
+  // "Drain" is a noun in "open the tank drain the water will run out".
   if (startsObject(tokens, index + 1)) return verb === 'check' || !startsStatement(tokens, index + 1);
-  if (next?.kind === 'tag') return !NOUNS_BEFORE_TAG.has(verb);
-  if (!TERSE_VERBS.has(verb) || hasPhraseAt(tokens, index, TERSE_NOUN_PHRASES)) return false;
-  return isContentWord(next) && !isAdverb(next?.key ?? '') && !startsCommandWord(tokens, index + 1);
-}
-
-/** A test of two words that needs no recursion. */
-function startsCommandWord(tokens: Token[], index: number): boolean {
-  const key = getKey(tokens, index);
-  return PLAIN_VERBS.has(key) || (AMBIGUOUS_VERBS.has(key) && startsObject(tokens, index + 1));
+  if (tokens[index + 1]?.kind === 'tag') return !NOUNS_BEFORE_TAG.has(verb);
+  return (
+    TERSE_VERBS.has(verb) &&
+    !hasPhraseAt(tokens, index, TERSE_NOUN_PHRASES) &&
+    startsBareObject(tokens, index + 1)
+  );
 }
 
 /** True when the words from `index` on read as a command, whatever precedes them. */
@@ -109,15 +125,8 @@ export function startsAction(tokens: Token[], index: number): boolean {
   const verb = getKey(tokens, index);
   if (AMBIGUOUS_VERBS.has(verb)) return startsAmbiguousAction(tokens, index);
   if (!PLAIN_VERBS.has(verb) || isPause(tokens[index + 1])) return false;
+  if (CLAUSE_FINAL_VERBS.has(verb))
+    return startsObject(tokens, index + 1) && !hasPhraseAt(tokens, index + 1, MEASURES);
   const next = getKey(tokens, index + 1);
-  // These verbs also end a clause: "check for wear", "swing the door shut", "let go".
-  if (/^(wear|shut|secure|go|enter|look|measure|read|move|engage|rotate|soak|try|make)$/.test(verb))
-    return (
-      (startsObject(tokens, index + 1) && !hasPhraseAt(tokens, index + 1, MEASURES)) ||
-      /^(look (at|for|inside)|go (to|back)|try to|shut (off|down)|wear (safety|gloves))$/.test(
-        `${verb} ${next}`,
-      ) ||
-      (verb === 'measure' && (isContentWord(tokens[index + 1]) || PARTICLES.has(next)))
-    );
-  return !isAuxiliary(next) && !/^(and|or|then|of)$/.test(next);
+  return !isAuxiliary(next) && !['and', 'or', 'then', 'of'].includes(next);
 }

@@ -1,0 +1,94 @@
+import type { EnergyType } from '@sop/domain';
+
+import { findRangeEnd } from '../facts/ranges';
+import { removeDiscourseWords } from '../steps/lead-ins';
+import { startsAction, startsStatement } from '../steps/verbs';
+import { createPhraseSet, getKey, hasPhraseAt, skipPhrases } from '../text/phrases';
+import { trimPunctuation } from '../text/render';
+import { isPause, splitSentences, type Token } from '../text/tokens';
+import { DETERMINERS, isContentWord, isNegation } from '../text/vocabulary';
+import { DEVICE_NOUNS, getEnergyType, isDevice, isMagnitude } from './energy-words';
+
+/** The words of one source, and what they have named so far. */
+interface SourcePhrase {
+  tokens: Token[];
+  type?: EnergyType;
+  hasDevice?: boolean;
+  hasMagnitude?: boolean;
+  /** True for "no air", whose negation may cover the rest of the sentence. */
+  isDenied?: boolean;
+}
+
+const LIST_WORDS = createPhraseSet(`
+  and, also, plus, then, there's, there is, there are, you've got, we've got, you have, we have, you got, we got, it's got, it has, it's`);
+const MAX_STATEMENT_LENGTH = 10;
+
+/** Returns the energy that the phrase at `index` starts with: "other" for a bare magnitude, null for none. */
+function findOpeningType(tokens: Token[], index: number): EnergyType | null {
+  let type: EnergyType | null = null;
+  const start = DETERMINERS.has(getKey(tokens, index)) ? index + 1 : index;
+  for (let next = start; next < start + 4; next += 1) {
+    const token = tokens[next];
+    if (token?.key !== 'of' && token?.key !== 'no' && !isContentWord(token) && token?.kind !== 'quantity')
+      break;
+    // "The air valve" is a device of the current source.
+    if (DEVICE_NOUNS.has(token?.key ?? '') || startsAction(tokens, next))
+      return isMagnitude(tokens[index]) ? type : null;
+    type = (type === 'other' ? null : type) ?? getEnergyType(token) ?? (isMagnitude(token) ? 'other' : type);
+  }
+  return type;
+}
+
+/** Returns the energy of a statement such as "the ram can fall by gravity" at `index`. */
+function findStatementType(tokens: Token[], index: number): EnergyType | null {
+  if (!startsStatement(tokens, index) || !DETERMINERS.has(getKey(tokens, index))) return null;
+  const words = tokens.slice(index, index + MAX_STATEMENT_LENGTH);
+  const typeIndex = words.findIndex(
+    (token) => getEnergyType(token) !== undefined || isDevice(token) || token.key === 'and',
+  );
+  return getEnergyType(words[typeIndex]) ?? null;
+}
+
+function startsNewSource(sentence: Token[], index: number, current: SourcePhrase): boolean {
+  const key = getKey(sentence, index);
+  const previous = sentence[index - 1];
+  const isListed = key === ',' || (hasPhraseAt(sentence, index, LIST_WORDS) && key !== "it's");
+  if (previous && (current.isDenied || !(isListed || isDevice(previous)))) return false;
+  if (findRangeEnd(sentence, index - 1) >= 0) return false;
+
+  const start = index + skipPhrases(sentence.slice(index, index + MAX_STATEMENT_LENGTH), 0, LIST_WORDS);
+  const type = findOpeningType(sentence, start) ?? findStatementType(sentence, start);
+  if (type === null) return false;
+  const isOtherEnergy = current.type !== undefined && type !== current.type && type !== 'other';
+  return isOtherEnergy || (current.hasDevice === true && (current.hasMagnitude === true || key === 'and'));
+}
+
+function appendToken(source: SourcePhrase, token: Token): void {
+  source.tokens.push(token);
+  source.type ??= getEnergyType(token);
+  source.hasDevice ||= isDevice(token);
+  source.hasMagnitude ||= isMagnitude(token);
+  source.isDenied ||= isNegation(token.key) && !source.hasDevice;
+}
+
+function removeListWords(tokens: Token[]): Token[] {
+  const words = removeDiscourseWords(tokens);
+  return trimPunctuation(words.slice(skipPhrases(words, 0, LIST_WORDS)));
+}
+
+/** Returns the words of each source that the answer lists. */
+export function splitEnergySources(tokens: Token[]): Token[][] {
+  const sources: SourcePhrase[] = [];
+  const lineStarts = new Set(tokens.filter((_, index) => tokens[index - 1]?.kind === 'line_break'));
+  for (const sentence of splitSentences(tokens)) {
+    sentence.forEach((token, index) => {
+      let source = sources.at(-1);
+      if (!source || lineStarts.has(token) || startsNewSource(sentence, index, source)) {
+        source = { tokens: [] };
+        sources.push(source);
+      }
+      appendToken(source, token);
+    });
+  }
+  return sources.map((source) => removeListWords(source.tokens)).filter((words) => !words.every(isPause));
+}
