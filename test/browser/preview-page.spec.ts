@@ -113,3 +113,16 @@ test('says when the server stops answering', async ({ page, serverUrl }) => {
 
   await expect(page.getByText('The server is not running')).toBeVisible();
 });
+
+test('gives the microphone what is typed beside the phone', async ({ page }) => {
+  await getApp(page).getByRole('button', ONBOARDING_BUTTON).click();
+  await getApp(page)
+    .getByRole('button', { name: /Voice interview/ })
+    .click();
+  await getApp(page).getByRole('button', { name: 'Maintenance' }).click();
+
+  await page.getByLabel('What the microphone hears').fill('change the seal');
+  await page.keyboard.press('Enter');
+
+  await expect(getApp(page).getByText('change the seal')).toBeVisible();
+});

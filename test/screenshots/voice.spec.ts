@@ -84,7 +84,7 @@ test('confirmation', async ({ page, device, capture }) => {
   await device.say('four hundred eighty volts at disconnect d s twelve', 'next');
   await device.say('tell the control room then open disconnect d s twelve and apply your lock', 'next');
   await device.say('wait five minutes then close valve v thirty one', 'finish');
-  await waitForText(page, /from speech to confirm/);
+  await waitForText(page, /spoken items to confirm/);
   await capture('builder-marked-steps');
   await press(page, 'Tools for step 2');
   await capture('builder-marked-active');
@@ -136,4 +136,14 @@ test('photo and voice', async ({ page, device, capture }) => {
   await device.setCameraPermission('blocked');
   await waitForText(page, 'Camera access is off');
   await capture('capture-denied');
+});
+
+test('note at its time limit', async ({ page, device, capture }) => {
+  await page.clock.install();
+  await createLockout(page, device, /Photo \+ voice/);
+  await press(page, 'Take photo');
+  await device.say('Close suction valve V-31');
+  await page.clock.fastForward('03:00');
+  await waitForText(page, 'Continue in another');
+  await capture('capture-time-limit');
 });

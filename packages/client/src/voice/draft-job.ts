@@ -117,8 +117,15 @@ export async function runDraftJob(
     for (const offered of offeredTexts)
       await storeTranscriptOffer(transaction, { ...offered, id: generateId(), sopId, replacedText: '' });
     await database
-      .replaceInto('interviewAnswers')
+      .insertInto('interviewAnswers')
       .values(answers.map(({ answerKey, typedText }) => ({ sopId, answerKey, typedText, isDrafted: 1 })))
+      // An answer that has changed during the request is left for the next job.
+      .onConflict((conflict) =>
+        conflict
+          .columns(['sopId', 'answerKey'])
+          .doUpdateSet({ isDrafted: 1 })
+          .whereRef('interviewAnswers.typedText', '=', 'excluded.typedText'),
+      )
       .execute();
     await database
       .updateTable('interviews')

@@ -11,6 +11,7 @@ import {
 import { expect, it, vi } from 'vitest';
 
 import * as sop from '..';
+import { clearWorkspace } from '../sync/clear-workspace';
 
 const STEP = { stepId: 'step-a' };
 
@@ -165,4 +166,24 @@ it('deletes the recordings with the purge of their SOP', async () => {
 
   expect(await listCaptures()).toEqual([]);
   expect(dependencies.fileStore.files.size).toBe(0);
+});
+
+it('deletes the recordings and answers of a cleared workspace', async () => {
+  const { dependencies, client, sopId, record } = await createDraft();
+  await record('Close V-31.');
+  await sop.saveTypedAnswer(client, sopId, 'purpose', 'Seal change');
+
+  await clearWorkspace(client, { keepOwnWork: false });
+
+  expect(await sop.findInterview(client, sopId)).toBeNull();
+  expect(dependencies.fileStore.files.size).toBe(0);
+});
+
+it('queues nothing for the team when a note is recorded', async () => {
+  const { client, record } = await createDraft();
+  await client.database.updateTable('workspace').set({ mode: 'team' }).execute();
+
+  await record('Close V-31.');
+
+  expect(await sop.listWaitingItems(client)).toEqual([]);
 });

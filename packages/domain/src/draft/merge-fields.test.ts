@@ -81,3 +81,10 @@ it('gives the same fields for any order and repetition of merges', () => {
     { seed: 1 },
   );
 });
+
+it('reports no conflict when two devices confirm different dictations', () => {
+  const first = write(base, 'phone', 200, { unconfirmedDictationOrder: ['a'] });
+  const second = write(base, 'tablet', 300, { unconfirmedDictationOrder: ['b'] });
+
+  expect(listLosingValues(first, second)).toEqual([]);
+});

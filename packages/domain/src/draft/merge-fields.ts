@@ -13,6 +13,9 @@ export interface FieldConflict {
   cause: 'concurrent_edit' | 'item_removed';
 }
 
+/** Dictation marks and their order hold no text of the author's, so they never count as a conflict. */
+const DICTATION_MARK_PREFIX = 'unconfirmedDictation';
+
 function compareText(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }
@@ -83,5 +86,5 @@ export function listFieldConflicts(fields: FieldMap, incoming: FieldMap): FieldC
   return [
     ...listConcurrentEdits(fields, incoming),
     ...listEditsToRemovedItems(mergeDraftFields(fields, incoming), incoming),
-  ];
+  ].filter(({ path }) => !path.startsWith(DICTATION_MARK_PREFIX));
 }

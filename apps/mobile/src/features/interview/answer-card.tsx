@@ -65,8 +65,8 @@ export function SpokenAnswerCard({ controller }: { controller: InterviewControll
       <TranscriptView
         text={joinLiveText(answer, voiceCaptureId, finalText)}
         partialText={partialText}
-        placeholder={placeholder}
-        style={styles.transcript}
+        placeholder={answer?.isIncomplete && !isListening ? 'Recorded. The text comes later.' : placeholder}
+        style={phase === 'paused' ? styles.wholeTranscript : styles.transcript}
         textStyle={styles.text}
       />
       {isAwaiting && phase !== 'paused' && <Badge {...AWAITING_BADGE} />}
@@ -106,6 +106,7 @@ const useStyles = createStyles((colors) => ({
   label: { flex: 1 },
   // The card takes the free height, and a longer answer scrolls inside it.
   transcript: { flexGrow: 1, height: 78 },
+  wholeTranscript: { flexShrink: 0 },
   text: { fontSize: 18, lineHeight: 26 },
   input: { minHeight: 156 },
 }));

@@ -132,7 +132,7 @@ export class InterviewController {
   private runAction(action: Action): void {
     this.actionCount += 1;
     const actionNumber = this.actionCount;
-    if (this.store.getState().phase !== 'finished') this.services.speaker.stop();
+    if (this.store.getState().phase === 'speaking') this.services.speaker.stop();
     this.lastAction = this.lastAction
       .then(async () => {
         if (this.store.getState().phase === 'finished') return;

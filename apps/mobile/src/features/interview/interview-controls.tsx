@@ -95,7 +95,12 @@ export function VoiceControls(props: ControlsProps & { isCompact: boolean }): Re
           style={styles.button}
         />
       </View>
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.hint}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={1.3}
+        style={[styles.hint, isCompact && styles.compactHint]}
+      >
         {hint}
       </Text>
     </View>
@@ -133,7 +138,7 @@ export function TypingControls(
 const useStyles = createStyles((colors) => ({
   voiceControls: { paddingHorizontal: SCREEN_MARGIN },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  mainRow: { marginTop: 24 },
+  mainRow: { marginTop: 8 },
   button: { flex: 1 },
   halo: { padding: 8, borderRadius: RADII.pill },
   activeHalo: { backgroundColor: colors.primarySubtle },
@@ -146,6 +151,7 @@ const useStyles = createStyles((colors) => ({
   },
   activeMicrophone: { backgroundColor: colors.primary },
   hint: { textAlign: 'center' },
+  compactHint: { marginHorizontal: -12, fontSize: 12 },
   typingBar: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: BAR_PADDING,

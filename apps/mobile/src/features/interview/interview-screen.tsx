@@ -152,7 +152,12 @@ function Interview(): ReactNode {
         {endCause && phase === 'paused' && (
           <EndCauseBanner cause={endCause} onResume={() => controller.listen()} />
         )}
-        <Text role="heading" variant={isCompact ? 'title' : 'display'} maxFontSizeMultiplier={1.5}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'title' : 'display'}
+          maxFontSizeMultiplier={1.5}
+          style={!isCompact && styles.question}
+        >
           {question.text}
         </Text>
         {isTyping ? (
@@ -184,6 +189,7 @@ export function InterviewScreen(): ReactNode {
 const styles = StyleSheet.create({
   counter: { paddingHorizontal: 8 },
   progress: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  question: { fontSize: 27, lineHeight: 33 },
   content: { paddingTop: 16, paddingBottom: 16 },
   compactContent: { gap: 10, paddingTop: 0, paddingBottom: 4 },
 });

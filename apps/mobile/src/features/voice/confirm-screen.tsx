@@ -69,7 +69,7 @@ function Confirmation(): ReactNode {
         </>
       }
     >
-      <ScreenHeader backKind="close" title="Check what was heard">
+      <ScreenHeader backKind="close" title="Check the text">
         {item && (
           <Text variant="caption" color="textMuted">
             {`${Math.min(confirmedCount + 1, totalCount)} of ${totalCount}`}

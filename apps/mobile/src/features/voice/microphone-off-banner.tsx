@@ -15,7 +15,6 @@ export function MicrophoneOffBanner(): ReactNode {
       tone="attention"
       icon={MicOff}
       title={MICROPHONE_OFF_TITLE}
-      message="You can type instead."
       action={{ label: 'Open settings', onPress: () => runAction(() => device.openSettings()) }}
     />
   );

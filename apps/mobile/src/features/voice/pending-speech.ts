@@ -30,7 +30,7 @@ export function describePendingSpeech({ captures, offers, interview }: VoiceNote
     return describe(`${status}: ${formatCount(untranscribed.length, 'recording')}`);
   }
   if (listDraftableAnswers(interview).length > 0) return describe('Adding your answers to the draft');
-  return offers.length > 0 ? describe(`${formatCount(offers.length, 'transcript')} to add or ignore`) : null;
+  return offers.length > 0 ? describe(`${formatCount(offers.length, 'new transcript')}`) : null;
 }
 
 /** Resolves true when a submission leaves no speech out, or the author accepts that it does. */

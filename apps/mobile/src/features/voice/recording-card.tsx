@@ -57,12 +57,16 @@ export function RecordingCard({ capture, title, hasTranscript }: RecordingCardPr
       <View style={styles.header}>
         <PlayButton capture={capture} />
         <View style={styles.titles}>
-          <Text variant="labelStrong">{title}</Text>
+          <View style={styles.header}>
+            <Text variant="labelStrong" style={styles.titles}>
+              {title}
+            </Text>
+            <Text variant="code" color="textMuted">
+              {formatDuration(capture.durationMs)}
+            </Text>
+          </View>
           {badge && <Badge {...badge} />}
         </View>
-        <Text variant="code" color="textMuted">
-          {formatDuration(capture.durationMs)}
-        </Text>
       </View>
       {hasTranscript && transcript !== '' && <Text color="textMuted">{`“${transcript}”`}</Text>}
       {description && (

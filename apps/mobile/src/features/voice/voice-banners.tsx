@@ -43,7 +43,7 @@ export function VoiceBanners(): ReactNode {
         <Banner
           tone="attention"
           icon={Mic}
-          title={`${formatCount(itemCount, 'item')} from speech to confirm`}
+          title={`${formatCount(itemCount, 'spoken item')} to confirm`}
           message={
             voiceNotes.interview?.isRawTranscript
               ? 'Drafting failed, so these are your own words.'
