@@ -127,7 +127,8 @@ function formatUnit(unitTokens: Token[], { unit, unitName, next }: Context, isVe
     AMBIGUOUS_UNIT_NAMES.has(unitName) ||
     (unit.symbol === 'in' && (WORDS_AFTER_SPELLED_INCH.has(nextKey) || DETERMINERS.has(nextKey)));
   // "Half an inch" becomes "1/2 inch".
-  const linkLength = isVerbatim || unit.isSpelledOut ? 0 : matchPhrase(unitTokens, 0, UNIT_LINKS);
+  const linkLength =
+    isVerbatim || unit.isSpelledOut ? 0 : matchPhrase(unitTokens.slice(0, -1), 0, UNIT_LINKS);
   if (isKept) return first.separator + joinTokens(unitTokens.slice(linkLength));
   return unit.symbol === '%' ? '%' : ` ${unit.symbol}`;
 }
