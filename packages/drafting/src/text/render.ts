@@ -19,7 +19,7 @@ export function trimPunctuation(tokens: Token[]): Token[] {
 }
 
 /** Leaves "pH" and "mA" unchanged. */
-export function capitalize(text: string): string {
+function capitalize(text: string): string {
   return /^[a-z][A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
 }
 

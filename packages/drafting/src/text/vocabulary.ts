@@ -21,7 +21,7 @@ export const CONJUNCTIONS = createWordSet('and or but nor so then because plus o
 
 export const COPULAS = createWordSet(`is are was were be been being am isn't aren't wasn't weren't`);
 
-export const MODALS = createWordSet(`
+const MODALS = createWordSet(`
   will would can could should must may might shall won't wouldn't can't cannot couldn't shouldn't mustn't
   do does did don't doesn't didn't has have had hasn't haven't gonna gotta wanna`);
 
