@@ -71,7 +71,7 @@ test('interview without recognition', async ({ page, device, capture }) => {
   await press(page, 'View');
   await capture('recordings-awaiting');
   await press(page, 'Download');
-  await waitForText(page, /^Late transcript/);
+  await waitForText(page, /^New transcript/);
   await press(page, 'Back');
   await page.getByRole('button', { name: 'Add this text' }).scrollIntoViewIfNeeded();
   await capture('builder-late-transcript');

@@ -80,7 +80,9 @@ export async function deliverTranscript(client: Client, voiceCaptureId: string, 
     const answer = findAnswer(await findInterview(transaction, sopId), answerKey);
     const isFieldTaken = transcript !== '' || Boolean(capture.isSuperseded) || answer?.isDrafted;
     const isNewText = text !== '' && listWords(text).join(' ') !== listWords(transcript).join(' ');
-    if (isFieldTaken && isNewText) await offerTranscript(transaction, capture, text, transcript);
+    // Drafting has rewritten the earlier transcript, so the new one can only be added.
+    const replacedText = answer?.isDrafted ? '' : transcript;
+    if (isFieldTaken && isNewText) await offerTranscript(transaction, capture, text, replacedText);
     await updateVoiceCapture(transaction, capture.id, { state: 'done', transcript: transcript || text });
     await enqueueDraftIfComplete(transaction, sopId);
   });

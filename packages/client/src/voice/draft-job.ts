@@ -128,6 +128,16 @@ export async function runDraftJob(
       )
       .execute();
     await database
+      .updateTable('transcriptOffers')
+      .set({ replacedText: '' })
+      .where('sopId', '=', sopId)
+      .where(
+        'answerKey',
+        'in',
+        answers.map(({ answerKey }) => answerKey),
+      )
+      .execute();
+    await database
       .updateTable('interviews')
       .set({ batchId: generateId(), isRawTranscript: Number(draft.isRawTranscript) })
       .where('sopId', '=', sopId)

@@ -2,6 +2,8 @@ import { buildSopContent, buildStep } from '@sop/fakes';
 import { expect, it } from 'vitest';
 
 import { confirmDictation } from '../editing/dictated-text';
+import { applyStepText } from '../editing/step-text';
+import { listDictatedItems } from './dictations';
 import { normalizeContent } from './normalize';
 import { validateSubmission } from './validate-submission';
 
@@ -30,3 +32,11 @@ it.each(['steps.removed', 'purpose'])(
     expect(normalizeContent(buildMarkedContent(fieldPath)).unconfirmedDictations).toEqual([]);
   },
 );
+
+it('marks both parts of a marked step that is split', () => {
+  const text = 'Open disconnect DS-12.\nApply your lock.';
+
+  const { content } = applyStepText(buildMarkedContent('steps.kept'), 'kept', text, () => 'added');
+
+  expect(listDictatedItems(content).map((item) => item.label)).toEqual(['Step 1', 'Step 2']);
+});

@@ -1,3 +1,4 @@
+import { getItemPath } from '../content/dictations';
 import { createStep, type SopContent } from '../content/schema';
 import { updateItem } from './items';
 import { fitLines, parseListLines, splitLines, startsWithListMarker } from './parse-list';
@@ -64,9 +65,17 @@ export function applyStepText(
     text: line,
   }));
   const otherSteps = content.steps.filter((other) => other !== step);
+  const addedStepIds = steps.map(({ id }) => id).filter((id) => id !== stepId);
+  // Any of the lines may hold the step's unconfirmed speech.
+  const copiedMarks = content.unconfirmedDictations
+    .filter((mark) => mark.fieldPath === getItemPath('steps', stepId))
+    .flatMap((mark) =>
+      addedStepIds.map((id) => ({ ...mark, id: generateId(), fieldPath: getItemPath('steps', id) })),
+    );
+  const unconfirmedDictations = [...content.unconfirmedDictations, ...copiedMarks];
   return {
-    content: insertSteps({ ...content, steps: otherSteps }, index, steps),
-    addedStepIds: steps.map(({ id }) => id).filter((id) => id !== stepId),
+    content: insertSteps({ ...content, steps: otherSteps, unconfirmedDictations }, index, steps),
+    addedStepIds,
     overflowLineCount,
   };
 }

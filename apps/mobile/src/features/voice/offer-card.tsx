@@ -28,18 +28,17 @@ export function OfferCard({ offer, captures, subject }: OfferCardProps): ReactNo
   const client = useClient();
   const { runAction } = useAction();
   const capture = captures.find(({ id }) => id === offer.voiceCaptureId);
-  const isSecondTranscript = offer.replacedText !== '';
-  const title = isSecondTranscript ? 'New transcript' : 'Late transcript';
+  const isReplacement = offer.replacedText !== '';
   return (
     <View style={styles.card}>
       <Text variant="captionStrong" color="info">
-        {subject ? `${title} · ${subject}` : `${title}. Your text is unchanged.`}
+        {subject ? `New transcript · ${subject}` : 'New transcript. Your text is unchanged.'}
       </Text>
       <HighlightedText text={offer.text} />
       <View style={styles.actions}>
         <Button
           variant="text"
-          label={isSecondTranscript ? 'Use this text' : 'Add this text'}
+          label={isReplacement ? 'Use this text' : 'Add this text'}
           onPress={() => runAction(() => acceptTranscriptOffer(client, offer))}
         />
         <Button

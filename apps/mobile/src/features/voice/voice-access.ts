@@ -12,7 +12,7 @@ export async function setOnlineRecognition(client: Client, choice: 'allowed' | '
   await retryVoiceJobs(client);
 }
 
-export async function askForOnlineRecognition(client: Client, dialogs: Dialogs): Promise<void> {
+async function askForOnlineRecognition(client: Client, dialogs: Dialogs): Promise<void> {
   const choice = await dialogs.choose<'allowed' | 'refused'>({
     title: 'Use the online speech service?',
     message: 'This phone cannot turn speech into text by itself. You can change this in Settings.',
