@@ -26,6 +26,16 @@ async function getHandleCenter(page: Page, stepNumber: number) {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+async function dragStep(page: Page, fromNumber: number, toNumber: number) {
+  const start = await getHandleCenter(page, fromNumber);
+  const end = await getHandleCenter(page, toNumber);
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.mouse.move(end.x, end.y + 10 * Math.sign(toNumber - fromNumber), { steps: 30 });
+  await page.mouse.up();
+}
+
 function waitUntilSaved(page: Page) {
   return expect(page.getByRole('img', { name: 'Saved', exact: true })).toBeVisible();
 }
@@ -53,20 +63,24 @@ test('continues in a new step after Enter', async ({ page }) => {
 
 test('keeps a dragged order after a restart', async ({ page, device }) => {
   await pasteIntoFirstStep(page, 'Lock DS-12.\nStop the pump.\nOpen DS-12.\nTry the start button.');
-  const start = await getHandleCenter(page, 1);
-  const end = await getHandleCenter(page, 3);
   const expectedTexts = ['Stop the pump.', 'Open DS-12.', 'Lock DS-12.', 'Try the start button.'];
 
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_MS);
-  await page.mouse.move(end.x, end.y + 10, { steps: 30 });
-  await page.mouse.up();
+  await dragStep(page, 1, 3);
   await expectStepTexts(page, expectedTexts);
   await waitUntilSaved(page);
   await device.restart(new URL(page.url()).pathname);
 
   await expectStepTexts(page, expectedTexts);
+});
+
+test('drags a step that an insertion has shifted', async ({ page }) => {
+  await pasteIntoFirstStep(page, 'Stop.\nOpen.\nLock.\nTry.');
+  await getStepInput(page, 1).fill('Stop.\nWait.');
+  await page.getByRole('button', { name: 'Tools for step 2' }).click();
+
+  await dragStep(page, 5, 3);
+
+  await expectStepTexts(page, ['Stop.', 'Wait.', 'Try.', 'Open.', 'Lock.']);
 });
 
 test('scrolls to a step added at the end of a long procedure', async ({ page, device }) => {
