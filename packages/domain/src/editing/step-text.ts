@@ -1,7 +1,14 @@
-import { createStep, type SopContent } from '../content/schema';
+import { createChecklistItem, createStep, type SopContent } from '../content/schema';
 import { updateItem } from './items';
 import { fitLines, parseListLines, splitLines, startsWithListMarker } from './parse-list';
-import { countFreeSteps, findStepIndex, insertSteps } from './steps';
+import {
+  countFreeSteps,
+  findStep,
+  findStepIndex,
+  insertChecklistItem,
+  insertSteps,
+  setChecklistItemText,
+} from './steps';
 
 export interface StepTextResult {
   content: SopContent;
@@ -10,7 +17,7 @@ export interface StepTextResult {
   overflowLineCount: number;
 }
 
-function splitIntoStepTexts(previousText: string, text: string): string[] {
+function splitIntoItemTexts(previousText: string, text: string): string[] {
   const ownText = previousText.trim();
   const ownTextIndex = ownText === '' ? -1 : text.indexOf(ownText);
   if (ownTextIndex >= 0) {
@@ -47,7 +54,7 @@ export function applyStepText(
     };
 
   const { texts, overflowLineCount } = fitLines(
-    splitIntoStepTexts(step.text, text),
+    splitIntoItemTexts(step.text, text),
     countFreeSteps(content) + 1,
   );
   if (texts.length === 0) texts.push('');
@@ -69,4 +76,26 @@ export function applyStepText(
     addedStepIds: steps.map(({ id }) => id).filter((id) => id !== stepId),
     overflowLineCount,
   };
+}
+
+/** Applies the new `text` of a check's input. When the edit adds a line break, each line becomes a check. */
+export function applyChecklistItemText(
+  content: SopContent,
+  stepId: string,
+  itemId: string,
+  text: string,
+  generateId: () => string,
+): { content: SopContent; addedItemIds: string[] } {
+  const checklist = findStep(content, stepId)?.checklist ?? [];
+  const index = checklist.findIndex(({ id }) => id === itemId);
+  const item = checklist[index];
+  if (!item || splitLines(text).length <= splitLines(item.text).length)
+    return { content: setChecklistItemText(content, stepId, itemId, text), addedItemIds: [] };
+
+  const [ownText = '', ...addedTexts] = splitIntoItemTexts(item.text, text);
+  const addedItems = addedTexts.map((line) => createChecklistItem({ id: generateId(), text: line }));
+  let newContent = setChecklistItemText(content, stepId, itemId, ownText);
+  for (const [offset, addedItem] of addedItems.entries())
+    newContent = insertChecklistItem(newContent, stepId, index + 1 + offset, addedItem);
+  return { content: newContent, addedItemIds: addedItems.map(({ id }) => id) };
 }

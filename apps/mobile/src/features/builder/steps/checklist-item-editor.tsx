@@ -1,14 +1,15 @@
-import { removeChecklistItem, setChecklistItemText, type ChecklistItem } from '@sop/domain';
+import { applyChecklistItemText, removeChecklistItem, type ChecklistItem } from '@sop/domain';
 import Square from 'lucide-react-native/icons/square';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '../../../services/services-context';
 import { IconButton } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
 import { TextInput } from '../../../ui/text-field';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
-import { useDraftSession, useFocusTarget } from '../draft/draft-session';
+import { requestFocus, useDraftSession, useFocusTarget } from '../draft/draft-session';
 import { editWithUndoToast } from '../draft/edit-toasts';
 
 interface ChecklistItemEditorProps {
@@ -20,8 +21,23 @@ interface ChecklistItemEditorProps {
 }
 
 export function ChecklistItemEditor({ stepId, item, label, onAddNext }: ChecklistItemEditorProps): ReactNode {
-  const { editor } = useDraftSession();
+  const session = useDraftSession();
+  const { editor } = session;
+  const { generateId } = useServices();
   const isBlank = item.text.trim() === '';
+
+  function changeText(text: string): void {
+    const { content, addedItemIds } = applyChecklistItemText(
+      editor.getContent(),
+      stepId,
+      item.id,
+      text,
+      generateId,
+    );
+    const lastAddedId = addedItemIds.at(-1);
+    editor.edit(() => content, lastAddedId ? undefined : item.id);
+    if (lastAddedId) requestFocus(session, lastAddedId);
+  }
 
   function deleteItem(): void {
     if (isBlank) editor.edit((content) => removeChecklistItem(content, stepId, item.id));
@@ -43,9 +59,7 @@ export function ChecklistItemEditor({ stepId, item, label, onAddNext }: Checklis
         submitBehavior={isBlank ? 'blurAndSubmit' : 'submit'}
         returnKeyType="next"
         onSubmitEditing={isBlank ? undefined : onAddNext}
-        onChangeText={(text) =>
-          editor.edit((content) => setChecklistItemText(content, stepId, item.id, text), item.id)
-        }
+        onChangeText={changeText}
         style={styles.input}
       />
       <IconButton icon={X} color="textMuted" label={`Delete ${label.toLowerCase()}`} onPress={deleteItem} />

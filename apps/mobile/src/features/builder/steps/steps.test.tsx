@@ -33,6 +33,17 @@ it('makes one step per pasted line', async () => {
   expect(listShownStepTexts()).toEqual(['Stop the pump.', 'Close V-31.']);
 });
 
+it('makes one check per pasted line', async () => {
+  const { getSavedDraft } = await openDraft({ steps: buildSteps('Lock.') });
+  await press('Tools for step 1');
+  await press('Add check');
+
+  await enterText('Check 1 of step 1', '• Handle is off\n• 0.5 bar or less');
+
+  const [step] = (await getSavedDraft()).steps;
+  expect(step?.checklist.map((item) => item.text)).toEqual(['Handle is off', '0.5 bar or less']);
+});
+
 it('says where the pasted lines past the limit went', async () => {
   await openDraft({ steps: [buildStep({ text: '' }), ...buildNumberedSteps(198)] });
 
