@@ -83,6 +83,14 @@ test('drags a step that an insertion has shifted', async ({ page }) => {
   await expectStepTexts(page, ['Stop.', 'Wait.', 'Try.', 'Open.', 'Lock.']);
 });
 
+test('keeps the sheet that a double tap opens', async ({ page }) => {
+  await page.getByRole('button', { name: 'Move or delete step 1' }).dblclick();
+
+  await page.getByRole('button', { name: 'Insert step below' }).click();
+
+  await expectStepTexts(page, ['', '']);
+});
+
 test('scrolls to a step added at the end of a long procedure', async ({ page, device }) => {
   await pasteIntoFirstStep(
     page,

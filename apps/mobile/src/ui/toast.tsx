@@ -1,14 +1,25 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
-import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, TYPOGRAPHY, useTheme } from './theme';
+import {
+  MAX_CONTENT_WIDTH,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SCREEN_MARGIN,
+  TYPOGRAPHY,
+  useTheme,
+} from './theme';
 
 /** Clears the tab bar and a screen's bottom bar. */
 const BOTTOM_CLEARANCE = 88;
 const KEYBOARD_CLEARANCE = 12;
 const LONG_DURATION_MS = 7000;
+
+let lastActionToastId: string | number | null = null;
 
 export function showToast(message: string): void {
   toast.success(message);
@@ -30,6 +41,7 @@ export function showActionToast(message: string, actionLabel: string, onAction: 
       },
     },
   });
+  lastActionToastId = toastId;
   return () => void toast.dismiss(toastId);
 }
 
@@ -37,8 +49,13 @@ export function showUndoToast(message: string, onUndo: () => void): void {
   showActionToast(message, 'Undo', onUndo);
 }
 
+export function dismissActionToast(): void {
+  if (lastActionToastId !== null) toast.dismiss(lastActionToastId);
+}
+
 export function ToastHost(): ReactNode {
   const { colors, isDark } = useTheme();
+  const { width } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <Toaster
@@ -50,6 +67,7 @@ export function ToastHost(): ReactNode {
       swipeToDismissDirection="left"
       toastOptions={{
         style: {
+          marginHorizontal: SCREEN_MARGIN + Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
           backgroundColor: colors.surface,
           borderRadius: RADII.card,
           borderWidth: 1,

@@ -1,5 +1,10 @@
-import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { dismissActionToast } from '../toast';
+
+/** Outlasts a double tap and a sheet's opening animation. */
+const OPENING_TAP_GUARD_MS = 400;
 
 export interface DialogControls<Result> {
   /** False from `close` until `remove`, while the dialog animates out. */
@@ -27,6 +32,16 @@ export function useShowDialog(): ShowDialog {
   return showDialog;
 }
 
+/** Absorbs the second tap of a double tap, which would dismiss the new dialog or press one of its buttons. */
+function OpeningTapGuard(): ReactNode {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), OPENING_TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
+
 /**
  * Draws dialogs over `children` in the same native window. Unlike native modals, they can follow one
  * another, the share sheet or the picker at once, and toasts stay above them.
@@ -38,6 +53,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   const showDialog = useCallback<ShowDialog>((render) => {
     const id = (lastIdRef.current += 1);
     Keyboard.dismiss();
+    // An Undo toast would cover the dialog's buttons, and could change what the dialog acts on.
+    dismissActionToast();
     return new Promise((resolve) => {
       const close: Parameters<typeof render>[0]['close'] = (result) => {
         setEntries((current) =>
@@ -67,6 +84,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
           style={[StyleSheet.absoluteFill, !entry.isOpen && styles.closed]}
         >
           {entry.render(entry.isOpen)}
+          <OpeningTapGuard />
         </View>
       ))}
     </DialogContext>

@@ -44,6 +44,18 @@ it('makes one check per pasted line', async () => {
   expect(step?.checklist.map((item) => item.text)).toEqual(['Handle is off', '0.5 bar or less']);
 });
 
+it('removes the Undo toast when a menu opens', async () => {
+  await openDraft({ steps: buildSteps('Stop.', 'Open.', 'Lock.') });
+  await press('Move or delete step 3');
+  await press('Move up');
+  await screen.findByText('Step 3 is now step 2');
+
+  await press('Move or delete step 2');
+  await advanceTime(1000);
+
+  expect(screen.queryByText('Step 3 is now step 2')).toBeNull();
+});
+
 it('says where the pasted lines past the limit went', async () => {
   await openDraft({ steps: [buildStep({ text: '' }), ...buildNumberedSteps(198)] });
 
