@@ -10,7 +10,18 @@ export async function pressRunButton(page: Page, name: string | RegExp): Promise
   await button.click();
 }
 
+async function readToEnd(page: Page): Promise<void> {
+  const button = page.getByRole('button', { name: 'Read the rest' });
+  await page.waitForTimeout(TAP_GUARD_WAIT_MS);
+  while (await button.isVisible()) {
+    await button.click();
+    await page.waitForTimeout(TAP_GUARD_WAIT_MS);
+  }
+}
+
 export async function startRun(page: Page): Promise<void> {
+  await expect(page.getByRole('heading', { name: 'Before you start' })).toBeVisible();
+  await readToEnd(page);
   await pressRunButton(page, /^Start/);
   await expect(page.getByRole('heading', { name: /^Step 1 of/ })).toBeVisible();
 }
@@ -25,9 +36,7 @@ export async function advanceRunTo(page: Page, title: string | RegExp): Promise<
       await unansweredChecks.first().click();
       await expect(unansweredChecks).toHaveCount(count - 1);
     }
-    await page.waitForTimeout(TAP_GUARD_WAIT_MS);
-    if (await page.getByRole('button', { name: 'Read the rest' }).isVisible())
-      await pressRunButton(page, 'Read the rest');
+    await readToEnd(page);
     await pressRunButton(page, 'Done, next');
     await expect(page.getByRole('heading', { name: stepTitle, exact: true })).toBeHidden();
   }

@@ -5,11 +5,18 @@ import { Section } from '../../ui/card';
 import { SafetyOverview } from '../../ui/sop/content-list';
 import { Text } from '../../ui/text';
 import { RunFrame, type RunContext } from './run-frame';
+import type { ScrollTrackingProps } from './use-scroll-end';
 
-export function OverviewPage({ context, footer }: { context: RunContext; footer: ReactNode }): ReactNode {
+interface OverviewPageProps {
+  context: RunContext;
+  footer: ReactNode;
+  scrollProps?: ScrollTrackingProps;
+}
+
+export function OverviewPage({ context, footer, scrollProps }: OverviewPageProps): ReactNode {
   const { content } = context.view;
   return (
-    <RunFrame context={context} title="Before you start" footer={footer}>
+    <RunFrame context={context} title="Before you start" footer={footer} scrollProps={scrollProps}>
       <View>
         <Text role="heading" variant="title">
           {content.title}

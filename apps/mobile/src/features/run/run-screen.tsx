@@ -1,6 +1,7 @@
 import { findUnfinishedRun, getRevisionView, startRun, type RevisionView } from '@sop/client';
 import { canRunRevision } from '@sop/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
@@ -19,6 +20,7 @@ import { ActiveRun } from './active-run';
 import { GuardedButton } from './guarded-button';
 import { OverviewPage } from './overview-page';
 import { useRunWriter } from './use-run-writer';
+import { useScrollEnd } from './use-scroll-end';
 
 function explainNotRunnable({ state, revision }: RevisionView): { title: string; message: string } {
   if (revision.suspension)
@@ -47,12 +49,13 @@ function NotRunnable({ view }: { view: RevisionView }): ReactNode {
   );
 }
 
-/** Nothing is stored until the user presses Start. */
+/** Nothing is stored until the user presses Start, which appears once every hazard has been on screen. */
 function RunStart({ view }: { view: RevisionView }): ReactNode {
   const client = useClient();
   const requireName = useRequireName();
   const { runAction } = useAction();
   const { writeError, runWrite } = useRunWriter();
+  const { scrollProps, hasReachedEnd, scrollDown } = useScrollEnd();
   useKeepAwake();
 
   async function beginRun(): Promise<void> {
@@ -62,12 +65,23 @@ function RunStart({ view }: { view: RevisionView }): ReactNode {
   return (
     <OverviewPage
       context={{ view, writeError, onClose: navigateBack }}
+      scrollProps={scrollProps}
       footer={
-        <GuardedButton
-          label={`Start · ${formatCount(view.content.steps.length, 'step')}`}
-          icon={Play}
-          onPress={() => runAction(beginRun)}
-        />
+        hasReachedEnd ? (
+          <GuardedButton
+            label={`Start · ${formatCount(view.content.steps.length, 'step')}`}
+            icon={Play}
+            onPress={() => runAction(beginRun)}
+          />
+        ) : (
+          <GuardedButton
+            key="scroll"
+            variant="secondary"
+            label="Read the rest"
+            icon={ArrowDown}
+            onPress={scrollDown}
+          />
+        )
       }
     />
   );
