@@ -59,12 +59,19 @@ export class Device {
   private async startApp(path: string): Promise<SampleSopIds> {
     // The bundle's script runs before the load event, so `previewDevice` exists unless the script failed.
     await this.page.goto(path, { timeout: START_TIMEOUT_MS });
-    return this.page.evaluate(async () => {
+    const sampleSopIds = await this.page.evaluate(async () => {
       if (window.previewDevice) return window.previewDevice.waitUntilStarted();
       const response = await fetch(document.querySelector('script[src]')?.getAttribute('src') ?? '/');
       const cause = response.ok ? 'it threw on load' : (await response.text()).slice(0, 2000);
       throw new Error(`The bundle did not start: ${cause}`);
     });
+    // The app still loads its fonts at this point, and a test must not intercept requests during that.
+    await this.page
+      .locator('#root')
+      .getByText(/\S/)
+      .first()
+      .waitFor({ state: 'attached', timeout: START_TIMEOUT_MS });
+    return sampleSopIds;
   }
 
   private updateSettings(changes: Partial<DeviceSettings>): Promise<void> {
