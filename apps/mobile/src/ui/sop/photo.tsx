@@ -50,7 +50,7 @@ export function MediaImage({ mediaId, fit, isFullResolution = false, style }: Me
   );
 }
 
-export function openPhotoViewer(photo: Photo, label: string): void {
+function openPhotoViewer(photo: Photo, label: string): void {
   router.navigate({ pathname: '/photo/[mediaId]', params: { mediaId: photo.mediaId, label } });
 }
 
