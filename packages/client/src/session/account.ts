@@ -6,6 +6,7 @@ import { ServerError } from '../server/server-error';
 import { clearWorkspace } from '../sync/clear-workspace';
 import { getSyncState, initializeSync } from '../sync/sync-state';
 import { findWorkspace, insertWorkspace, parseName } from '../workspace/workspace';
+import { claimInstallation } from './installation';
 import { getAccountKey, type Registry } from './registry';
 import { getServerApi, getStorageClient, REFRESH_TOKEN_KEY, updateRegistry, type Session } from './session';
 import { markAsTeamWorkspace } from './solo-import';
@@ -37,7 +38,11 @@ export async function signIn(
   // The previous account goes first, so that it is never stored beside the new account's token.
   if (previousAccount && getAccountKey(previousAccount) !== getAccountKey(account)) await signOut(session);
   await session.dependencies.secretStore.setSecret(REFRESH_TOKEN_KEY, refreshToken);
-  await updateRegistry(session, (registry) => ({ ...registry, account }), { isNewSignIn: true });
+  await updateRegistry(
+    session,
+    async (registry) => ({ ...(await claimInstallation(session, registry)), account }),
+    { isNewSignIn: true },
+  );
 }
 
 async function prepareTeamStorage(client: Client, membership: Membership, user: User): Promise<void> {

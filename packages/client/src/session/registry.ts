@@ -26,6 +26,8 @@ const registrySchema = z.object({
   /** Includes the teams of accounts that have signed out, whose unsynced work is kept. */
   entries: z.array(workspaceEntrySchema).default([]),
   activeStorageId: idSchema.nullable().default(null),
+  /** Also in the keychain of the phone that wrote it. */
+  installationId: idSchema.nullable().default(null),
 });
 
 /** What the device knows outside any workspace. */

@@ -35,6 +35,19 @@ const INITIAL_CATEGORY_NAMES = ['Production', 'Utilities', 'Warehouse'];
 /** A device's id is in every field that it writes, so it is short. 48 random bits suffice within a workspace. */
 const DEVICE_ID_LENGTH = 12;
 
+function generateDeviceId(client: Client): string {
+  return client.generateId().slice(-DEVICE_ID_LENGTH);
+}
+
+/** A solo workspace keeps its id: its import into a team tells its own fields by it, and it has no other writer. */
+export async function replaceDeviceId(client: Client): Promise<void> {
+  await client.database
+    .updateTable('workspace')
+    .set({ deviceId: generateDeviceId(client) })
+    .where('mode', '=', 'team')
+    .execute();
+}
+
 export function parseMemberRow({ id, displayName, rolesJson, joinedAtMs }: Tables['members']): Member {
   return { id, displayName, joinedAtMs, roles: rolesSchema.parse(JSON.parse(rolesJson)) };
 }
@@ -50,7 +63,7 @@ export async function insertWorkspace(
   member: Omit<Member, 'joinedAtMs'>,
 ): Promise<void> {
   const { timeMs } = client.clock.getTime();
-  const deviceId = client.generateId().slice(-DEVICE_ID_LENGTH);
+  const deviceId = generateDeviceId(client);
   await client.database
     .insertInto('members')
     .values(toMemberRow({ ...member, joinedAtMs: timeMs }))
