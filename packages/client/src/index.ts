@@ -11,6 +11,7 @@ export {
   type DraftEditorState,
 } from './editor/draft-editor';
 export * from './editor/editor-registry';
+export { makeJobsDue } from './jobs/job-queue';
 export * from './library/library-query';
 export { assertPhotosOnDevice, findMediaState, getMediaPath, storePhoto } from './media/photos';
 export * from './reviews/review-actions';
@@ -53,6 +54,7 @@ export * from './sops/revisions';
 export { loadSopState } from './sops/stored-sop';
 export * from './sops/suspended-rows';
 export * from './sync/recovered-items';
+export { BUSY_PAUSE_MS } from './sync/sync-jobs';
 export * from './sync/sync-status';
 export * from './system-clock';
 export * from './workspace/categories';

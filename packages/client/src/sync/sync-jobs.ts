@@ -6,7 +6,7 @@ import type { ServerApi } from '../server/server-api';
 import { exchangeChanges } from './exchange';
 
 /** The pause after an exchange of changes, so that continuous typing travels in batches. */
-const BUSY_PAUSE_MS = 500;
+export const BUSY_PAUSE_MS = 500;
 
 function createSyncHandler(client: Client, api: ServerApi, mayWait: () => Promise<boolean>): JobHandler {
   return async (_subjectId, signal) => {
