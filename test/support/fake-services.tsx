@@ -51,6 +51,7 @@ export function createFakeServices() {
   const services = {
     ...createFakeSessionDependencies((url, request) => state.fetch(url, request)),
     defaultServerUrl: '',
+    isHttpsRequired: true,
     camera: {
       View: FakeCameraView,
       QrScanner: function FakeQrScanner({ style, onScan }: QrScannerProps) {

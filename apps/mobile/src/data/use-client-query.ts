@@ -63,7 +63,12 @@ export function useWorkspace(): Workspace {
   return data;
 }
 
+/** A team's name arrives with its first sync. */
+export function formatWorkspaceName({ name, mode }: Workspace): string {
+  return name || (mode === 'team' ? 'Your team' : 'On this device');
+}
+
 /** Returns the line above a tab's title. */
 export function useWorkspaceCaption(): string {
-  return useWorkspace().name || 'On this device';
+  return formatWorkspaceName(useWorkspace());
 }

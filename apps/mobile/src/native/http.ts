@@ -14,10 +14,14 @@ async function readCompleteBody(response: Response): Promise<ArrayBuffer> {
   return body;
 }
 
+/** Android blocks plain HTTP in a release build, but iOS allows it to IP addresses and .local names. */
+export function isHttpsRequired(): boolean {
+  return !__DEV__;
+}
+
 /** expo/fetch passes bytes to native code directly. React Native's own fetch converts them to base64 in JavaScript. */
 export async function sendRequest(url: string, request: HttpRequest): Promise<HttpResponse> {
-  // Android blocks plain HTTP in a release build, but iOS allows it to IP addresses and .local names.
-  if (!__DEV__ && !/^https:/i.test(url)) throw new Error('url must use HTTPS in a release build');
+  if (isHttpsRequired() && !/^https:/i.test(url)) throw new Error('url must use HTTPS in a release build');
 
   const response = await fetch(url, {
     ...request,

@@ -5,7 +5,7 @@ import { camera } from './camera';
 import { device } from './device';
 import { fileStore } from './file-store';
 import { gallery } from './gallery';
-import { sendRequest } from './http';
+import { isHttpsRequired, sendRequest } from './http';
 import { imageEncoder } from './image-encoder';
 import { network } from './network';
 import { printer } from './printer';
@@ -37,5 +37,6 @@ export async function createNativeServices(): Promise<Services> {
     device,
     // Expo inlines the value when it bundles the app.
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+    isHttpsRequired: isHttpsRequired(),
   };
 }

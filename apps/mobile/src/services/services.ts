@@ -105,4 +105,6 @@ export interface Services extends SessionDependencies {
   device: Device;
   /** The server address that the sign-in form starts with, or an empty string. */
   defaultServerUrl: string;
+  /** True when `fetch` refuses plain HTTP, as it does in a release build. */
+  isHttpsRequired: boolean;
 }

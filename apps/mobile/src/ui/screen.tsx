@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
+import { Icon } from './icon';
 import { Text } from './text';
-import { createStyles, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './theme';
+import { createStyles, MAX_CONTENT_WIDTH, SCREEN_MARGIN, TYPOGRAPHY } from './theme';
+import { Touchable } from './touchable';
 
 interface ScreenProps {
   children: ReactNode;
@@ -82,6 +85,32 @@ export function ScreenHeader({
   );
 }
 
+/** Opens the list of workspaces. Null when there is only one. */
+export const WorkspaceSwitcherContext = createContext<(() => void) | null>(null);
+
+function TabCaption({ caption }: { caption: string }): ReactNode {
+  const styles = useStyles();
+  const openSwitcher = useContext(WorkspaceSwitcherContext);
+  const text = (
+    <Text
+      variant={openSwitcher ? 'captionStrong' : 'caption'}
+      color={openSwitcher ? 'primary' : 'textMuted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={styles.caption}
+    >
+      {caption}
+    </Text>
+  );
+  if (!openSwitcher) return text;
+  return (
+    <Touchable aria-label={`${caption}, switch workspace`} onPress={openSwitcher} style={styles.switcher}>
+      {text}
+      <Icon icon={ChevronDown} size={16} color="primary" />
+    </Touchable>
+  );
+}
+
 /** The large title of a tab, under a line of context. */
 export function TabHeader({
   title,
@@ -96,9 +125,7 @@ export function TabHeader({
   return (
     <View style={styles.tabHeader}>
       <View style={styles.body}>
-        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {caption}
-        </Text>
+        <TabCaption caption={caption} />
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
@@ -137,6 +164,16 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 8,
     paddingBottom: 12,
+  },
+  caption: { flexShrink: 1 },
+  // The touch target extends over the title, which the negative margin keeps in its position.
+  switcher: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingBottom: TYPOGRAPHY.display.lineHeight,
+    marginBottom: -TYPOGRAPHY.display.lineHeight,
   },
   scrollContent: { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
 }));

@@ -39,5 +39,6 @@ export async function openServices(shouldErase: boolean): Promise<Services> {
     network,
     device,
     defaultServerUrl: serverUrl,
+    isHttpsRequired: false,
   };
 }

@@ -1,10 +1,21 @@
-import { getWorkspace, setDisplayName, type Client } from '@sop/client';
+import { getWorkspace, setAccountName, setDisplayName } from '@sop/client';
 import { MAX_NAME_LENGTH } from '@sop/domain';
 
-import { useClient } from '../../data/client-provider';
+import { useClient, useSession } from '../../data/client-provider';
 import { useDialogs, type Dialogs } from '../../ui/dialogs/use-dialogs';
 
-export function promptForName(dialogs: Dialogs, client: Client, currentName: string): Promise<boolean> {
+export const NAME_INPUT_PROPS = {
+  autoCapitalize: 'words',
+  autoComplete: 'name',
+  autoCorrect: false,
+  maxLength: MAX_NAME_LENGTH,
+} as const;
+
+export function promptForName(
+  dialogs: Dialogs,
+  currentName: string,
+  onSubmit: (name: string) => Promise<void>,
+): Promise<boolean> {
   return dialogs.promptText({
     title: currentName ? 'Your name' : 'What is your name?',
     message: currentName
@@ -14,13 +25,8 @@ export function promptForName(dialogs: Dialogs, client: Client, currentName: str
     initialText: currentName,
     submitLabel: currentName ? 'Save' : 'Continue',
     requiredMessage: 'Enter your name.',
-    inputProps: {
-      autoCapitalize: 'words',
-      autoComplete: 'name',
-      autoCorrect: false,
-      maxLength: MAX_NAME_LENGTH,
-    },
-    onSubmit: (name) => setDisplayName(client, name),
+    inputProps: NAME_INPUT_PROPS,
+    onSubmit,
   });
 }
 
@@ -29,5 +35,15 @@ export function useRequireName(): () => Promise<boolean> {
   const client = useClient();
   const dialogs = useDialogs();
   return async () =>
-    (await getWorkspace(client)).member.displayName !== '' || promptForName(dialogs, client, '');
+    (await getWorkspace(client)).member.displayName !== '' ||
+    promptForName(dialogs, '', (name) => setDisplayName(client, name));
+}
+
+/** Like `useRequireName`, before creating or joining a team, for a user who left sign-in at its last step. */
+export function useRequireAccountName(): () => Promise<boolean> {
+  const session = useSession();
+  const dialogs = useDialogs();
+  return async () =>
+    session.store.getState().account?.user.displayName !== '' ||
+    promptForName(dialogs, '', (name) => setAccountName(session, name));
 }

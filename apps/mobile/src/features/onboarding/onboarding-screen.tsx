@@ -1,8 +1,9 @@
 import { startSoloWorkspace } from '@sop/client';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useSession } from '../../data/client-provider';
+import { useSession, useSessionState } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -47,6 +48,7 @@ function ExampleStep(): ReactNode {
 export function OnboardingScreen(): ReactNode {
   const styles = useStyles();
   const session = useSession();
+  const { account } = useSessionState();
   const { runAction, isBusy } = useAction();
   return (
     <Screen>
@@ -65,9 +67,16 @@ export function OnboardingScreen(): ReactNode {
           isBusy={isBusy}
           onPress={() => runAction(() => startSoloWorkspace(session))}
         />
-        <Text variant="caption" color="textMuted" style={styles.footnote}>
-          No account needed.
-        </Text>
+        <Button
+          variant="secondary"
+          label={account ? 'Join or create a team' : 'Sign in for team review'}
+          onPress={() => router.navigate(account ? '/teams' : '/sign-in')}
+        />
+        {account && (
+          <Text variant="caption" color="textMuted" style={styles.footnote}>
+            Signed in as {account.user.email}
+          </Text>
+        )}
       </ScreenScroll>
     </Screen>
   );

@@ -1,16 +1,16 @@
-import { countSops, renameWorkspace, setPreference } from '@sop/client';
-import { MAX_NAME_LENGTH, PAPER_SIZE_LABELS, PAPER_SIZES } from '@sop/domain';
+import { countSops, setDisplayName, setPreference } from '@sop/client';
+import { hasPermission, PAPER_SIZE_LABELS, PAPER_SIZES } from '@sop/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import Factory from 'lucide-react-native/icons/factory';
 import FileText from 'lucide-react-native/icons/file-text';
+import Layers from 'lucide-react-native/icons/layers';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useClient } from '../../data/client-provider';
+import { useClient, useSessionState } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
 import { useClientQuery, useWorkspace, useWorkspaceCaption } from '../../data/use-client-query';
 import { useServices } from '../../services/services-context';
@@ -19,35 +19,49 @@ import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { ListGroup, ListRow } from '../../ui/list';
 import { Screen, ScreenScroll, TabHeader } from '../../ui/screen';
 import { formatCount, Text } from '../../ui/text';
+import { AccountRow } from '../account/account-row';
 import { promptForName } from '../identity/use-require-name';
+import { TeamExitRow, TeamSettings } from './team-settings';
 import { usePaperSize } from './use-paper-size';
+import { WorkspaceNameRow } from './workspace-name-row';
 
 function formatSopCount(sopCount: number | undefined): string | undefined {
   if (sopCount === undefined) return undefined;
   return sopCount === 0 ? 'Empty' : formatCount(sopCount, 'procedure');
 }
 
-export function SettingsScreen(): ReactNode {
+function SoloSettings(): ReactNode {
   const client = useClient();
   const dialogs = useDialogs();
-  const { device } = useServices();
   const { runAction } = useAction();
-  const { name, member, categories } = useWorkspace();
+  const { displayName } = useWorkspace().member;
+  return (
+    <Section title="On this phone">
+      <ListGroup>
+        <ListRow
+          icon={UserRound}
+          title="Your name"
+          description={displayName || 'Not set yet'}
+          onPress={() =>
+            runAction(() => promptForName(dialogs, displayName, (name) => setDisplayName(client, name)))
+          }
+        />
+        <WorkspaceNameRow />
+      </ListGroup>
+      <Text variant="caption" color="textMuted">
+        You are both author and approver on this device, and each approval says so.
+      </Text>
+    </Section>
+  );
+}
+
+function ProcedureSettings(): ReactNode {
+  const client = useClient();
+  const dialogs = useDialogs();
+  const { runAction } = useAction();
+  const { member, categories } = useWorkspace();
   const paperSize = usePaperSize();
   const { data: sopCounts } = useClientQuery(['sopCounts'], countSops);
-
-  function promptForWorkspaceName(): Promise<boolean> {
-    return dialogs.promptText({
-      title: 'Workspace name',
-      message: 'Your plant, site or company. It is printed on exports.',
-      label: 'Name',
-      initialText: name,
-      submitLabel: 'Save',
-      requiredMessage: 'Enter a name.',
-      inputProps: { autoCapitalize: 'words', maxLength: MAX_NAME_LENGTH },
-      onSubmit: (text) => renameWorkspace(client, text),
-    });
-  }
 
   async function choosePaperSize(): Promise<void> {
     const chosenSize = await dialogs.choose({
@@ -62,57 +76,69 @@ export function SettingsScreen(): ReactNode {
   }
 
   return (
+    <Section title="Procedures">
+      <ListGroup>
+        {hasPermission(member, 'manageWorkspace') && (
+          <ListRow
+            icon={Shapes}
+            title="Categories"
+            description={categories.length === 1 ? '1 category' : `${categories.length} categories`}
+            onPress={() => router.navigate('/categories')}
+          />
+        )}
+        <ListRow
+          icon={FileText}
+          title="Paper size"
+          description={PAPER_SIZE_LABELS[paperSize]}
+          onPress={() => runAction(choosePaperSize)}
+        />
+        <ListRow
+          icon={Archive}
+          title="Archive"
+          description={formatSopCount(sopCounts?.archive)}
+          onPress={() => router.navigate('/archive')}
+        />
+        {hasPermission(member, 'readDrafts') && (
+          <ListRow
+            icon={Trash2}
+            title="Trash"
+            description={formatSopCount(sopCounts?.trash)}
+            onPress={() => router.navigate('/trash')}
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const { device } = useServices();
+  const { account } = useSessionState();
+  const isTeam = useWorkspace().mode === 'team';
+  return (
     <Screen>
       <TabHeader title="Settings" caption={useWorkspaceCaption()} />
       <ScreenScroll>
         <ListGroup>
-          <ListRow
-            icon={UserRound}
-            title="Your name"
-            description={member.displayName || 'Not set yet'}
-            onPress={() => runAction(() => promptForName(dialogs, client, member.displayName))}
-          />
-          <ListRow
-            icon={Factory}
-            title="Workspace name"
-            description={name || 'Not set yet'}
-            onPress={() => runAction(promptForWorkspaceName)}
-          />
+          <AccountRow />
+          {account && (
+            <ListRow
+              icon={Layers}
+              title="Workspaces"
+              description="Switch, join or create a team"
+              onPress={() => router.navigate('/teams')}
+            />
+          )}
         </ListGroup>
-        <Text variant="caption" color="textMuted">
-          You are both author and approver on this device, and each approval says so.
-        </Text>
-        <Section title="Procedures">
-          <ListGroup>
-            <ListRow
-              icon={Shapes}
-              title="Categories"
-              description={categories.length === 1 ? '1 category' : `${categories.length} categories`}
-              onPress={() => router.navigate('/categories')}
-            />
-            <ListRow
-              icon={FileText}
-              title="Paper size"
-              description={PAPER_SIZE_LABELS[paperSize]}
-              onPress={() => runAction(choosePaperSize)}
-            />
-            <ListRow
-              icon={Archive}
-              title="Archive"
-              description={formatSopCount(sopCounts?.archive)}
-              onPress={() => router.navigate('/archive')}
-            />
-            <ListRow
-              icon={Trash2}
-              title="Trash"
-              description={formatSopCount(sopCounts?.trash)}
-              onPress={() => router.navigate('/trash')}
-            />
-          </ListGroup>
-        </Section>
+        {isTeam ? <TeamSettings /> : <SoloSettings />}
+        <ProcedureSettings />
+        {isTeam && <TeamExitRow />}
         <Text variant="caption" color="textMuted" style={styles.about}>
           SOP Builder {device.appVersion}
-          {'\n'}Your procedures are stored on this phone. Removing the app erases them.
+          {'\n'}
+          {isTeam
+            ? 'This team’s procedures are stored on this phone and on its server.'
+            : 'Your procedures are stored on this phone. Removing the app erases them.'}
         </Text>
       </ScreenScroll>
     </Screen>

@@ -1,0 +1,1 @@
+export { MemberLogScreen as default } from '../../features/teams/members/member-log-screen';

@@ -1,0 +1,1 @@
+export { NewInviteScreen as default } from '../../features/teams/invites/new-invite-screen';

@@ -1,0 +1,1 @@
+export { ConvertTeamScreen as default } from '../features/teams/convert-team-screen';

@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile } from '../../ui/icon';
+import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useRootNavigation } from '../navigation/use-root-navigation';
+
+/** Keeps the hint and the button below the focused field above the keyboard. */
+const KEYBOARD_CLEARANCE = 120;
+
+interface FormScreenProps {
+  icon: LucideIcon;
+  title: string;
+  message: ReactNode;
+  onBack?(): void;
+  /** The fields, then the buttons. A bottom bar would be under the keyboard. */
+  children: ReactNode;
+}
+
+/** One step of signing in, or of joining or creating a team. */
+export function FormScreen({ icon, title, message, onBack, children }: FormScreenProps): ReactNode {
+  const { leaveScreen } = useRootNavigation();
+  return (
+    <Screen>
+      <ScreenHeader onBack={onBack ?? leaveScreen} />
+      <ScreenScroll bottomOffset={KEYBOARD_CLEARANCE} contentContainerStyle={styles.content}>
+        <IconTile icon={icon} size={56} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          <Text color="textMuted">{message}</Text>
+        </View>
+        {children}
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: 480, alignSelf: 'center' },
+  texts: { gap: 6, marginBottom: 4 },
+});

@@ -1,0 +1,33 @@
+import { createTeam } from '@sop/client';
+import Factory from 'lucide-react-native/icons/factory';
+import { useState, type ReactNode } from 'react';
+
+import { useSession } from '../../data/client-provider';
+import { useServices } from '../../services/services-context';
+import { FormScreen } from '../account/form-screen';
+import { useRootNavigation } from '../navigation/use-root-navigation';
+import { TeamNameForm } from './team-name-form';
+
+export function NewTeamScreen(): ReactNode {
+  const session = useSession();
+  const { generateId, device } = useServices();
+  const { navigateHome } = useRootNavigation();
+  // Every try sends the same id, so a lost answer does not create a second team.
+  const [workspaceId] = useState(() => generateId());
+
+  async function submitTeam(name: string): Promise<void> {
+    await createTeam(session, name, workspaceId);
+    device.playHaptic('success');
+    navigateHome();
+  }
+
+  return (
+    <FormScreen
+      icon={Factory}
+      title="Create a team"
+      message="You are its owner. Invite authors, approvers and readers from Settings."
+    >
+      <TeamNameForm initialName="" submitLabel="Create team" onSubmit={submitTeam} />
+    </FormScreen>
+  );
+}
