@@ -1,3 +1,6 @@
+import jsQR from 'jsqr';
+import sharp from 'sharp';
+
 import { expect, test } from './support/fixtures';
 import {
   convertToTeam,
@@ -34,6 +37,22 @@ test('a new phone joins by QR code with the role of the invite', async ({ create
   await expectLibrary(page, 'North Plant');
   await openTab(page, 'Settings');
   await expect(page.getByText('You: Approver')).toBeVisible();
+});
+
+test('the drawn QR code decodes to the shared link in the dark theme', async ({ page, device }) => {
+  await launchOwner({ page, device });
+  const { link } = await createInvite({ page, device }, 'Author');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await device.restart('/invites');
+  await pressButton(page, 'Author invite');
+
+  const screenshot = await page.getByLabel('QR code of this invite').screenshot();
+
+  const { data, info } = await sharp(screenshot).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  const qrCode = jsQR(new Uint8ClampedArray(data), info.width, info.height, {
+    inversionAttempts: 'dontInvert',
+  });
+  expect(qrCode?.data).toBe(link);
 });
 
 test('an invite link that starts the app leads to the team', async ({ createDevice }) => {

@@ -130,3 +130,15 @@ export async function openAccount({ page }: Phone) {
   await openTab(page, 'Settings');
   await pressButton(page, 'Account');
 }
+
+/** Starts on onboarding, and enters the code for `email`. */
+export async function signInAgain({ page }: Phone, email: string) {
+  await pressButton(page, 'Sign in for team review');
+  await submitSignIn(page, email);
+}
+
+/** Starts on the account screen. */
+export async function signOut({ page }: Phone) {
+  await pressButton(page, 'Sign out Unsynced');
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+}

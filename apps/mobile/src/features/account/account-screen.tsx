@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useSession, useSessionState } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
+import { LoadingState } from '../../ui/empty-state';
 import { ListGroup, ListRow } from '../../ui/list';
 import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { formatCount } from '../../ui/text';
@@ -31,11 +32,12 @@ function AccountRows({ account: { user, serverUrl } }: { account: Account }): Re
   const session = useSession();
   const dialogs = useDialogs();
   const { runAction } = useAction();
-  const { confirmSignOut, confirmSignOutOthers, confirmDeletion } = useAccountActions();
+  const { confirmSignOut, confirmSignOutOthers, confirmDeletion, isWaitingForServer } = useAccountActions();
   const query = useAccountOverview();
   const editName = (): Promise<boolean> =>
     promptForName(dialogs, user.displayName, (name) => setAccountName(session, name));
 
+  if (isWaitingForServer) return <LoadingState />;
   return (
     <>
       <QueryFailureBanner query={query} />

@@ -5,6 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { formatError } from '../../data/format-error';
 import { QueryFallback } from '../../data/query-fallback';
@@ -28,7 +29,11 @@ function isUnavailableError(error: unknown): boolean {
 
 export function UnavailableBanner({ message, onRetry }: { message: string; onRetry?(): void }): ReactNode {
   const action = onRetry && { label: 'Retry', onPress: onRetry };
-  return <Banner tone="danger" icon={CloudOff} title={UNAVAILABLE_TITLE} message={message} action={action} />;
+  return (
+    <View role="alert">
+      <Banner tone="attention" icon={CloudOff} title={UNAVAILABLE_TITLE} message={message} action={action} />
+    </View>
+  );
 }
 
 export function FailureBanner({

@@ -1,5 +1,6 @@
 import { deleteAccount, getServerApi, signOut } from '@sop/client';
 import { ACCOUNT_ENDPOINTS } from '@sop/domain';
+import { useState } from 'react';
 
 import { useSession } from '../../data/client-provider';
 import { Button } from '../../ui/button';
@@ -17,6 +18,8 @@ interface AccountActions {
   confirmSignOut(): Promise<void>;
   confirmSignOutOthers(): Promise<void>;
   confirmDeletion(): Promise<void>;
+  /** True from a confirmation until the server has answered. */
+  isWaitingForServer: boolean;
 }
 
 function formatNames(teams: WorkspaceSummary[]): string {
@@ -42,8 +45,14 @@ export function useAccountActions(): AccountActions {
   const dialogs = useDialogs();
   const { navigateHome } = useRootNavigation();
   const reloadServerQueries = useReloadServerQueries();
+  const [isWaitingForServer, setIsWaitingForServer] = useState(false);
   const loadTeams = async (): Promise<WorkspaceSummary[]> =>
     (await loadWorkspaceSummaries(session)).filter(({ syncStatus }) => syncStatus !== null);
+
+  function waitForServer(request: Promise<unknown>): Promise<unknown> {
+    setIsWaitingForServer(true);
+    return request.finally(() => setIsWaitingForServer(false));
+  }
 
   async function confirmSignOut(): Promise<void> {
     const unsyncedWork = formatUnsyncedWork(await loadTeams());
@@ -55,7 +64,7 @@ export function useAccountActions(): AccountActions {
       confirmLabel: 'Sign out',
     });
     if (!isConfirmed) return;
-    await signOut(session);
+    await waitForServer(signOut(session));
     navigateHome();
   }
 
@@ -67,7 +76,7 @@ export function useAccountActions(): AccountActions {
       confirmLabel: 'Sign them out',
     });
     if (!isConfirmed) return;
-    await getServerApi(session).call(ACCOUNT_ENDPOINTS.signOutOthers, {});
+    await waitForServer(getServerApi(session).call(ACCOUNT_ENDPOINTS.signOutOthers, {}));
     showToast('Your other devices are signed out.');
     await reloadServerQueries();
   }
@@ -88,10 +97,10 @@ export function useAccountActions(): AccountActions {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteAccount(session);
+    await waitForServer(deleteAccount(session));
     navigateHome();
     showToast('Your account is deleted.');
   }
 
-  return { confirmSignOut, confirmSignOutOthers, confirmDeletion };
+  return { confirmSignOut, confirmSignOutOthers, confirmDeletion, isWaitingForServer };
 }

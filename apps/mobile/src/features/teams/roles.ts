@@ -6,15 +6,19 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Stamp from 'lucide-react-native/icons/stamp';
 
 export const ROLE_APPEARANCES: Record<Role, { label: string; description: string; icon: LucideIcon }> = {
-  reader: { label: 'Reader', description: 'Reads, runs and exports approved procedures', icon: BookOpen },
+  reader: {
+    label: 'Reader',
+    description: 'Reads and runs approved procedures, as every role can',
+    icon: BookOpen,
+  },
   author: {
     label: 'Author',
-    description: 'Also writes drafts and submits them for review',
+    description: 'Writes drafts and submits them for review',
     icon: PencilLine,
   },
   approver: {
     label: 'Approver',
-    description: 'Also approves, returns, suspends and shares procedures',
+    description: 'Approves, returns, suspends and shares procedures',
     icon: Stamp,
   },
   owner: { label: 'Owner', description: 'Does everything, and manages members and invites', icon: KeyRound },

@@ -73,7 +73,7 @@ function WorkspaceRow({ summary }: { summary: WorkspaceSummary }): ReactNode {
       tone={syncStatus?.isMemberRemoved ? 'danger' : 'primary'}
       title={name}
       description={description}
-      trailing={isActive ? activeBadge : undefined}
+      trailing={isActive && !syncStatus?.isMemberRemoved ? activeBadge : undefined}
       onPress={() => runAction(syncStatus?.isMemberRemoved ? chooseRemovedTeamAction : openWorkspace)}
     />
   );

@@ -7,7 +7,7 @@ import {
   type Session,
   type SyncStatus,
 } from '@sop/client';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import Factory from 'lucide-react-native/icons/factory';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -18,6 +18,8 @@ import { useSession, useSessionState } from '../../data/client-provider';
 import { formatWorkspaceName } from '../../data/use-client-query';
 import { formatCount } from '../../ui/text';
 import { formatRoles } from './roles';
+
+const SUMMARIES_QUERY_KEY = ['workspaceSummaries'];
 
 export interface WorkspaceSummary {
   storageId: string;
@@ -62,18 +64,21 @@ export function loadWorkspaceSummaries(session: Session): Promise<WorkspaceSumma
 export function useWorkspaceSummaries(): UseQueryResult<WorkspaceSummary[]> {
   const session = useSession();
   const { account, workspaces } = useSessionState();
-  const query = useQuery({
-    queryKey: ['workspaceSummaries', account?.serverUrl, account?.user.id],
-    queryFn: () => loadWorkspaceSummaries(session),
-  });
-  const { refetch } = query;
+  const queryClient = useQueryClient();
   useEffect(() => {
-    const reload = (): void => void refetch();
+    function reload(): void {
+      // Invalidation alone would let a first read that began before the change finish as fresh.
+      void queryClient.cancelQueries({ queryKey: SUMMARIES_QUERY_KEY });
+      void queryClient.invalidateQueries({ queryKey: SUMMARIES_QUERY_KEY });
+    }
     reload();
     const unsubscribers = workspaces.map(({ client }) => subscribeToCommits(client, reload));
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [workspaces, refetch]);
-  return query;
+  }, [workspaces, queryClient]);
+  return useQuery({
+    queryKey: [...SUMMARIES_QUERY_KEY, account?.serverUrl, account?.user.id],
+    queryFn: () => loadWorkspaceSummaries(session),
+  });
 }
 
 export function getWorkspaceIcon({ syncStatus }: WorkspaceSummary): LucideIcon {
