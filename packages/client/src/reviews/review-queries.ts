@@ -106,7 +106,12 @@ export interface ReviewView extends ReviewTarget {
   missingPhotoCount: number;
 }
 
-async function loadComments(client: Client, sopId: string, reviews: Review[]): Promise<CommentEvent[]> {
+/** Returns the comments on `reviews`, oldest first. */
+export async function listComments(
+  client: Client,
+  sopId: string,
+  reviews: Review[],
+): Promise<CommentEvent[]> {
   const rows = await client.database
     .selectFrom('events')
     .select('eventJson')
@@ -149,7 +154,7 @@ export function getReviewView(client: Client, { sopId, submissionId }: ReviewTar
         review: returnedReview,
         changes: diffContent(await loadSubmissionContent(snapshot, returnedReview.submission.id), content),
       },
-      comments: await loadComments(snapshot, sopId, [...earlierReviews, review]),
+      comments: await listComments(snapshot, sopId, [...earlierReviews, review]),
       isOwnSubmission: isOwnSubmission(state, submissionId, member.id),
       askedApprovers: listAskedApprovers(
         await listMembers(snapshot),

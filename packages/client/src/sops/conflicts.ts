@@ -1,6 +1,8 @@
 import {
   conflictEventSchema,
   describeConflict,
+  findContentReview,
+  findRevision,
   REMOVED_FIELD_NAME,
   type ConflictDescription,
   type ConflictEvent,
@@ -8,7 +10,7 @@ import {
 
 import { runSnapshot, type Client } from '../client';
 import { saveDraftChanges } from './drafts';
-import { loadDraft } from './stored-sop';
+import { loadDraft, loadSopState, loadSubmissionContent } from './stored-sop';
 
 export interface Conflict extends ConflictDescription {
   event: ConflictEvent;
@@ -29,7 +31,11 @@ export function listConflicts(client: Client, sopId: string, revisionId: string)
       .map((row) => conflictEventSchema.parse(JSON.parse(row.eventJson)))
       .filter((event) => event.revisionId === revisionId);
     if (events.length === 0) return [];
-    const { content, fields } = await loadDraft(snapshot, sopId);
+    const { content: draftContent, fields } = await loadDraft(snapshot, sopId);
+    const revision = findRevision(await loadSopState(snapshot, sopId), revisionId);
+    const review = revision && findContentReview(revision);
+    // A submitted revision keeps its step numbers, whatever the draft has become since.
+    const content = review ? await loadSubmissionContent(snapshot, review.submission.id) : draftContent;
     return events.map((event) => ({ event, ...describeConflict(event, content, fields) }));
   });
 }

@@ -8,17 +8,18 @@ import { findCodeHolder } from './codes';
 import { getDraftContent, updateDraft } from './drafts';
 import { loadRevisionContent, loadSopState } from './stored-sop';
 
-/** Returns how the draft differs from the approved revision. After a discard, these are the discarded edits. */
+/**
+ * Returns how the draft differs from the revision in review, or else from the approved one. These are the
+ * edits of a discarded draft, or edits that reached the draft after it was submitted.
+ */
 export function listDraftChanges(client: Client, sopId: string): Promise<ContentChange[]> {
   return runSnapshot(client, async (snapshot) => {
-    const { approvedRevision } = await loadSopState(snapshot, sopId);
-    if (!approvedRevision) return [];
+    const { approvedRevision, openRevision } = await loadSopState(snapshot, sopId);
+    const baseline = openRevision?.state === 'in_review' ? openRevision : approvedRevision;
+    if (!baseline) return [];
     const { categories } = await getWorkspace(snapshot);
-    const approvedContent = resolveCategory(
-      await loadRevisionContent(snapshot, approvedRevision),
-      categories,
-    );
-    return diffContent(approvedContent, normalizeContent(await getDraftContent(snapshot, sopId)));
+    const baselineContent = resolveCategory(await loadRevisionContent(snapshot, baseline), categories);
+    return diffContent(baselineContent, normalizeContent(await getDraftContent(snapshot, sopId)));
   });
 }
 

@@ -11,6 +11,8 @@ export interface SyncStatus {
   lastSyncedAtMs: number | null;
   /** Why the last sync failed and when it is tried again, or null after a success. */
   failure: { reason: JobFailureReason; retryAtMs: number } | null;
+  /** True from `makeJobsDue` until that sync has succeeded or failed. */
+  isSyncRequested: boolean;
   waitingChangeCount: number;
   waitingUploadCount: number;
   failedUploadCount: number;
@@ -48,6 +50,7 @@ export function getSyncStatus(client: Client): Promise<SyncStatus> {
       isMemberRemoved: Boolean(isMemberRemoved),
       lastSyncedAtMs,
       failure: syncJob?.failureReason ? { reason: syncJob.failureReason, retryAtMs: syncJob.dueAtMs } : null,
+      isSyncRequested: syncJob?.dueAtMs === 0,
       waitingChangeCount: changeCount,
       waitingUploadCount: uploads?.jobCount ?? 0,
       failedUploadCount: uploads?.failedCount ?? 0,
@@ -55,6 +58,16 @@ export function getSyncStatus(client: Client): Promise<SyncStatus> {
       recoveredCount: recoveredGroups.length,
     };
   });
+}
+
+/** Returns the events that the server has not accepted yet, oldest first. */
+export function listUnsyncedEvents({ database }: Client): Promise<Pick<SopEvent, 'id' | 'sopId' | 'kind'>[]> {
+  return database
+    .selectFrom('outbox')
+    .innerJoin('events', 'events.id', 'outbox.id')
+    .select(['events.id', 'events.sopId', 'events.kind'])
+    .orderBy('sequence')
+    .execute();
 }
 
 export type WaitingKind =

@@ -11,6 +11,8 @@ export interface ConflictDescription {
   subject: string;
   losingText: string;
   losingPhoto: Photo | null;
+  /** What the draft has in its place now. Empty for a photo, and for an item that is removed. */
+  currentText: string;
   /** True when the draft has the losing value again. */
   isRestored: boolean;
 }
@@ -96,7 +98,7 @@ function formatValue(name: string, value: unknown, content: SopContent, fields: 
   return categorySchema.safeParse(value).data?.name ?? '';
 }
 
-/** Describes `event` in the words of the Builder. `content` and `fields` are the draft as it is now. */
+/** Describes `event` in the words of the Builder. `content` numbers the steps, and `fields` is the draft as it is now. */
 export function describeConflict(
   { fieldPath, losingValue }: ConflictEvent,
   content: SopContent,
@@ -115,6 +117,7 @@ export function describeConflict(
     subject: [...itemLabels, FIELD_LABELS[name] ?? 'Detail'].filter(Boolean).join(' · '),
     losingText: formatValue(name, losingValue, content, fields),
     losingPhoto: photoSchema.safeParse(losingValue).data ?? null,
+    currentText: isItemRemoved ? '' : formatValue(name, fields[fieldPath]?.value, content, fields),
     isRestored: !isItemRemoved && isJsonEqual(fields[fieldPath]?.value, losingValue),
   };
 }

@@ -2,7 +2,7 @@ import type { Revision } from '@sop/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../ui/banner';
@@ -11,6 +11,8 @@ import { Screen, ScreenScroll } from '../../ui/screen';
 import { BuilderHeader } from './builder-header';
 import { BuilderViewContext, createBuilderViewStore, useBuilderViewStore } from './builder-view';
 import { DetailsForm } from './details/details-form';
+import { DraftCommentsProvider, DraftGeneralComments } from './draft-comments';
+import { DraftConflictBanner } from './draft-conflict-banner';
 import { DraftGate } from './draft/draft-gate';
 import { useDraftSession } from './draft/draft-session';
 import { SafetyForm } from './safety/safety-form';
@@ -46,17 +48,20 @@ function Footer({ revision }: { revision: Revision }): ReactNode {
   );
 }
 
-/** The reason stays while the author works through it, until the next submission. */
+/** The reason and the comments stay while the author works through them, until the next submission. */
 function renderReturnNotice({ reviews }: Revision): ReactElement | null {
   const decision = reviews.at(-1)?.decision;
   if (decision?.kind !== 'reviewReturned') return null;
   return (
-    <Banner
-      tone="attention"
-      icon={Undo2}
-      title={`Returned by ${decision.actor.name}`}
-      message={decision.reason}
-    />
+    <View style={styles.notice}>
+      <Banner
+        tone="attention"
+        icon={Undo2}
+        title={`Returned by ${decision.actor.name}`}
+        message={decision.reason}
+      />
+      <DraftGeneralComments />
+    </View>
   );
 }
 
@@ -79,7 +84,10 @@ function Builder({ revision }: { revision: Revision }): ReactNode {
     <BuilderViewContext value={viewStore}>
       <Screen footer={<Footer revision={revision} />}>
         <BuilderHeader revision={revision} />
-        <TabContent revision={revision} />
+        <DraftConflictBanner revision={revision} />
+        <DraftCommentsProvider revision={revision}>
+          <TabContent revision={revision} />
+        </DraftCommentsProvider>
       </Screen>
     </BuilderViewContext>
   );
@@ -89,4 +97,4 @@ export function BuilderScreen(): ReactNode {
   return <DraftGate>{(revision) => <Builder key={revision.id} revision={revision} />}</DraftGate>;
 }
 
-const styles = StyleSheet.create({ submit: { flex: 1 } });
+const styles = StyleSheet.create({ submit: { flex: 1 }, notice: { gap: 12 } });

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
+import { usePermission } from '../../data/use-permission';
 import { Banner } from '../../ui/banner';
 import { routes } from '../navigation/routes';
 import type { ExportFailure } from './use-export';
@@ -34,7 +35,8 @@ export function ExportFailureBanner({
   failure: ExportFailure;
   view: RevisionView;
 }): ReactNode {
-  const remedy = failure.isPhotoUnreadable ? getPhotoRemedy(view) : undefined;
+  const canEditDrafts = usePermission('editDrafts');
+  const remedy = failure.isPhotoUnreadable && canEditDrafts ? getPhotoRemedy(view) : undefined;
   return (
     <Banner
       tone="danger"

@@ -23,6 +23,8 @@ import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
 import { showErrorToast } from '../../ui/toast';
 import { useRequireName } from '../identity/use-require-name';
 import { usePaperSize } from '../settings/use-paper-size';
+import { ShareLinkSection } from '../share/share-link-section';
+import { UnsyncedBanner } from '../sync/unsynced-events';
 import { ExportFailureBanner } from './export-failure-banner';
 import { getExportMark } from './export-mark';
 import { ExportProgressView } from './export-progress';
@@ -110,6 +112,7 @@ function ExportForm({
             title={formatTitle(content)}
             badge={<StatusBadge status={status} />}
           />
+          <UnsyncedBanner state={view.state} revision={revision} />
           <RevisionSummaryCard view={view} />
           <Section title="Format">
             <ChoiceList
@@ -120,6 +123,7 @@ function ExportForm({
           <Section title="Paper size">
             <SegmentedControl options={PAPER_SIZE_OPTIONS} value={paperSize} onChange={onChangePaperSize} />
           </Section>
+          <ShareLinkSection view={view} />
         </ScreenScroll>
       )}
     </Screen>

@@ -1,11 +1,12 @@
 import { getSopHistory, type RevisionView } from '@sop/client';
-import { STATUS_LABELS } from '@sop/domain';
+import { STATUS_LABELS, type Revision } from '@sop/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useClient } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
+import { usePermission } from '../../data/use-permission';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { ListGroup, ListRow } from '../../ui/list';
 import { STATUS_APPEARANCES } from '../../ui/sop/badges';
@@ -20,14 +21,19 @@ export function RevisionSummaryCard({ view }: { view: RevisionView }): ReactNode
   const { runAction } = useAction();
   const { watermark, explanation } = getExportMark(view);
   const { revisions, approvedRevision } = view.state;
-  const hasOtherRevision = revisions.some(({ id, discard }) => id !== view.revision.id && !discard);
+  const canReadDrafts = usePermission('readDrafts');
+  const isExportable = ({ approval, discard }: Revision): boolean =>
+    approval !== null || (canReadDrafts && !discard);
+  const hasOtherRevision = revisions.some(
+    (revision) => revision.id !== view.revision.id && isExportable(revision),
+  );
 
   async function chooseRevision(): Promise<void> {
     const history = await getSopHistory(client, view.sopId);
     const revisionId = await dialogs.choose({
       title: 'Which revision?',
       choices: history.revisions
-        .filter(({ revision }) => !revision.discard)
+        .filter(({ revision }) => isExportable(revision))
         .map(({ revision, status, changeSummary }) => ({
           value: revision.id,
           icon: STATUS_APPEARANCES[status].icon,

@@ -1,5 +1,5 @@
 import { getSopHistory, type RevisionSummary } from '@sop/client';
-import { formatTitle } from '@sop/domain';
+import { formatTitle, type SopState } from '@sop/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,11 +11,18 @@ import { Screen, ScreenHeader } from '../../ui/screen';
 import { SopHeading } from '../../ui/sop/sop-heading';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
+import { RevisionConflicts } from '../sync/conflict-list';
 import { DiscardedRevisionNote, RevisionCard } from './revision-card';
 
 const MARKER_SIZE = 30;
 
-function TimelineEntry({ summary, isLast }: { summary: RevisionSummary; isLast: boolean }): ReactNode {
+interface TimelineEntryProps {
+  state: SopState;
+  summary: RevisionSummary;
+  isLast: boolean;
+}
+
+function TimelineEntry({ state, summary, isLast }: TimelineEntryProps): ReactNode {
   const styles = useStyles();
   const { revision, status } = summary;
   const isInUse = status === 'approved';
@@ -37,8 +44,9 @@ function TimelineEntry({ summary, isLast }: { summary: RevisionSummary; isLast: 
         {revision.discard ? (
           <DiscardedRevisionNote revision={revision} discard={revision.discard} />
         ) : (
-          <RevisionCard summary={summary} />
+          <RevisionCard state={state} summary={summary} />
         )}
+        <RevisionConflicts state={state} revision={revision} />
       </View>
     </View>
   );
@@ -49,7 +57,7 @@ export function HistoryScreen(): ReactNode {
   const query = useClientQuery(['sopHistory', sopId], (client) => getSopHistory(client, sopId));
   if (!query.isSuccess) return <QueryFallbackScreen query={query} title="History" />;
 
-  const { code, revisions } = query.data;
+  const { code, state, revisions } = query.data;
   return (
     <Screen>
       <ScreenHeader title="History" />
@@ -57,7 +65,7 @@ export function HistoryScreen(): ReactNode {
         items={revisions}
         getKey={({ revision }) => revision.id}
         renderItem={(summary, index) => (
-          <TimelineEntry summary={summary} isLast={index === revisions.length - 1} />
+          <TimelineEntry state={state} summary={summary} isLast={index === revisions.length - 1} />
         )}
         header={<SopHeading reference={code} title={formatTitle(query.data)} />}
       />
@@ -87,5 +95,5 @@ const useStyles = createStyles((colors) => ({
   },
   // The negative margin carries the line across the gap to the next marker.
   line: { flex: 1, width: 2, marginTop: 4, marginBottom: -18, backgroundColor: colors.border },
-  content: { flex: 1 },
+  content: { flex: 1, gap: 8 },
 }));

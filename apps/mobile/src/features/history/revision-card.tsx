@@ -1,14 +1,17 @@
 import type { RevisionSummary } from '@sop/client';
-import { formatDateTime, type Revision } from '@sop/domain';
+import { formatDateTime, type Revision, type SopState } from '@sop/domain';
 import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { usePermission } from '../../data/use-permission';
+import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -17,6 +20,7 @@ import { Text } from '../../ui/text';
 import { createStyles, type ColorName } from '../../ui/theme';
 import { routes } from '../navigation/routes';
 import { formatChangeSummary } from '../reviews/revision-texts';
+import { UnsyncedBadge, useUnsyncedKind } from '../sync/unsynced-events';
 import {
   getChangeSummary,
   listIncidents,
@@ -53,10 +57,32 @@ function IncidentList({ revision }: { revision: Revision }): ReactNode {
   });
 }
 
-export function RevisionCard({ summary }: { summary: RevisionSummary }): ReactNode {
+/** A reader's device does not know how far an open revision has come, and holds none of its text. */
+function RevisionInProgressCard({ revision: { number, start } }: { revision: Revision }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.summaryCard}>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">{`Rev ${number}`}</Text>
+        <Badge tone="neutral" icon={PencilLine} label="In progress" />
+      </View>
+      <Text>You can open it once it is approved.</Text>
+      <Text
+        variant="caption"
+        color="textMuted"
+      >{`Started by ${start.actor.name}\n${formatDateTime(start.time)}`}</Text>
+    </Card>
+  );
+}
+
+export function RevisionCard({ state, summary }: { state: SopState; summary: RevisionSummary }): ReactNode {
   const styles = useStyles();
   const { revision, status } = summary;
   const { sopId } = revision.start;
+  const unsyncedKind = useUnsyncedKind(state, revision);
+  if (!usePermission('readDrafts') && !revision.approval)
+    return <RevisionInProgressCard revision={revision} />;
+
   const renderLink = (label: string, href: Href): ReactNode => (
     <Button
       variant="text"
@@ -71,6 +97,7 @@ export function RevisionCard({ summary }: { summary: RevisionSummary }): ReactNo
         <Text role="heading" variant="heading">{`Rev ${revision.number}`}</Text>
         <StatusBadge status={status} />
       </View>
+      {unsyncedKind && <UnsyncedBadge kind={unsyncedKind} />}
       <Text>{formatChangeSummary(revision.number, getChangeSummary(summary))}</Text>
       <View>
         {listSignatureLines(summary).map((line) => (
@@ -111,6 +138,7 @@ export function DiscardedRevisionNote({
 
 const useStyles = createStyles((colors) => ({
   card: { gap: 6, paddingBottom: 2 },
+  summaryCard: { gap: 6 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,11 @@
 import type { RevisionSummary } from '@sop/client';
-import { compareEvents, formatDateTime, type Revision, type WorkflowEventOf } from '@sop/domain';
+import {
+  compareEvents,
+  findContentReview,
+  formatDateTime,
+  type Revision,
+  type WorkflowEventOf,
+} from '@sop/domain';
 
 /** The events that interrupt a revision's way from draft to use. */
 export type RevisionIncident = WorkflowEventOf<
@@ -23,7 +29,12 @@ export function getChangeSummary({ revision, changeSummary }: RevisionSummary): 
 /** Returns the lines that say who wrote and approved the revision, and when. */
 export function listSignatureLines({ revision, authorName }: RevisionSummary): string[] {
   const { approval, reviews, start, state } = revision;
-  const authorLines = authorName ? [`Written by ${authorName}`] : [];
+  const editorNames = findContentReview(revision)?.submission.editorNames ?? [];
+  const otherEditorNames = editorNames.filter((name) => name !== authorName);
+  const authorLines = [
+    ...(authorName ? [`Written by ${authorName}`] : []),
+    ...(otherEditorNames.length > 0 ? [`Also edited by ${otherEditorNames.join(', ')}`] : []),
+  ];
   if (approval) {
     const verb = approval.isSelfApproval ? 'Self-approved' : 'Approved';
     return [...authorLines, `${verb} by ${approval.actor.name}`, formatDateTime(approval.time)];

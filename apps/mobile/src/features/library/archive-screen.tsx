@@ -1,11 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 
+import { usePermission } from '../../data/use-permission';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { LibraryResults } from './library-results';
 
 export function ArchiveScreen(): ReactNode {
+  const canArchive = usePermission('approve');
   return (
     <Screen>
       <ScreenHeader title="Archive" />
@@ -15,7 +17,11 @@ export function ArchiveScreen(): ReactNode {
           <EmptyState
             icon={Archive}
             title="Nothing is archived"
-            message="To retire a procedure and keep its history, open it and choose Archive from its menu."
+            message={
+              canArchive
+                ? 'To retire a procedure and keep its history, open it and choose Archive from its menu.'
+                : 'Procedures that an approver retires are kept here, with their history.'
+            }
           />
         }
       />

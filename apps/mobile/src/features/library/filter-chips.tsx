@@ -1,5 +1,5 @@
 import { listTags, type StatusFilter } from '@sop/client';
-import { STATUS_LABELS } from '@sop/domain';
+import { hasPermission, STATUS_LABELS } from '@sop/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -26,14 +26,8 @@ export const NO_FILTERS: LibraryFilters = {
   isFavouriteOnly: false,
 };
 
-const STATUS_FILTERS: StatusFilter[] = [
-  'draft',
-  'in_review',
-  'returned',
-  'approved',
-  'suspended',
-  'archived',
-];
+const READER_STATUS_FILTERS: StatusFilter[] = ['approved', 'suspended', 'archived'];
+const STATUS_FILTERS: StatusFilter[] = ['draft', 'in_review', 'returned', ...READER_STATUS_FILTERS];
 
 interface FilterChipProps<Value> {
   name: string;
@@ -88,7 +82,8 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ sopCount, filters, onChange }: FilterChipsProps): ReactNode {
-  const { categories } = useWorkspace();
+  const { categories, member } = useWorkspace();
+  const statusFilters = hasPermission(member, 'readDrafts') ? STATUS_FILTERS : READER_STATUS_FILTERS;
   const client = useClient();
   const categoryName = categories.find(({ id }) => id === filters.categoryId)?.name ?? 'Removed category';
   return (
@@ -109,7 +104,7 @@ export function FilterChips({ sopCount, filters, onChange }: FilterChipsProps): 
         name="Status"
         valueLabel={filters.status && STATUS_LABELS[filters.status]}
         listChoices={() =>
-          STATUS_FILTERS.map((status) => ({
+          statusFilters.map((status) => ({
             value: status,
             label: STATUS_LABELS[status],
             icon: STATUS_APPEARANCES[status].icon,
@@ -122,7 +117,7 @@ export function FilterChips({ sopCount, filters, onChange }: FilterChipsProps): 
         name="Category"
         valueLabel={filters.categoryId && categoryName}
         listChoices={() => categories.map(({ id, name }) => ({ value: id, label: name }))}
-        emptyMessage="There are no categories yet. Add them in Settings."
+        emptyMessage={`There are no categories yet.${hasPermission(member, 'manageWorkspace') ? ' Add them in Settings.' : ''}`}
         value={filters.categoryId}
         onChange={(categoryId) => onChange({ ...filters, categoryId })}
       />
@@ -130,7 +125,7 @@ export function FilterChips({ sopCount, filters, onChange }: FilterChipsProps): 
         name="Tag"
         valueLabel={filters.tag}
         listChoices={async () => (await listTags(client)).map((tag) => ({ value: tag, label: tag }))}
-        emptyMessage="There are no tags yet. Add them under Details when you edit a procedure."
+        emptyMessage={`There are no tags yet.${hasPermission(member, 'editDrafts') ? ' Add them under Details when you edit a procedure.' : ''}`}
         value={filters.tag}
         onChange={(tag) => onChange({ ...filters, tag })}
       />

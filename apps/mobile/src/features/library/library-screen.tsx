@@ -1,6 +1,4 @@
 import { countSops, getPreferences, type Client, type LibrarySort, type SopLocation } from '@sop/client';
-import { router } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
@@ -8,12 +6,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryFallback } from '../../data/query-fallback';
 import { useClientQuery, useWorkspaceCaption } from '../../data/use-client-query';
+import { usePermission } from '../../data/use-permission';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Screen, ScreenScroll, TabHeader } from '../../ui/screen';
+import { Screen, TabHeader } from '../../ui/screen';
 import { BUTTON_HEIGHT, FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '../../ui/theme';
-import { CreateOptions } from '../create/create-options';
 import { useCreateSop } from '../create/use-create-sop';
+import { SyncBanner } from '../sync/sync-banner';
+import { EmptyLibrary } from './empty-library';
 import { FilterChips, NO_FILTERS } from './filter-chips';
 import { LibraryResults } from './library-results';
 import { OfflineBanner } from './offline-banner';
@@ -29,37 +29,9 @@ async function getLibraryOverview(client: Client): Promise<LibraryOverview> {
   return { sopCounts: await countSops(client), sort: (await getPreferences(client)).librarySort };
 }
 
-function EmptyLibrary({ sopCounts }: LibraryOverview): ReactNode {
-  const createSop = useCreateSop();
-  return (
-    <ScreenScroll>
-      <OfflineBanner />
-      <EmptyState
-        icon={ClipboardList}
-        title="No procedures yet"
-        message="Start with a job you know well. You can edit everything afterwards."
-      />
-      <CreateOptions onChoose={createSop} />
-      {sopCounts.archive > 0 && (
-        <Button
-          variant="text"
-          label={`Open Archive (${sopCounts.archive})`}
-          onPress={() => router.navigate('/archive')}
-        />
-      )}
-      {sopCounts.trash > 0 && (
-        <Button
-          variant="text"
-          label={`Open Trash (${sopCounts.trash})`}
-          onPress={() => router.navigate('/trash')}
-        />
-      )}
-    </ScreenScroll>
-  );
-}
-
 function SearchableLibrary({ sopCounts, sort }: LibraryOverview): ReactNode {
   const createSop = useCreateSop();
+  const canEditDrafts = usePermission('editDrafts');
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
 
@@ -75,9 +47,10 @@ function SearchableLibrary({ sopCounts, sort }: LibraryOverview): ReactNode {
         <FilterChips sopCount={sopCounts.library} filters={filters} onChange={setFilters} />
         <OfflineBanner />
       </View>
+      <SyncBanner />
       <LibraryResults
         libraryQuery={{ ...filters, searchText, sort }}
-        bottomClearance={BUTTON_HEIGHT + SCREEN_MARGIN}
+        bottomClearance={canEditDrafts ? BUTTON_HEIGHT + SCREEN_MARGIN : 0}
         empty={
           <EmptyState
             icon={SearchX}
@@ -88,7 +61,9 @@ function SearchableLibrary({ sopCounts, sort }: LibraryOverview): ReactNode {
           />
         }
       />
-      <Button label="New SOP" icon={Plus} onPress={() => createSop()} style={styles.newButton} />
+      {canEditDrafts && (
+        <Button label="New SOP" icon={Plus} onPress={() => createSop()} style={styles.newButton} />
+      )}
     </>
   );
 }
@@ -103,7 +78,7 @@ export function LibraryScreen(): ReactNode {
       </TabHeader>
       {!query.isSuccess && <QueryFallback query={query} />}
       {query.isSuccess &&
-        (hasSops ? <SearchableLibrary {...query.data} /> : <EmptyLibrary {...query.data} />)}
+        (hasSops ? <SearchableLibrary {...query.data} /> : <EmptyLibrary sopCounts={query.data.sopCounts} />)}
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useServices } from '../../services/services-context';
+import { useIsTeam } from '../../data/use-team-query';
+import { useIsOnline } from '../../services/use-is-online';
 import { Banner } from '../../ui/banner';
 
+/** For the device-only workspace. A team has SyncBanner. */
 export function OfflineBanner(): ReactNode {
-  const { network } = useServices();
-  const [isOnline, setIsOnline] = useState(true);
-  useEffect(() => network.subscribe(setIsOnline), [network]);
-  return isOnline ? null : (
-    <Banner tone="attention" icon={CloudOff} title="Offline. Your work is saved on this phone." />
-  );
+  const isOnline = useIsOnline();
+  if (useIsTeam() || isOnline) return null;
+  return <Banner tone="attention" icon={CloudOff} title="Offline. Your work is saved on this phone." />;
 }

@@ -12,6 +12,7 @@ import { PhotoThumbnail } from '../../ui/sop/photo';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { routes } from '../navigation/routes';
+import { isStatusEvent, UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
 
 const THUMBNAIL_SIZE = 64;
 
@@ -23,6 +24,9 @@ interface SopRowProps {
 
 export function SopRow({ row, timeText }: SopRowProps): ReactNode {
   const categoryName = useWorkspace().categories.find(({ id }) => id === row.categoryId)?.name;
+  const unsyncedEvent = useUnsyncedEvents()
+    .filter((event) => event.sopId === row.sopId && isStatusEvent(event))
+    .at(-1);
   const hasOlderApproval =
     row.approvedRevisionNumber !== null && row.approvedRevisionNumber !== row.revisionNumber;
   const isOlderApprovalInUse =
@@ -71,6 +75,11 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
             <Text variant="caption" color="danger">
               Rev {row.approvedRevisionNumber} is suspended
             </Text>
+          </View>
+        )}
+        {unsyncedEvent && (
+          <View style={styles.statusLine}>
+            <UnsyncedBadge kind={unsyncedEvent.kind} />
           </View>
         )}
       </View>

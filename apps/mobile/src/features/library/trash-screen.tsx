@@ -1,5 +1,13 @@
-import { computeDaysUntilPurge, listLibraryRows, restoreSop, type LibraryRow } from '@sop/client';
-import { TRASH_RETENTION_DAYS } from '@sop/domain';
+import {
+  computeDaysUntilPurge,
+  getWorkspace,
+  listLibraryRows,
+  loadSopState,
+  restoreSop,
+  type Client,
+  type LibraryRow,
+} from '@sop/client';
+import { canDeleteSop, TRASH_RETENTION_DAYS } from '@sop/domain';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -15,13 +23,23 @@ import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { formatCount, Text } from '../../ui/text';
-import { createStyles } from '../../ui/theme';
+import { createStyles, MIN_TOUCH_SIZE } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { SopRow } from './sop-row';
 
 const RETENTION_MESSAGE = `Deleted procedures stay here for ${TRASH_RETENTION_DAYS} days. Then they are erased, with their photos, history and records.`;
 
-function TrashRow({ row, timeMs }: { row: LibraryRow; timeMs: number }): ReactNode {
+type RestorableRow = LibraryRow & { canRestore: boolean };
+
+async function listTrashRows(client: Client, limit: number): Promise<RestorableRow[]> {
+  const { member } = await getWorkspace(client);
+  const rows: RestorableRow[] = [];
+  for (const row of await listLibraryRows(client, { location: 'trash', sort: 'code' }, limit))
+    rows.push({ ...row, canRestore: canDeleteSop(await loadSopState(client, row.sopId), member) });
+  return rows;
+}
+
+function TrashRow({ row, timeMs }: { row: RestorableRow; timeMs: number }): ReactNode {
   const styles = useStyles();
   const client = useClient();
   const { runAction } = useAction();
@@ -39,13 +57,15 @@ function TrashRow({ row, timeMs }: { row: LibraryRow; timeMs: number }): ReactNo
         <Text variant="caption" color="textMuted">
           Erased in {formatCount(dayCount, 'day')}
         </Text>
-        <Button
-          variant="text"
-          icon={RotateCcw}
-          label="Restore"
-          accessibilityLabel={`Restore ${row.title}`}
-          onPress={() => runAction(restore)}
-        />
+        {row.canRestore && (
+          <Button
+            variant="text"
+            icon={RotateCcw}
+            label="Restore"
+            accessibilityLabel={`Restore ${row.title}`}
+            onPress={() => runAction(restore)}
+          />
+        )}
       </View>
     </>
   );
@@ -54,9 +74,7 @@ function TrashRow({ row, timeMs }: { row: LibraryRow; timeMs: number }): ReactNo
 export function TrashScreen(): ReactNode {
   const styles = useStyles();
   const { timeMs } = useCurrentTime();
-  const { query, loadMore } = usePagedQuery(['trashRows'], (client, limit) =>
-    listLibraryRows(client, { location: 'trash', sort: 'code' }, limit),
-  );
+  const { query, loadMore } = usePagedQuery(['trashRows'], listTrashRows);
   return (
     <Screen>
       <ScreenHeader title="Trash" />
@@ -85,6 +103,7 @@ export function TrashScreen(): ReactNode {
 const useStyles = createStyles((colors) => ({
   explanation: { paddingBottom: 16 },
   restoreLine: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -18,6 +18,9 @@ export const routes = {
   compare: (sopId: string, revisionId: string): Href => getSopRoute('/compare', sopId, { revisionId }),
   export: (sopId: string, revisionId: string, format?: 'print'): Href =>
     getSopRoute('/export', sopId, { revisionId, format }),
+  share: (sopId: string, revisionId: string): Href => getSopRoute('/share', sopId, { revisionId }),
+  lateEdits: (sopId: string): Href => getSopRoute('/late-edits', sopId),
+  recovered: (changeId: string): Href => ({ pathname: '/recovered/[changeId]', params: { changeId } }),
   review: ({ sopId, submissionId }: ReviewTarget): Href => getSopRoute('/review', sopId, { submissionId }),
   record: (runId: string): Href => ({ pathname: '/record/[runId]', params: { runId } }),
 };

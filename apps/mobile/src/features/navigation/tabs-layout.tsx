@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useClientQuery } from '../../data/use-client-query';
+import { usePermission } from '../../data/use-permission';
 import { Icon } from '../../ui/icon';
 import { FONTS, useTheme } from '../../ui/theme';
 
@@ -23,6 +24,7 @@ function createTabIcon(icon: LucideIcon): (props: { focused: boolean }) => React
 export function TabsLayout(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const canReadDrafts = usePermission('readDrafts');
   const { data: pendingCount = 0 } = useClientQuery(['pendingReviewCount'], countPendingReviews);
   return (
     <Tabs
@@ -58,15 +60,17 @@ export function TabsLayout(): ReactNode {
           tabBarIcon: createTabIcon(Library),
         }}
       />
-      <Tabs.Screen
-        name="reviews"
-        options={{
-          title: 'Reviews',
-          tabBarAccessibilityLabel: pendingCount > 0 ? `Reviews, ${pendingCount} pending` : 'Reviews',
-          tabBarIcon: createTabIcon(Stamp),
-          tabBarBadge: pendingCount > 0 ? pendingCount : undefined,
-        }}
-      />
+      <Tabs.Protected guard={canReadDrafts}>
+        <Tabs.Screen
+          name="reviews"
+          options={{
+            title: 'Reviews',
+            tabBarAccessibilityLabel: pendingCount > 0 ? `Reviews, ${pendingCount} pending` : 'Reviews',
+            tabBarIcon: createTabIcon(Stamp),
+            tabBarBadge: pendingCount > 0 ? pendingCount : undefined,
+          }}
+        />
+      </Tabs.Protected>
       <Tabs.Screen
         name="records"
         options={{

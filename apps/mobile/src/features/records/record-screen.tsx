@@ -28,6 +28,7 @@ import { StepNumber } from '../../ui/sop/step-number';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { formatCount, Text } from '../../ui/text';
 import { routes } from '../navigation/routes';
+import { UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
 import { CheckResultLine } from './check-result';
 import { formatRunTime } from './format-run-time';
 import { RUN_APPEARANCES } from './run-badges';
@@ -96,6 +97,7 @@ function OutcomeBanner({ event: { run }, content }: RunRecord): ReactNode {
 function RecordHeader({ record }: { record: RunRecord }): ReactNode {
   const { content, revision, status, event } = record;
   const { run, actor, time } = event;
+  const isUnsynced = useUnsyncedEvents().some(({ id }) => id === event.id);
   return (
     <>
       <SopHeading
@@ -103,6 +105,7 @@ function RecordHeader({ record }: { record: RunRecord }): ReactNode {
         title={content.title}
         badge={status !== 'approved' && <StatusBadge status={status} />}
       />
+      {isUnsynced && <UnsyncedBadge />}
       <SuspensionBanner revision={revision} />
       <OutcomeBanner {...record} />
       <RunTotals run={run} steps={content.steps}>

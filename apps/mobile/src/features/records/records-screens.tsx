@@ -11,6 +11,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
 import { ListGroup } from '../../ui/list';
 import { navigateBack, Screen, ScreenHeader, TabHeader } from '../../ui/screen';
+import { SyncBanner } from '../sync/sync-banner';
 import { EndedRunRow, UnfinishedRunRow } from './run-rows';
 
 interface RunListProps {
@@ -64,6 +65,7 @@ export function RecordsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Records" caption={useWorkspaceCaption()} />
+      <SyncBanner />
       <RunList emptyAction={{ label: 'Go to the Library', onPress: () => router.navigate('/') }} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { useCurrentTime } from '../../data/use-current-time';
 import { StatusBadge } from '../../ui/sop/badges';
 import { RevisionRow } from '../../ui/sop/revision-row';
 import { routes } from '../navigation/routes';
+import { UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
 import { RunBadges } from './run-badges';
 
 export function UnfinishedRunRow({ unfinishedRun }: { unfinishedRun: UnfinishedRun }): ReactNode {
@@ -32,6 +33,7 @@ export function UnfinishedRunRow({ unfinishedRun }: { unfinishedRun: UnfinishedR
 }
 
 export function EndedRunRow({ row }: { row: WithSuspension<RunRow> }): ReactNode {
+  const isUnsynced = useUnsyncedEvents().some(({ id }) => id === row.runId);
   const endTime = { timeMs: row.endedAtMs, utcOffsetMinutes: row.utcOffsetMinutes };
   return (
     <RevisionRow
@@ -42,6 +44,7 @@ export function EndedRunRow({ row }: { row: WithSuspension<RunRow> }): ReactNode
         <>
           <RunBadges status={row.outcome} failedCheckCount={row.failedCheckCount} />
           {row.isSuspended && <StatusBadge status="suspended" />}
+          {isUnsynced && <UnsyncedBadge />}
         </>
       }
       caption={`${row.memberName} · ${formatDateTime(endTime)}`}

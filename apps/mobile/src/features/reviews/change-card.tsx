@@ -89,7 +89,7 @@ function Detail({ detail, change }: { detail: ChangeDetail; change: ContentChang
   }
 }
 
-export function ChangeCard({ change }: { change: ContentChange }): ReactNode {
+export function ChangeCard({ change, footer }: { change: ContentChange; footer?: ReactNode }): ReactNode {
   const styles = useStyles();
   const { subject, action, movedFromNumber, isCritical, details } = change;
   return (
@@ -106,6 +106,7 @@ export function ChangeCard({ change }: { change: ContentChange }): ReactNode {
       {details.map((detail, index) => (
         <Detail key={index} detail={detail} change={change} />
       ))}
+      {footer}
     </Card>
   );
 }

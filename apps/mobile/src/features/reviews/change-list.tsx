@@ -12,14 +12,21 @@ interface ChangeListProps {
   baselineName: string;
   header: ReactNode;
   footer?: ReactNode;
+  renderChangeFooter?(change: ContentChange): ReactNode;
 }
 
-export function ChangeList({ changes, baselineName, header, footer }: ChangeListProps): ReactNode {
+export function ChangeList({
+  changes,
+  baselineName,
+  header,
+  footer,
+  renderChangeFooter,
+}: ChangeListProps): ReactNode {
   return (
     <CardList
       items={changes}
       getKey={(change) => change.key}
-      renderItem={(change) => <ChangeCard change={change} />}
+      renderItem={(change) => <ChangeCard change={change} footer={renderChangeFooter?.(change)} />}
       header={
         <>
           {header}

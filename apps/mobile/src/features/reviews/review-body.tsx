@@ -1,11 +1,13 @@
-import type { ReviewView } from '@sop/client';
-import type { ContentChange } from '@sop/domain';
+import type { ReviewView, Workspace } from '@sop/client';
+import { findStepIndex, type ContentChange } from '@sop/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWorkspace } from '../../data/use-client-query';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { ContentList } from '../../ui/sop/content-list';
 import { ChangeList } from './change-list';
+import { ReviewComments, StepComments } from './review-comments';
 import { ReviewHeader } from './review-header';
 
 interface Comparison {
@@ -35,10 +37,24 @@ function listComparisons({ sinceApproved, sinceReturned }: ReviewView): Comparis
   return comparisons.filter((comparison) => comparison !== null);
 }
 
-/** The submission as its changes or in full, above `footer`. */
-export function ReviewBody({ view, footer }: { view: ReviewView; footer: ReactNode }): ReactNode {
+/** The changes since a return leave out the rest of a first issue, which only the member who returned it has seen. */
+function getInitialPane({ sinceApproved, sinceReturned }: ReviewView, { member }: Workspace): PaneName {
+  if (sinceApproved) return 'sinceApproved';
+  return sinceReturned?.review.decision?.actor.memberId === member.id ? 'sinceReturned' : 'full';
+}
+
+interface ReviewBodyProps {
+  view: ReviewView;
+  /** A null `stepId` is the whole submission. Absent when the review is read-only. */
+  onAddComment?(stepId: string | null): void;
+}
+
+/** The submission as its changes or in full, with its comments. */
+export function ReviewBody({ view, onAddComment }: ReviewBodyProps): ReactNode {
+  const { content, comments } = view;
+  const workspace = useWorkspace();
   const comparisons = listComparisons(view);
-  const [paneName, setPaneName] = useState<PaneName>(comparisons[0]?.value ?? 'full');
+  const [paneName, setPaneName] = useState<PaneName>(getInitialPane(view, workspace));
   const header = (
     <View style={styles.header}>
       <ReviewHeader view={view} />
@@ -53,13 +69,39 @@ export function ReviewBody({ view, footer }: { view: ReviewView; footer: ReactNo
   );
 
   const comparison = comparisons.find(({ value }) => value === paneName);
-  if (!comparison) return <ContentList content={view.content} header={header} footer={footer} />;
+  const shownStepIds = content.steps
+    .map(({ id }) => id)
+    .filter((id) => !comparison || comparison.changes.some(({ key }) => key === id));
+  const footer = (
+    <ReviewComments
+      comments={comments.filter(({ stepId }) => stepId === null || !shownStepIds.includes(stepId))}
+      content={content}
+      onAddComment={onAddComment && (() => onAddComment(null))}
+    />
+  );
+
+  function renderStepComments(stepId: string): ReactNode {
+    if (!shownStepIds.includes(stepId)) return null;
+    return (
+      <StepComments
+        comments={comments.filter((comment) => comment.stepId === stepId)}
+        stepNumber={findStepIndex(content, stepId) + 1}
+        onAddComment={onAddComment && workspace.mode === 'team' ? () => onAddComment(stepId) : undefined}
+      />
+    );
+  }
+
+  if (!comparison)
+    return (
+      <ContentList content={content} header={header} footer={footer} renderStepFooter={renderStepComments} />
+    );
   return (
     <ChangeList
       changes={comparison.changes}
       baselineName={comparison.baselineName}
       header={header}
       footer={footer}
+      renderChangeFooter={(change) => renderStepComments(change.key)}
     />
   );
 }

@@ -6,12 +6,17 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
+import { usePermission } from '../../data/use-permission';
+import { useIsTeam } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
 import { SopHeading } from '../../ui/sop/sop-heading';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
+import { Text } from '../../ui/text';
+import { RevisionConflicts } from '../sync/conflict-list';
 import { ReviewBadge } from './review-badge';
 import { formatChangeSummary, formatComparisonReference } from './revision-texts';
 import { SignedText } from './signed-text';
+import { TeamReviewNotices } from './team-review-notices';
 
 function DecisionBanner({ decision, isInUse }: { decision: ReviewDecision; isInUse: boolean }): ReactNode {
   const { name } = decision.actor;
@@ -44,6 +49,9 @@ function DecisionBanner({ decision, isInUse }: { decision: ReviewDecision; isInU
 export function ReviewHeader({ view }: { view: ReviewView }): ReactNode {
   const { state, revision, review, content, sinceApproved, sinceReturned } = view;
   const status = getRevisionStatus(state, revision);
+  const isTeam = useIsTeam();
+  const canApprove = usePermission('approve');
+  const { actor, editorNames = [] } = review.submission;
   const earlierDecision = sinceReturned?.review.decision;
   return (
     <>
@@ -58,15 +66,24 @@ export function ReviewHeader({ view }: { view: ReviewView }): ReactNode {
           tone="neutral"
           icon={Archive}
           title={state.deletion ? 'This procedure is in Trash' : 'This procedure is archived'}
-          message={review.state === 'pending' ? 'Bring it back to the Library to decide on it.' : undefined}
+          message={
+            review.state === 'pending' && canApprove
+              ? 'Bring it back to the Library to decide on it.'
+              : undefined
+          }
         />
       )}
+      {isTeam && <TeamReviewNotices view={view} />}
       {review.decision && <DecisionBanner decision={review.decision} isInUse={status === 'approved'} />}
       <SignedText
         event={review.submission}
         text={formatChangeSummary(revision.number, review.submission.changeSummary)}
         color="textMuted"
       />
+      {editorNames.some((name) => name !== actor.name) && (
+        <Text variant="label" color="textMuted">{`Edited by ${editorNames.join(', ')}`}</Text>
+      )}
+      <RevisionConflicts state={state} revision={revision} />
       {earlierDecision?.kind === 'reviewReturned' && (
         <Banner
           tone={review.state === 'pending' ? 'attention' : 'neutral'}

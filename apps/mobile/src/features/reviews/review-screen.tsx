@@ -1,5 +1,5 @@
 import { getReviewView, type ReviewView } from '@sop/client';
-import { isSopActive } from '@sop/domain';
+import { hasPermission, isSopActive } from '@sop/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -7,9 +7,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useClient } from '../../data/client-provider';
-import { QueryFallbackScreen } from '../../data/query-fallback';
+import { QueryFallbackScreen, RoleMissingScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
-import { useClientQuery } from '../../data/use-client-query';
+import { useClientQuery, useWorkspace } from '../../data/use-client-query';
+import { usePermission } from '../../data/use-permission';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
@@ -24,20 +25,29 @@ import {
   type ReviewActionContext,
 } from './review-actions';
 import { ReviewBody } from './review-body';
-import { ReviewComments } from './review-comments';
+import { isReviewUndecided } from './team-review-notices';
 
 function Review({ view }: { view: ReviewView }): ReactNode {
   const { runAction } = useAction();
+  const { mode, member } = useWorkspace();
+  const isTeam = mode === 'team';
   const context: ReviewActionContext = {
     client: useClient(),
     device: useServices().device,
     dialogs: useDialogs(),
     requireName: useRequireName(),
     view,
+    isTeam,
   };
   const isOpen = view.review.state === 'pending' && isSopActive(view.state);
+  const isUndecided = isReviewUndecided(view);
+  const canDecide = isUndecided && hasPermission(member, 'approve') && !(isTeam && view.isOwnSubmission);
+  // A member who can return a teammate's submission has no need to withdraw it.
+  const canWithdraw =
+    isUndecided && hasPermission(member, 'editDrafts') && (view.isOwnSubmission || !canDecide);
+  const isPhotoMissing = view.missingPhotoCount > 0;
 
-  const footer = isOpen ? (
+  const footer = canDecide ? (
     <>
       <Button
         variant="secondary"
@@ -47,8 +57,9 @@ function Review({ view }: { view: ReviewView }): ReactNode {
         style={styles.footerButton}
       />
       <Button
-        label="Approve"
-        icon={Check}
+        label={isPhotoMissing ? 'Photos missing' : 'Approve'}
+        icon={isPhotoMissing ? undefined : Check}
+        isDisabled={isPhotoMissing}
         onPress={() => runAction(() => confirmApproval(context))}
         style={styles.footerButton}
       />
@@ -65,7 +76,7 @@ function Review({ view }: { view: ReviewView }): ReactNode {
   return (
     <Screen footer={footer}>
       <ScreenHeader title="Review">
-        {isOpen && view.isOwnSubmission && (
+        {canWithdraw && (
           <Button
             variant="text"
             label="Withdraw"
@@ -76,12 +87,7 @@ function Review({ view }: { view: ReviewView }): ReactNode {
       </ScreenHeader>
       <ReviewBody
         view={view}
-        footer={
-          <ReviewComments
-            comments={view.comments}
-            onAddComment={isOpen ? () => runAction(() => promptForComment(context)) : undefined}
-          />
-        }
+        onAddComment={isOpen ? (stepId) => runAction(() => promptForComment(context, stepId)) : undefined}
       />
     </Screen>
   );
@@ -92,6 +98,8 @@ export function ReviewScreen(): ReactNode {
   const query = useClientQuery(['review', sopId, submissionId], (client) =>
     getReviewView(client, { sopId, submissionId }),
   );
+  if (!usePermission('readDrafts'))
+    return <RoleMissingScreen title="Review" message="Only authors and approvers take part in reviews." />;
   return query.isSuccess ? (
     <Review view={query.data} />
   ) : (

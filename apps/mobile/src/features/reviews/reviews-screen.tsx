@@ -1,4 +1,10 @@
-import { listPendingReviews, listSubmittedReviews, markSuspendedRows } from '@sop/client';
+import {
+  listPendingReviews,
+  listSubmittedReviews,
+  markSuspendedRows,
+  type ReviewRow,
+  type WithSuspension,
+} from '@sop/client';
 import { formatRelativeTime } from '@sop/domain';
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
@@ -9,6 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '../../data/query-fallback';
 import { usePagedQuery, useWorkspaceCaption } from '../../data/use-client-query';
 import { useCurrentTime } from '../../data/use-current-time';
+import { usePermission } from '../../data/use-permission';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
 import { Screen, TabHeader } from '../../ui/screen';
@@ -16,11 +23,15 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { RevisionRow } from '../../ui/sop/revision-row';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { routes } from '../navigation/routes';
+import { SyncBanner } from '../sync/sync-banner';
+import { UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
 import { ReviewBadge } from './review-badge';
 
 const LISTS = {
   pending: {
     listReviews: listPendingReviews,
+    permission: 'approve',
+    roleMissingMessage: 'Reviews go to the team’s approvers, and you are not one.',
     emptyState: {
       icon: Stamp,
       title: 'Nothing to review',
@@ -29,13 +40,15 @@ const LISTS = {
   },
   submitted: {
     listReviews: listSubmittedReviews,
+    permission: 'editDrafts',
+    roleMissingMessage: 'The team’s authors submit procedures, and you are not one.',
     emptyState: {
       icon: Send,
       title: 'Nothing submitted yet',
       message: 'When a draft is ready, submit it for review. You can follow it here.',
     },
   },
-};
+} as const;
 type ListName = keyof typeof LISTS;
 
 const LIST_OPTIONS: { value: ListName; label: string }[] = [
@@ -43,8 +56,15 @@ const LIST_OPTIONS: { value: ListName; label: string }[] = [
   { value: 'submitted', label: 'Submitted by me' },
 ];
 
+function RowBadge({ row }: { row: WithSuspension<ReviewRow> }): ReactNode {
+  const isSubmissionUnsynced = useUnsyncedEvents().some(({ id }) => id === row.submissionId);
+  if (row.hasUnsyncedDecision || isSubmissionUnsynced) return <UnsyncedBadge />;
+  return <ReviewBadge reviewState={row.state} approvedStatus={row.isSuspended ? 'suspended' : 'approved'} />;
+}
+
 function ReviewList({ listName }: { listName: ListName }): ReactNode {
-  const { listReviews, emptyState } = LISTS[listName];
+  const { listReviews, emptyState, permission, roleMissingMessage } = LISTS[listName];
+  const isPermitted = usePermission(permission);
   const now = useCurrentTime();
   const { query, loadMore } = usePagedQuery(['reviewRows', listName], async (client, limit) =>
     markSuspendedRows(client, await listReviews(client, limit)),
@@ -60,12 +80,7 @@ function ReviewList({ listName }: { listName: ListName }): ReactNode {
           revisionNumber={row.revisionNumber}
           title={row.title}
           description={row.changeSummary}
-          badges={
-            <ReviewBadge
-              reviewState={row.state}
-              approvedStatus={row.isSuspended ? 'suspended' : 'approved'}
-            />
-          }
+          badges={<RowBadge row={row} />}
           caption={`${row.submitterName} · ${formatRelativeTime(row.submittedAtMs, now)}`}
           onPress={() => router.navigate(routes.review(row))}
         />
@@ -74,6 +89,7 @@ function ReviewList({ listName }: { listName: ListName }): ReactNode {
       empty={
         <EmptyState
           {...emptyState}
+          message={isPermitted ? emptyState.message : roleMissingMessage}
           action={{ label: 'Go to the Library', onPress: () => router.navigate('/') }}
         />
       }
@@ -82,13 +98,14 @@ function ReviewList({ listName }: { listName: ListName }): ReactNode {
 }
 
 export function ReviewsScreen(): ReactNode {
-  const [listName, setListName] = useState<ListName>('pending');
+  const [listName, setListName] = useState<ListName>(usePermission('approve') ? 'pending' : 'submitted');
   return (
     <Screen>
       <TabHeader title="Reviews" caption={useWorkspaceCaption()} />
       <View style={styles.listSwitch}>
         <SegmentedControl<ListName> options={LIST_OPTIONS} value={listName} onChange={setListName} />
       </View>
+      <SyncBanner />
       <ReviewList key={listName} listName={listName} />
     </Screen>
   );

@@ -15,10 +15,12 @@ interface SignedTextProps {
   event: EventStamp;
   text: string;
   color?: ColorName;
+  /** Follows the time, such as "Step 4". */
+  detail?: string;
 }
 
 /** `text` under the name of the actor of `event` and its time. */
-export function SignedText({ event, text, color }: SignedTextProps): ReactNode {
+export function SignedText({ event, text, color, detail }: SignedTextProps): ReactNode {
   const styles = useStyles();
   const timeText = formatRelativeTime(event.time.timeMs, useCurrentTime());
   return (
@@ -31,7 +33,9 @@ export function SignedText({ event, text, color }: SignedTextProps): ReactNode {
       <View style={styles.texts}>
         <Text variant="labelStrong">
           {event.actor.name}
-          <Text variant="caption" color="textMuted">{` · ${timeText}`}</Text>
+          <Text variant="caption" color="textMuted">
+            {detail ? ` · ${timeText} · ${detail}` : ` · ${timeText}`}
+          </Text>
         </Text>
         <Text color={color}>{text}</Text>
       </View>

@@ -1,5 +1,5 @@
 import { findUnfinishedRun, getRevisionView, startRun, type RevisionView } from '@sop/client';
-import { canRunRevision } from '@sop/domain';
+import { canDeleteSop, canRunRevision, hasPermission, type Member } from '@sop/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-provider';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
-import { useClientQuery } from '../../data/use-client-query';
+import { useClientQuery, useWorkspace } from '../../data/use-client-query';
 import { useKeepAwake } from '../../services/use-keep-awake';
 import { EmptyState } from '../../ui/empty-state';
 import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
@@ -20,26 +20,41 @@ import { GuardedButton } from './guarded-button';
 import { OverviewPage } from './overview-page';
 import { useRunWriter } from './use-run-writer';
 
-function explainNotRunnable({ state, revision }: RevisionView): { title: string; message: string } {
+const OUT_OF_USE_MESSAGE = 'This procedure is out of use.';
+
+function explainNotRunnable(
+  { state, revision }: RevisionView,
+  member: Member,
+): { title: string; message: string } {
   if (revision.suspension)
     return {
       title: 'Do not use',
       message: `Rev ${revision.number} is suspended: ${revision.suspension.reason}`,
     };
-  if (state.deletion) return { title: 'In Trash', message: 'Restore this procedure before you run it.' };
+  if (state.deletion)
+    return {
+      title: 'In Trash',
+      message: canDeleteSop(state, member) ? 'Restore this procedure before you run it.' : OUT_OF_USE_MESSAGE,
+    };
   if (state.archival)
-    return { title: 'Archived', message: 'This procedure is out of use. Move it to the Library to run it.' };
+    return {
+      title: 'Archived',
+      message: hasPermission(member, 'approve')
+        ? `${OUT_OF_USE_MESSAGE} Move it to the Library to run it.`
+        : OUT_OF_USE_MESSAGE,
+    };
   return { title: 'Not approved yet', message: 'A procedure can be run once it has been approved.' };
 }
 
 function NotRunnable({ view }: { view: RevisionView }): ReactNode {
+  const { member } = useWorkspace();
   return (
     <Screen>
       <ScreenHeader title="Run checklist" backKind="close" />
       <ScreenScroll>
         <EmptyState
           {...STATUS_APPEARANCES[view.status]}
-          {...explainNotRunnable(view)}
+          {...explainNotRunnable(view, member)}
           action={{ label: 'Open procedure', onPress: () => router.dismissTo(routes.detail(view.sopId)) }}
         />
       </ScreenScroll>

@@ -1,5 +1,5 @@
-import { restoreSop, unarchiveSop, type RevisionView } from '@sop/client';
-import { canEditDraft, canRunRevision } from '@sop/domain';
+import { restoreSop, unarchiveSop } from '@sop/client';
+import { canDeleteSop, canEditDraft, canRunRevision, hasPermission } from '@sop/domain';
 import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -23,14 +23,17 @@ function createLink(label: string, icon: LucideIcon, href: Href): PrimaryAction 
   return { label, icon, run: async () => router.navigate(href) };
 }
 
-/** Returns the next thing to do with the revision in `view`. */
+/** Returns the next thing to do with the revision in `view`, or null when the member's roles leave none. */
 export function getPrimaryAction(
-  { sopId, state, revision }: RevisionView,
+  { view: { sopId, state, revision }, member }: ActionContext,
   hasUnfinishedRun: boolean,
-): PrimaryAction {
+): PrimaryAction | null {
   const { approvedRevision, openRevision } = state;
+  const canEditDrafts = hasPermission(member, 'editDrafts');
+  if (state.deletion && !canDeleteSop(state, member)) return null;
   if (state.deletion)
     return { label: 'Restore', icon: RotateCcw, run: ({ client }) => restoreSop(client, sopId) };
+  if (state.archival && !hasPermission(member, 'approve')) return null;
   if (state.archival)
     return {
       label: 'Move to Library',
@@ -47,14 +50,18 @@ export function getPrimaryAction(
       run: async () => router.replace(routes.detail(sopId, approvedRevision.id)),
     };
   }
-  if (canEditDraft(state)) {
+  if (canEditDrafts && canEditDraft(state)) {
     return createLink(
       revision.id === openRevision?.id ? 'Edit' : `Edit draft rev ${openRevision?.number}`,
       PencilLine,
       routes.builder(sopId),
     );
   }
-  const submissionId = openRevision?.reviews.at(-1)?.submission.id;
-  if (submissionId) return createLink('Open review', Stamp, routes.review({ sopId, submissionId }));
-  return { label: 'Start new revision', icon: FilePlus, run: startNewRevision };
+  const submissionId =
+    openRevision?.state === 'draft' ? undefined : openRevision?.reviews.at(-1)?.submission.id;
+  if (submissionId && hasPermission(member, 'readDrafts'))
+    return createLink('Open review', Stamp, routes.review({ sopId, submissionId }));
+  return canEditDrafts && !openRevision
+    ? { label: 'Start new revision', icon: FilePlus, run: startNewRevision }
+    : null;
 }

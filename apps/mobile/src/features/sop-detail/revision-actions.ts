@@ -7,6 +7,7 @@ import {
   type Client,
   type RevisionView,
 } from '@sop/client';
+import type { Member } from '@sop/domain';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import History from 'lucide-react-native/icons/history';
@@ -15,11 +16,13 @@ import type { Dialogs } from '../../ui/dialogs/use-dialogs';
 import { formatCount } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { routes } from '../navigation/routes';
+import { findFrozenRevision } from './late-edits';
 
 export interface ActionContext {
   client: Client;
   dialogs: Dialogs;
   view: RevisionView;
+  member: Member;
   requireName(): Promise<boolean>;
 }
 
@@ -33,21 +36,26 @@ async function askToKeepDraftChanges({ client, dialogs, view }: ActionContext): 
   const subjectText =
     subjects.slice(0, MAX_NAMED_CHANGE_COUNT).join(', ') +
     (subjects.length > MAX_NAMED_CHANGE_COUNT ? ' and more' : '');
+  const changesText = formatCount(changes.length, 'change');
+  const isLate = findFrozenRevision(view.state) !== null;
+  const editsText = isLate ? 'later edits' : 'discarded edits';
   return dialogs.choose({
-    title: 'Keep the discarded edits?',
-    message: `A discarded draft has ${formatCount(changes.length, 'change')}: ${subjectText}.`,
+    title: `Keep the ${editsText}?`,
+    message: isLate
+      ? `${changesText} arrived after rev ${view.revision.number} was submitted: ${subjectText}.`
+      : `A discarded draft has ${changesText}: ${subjectText}.`,
     choices: [
       {
         value: false,
         icon: BadgeCheck,
         label: `Start from rev ${view.revision.number}`,
-        description: 'The discarded edits are erased',
+        description: `The ${editsText} are erased`,
       },
       {
         value: true,
         icon: History,
         label: 'Keep the edits',
-        description: 'Continue from the discarded draft',
+        description: isLate ? 'They go into the new draft' : 'Continue from the discarded draft',
       },
     ],
   });

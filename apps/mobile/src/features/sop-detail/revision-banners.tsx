@@ -12,9 +12,16 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { useCurrentTime } from '../../data/use-current-time';
+import { usePermission } from '../../data/use-permission';
+import { useIsTeam } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
 import { formatCount } from '../../ui/text';
 import { routes } from '../navigation/routes';
+import { ConflictBanner } from '../sync/conflict-list';
+import { RecoveredBanners } from '../sync/recovered-items';
+import { UnsyncedBanner, useUnsyncedKind } from '../sync/unsynced-events';
+import { useConflicts } from '../sync/use-conflicts';
+import { LateEditsBanner } from './late-edits';
 
 const OPEN_STATE_TEXTS: Partial<Record<Revision['state'], string>> = {
   draft: 'is a draft',
@@ -32,7 +39,7 @@ function createOpenAction(revision: Revision): { label: string; onPress(): void 
 function LocationBanner({ state: { deletion, archival } }: RevisionView): ReactNode {
   const { timeMs } = useCurrentTime();
   if (deletion) {
-    const dayCount = computeDaysUntilPurge(deletion.time.timeMs, timeMs);
+    const dayCount = computeDaysUntilPurge(deletion.receivedAtMs ?? deletion.time.timeMs, timeMs);
     return (
       <Banner
         tone="attention"
@@ -57,6 +64,7 @@ function LocationBanner({ state: { deletion, archival } }: RevisionView): ReactN
 function ApprovedRevisionBanners({ state, revision, status }: RevisionView): ReactNode {
   const { approval, suspension } = revision;
   const { approvedRevision, openRevision } = state;
+  const canReadDrafts = usePermission('readDrafts');
   const isLatestApproved = approvedRevision?.id === revision.id;
   return (
     <>
@@ -68,6 +76,7 @@ function ApprovedRevisionBanners({ state, revision, status }: RevisionView): Rea
           message={`${suspension.reason}\nSuspended by ${suspension.actor.name}, ${formatDateTime(suspension.time)}`}
         />
       )}
+      <UnsyncedBanner state={state} revision={revision} />
       {approvedRevision && !isLatestApproved && (
         <Banner
           tone="attention"
@@ -89,22 +98,26 @@ function ApprovedRevisionBanners({ state, revision, status }: RevisionView): Rea
         <Banner
           tone="info"
           icon={PencilLine}
-          title={`Rev ${openRevision.number} ${OPEN_STATE_TEXTS[openRevision.state]}`}
+          title={`Rev ${openRevision.number} ${canReadDrafts ? OPEN_STATE_TEXTS[openRevision.state] : 'is in progress'}`}
           message={
             status === 'approved'
               ? `Keep using rev ${revision.number} until it is approved.`
               : 'It is not approved.'
           }
-          action={createOpenAction(openRevision)}
+          action={canReadDrafts ? createOpenAction(openRevision) : undefined}
         />
       )}
+      {openRevision && isLatestApproved && <UnsyncedBanner state={state} revision={openRevision} />}
     </>
   );
 }
 
-function OpenRevisionBanners({ state, revision }: RevisionView): ReactNode {
+function OpenRevisionBanners({ sopId, state, revision }: RevisionView): ReactNode {
   const { approvedRevision } = state;
   const decision = revision.reviews.at(-1)?.decision;
+  const isTeam = useIsTeam();
+  const conflicts = useConflicts(revision);
+  const isWaitingForReview = useUnsyncedKind(state, revision) === null && revision.state === 'in_review';
   const isApprovedInUse = isSopActive(state) && !approvedRevision?.suspension;
   return (
     <>
@@ -122,12 +135,19 @@ function OpenRevisionBanners({ state, revision }: RevisionView): ReactNode {
           icon={Undo2}
           title={`Returned by ${decision.actor.name}`}
           message={decision.reason}
+          action={
+            isTeam
+              ? { label: 'Open review', onPress: () => router.navigate(routes.review(decision)) }
+              : undefined
+          }
         />
       )}
+      <UnsyncedBanner state={state} revision={revision} />
+      <ConflictBanner conflicts={conflicts} onView={() => router.navigate(routes.history(sopId))} />
       <Banner
-        tone={revision.state === 'in_review' ? 'info' : 'neutral'}
+        tone={isWaitingForReview ? 'info' : 'neutral'}
         icon={revision.state === 'in_review' ? Clock : PencilLine}
-        title={revision.state === 'in_review' ? 'Waiting for review' : 'Not approved yet'}
+        title={isWaitingForReview ? 'Waiting for review' : 'Not approved yet'}
         message={
           approvedRevision && isApprovedInUse
             ? `Rev ${approvedRevision.number} is the one in use.`
@@ -149,6 +169,8 @@ export function RevisionBanners({ view }: { view: RevisionView }): ReactNode {
       ) : (
         <OpenRevisionBanners {...view} />
       )}
+      <RecoveredBanners sopId={view.sopId} />
+      {isSopActive(view.state) && <LateEditsBanner sopId={view.sopId} />}
     </>
   );
 }

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { useClient } from '../../data/client-provider';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
-import { useClientQuery } from '../../data/use-client-query';
+import { useClientQuery, useWorkspace } from '../../data/use-client-query';
 import { Button, IconButton } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { Screen, ScreenHeader } from '../../ui/screen';
@@ -26,27 +26,34 @@ import { showSopMenu } from './sop-menu';
 
 function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinishedRun: boolean }): ReactNode {
   const { sopId, revision, status, content, category } = view;
-  const context = { client: useClient(), dialogs: useDialogs(), requireName: useRequireName(), view };
+  const { member } = useWorkspace();
+  const context = { client: useClient(), dialogs: useDialogs(), requireName: useRequireName(), view, member };
   const { runAction } = useAction();
-  const primaryAction = getPrimaryAction(view, hasUnfinishedRun);
+  const primaryAction = getPrimaryAction(context, hasUnfinishedRun);
+  const openPrint = (): void => router.navigate(routes.export(sopId, revision.id, 'print'));
 
   return (
     <Screen
       footer={
-        <>
+        primaryAction ? (
+          <>
+            <Button
+              label={primaryAction.label}
+              icon={primaryAction.icon}
+              onPress={() => runAction(() => primaryAction.run(context))}
+              style={styles.primaryButton}
+            />
+            <IconButton variant="large" icon={Printer} label="Print" onPress={openPrint} />
+          </>
+        ) : (
           <Button
-            label={primaryAction.label}
-            icon={primaryAction.icon}
-            onPress={() => runAction(() => primaryAction.run(context))}
-            style={styles.primaryButton}
-          />
-          <IconButton
-            variant="large"
+            variant="secondary"
             icon={Printer}
             label="Print"
-            onPress={() => router.navigate(routes.export(sopId, revision.id, 'print'))}
+            onPress={openPrint}
+            style={styles.primaryButton}
           />
-        </>
+        )
       }
     >
       {/* A status that forbids use stays in view while the steps scroll. */}

@@ -1,5 +1,12 @@
 import { setFavourite } from '@sop/client';
-import { canEditDraft, formatTitle, isSopActive } from '@sop/domain';
+import {
+  canDeleteSop,
+  canEditDraft,
+  findUnsyncedDecision,
+  formatTitle,
+  hasPermission,
+  isSopActive,
+} from '@sop/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -34,14 +41,18 @@ async function toggleFavourite({ client, view }: ActionContext): Promise<void> {
 
 function listMenuChoices({
   view: { sopId, state, revision, isFavourite },
+  member,
 }: ActionContext): Choice<MenuAction>[] {
   const { approvedRevision, openRevision } = state;
   const isActive = isSopActive(state);
   const isLatestApproved = isActive && revision.id === approvedRevision?.id;
-  const isEditable = canEditDraft(state);
+  const canEditDrafts = hasPermission(member, 'editDrafts');
+  const canApprove = hasPermission(member, 'approve');
+  const isEditable = canEditDrafts && canEditDraft(state);
 
   const choices: (Choice<MenuAction> | false)[] = [
     isLatestApproved &&
+      canEditDrafts &&
       !openRevision && { value: startNewRevision, icon: FilePlus, label: 'Start new revision' },
     isLatestApproved &&
       isEditable && {
@@ -59,15 +70,18 @@ function listMenuChoices({
       icon: ClipboardCheck,
       label: 'Run records',
     },
-    { value: openDuplicate, icon: Copy, label: 'Duplicate' },
+    canEditDrafts && { value: openDuplicate, icon: Copy, label: 'Duplicate' },
     isLatestApproved &&
-      revision.suspension !== null && {
+      canApprove &&
+      revision.suspension !== null &&
+      !findUnsyncedDecision(state, revision.suspension.id) && {
         value: promptForReinstatement,
         icon: ShieldCheck,
         label: 'Reinstate',
       },
-    isActive && { value: moveToArchive, icon: Archive, label: 'Archive' },
+    isActive && canApprove && { value: moveToArchive, icon: Archive, label: 'Archive' },
     isLatestApproved &&
+      canApprove &&
       !revision.suspension && {
         value: promptForSuspension,
         icon: OctagonX,
@@ -82,7 +96,13 @@ function listMenuChoices({
         label: `Discard draft rev ${openRevision?.number}`,
         isDestructive: true,
       },
-    !state.deletion && { value: confirmDeletion, icon: Trash2, label: 'Delete', isDestructive: true },
+    !state.deletion &&
+      canDeleteSop(state, member) && {
+        value: confirmDeletion,
+        icon: Trash2,
+        label: 'Delete',
+        isDestructive: true,
+      },
   ];
   return choices.filter((choice) => choice !== false);
 }

@@ -56,10 +56,11 @@ interface ContentListProps {
   /** Shown above and below the content, in the same scroll. */
   header: ReactNode;
   footer?: ReactNode;
+  renderStepFooter?(stepId: string): ReactNode;
 }
 
 /** A whole SOP for reading. It fills the rest of a Screen, and renders only the steps near the viewport. */
-export function ContentList({ content, header, footer }: ContentListProps): ReactNode {
+export function ContentList({ content, header, footer, renderStepFooter }: ContentListProps): ReactNode {
   const { equipment, purpose, scope, steps, references } = content;
   const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
   return (
@@ -69,7 +70,12 @@ export function ContentList({ content, header, footer }: ContentListProps): Reac
       getItemType={(step) => (step.photo ? 'photo' : 'text')}
       renderItem={({ item, index }) => (
         <View style={styles.step}>
-          <StepCard step={item} stepNumber={index + 1} safetyNotes={listStepSafetyNotes(content, item.id)} />
+          <StepCard
+            step={item}
+            stepNumber={index + 1}
+            safetyNotes={listStepSafetyNotes(content, item.id)}
+            footer={renderStepFooter?.(item.id)}
+          />
         </View>
       )}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -2,17 +2,21 @@ import { getMediaPath } from '@sop/client';
 import type { Photo } from '@sop/domain';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useClient } from '../../data/client-provider';
+import { useMediaState } from '../../data/use-media-state';
 import { Icon } from '../icon';
+import { Text } from '../text';
 import { createStyles, RADII } from '../theme';
 import { Touchable } from '../touchable';
 
 /** A taller photo is fitted into a frame of this shape, so that it does not push its step off the screen. */
 const MIN_FRAME_ASPECT_RATIO = 1;
+const WAITING_LABEL = 'Photo not on this phone yet';
 
 interface MediaImageProps {
   mediaId: string;
@@ -22,29 +26,55 @@ interface MediaImageProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A stored photo in a frame that `style` sizes. A file that cannot be read shows as a crossed-out picture. */
-export function MediaImage({ mediaId, fit, isFullResolution = false, style }: MediaImageProps): ReactNode {
-  const styles = useStyles();
+function StoredImage({ mediaId, fit, isFullResolution = false }: Omit<MediaImageProps, 'style'>): ReactNode {
   const { fileStore } = useClient();
   const [failedMediaId, setFailedMediaId] = useState<string | null>(null);
+  if (failedMediaId === mediaId) {
+    return (
+      <View accessible role="img" aria-label="Photo unavailable">
+        <Icon icon={ImageOff} color="textMuted" />
+      </View>
+    );
+  }
+  return (
+    <Image
+      alt=""
+      source={{ uri: fileStore.getUri(getMediaPath(mediaId)) }}
+      recyclingKey={mediaId}
+      contentFit={fit}
+      allowDownscaling={!isFullResolution}
+      // The file is already on the device; a disk cache would keep a copy after a purge.
+      cachePolicy="memory"
+      onError={() => setFailedMediaId(mediaId)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function WaitingImage({ hasCaption }: { hasCaption: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible role="img" aria-label={WAITING_LABEL} style={styles.waiting}>
+      <Icon icon={CloudDownload} color="textMuted" />
+      {hasCaption && (
+        <Text variant="label" color="textMuted" style={styles.waitingText}>
+          {WAITING_LABEL}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A photo in a frame that `style` sizes. One that is not downloaded or cannot be read shows as an icon. */
+export function MediaImage({ style, ...props }: MediaImageProps): ReactNode {
+  const styles = useStyles();
+  const mediaState = useMediaState(props.mediaId);
   return (
     <View style={[styles.frame, style]}>
-      {failedMediaId === mediaId ? (
-        <View accessible role="img" aria-label="Photo unavailable">
-          <Icon icon={ImageOff} color="textMuted" />
-        </View>
+      {mediaState === 'remote' ? (
+        <WaitingImage hasCaption={props.fit === 'contain'} />
       ) : (
-        <Image
-          alt=""
-          source={{ uri: fileStore.getUri(getMediaPath(mediaId)) }}
-          recyclingKey={mediaId}
-          contentFit={fit}
-          allowDownscaling={!isFullResolution}
-          // The file is already on the device; a disk cache would keep a copy after a purge.
-          cachePolicy="memory"
-          onError={() => setFailedMediaId(mediaId)}
-          style={StyleSheet.absoluteFill}
-        />
+        mediaState !== 'loading' && <StoredImage {...props} />
       )}
     </View>
   );
@@ -85,6 +115,8 @@ export function PhotoThumbnail({ mediaId, size }: { mediaId: string; size: numbe
 }
 
 const useStyles = createStyles((colors) => ({
+  waiting: { alignItems: 'center', gap: 6, padding: 8 },
+  waitingText: { textAlign: 'center' },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -15,10 +15,12 @@ interface StepCardProps {
   step: Step;
   stepNumber: number;
   safetyNotes: SafetyNote[];
+  /** Shown at the end of the card. */
+  footer?: ReactNode;
 }
 
 /** A step for reading, under its section title and its safety notes. */
-export function StepCard({ step, stepNumber, safetyNotes }: StepCardProps): ReactNode {
+export function StepCard({ step, stepNumber, safetyNotes, footer }: StepCardProps): ReactNode {
   return (
     <View style={styles.step}>
       {step.sectionTitle ? (
@@ -46,6 +48,7 @@ export function StepCard({ step, stepNumber, safetyNotes }: StepCardProps): Reac
             <Text style={styles.checkText}>{item.text}</Text>
           </View>
         ))}
+        {footer}
       </Card>
     </View>
   );

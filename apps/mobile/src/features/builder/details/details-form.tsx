@@ -12,6 +12,8 @@ import { useStore } from 'zustand';
 
 import { useClient } from '../../../data/client-provider';
 import { useWorkspace } from '../../../data/use-client-query';
+import { usePermission } from '../../../data/use-permission';
+import type { Choice } from '../../../ui/dialogs/choice-list';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
 import { DOCUMENT_TYPE_ICONS } from '../../../ui/sop/badges';
 import { promptForCategoryName } from '../../settings/prompt-for-category';
@@ -24,6 +26,7 @@ import { ReferencesEditor } from './references-editor';
 import { TagsField } from './tags-field';
 
 const TITLE_COUNTER_THRESHOLD = 100;
+const NEW_CATEGORY_CHOICE: Choice<'new'> = { value: 'new', label: 'New category', icon: Plus };
 
 function TitleField(): ReactNode {
   const title = useDraftContent((content) => content.title);
@@ -84,6 +87,7 @@ function CategoryField(): ReactNode {
   const client = useClient();
   const dialogs = useDialogs();
   const { categories } = useWorkspace();
+  const canAddCategory = usePermission('manageWorkspace');
   const { editor, runAction } = useDraftSession();
   const category = useDraftContent((content) => content.category);
   const setCategory = (value: Category | null): void =>
@@ -95,7 +99,7 @@ function CategoryField(): ReactNode {
       choices: [
         { value: null, label: 'None', isSelected: category === null },
         ...categories.map((value) => ({ value, label: value.name, isSelected: value.id === category?.id })),
-        { value: 'new', label: 'New category', icon: Plus },
+        ...(canAddCategory ? [NEW_CATEGORY_CHOICE] : []),
       ],
     });
     if (choice === 'new')

@@ -7,6 +7,7 @@ import { createStore } from 'zustand';
 import { QueryFallbackScreen } from '../../../data/query-fallback';
 import { useAction } from '../../../data/use-action';
 import { useClientQuery } from '../../../data/use-client-query';
+import { usePermission } from '../../../data/use-permission';
 import { DraftSessionContext } from './draft-session';
 import { LockedDraftScreen } from './locked-draft-screen';
 import { useEditorLifecycle } from './use-editor-lifecycle';
@@ -31,11 +32,13 @@ export function DraftGate({ children }: { children(revision: Revision): ReactNod
       state: await loadSopState(client, sopId),
     }),
   );
+  const canEditDrafts = usePermission('editDrafts');
   // The query runs after each autosave. A later failure keeps its data, so the text stays on screen.
   if (!query.data) return <QueryFallbackScreen query={query} />;
 
   const { editor, state } = query.data;
-  if (!state.openRevision || !canEditDraft(state)) return <LockedDraftScreen sopId={sopId} state={state} />;
+  if (!canEditDrafts || !state.openRevision || !canEditDraft(state))
+    return <LockedDraftScreen sopId={sopId} state={state} />;
   return (
     <DraftSessionProvider key={sopId} editor={editor}>
       {children(state.openRevision)}

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PhotoView } from '../../../ui/sop/photo';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
+import { PhotoUploadBadge } from './photo-upload-badge';
 
 /** Leaves room for the text and the tools around the photo. */
 const MAX_PHOTO_HEIGHT = 220;
@@ -18,7 +19,15 @@ interface PhotoSlotProps {
 /** An item's whole photo, or the progress of the one that is being stored. */
 export function PhotoSlot({ photo, label, isStoring }: PhotoSlotProps): ReactNode {
   const { colors } = useTheme();
-  if (!isStoring) return photo && <PhotoView photo={photo} label={label} maxHeight={MAX_PHOTO_HEIGHT} />;
+  if (!isStoring)
+    return (
+      photo && (
+        <>
+          <PhotoView photo={photo} label={label} maxHeight={MAX_PHOTO_HEIGHT} />
+          <PhotoUploadBadge mediaId={photo.mediaId} />
+        </>
+      )
+    );
   return (
     <View style={styles.progress}>
       <ActivityIndicator aria-hidden color={colors.primary} />

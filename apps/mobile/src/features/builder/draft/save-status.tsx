@@ -40,7 +40,7 @@ export function SaveStatus(): ReactNode {
 }
 
 /** Saves now, and throws when that fails. It precedes anything that reads the stored draft. */
-export async function requireSaved({ editor }: DraftSession): Promise<void> {
+export async function requireSaved({ editor }: Pick<DraftSession, 'editor'>): Promise<void> {
   if (await editor.flush()) return;
   throw new UserFacingError(`Your changes are not saved. ${formatError(editor.store.getState().saveError)}`);
 }

@@ -15,7 +15,9 @@ import { TextInput } from '../../../ui/text-field';
 import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useBuilderViewStore } from '../builder-view';
+import { DraftStepComments } from '../draft-comments';
 import { useDraftContent, useFocusTarget } from '../draft/draft-session';
+import { PhotoUploadBadge } from '../draft/photo-upload-badge';
 import { StepDetails } from './step-details';
 import { StepSummary } from './step-summary';
 import { useStepActions } from './use-step-actions';
@@ -118,6 +120,10 @@ export const StepEditor = memo(function StepEditor({
         ) : (
           <StepSummary step={step} onPress={toggleDetails} />
         )}
+        {step.photo && !isActive && (
+          <PhotoUploadBadge mediaId={step.photo.mediaId} style={styles.uploadBadge} />
+        )}
+        <DraftStepComments stepId={stepId} stepNumber={stepNumber} />
       </View>
     </View>
   );
@@ -140,5 +146,6 @@ const useStyles = createStyles((colors) => ({
   number: { minWidth: ROW_HEIGHT, minHeight: ROW_HEIGHT, padding: 12 },
   input: { flex: 1, minHeight: ROW_HEIGHT, paddingTop: 15, paddingBottom: 13 },
   thumbnail: { marginLeft: 8, paddingVertical: 10 },
+  uploadBadge: { marginTop: -4, paddingLeft: ROW_HEIGHT, paddingRight: 12, paddingBottom: 12 },
   handle: { width: MIN_TOUCH_SIZE, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));

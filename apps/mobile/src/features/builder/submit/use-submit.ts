@@ -3,6 +3,7 @@ import { normalizeContent, type Revision } from '@sop/domain';
 import { router } from 'expo-router';
 
 import { useClient } from '../../../data/client-provider';
+import { useIsTeam } from '../../../data/use-team-query';
 import { useServices } from '../../../services/services-context';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
 import { useRequireName } from '../../identity/use-require-name';
@@ -12,11 +13,13 @@ import { requestFocus, useDraftSession } from '../draft/draft-session';
 import { requireSaved } from '../draft/save-status';
 import { useStepActions } from '../steps/use-step-actions';
 import { showBlockedSheet } from './blocked-sheet';
+import { chooseApprover } from './choose-approver';
 import { describeSubmissionChecks, type SubmissionFix } from './submission-checks';
 
 /** Returns the function behind "Submit for review". */
 export function useSubmit(): (revision: Revision) => void {
   const client = useClient();
+  const isTeam = useIsTeam();
   const dialogs = useDialogs();
   const { device } = useServices();
   const requireName = useRequireName();
@@ -33,9 +36,9 @@ export function useSubmit(): (revision: Revision) => void {
     if (target.inputKey) requestFocus(session, target.inputKey);
   }
 
-  async function submitAndLeave(changeSummary?: string): Promise<void> {
+  async function submitAndLeave(approverId: string | null, changeSummary?: string): Promise<void> {
     await requireSaved(session);
-    const target = await submitForReview(client, editor.sopId, changeSummary);
+    const target = await submitForReview(client, editor.sopId, changeSummary, approverId);
     device.playHaptic('success');
     router.replace(routes.review(target));
   }
@@ -55,7 +58,9 @@ export function useSubmit(): (revision: Revision) => void {
     }
 
     if (!(await requireName())) return;
-    if (revision.number === 1) return submitAndLeave();
+    const approverId = isTeam ? await chooseApprover(client, dialogs, editor.sopId) : null;
+    if (approverId === undefined) return;
+    if (revision.number === 1) return submitAndLeave(approverId);
     await dialogs.promptText({
       title: `Submit rev ${revision.number}`,
       message: 'The reviewer reads this, and it stays in the history.',
@@ -64,7 +69,7 @@ export function useSubmit(): (revision: Revision) => void {
       submitLabel: 'Submit',
       requiredMessage: 'Say what changed and why.',
       inputProps: { multiline: true },
-      onSubmit: submitAndLeave,
+      onSubmit: (changeSummary) => submitAndLeave(approverId, changeSummary),
     });
   }
 

@@ -1,0 +1,1 @@
+export { LateEditsScreen as default } from '../../../../features/sop-detail/late-edits-screen';
