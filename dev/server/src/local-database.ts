@@ -9,6 +9,7 @@ const LINUX_SOCKET_DIRECTORY = '/var/run/postgresql';
 const CONNECTION_TIMEOUT_MS = 5000;
 
 const DATABASE_MISSING_SQLSTATE = '3D000';
+const PRIVILEGE_MISSING_SQLSTATE = '42501';
 
 /**
  * Returns DATABASE_URL, or else the address that `psql` uses on a stock install: the operating system's
@@ -60,15 +61,20 @@ async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await executeStatement(
-    replaceDatabaseName(databaseUrl, 'postgres'),
-    `drop database if exists ${name} with (force)`,
-  );
+  const adminUrl = replaceDatabaseName(databaseUrl, 'postgres');
+  try {
+    await executeStatement(adminUrl, `drop database if exists ${name} with (force)`);
+  } catch (error) {
+    // "force" may not end an autovacuum worker, which belongs to no role. A plain drop ends it.
+    if (!(error instanceof pg.DatabaseError) || error.code !== PRIVILEGE_MISSING_SQLSTATE) throw error;
+    await executeStatement(adminUrl, `drop database if exists ${name}`);
+  }
 }
 
 function describeFix(error: unknown): string[] {
   const code = error instanceof pg.DatabaseError ? (error.code ?? '') : null;
-  if (code === '42501') return ['Let that role create databases: alter role <name> createdb;'];
+  if (code === PRIVILEGE_MISSING_SQLSTATE)
+    return ['Let that role create databases: alter role <name> createdb;'];
   if (code?.startsWith('28') || String(error).includes('password')) {
     return ['On Linux, give your user a role: sudo -u postgres createuser --createdb "$USER"'];
   }

@@ -19,9 +19,11 @@ export type TeamDevice = Awaited<ReturnType<typeof createDevice>>;
 
 /** A real client that reaches `server` over HTTP. Its `network` can fail in the ways that a phone's does. */
 export async function createDevice(server: TestServer) {
-  const network = { isOnline: true, isLosingResponses: false };
+  // `remainingExchangeCount` is the number of pushes and pulls that still get through.
+  const network = { isOnline: true, isLosingResponses: false, remainingExchangeCount: Infinity };
   const fetchThroughNetwork: SessionDependencies['fetch'] = async (url, request) => {
-    if (!network.isOnline) throw new TypeError('Network request failed');
+    const isCutOff = url.includes('/sync/') && (network.remainingExchangeCount -= 1) < 0;
+    if (!network.isOnline || isCutOff) throw new TypeError('Network request failed');
     const response = await fetch(url, request);
     if (!network.isLosingResponses) return response;
     await response.arrayBuffer();

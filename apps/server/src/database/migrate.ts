@@ -5,6 +5,7 @@ import type { Database } from './database';
 import { ACCOUNT_TABLES } from './migrations/001-initial/accounts';
 import { SOP_TABLES } from './migrations/001-initial/sops';
 import { TEAM_TABLES } from './migrations/001-initial/teams';
+import { PHOTO_CLAIM_TABLES } from './migrations/002-photo-claims';
 
 function createMigration(scripts: string[]): Migration {
   return {
@@ -17,6 +18,7 @@ function createMigration(scripts: string[]): Migration {
 /** These run in the order of their names. A migration that has been released is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-initial': createMigration([ACCOUNT_TABLES, TEAM_TABLES, SOP_TABLES]),
+  '002-photo-claims': createMigration([PHOTO_CLAIM_TABLES]),
 };
 
 /** Applies pending migrations in one transaction. Kysely's advisory lock makes a second instance wait. */

@@ -162,6 +162,15 @@ interface MediaTable {
   createdAtMs: number;
 }
 
+/** The SOP and the hash with which a draft or a submission first named each photo. */
+interface PhotoClaimsTable {
+  workspaceId: string;
+  mediaId: string;
+  sopId: string;
+  /** Null once the SOP is purged. The id stays taken, because a device may still hold the file. */
+  sha256: string | null;
+}
+
 export interface Tables {
   users: UsersTable;
   sessions: SessionsTable;
@@ -180,4 +189,5 @@ export interface Tables {
   changeResults: ChangeResultsTable;
   events: EventsTable;
   media: MediaTable;
+  photoClaims: PhotoClaimsTable;
 }

@@ -14,6 +14,7 @@ import {
 
 import { isTimestampAcceptable } from './accept-fields';
 import { isCodeTaken, updateCodes } from './codes';
+import { claimPhotos } from './photo-claims';
 import { enqueueReviewMail } from './review-mail';
 import {
   findEventRow,
@@ -105,9 +106,8 @@ export async function acceptEvent(
   workspaceMode: WorkspaceMode,
 ): Promise<ChangeRejection | null> {
   const { sopId } = sentEvent;
-  const existingRow = await findEventRow(write, sentEvent.id);
-  if (existingRow)
-    return existingRow.sopId === sopId && existingRow.kind === sentEvent.kind ? null : 'change_invalid';
+  // `pushChanges` answers a member's repeat itself, so this id belongs to another event.
+  if (await findEventRow(write, sentEvent.id)) return 'change_invalid';
   if (!isTimestampAcceptable(sentEvent.timestampMs, write.timeMs)) return 'change_invalid';
   const sop = await findSopRow(write, sopId);
   if (sop?.isPurged) return 'sop_purged';
@@ -117,12 +117,11 @@ export async function acceptEvent(
   const workflow = await loadWorkflow(write, sopId);
   const rejection = validateEvent(workflow.state, event, { ...write.member, workspaceMode });
   if (rejection) return rejection;
-  if (
-    isPush &&
-    event.kind === 'reviewSubmitted' &&
-    (await isCodeTaken(write, sopId, parseContentJson(event.contentJson).code))
-  )
-    return 'code_taken';
+  if (event.kind === 'reviewSubmitted') {
+    const content = parseContentJson(event.contentJson);
+    if (isPush && (await isCodeTaken(write, sopId, content.code))) return 'code_taken';
+    if (!(await claimPhotos(write, sopId, listPhotos(content)))) return 'content_invalid';
+  }
   if (event.kind === 'reviewApproved' && !(await approvePhotos(write, sopId, event.submissionId)))
     return 'media_missing';
 

@@ -15,6 +15,7 @@ import {
 
 import { updateCodes } from './codes';
 import { logConflicts } from './conflicts';
+import { claimPhotos, listFieldPhotos } from './photo-claims';
 import { findSopRow, loadFields, storeFields, updateSopRow, type MemberWrite } from './sop-store';
 
 /** Every device reads the settings with the member list, so they stay small. */
@@ -26,7 +27,10 @@ export function isTimestampAcceptable(timestampMs: number, serverTimeMs: number)
 }
 
 function hasAcceptableTimestamps(fields: FieldMap, serverTimeMs: number): boolean {
-  return Object.values(fields).every((field) => isTimestampAcceptable(field.timestampMs, serverTimeMs));
+  // A device's next write follows its own entry in any version vector, so those are bounded too.
+  return Object.values(fields)
+    .flatMap((field) => [field.timestampMs, ...Object.values(field.versionVector ?? {})])
+    .every((timestampMs) => isTimestampAcceptable(timestampMs, serverTimeMs));
 }
 
 /**
@@ -51,6 +55,7 @@ export async function acceptDraftFields(
   const storedLength = JSON.stringify(storedFields).length;
   const mergedLength = JSON.stringify({ ...storedFields, ...winningFields }).length;
   if (mergedLength > Math.max(storedLength, MAX_CHANGE_LENGTH)) return 'too_large';
+  if (!(await claimPhotos(write, sopId, listFieldPhotos(fields)))) return 'change_invalid';
 
   await storeFields(write, sopId, winningFields);
   await updateSopRow(

@@ -14,6 +14,7 @@ import { requireMember } from '../teams/require-member';
 import { advanceWorkspaceVersion, lockWorkspace } from '../teams/workspace-version';
 import { acceptEvent } from './accept-event';
 import { acceptDraftFields, acceptSettingsFields, isTimestampAcceptable } from './accept-fields';
+import { isJsonTooDeep } from './json-depth';
 import { storeTombstone } from './purge';
 import {
   findEventRow,
@@ -86,6 +87,7 @@ export function importWorkspace(
       timeMs: clock.getTimeMs(),
       version: await advanceWorkspaceVersion(transaction, workspaceId),
     };
+    if (isJsonTooDeep({ settingsFields, sops })) assertAccepted('change_invalid', 'a nested value');
     assertAccepted(await acceptSettingsFields(write, settingsFields), 'settingsFields');
     for (const sop of sops) await importSop(write, sop);
     await transaction

@@ -12,8 +12,11 @@ import {
   type WorkflowEventOf,
 } from '@sop/domain';
 import type { FastifyInstance } from 'fastify';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { ServerContext } from '../context';
+import type { Database } from '../database/database';
+import type { Tables } from '../database/tables';
 import { deletePurgedMedia } from '../media/media';
 import { registerPeriodicTask } from '../periodic-task';
 import { advanceWorkspaceVersion, lockWorkspace } from '../teams/workspace-version';
@@ -44,6 +47,12 @@ export async function storeTombstone(
       .where('sopId', '=', sopId)
       .execute();
   }
+  await transaction
+    .updateTable('photoClaims')
+    .set({ sha256: null })
+    .where('workspaceId', '=', workspaceId)
+    .where('sopId', '=', sopId)
+    .execute();
   const readerVersion = (await findSopRow(write, sopId))?.readerVersion === null ? null : version;
   await updateSopRow(write, sopId, { isPurged: true, byteCount: 0, editorIds: [], readerVersion });
   await insertEvent(write, tombstone);
@@ -85,7 +94,9 @@ export async function purgeExpiredSops(context: ServerContext): Promise<void> {
   const { database, clock } = context;
   const timeMs = clock.getTimeMs();
   const latestDeletionMs = timeMs - TRASH_RETENTION_DAYS * MS_PER_DAY;
-  const selectExpired = (source: typeof database) =>
+  const selectExpired = (
+    source: Database,
+  ): SelectQueryBuilder<Tables, 'sops', { workspaceId: string; id: string }> =>
     source
       .selectFrom('sops')
       .select(['workspaceId', 'id'])

@@ -17,9 +17,11 @@ import {
 import { acceptEvent } from './accept-event';
 import { acceptDraftFields, acceptSettingsFields } from './accept-fields';
 import { checkCursor } from './cursor';
+import { isJsonTooDeep } from './json-depth';
 import type { MemberWrite } from './sop-store';
 
 async function acceptChange(write: MemberWrite, unparsedChange: unknown): Promise<ChangeRejection | null> {
+  if (isJsonTooDeep(unparsedChange)) return 'change_invalid';
   if (JSON.stringify(unparsedChange).length > MAX_CHANGE_LENGTH) return 'too_large';
   const { data: change } = changeSchema.safeParse(unparsedChange);
   if (!change) return 'change_invalid';

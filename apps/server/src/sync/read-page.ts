@@ -70,8 +70,14 @@ async function readSopJsons(
       else left(event_json, -1) || ',"contentJson":' || to_json(content_json)::text || '}' end, ',')
     from events
     where workspace_id = ${workspaceId} and sop_id = sop.id and ${sql.ref(canReadDrafts ? 'version' : 'readerVersion')} > ${baseVersion}`;
+  const missingMediaJson = canReadDrafts
+    ? sql`select ',"missingMediaIds":' || json_agg(media_id)::text from photo_claims as claim
+          where workspace_id = ${workspaceId} and sop_id = sop.id and sha256 is not null and not exists (
+            select from media where workspace_id = ${workspaceId} and sop_id = sop.id and id = claim.media_id)`
+    : sql`select null`;
   const { rows } = await sql<{ json: string }>`
-    select concat('{"sopId":"', sop.id, '","fields":{', (${fieldsJson}), '},"events":[', (${eventsJson}), ']}') as json
+    select concat('{"sopId":"', sop.id, '","fields":{', (${fieldsJson}), '},"events":[', (${eventsJson}), ']',
+      (${missingMediaJson}), '}') as json
     from unnest(${sopIds}::text[]) as sop (id)`.execute(database);
   return rows.map((row) => row.json);
 }

@@ -78,4 +78,5 @@ export const WORKSPACE_MIGRATIONS: string[][] = [
     `create index run_rows_by_end on run_rows (ended_at_ms)`,
     `create index run_rows_by_sop on run_rows (sop_id, ended_at_ms)`,
   ],
+  [`create table latest_writes (document_id text primary key, timestamp_ms integer not null) without rowid`],
 ];

@@ -82,6 +82,8 @@ export interface Tables {
     recoveredAtMs: number;
     changeJson: string;
   };
+  /** The timestamp of this device's latest queued write to each draft, and to the settings. */
+  latestWrites: { documentId: string; timestampMs: number };
   /** One row, in a team workspace. */
   syncState: {
     cursor: string | null;

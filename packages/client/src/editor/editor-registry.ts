@@ -42,6 +42,11 @@ export async function reloadDraftEditors(client: Client, sopIds: string[]): Prom
   for (const sopId of sopIds) await editorsByClient.get(client)?.get(sopId)?.reload();
 }
 
+/** Saves what is typed in every open editor. A save that fails is retried by its editor. */
+export async function flushDraftEditors(client: Client): Promise<void> {
+  for (const editor of editorsByClient.get(client)?.values() ?? []) await editor.flush();
+}
+
 /** Marks `editor` as shown on a screen. Returns the release function; the last release ends the undo history. */
 export function retainDraftEditor(editor: DraftEditor): () => void {
   retainCounts.set(editor, getRetainCount(editor) + 1);

@@ -1,7 +1,7 @@
 import { runTransaction, type Client } from '../client';
 import type { MediaState } from '../database/tables';
 import type { MediaAddress, ServerApi } from '../server/server-api';
-import { ServerError } from '../server/server-error';
+import { isServerError, ServerError } from '../server/server-error';
 import { getWorkspace } from '../workspace/workspace';
 import { getMediaPath } from './photos';
 
@@ -44,6 +44,8 @@ export async function uploadMedia(
     await api.putMedia(media.address, await client.fileStore.readFile(getMediaPath(mediaId)), signal);
   } catch (error) {
     await setMediaState(client, mediaId, 'failed');
+    // The SOP has been purged, so no retry can succeed. The file stays while Recovered refers to it.
+    if (isServerError(error, 'not_found')) return;
     throw error;
   }
   await setMediaState(client, mediaId, 'uploaded');

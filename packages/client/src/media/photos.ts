@@ -140,6 +140,24 @@ export async function registerRemotePhotos(
   });
 }
 
+/** Queues the upload of those of `mediaIds` that this device holds and is not already sending. */
+export function requeueUploads(client: Client, mediaIds: string[]): Promise<void> {
+  return writeInChunks(mediaIds, async (ids) => {
+    const rows = await client.database
+      .updateTable('media')
+      .set({ state: 'local' })
+      .where('id', 'in', ids)
+      .where('state', '=', 'uploaded')
+      .returning('id')
+      .execute();
+    await enqueueJobs(
+      client,
+      'upload',
+      rows.map(({ id }) => id),
+    );
+  });
+}
+
 /** Returns null for a photo that this device does not know. */
 export async function findMediaState({ database }: Client, mediaId: string): Promise<MediaState | null> {
   return (
@@ -168,7 +186,7 @@ export async function assertPhotosOnDevice(client: Client, content: SopContent):
 
 /**
  * Deletes the photos of SOPs that are gone and those that the member may no longer see, except the ones
- * that a recovered change needs. Each row goes after its file, so an interrupted call can be repeated.
+ * that a queued or recovered change needs. Each row goes after its file, so an interrupted call can be repeated.
  */
 export async function deleteOrphanedMedia({ database, fileStore }: Client): Promise<void> {
   const rows = await database
@@ -181,6 +199,7 @@ export async function deleteOrphanedMedia({ database, fileStore }: Client): Prom
       ]),
     )
     .where(sql<boolean>`not exists (select 1 from recovered_changes where instr(change_json, media.id) > 0)`)
+    .where(sql<boolean>`not exists (select 1 from outbox where instr(change_json, media.id) > 0)`)
     .execute();
   for (const { id } of rows) {
     await fileStore.deleteFile(getMediaPath(id));

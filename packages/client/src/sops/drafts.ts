@@ -19,6 +19,7 @@ import { runSnapshot, runTransaction, type Client } from '../client';
 import { ClientError, requireFound } from '../client-error';
 import { updateLibraryProjection } from '../library/library-projection';
 import { copyContentPhotos } from '../media/photos';
+import { findLatestWriteMs } from '../sync/latest-writes';
 import { enqueueDraftFields } from '../sync/outbox';
 import { storeRecoveredChanges } from '../sync/recovered-store';
 import { assertPermission, getWorkspace } from '../workspace/workspace';
@@ -137,6 +138,7 @@ async function writeDraftChanges(
     deviceId,
     timeMs: client.clock.getTime().timeMs,
     unseenPaths: new Set(Object.keys(unseenChanges ?? {})),
+    latestWriteMs: await findLatestWriteMs(client, sopId),
   };
   const { draft, changedFields } = await writeDraftFields(
     client,

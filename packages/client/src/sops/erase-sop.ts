@@ -3,17 +3,10 @@ import { normalizeName, type WorkflowEventOf } from '@sop/domain';
 import type { Client } from '../client';
 import { storeEvents } from './event-store';
 
+const PROJECTION_TABLES = ['libraryRows', 'libraryTags', 'reviewRows', 'runRows', 'sopCodes'] as const;
+
 /** `media` keeps its rows until `deleteOrphanedMedia` has deleted the files. */
-const SYNCED_TABLES = [
-  'drafts',
-  'events',
-  'submissionContents',
-  'libraryRows',
-  'libraryTags',
-  'reviewRows',
-  'runRows',
-  'sopCodes',
-] as const;
+const SYNCED_TABLES = ['drafts', 'events', 'submissionContents', ...PROJECTION_TABLES] as const;
 
 /** The tables with rows per SOP. */
 export const SOP_TABLES = [...SYNCED_TABLES, 'favourites', 'unfinishedRuns'] as const;
@@ -30,6 +23,17 @@ async function deleteSopRows(
     .executeTakeFirst();
   if (row) await database.deleteFrom('searchIndex').where('rowid', '=', row.rowId).execute();
   for (const table of tables) await database.deleteFrom(table).where('sopId', '=', sopId).execute();
+}
+
+/** Takes an SOP off every list, and keeps its draft and events. */
+export function hideSop(client: Client, sopId: string): Promise<void> {
+  return deleteSopRows(client, sopId, PROJECTION_TABLES);
+}
+
+/** A pull from the start sends again those tombstones that the server holds and the member may see. */
+export async function deleteTombstones({ database }: Client): Promise<void> {
+  await database.deleteFrom('events').where('kind', '=', 'sopPurged').execute();
+  await database.deleteFrom('sopCodes').where('isReserved', '=', 0).execute();
 }
 
 /** Erases an SOP that the server no longer sends. It may come back, so its favourite and unfinished run stay. */

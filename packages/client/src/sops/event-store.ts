@@ -3,6 +3,7 @@ import {
   listPhotos,
   parseContentJson,
   parseStoredEvent,
+  photoSchema,
   serializeEvent,
   type SopEvent,
 } from '@sop/domain';
@@ -42,10 +43,17 @@ export async function storeEvents(
   await writeInChunks(contentRows, (chunk) =>
     database.replaceInto('submissionContents').values(chunk).execute(),
   );
-  await registerRemotePhotos(
-    client,
-    submissions.map(({ event, content }) => ({ sopId: event.sopId, photos: listPhotos(content) })),
-  );
+  const losingPhotos = events
+    .filter((event) => event.kind === 'conflictLogged')
+    .filter(({ fieldPath }) => fieldPath.endsWith('.photo'))
+    .flatMap(({ sopId, losingValue }) => {
+      const { data: photo } = photoSchema.safeParse(losingValue);
+      return photo ? [{ sopId, photos: [photo] }] : [];
+    });
+  await registerRemotePhotos(client, [
+    ...submissions.map(({ event, content }) => ({ sopId: event.sopId, photos: listPhotos(content) })),
+    ...losingPhotos,
+  ]);
 }
 
 /** Returns the complete events of `sopId`, in their order. */

@@ -1,64 +1,50 @@
-import {
-  hasPermission,
-  isSameWrite,
-  mergeDraftFields,
-  type Change,
-  type ChangeResult,
-  type FieldMap,
-  type SyncPage,
-} from '@sop/domain';
+import { hasPermission, type Change, type ChangeResult, type Member, type SyncPage } from '@sop/domain';
 
 import { runTransaction, type Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
-import { enqueueJobs } from '../jobs/job-queue';
+import { requeueUploads } from '../media/photos';
+import { deleteTombstones } from '../sops/erase-sop';
 import { deleteEvents } from '../sops/event-store';
 import { getWorkspace, toMemberRow } from '../workspace/workspace';
-import { applySopChanges, loadFieldMaps } from './apply-sops';
+import { applySettings } from './apply-settings';
+import { applySopChanges } from './apply-sops';
 import { deleteOutboxChanges, getChangeSopId } from './outbox';
-import { reconcileSettings, type ReconcileContext } from './reconcile';
-import { deleteReturnedChanges, storeRecoveredChanges } from './recovered-store';
+import type { ReconcileContext } from './reconcile';
+import { storeRecoveredChanges } from './recovered-store';
 import { getSyncState, updateSyncState } from './sync-state';
 
-function omitRejectedFields(fields: FieldMap, rejectedFields: FieldMap): string {
-  return JSON.stringify(
-    Object.fromEntries(
-      Object.entries(fields).filter(([path, field]) => !isSameWrite(rejectedFields[path], field)),
-    ),
-  );
+interface AnsweredChanges {
+  accepted: Change[];
+  rejected: Change[];
 }
 
-async function undoChange(client: Client, change: Change): Promise<void> {
-  const { database } = client;
-  if (change.kind === 'event') return deleteEvents(client, [change.id]);
-  if (change.kind === 'settings') {
-    await database
-      .updateTable('workspace')
-      .set({ fieldsJson: omitRejectedFields((await getWorkspace(client)).fields, change.fields) })
-      .execute();
-    return;
-  }
-  const fields = (await loadFieldMaps(client, [change.sopId])).get(change.sopId) ?? {};
-  await database
-    .updateTable('drafts')
-    .set({ fieldsJson: omitRejectedFields(fields, change.fields) })
-    .where('sopId', '=', change.sopId)
-    .execute();
-}
-
-/** Removes the answered changes from the outbox. Returns the rejected ones, which are undone and kept under Recovered. */
-async function applyResults(client: Client, results: ChangeResult[]): Promise<Change[]> {
-  const rejectedChanges: Change[] = [];
+/** Removes the answered changes from the outbox, and keeps the rejected ones under Recovered. */
+async function applyResults(client: Client, results: ChangeResult[]): Promise<AnsweredChanges> {
+  const answered: AnsweredChanges = { accepted: [], rejected: [] };
   for (const change of await deleteOutboxChanges(
     client,
     results.map(({ id }) => id),
   )) {
     const rejection = results.find(({ id }) => id === change.id)?.rejection;
+    answered[rejection ? 'rejected' : 'accepted'].push(change);
     if (!rejection) continue;
     await storeRecoveredChanges(client, [change], { reason: rejection, isOwn: true });
-    await undoChange(client, change);
-    rejectedChanges.push(change);
+    if (change.kind === 'event') await deleteEvents(client, [change.id]);
   }
-  return rejectedChanges;
+  return answered;
+}
+
+/**
+ * Only a pull from the start brings back the values that a rejected field had replaced. It also removes
+ * what the server had accepted from a member who is now a reader, and so will not be sent it.
+ */
+function needsPullFromStart({ accepted, rejected }: AnsweredChanges, member: Member): boolean {
+  const isRun = (change: Change): boolean =>
+    change.kind === 'event' && change.event.kind === 'checklistRunEnded';
+  return (
+    rejected.some((change) => change.kind !== 'event') ||
+    (!hasPermission(member, 'readDrafts') && !accepted.every(isRun))
+  );
 }
 
 async function beginReconciliation(client: Client, reset: SyncPage['reset']): Promise<void> {
@@ -69,20 +55,14 @@ async function beginReconciliation(client: Client, reset: SyncPage['reset']): Pr
     .columns(['sopId'])
     .expression(database.selectFrom('drafts').select('sopId'))
     .execute();
+  await deleteTombstones(client);
   if (reset !== 'restored') return;
   await updateSyncState(client, { isRestoring: 1 });
-  // The server may have lost photos, and may hold again an SOP that it had purged.
-  await database.deleteFrom('events').where('kind', '=', 'sopPurged').execute();
+  // The media directory may be older than the database, so the server cannot tell which photos it has lost.
   if (!hasPermission((await getWorkspace(client)).member, 'editDrafts')) return;
-  const rows = await database
-    .updateTable('media')
-    .set({ state: 'local' })
-    .where('state', '=', 'uploaded')
-    .returning('id')
-    .execute();
-  await enqueueJobs(
+  const rows = await database.selectFrom('media').select('id').execute();
+  await requeueUploads(
     client,
-    'upload',
     rows.map(({ id }) => id),
   );
 }
@@ -96,21 +76,6 @@ async function applyMembers(
     database.insertInto('members').values(chunk.map(toMemberRow)).execute(),
   );
   await database.updateTable('workspace').set({ memberId }).execute();
-}
-
-async function applySettings(
-  context: ReconcileContext,
-  serverFields: FieldMap,
-  isReset: boolean,
-): Promise<void> {
-  const fields = isReset
-    ? await reconcileSettings(context, serverFields)
-    : mergeDraftFields(context.workspace.fields, serverFields);
-  await context.client.database
-    .updateTable('workspace')
-    .set({ fieldsJson: JSON.stringify(fields) })
-    .execute();
-  await deleteReturnedChanges(context.client, null, serverFields, []);
 }
 
 /** Passes `sopIds` through the merge with nothing from the server, which reconciles them or rewrites their projections. */
@@ -137,7 +102,7 @@ export function applySyncPage(
     const { cursor, isMemberRemoved } = await getSyncState(transaction);
     if (cursor !== requestCursor || isMemberRemoved) return false;
 
-    const rejectedChanges = await applyResults(transaction, results);
+    const answered = await applyResults(transaction, results);
     if (page.roster) await applyMembers(transaction, page.roster);
     if (page.reset) await beginReconciliation(transaction, page.reset);
     const context = {
@@ -160,11 +125,10 @@ export function applySyncPage(
       });
     }
     await refreshSops(context, [
-      ...new Set(rejectedChanges.flatMap((change) => getChangeSopId(change) ?? [])),
+      ...new Set(answered.rejected.flatMap((change) => getChangeSopId(change) ?? [])),
     ]);
-    // The device does not keep the values that a rejected field had replaced, so it pulls them again.
     await updateSyncState(transaction, {
-      cursor: rejectedChanges.some((change) => change.kind !== 'event') ? null : page.cursor,
+      cursor: needsPullFromStart(answered, context.workspace.member) ? null : page.cursor,
     });
     return true;
   });

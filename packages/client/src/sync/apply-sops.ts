@@ -10,10 +10,10 @@ import {
 import type { Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
 import { updateLibraryProjection } from '../library/library-projection';
-import { registerRemotePhotos } from '../media/photos';
+import { registerRemotePhotos, requeueUploads } from '../media/photos';
 import { updateReviewProjection } from '../reviews/review-projection';
 import { updateRunProjection } from '../runs/run-projection';
-import { eraseSop, replaceSopWithTombstone } from '../sops/erase-sop';
+import { eraseSop, hideSop, replaceSopWithTombstone } from '../sops/erase-sop';
 import { storeEvents } from '../sops/event-store';
 import { createStoredDraft, loadSopStates, storeDrafts, type StoredSop } from '../sops/stored-sop';
 import { deleteOutboxChanges, listOutboxChanges } from './outbox';
@@ -56,6 +56,14 @@ function computeEditTimeMs(fields: FieldMap, timeMs: number): number {
   );
 }
 
+/** The data of an SOP with queued changes stays until they are answered, because the SOP may come back first. */
+async function removeInvisibleSop(client: Client, sop: StoredSop): Promise<void> {
+  if (sop.state.isPurged) return;
+  if ((await listOutboxChanges(client, sop.sopId)).length === 0) return eraseSop(client, sop.sopId);
+  await hideSop(client, sop.sopId);
+  await storeDrafts(client, [sop]);
+}
+
 async function writeSops(
   { client, workspace: { member } }: ReconcileContext,
   sops: StoredSop[],
@@ -63,7 +71,7 @@ async function writeSops(
   const isVisible = ({ state }: StoredSop): boolean =>
     state.approvedRevision !== null || (state.openRevision !== null && hasPermission(member, 'readDrafts'));
   const visibleSops = sops.filter(isVisible);
-  for (const { sopId } of sops.filter((sop) => !isVisible(sop))) await eraseSop(client, sopId);
+  for (const sop of sops.filter((other) => !isVisible(other))) await removeInvisibleSop(client, sop);
   await storeDrafts(client, visibleSops);
   await updateLibraryProjection(client, visibleSops, member);
   await updateReviewProjection(client, visibleSops);
@@ -115,6 +123,12 @@ export async function applySopChanges(context: ReconcileContext, allSops: SopCha
     draft: createStoredDraft(fields, computeEditTimeMs(fields, timeMs)),
   }));
   await writeSops(context, storedSops);
+  // An upload moves no cursor, so a restore can take it back unnoticed.
+  if (hasPermission(context.workspace.member, 'editDrafts'))
+    await requeueUploads(
+      client,
+      sops.flatMap((sop) => sop.missingMediaIds ?? []),
+    );
 
   const recoveredRows = await database
     .selectFrom('recoveredChanges')

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { runTransaction, type Client } from '../client';
+import { flushDraftEditors } from '../editor/editor-registry';
 import { deleteOrphanedMedia } from '../media/photos';
 import { SOP_TABLES } from '../sops/erase-sop';
 import { getWorkspace, toMemberRow } from '../workspace/workspace';
@@ -13,6 +14,7 @@ export async function clearWorkspace(
   client: Client,
   { keepOwnWork }: { keepOwnWork: boolean },
 ): Promise<void> {
+  await flushDraftEditors(client);
   await runTransaction(client, async (transaction) => {
     const { database } = transaction;
     const { member, fields } = await getWorkspace(transaction);

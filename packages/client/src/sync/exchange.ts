@@ -9,7 +9,8 @@ import {
 } from '@sop/domain';
 
 import { subscribeToCommits, type Client } from '../client';
-import { reloadDraftEditors } from '../editor/editor-registry';
+import { flushDraftEditors, reloadDraftEditors } from '../editor/editor-registry';
+import { listJobs } from '../jobs/job-queue';
 import { deleteOrphanedMedia } from '../media/photos';
 import type { ServerApi } from '../server/server-api';
 import { isServerError } from '../server/server-error';
@@ -46,7 +47,11 @@ async function loadBatch({ database }: Client): Promise<Batch> {
   return batch;
 }
 
-/** Waits for the server's next change. Resolves with null if this device queues one of its own first. */
+async function isExchangeNeeded(client: Client): Promise<boolean> {
+  return !(await isOutboxEmpty(client)) || (await listJobs(client, 'sync')).some((job) => job.dueAtMs === 0);
+}
+
+/** Waits for the server's next change. Resolves with null if this device first queues one of its own, or calls `makeJobsDue`. */
 async function waitForPage(
   client: Client,
   api: ServerApi,
@@ -55,7 +60,8 @@ async function waitForPage(
 ): Promise<SyncPage | null> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const abortIfChanged = (): void => void isOutboxEmpty(client).then((isEmpty) => isEmpty || abort(), abort);
+  const abortIfChanged = (): void =>
+    void isExchangeNeeded(client).then((isNeeded) => isNeeded && abort(), abort);
   const unsubscribe = subscribeToCommits(client, abortIfChanged);
   signal.addEventListener('abort', abort);
   abortIfChanged();
@@ -114,7 +120,11 @@ async function exchangeOnce(
   );
   // Only a purge and the end of a pull from the start leave photos behind.
   const hasPurge = answer.sops.some((sop) => sop.events.some((event) => event.kind === 'sopPurged'));
-  if (hasPurge || ((isReconciling || answer.reset) && !answer.hasMore)) await deleteOrphanedMedia(client);
+  if (hasPurge || ((isReconciling || answer.reset) && !answer.hasMore)) {
+    // An unsaved edit may refer to one of them.
+    await flushDraftEditors(client);
+    await deleteOrphanedMedia(client);
+  }
   return {
     isSettled:
       !answer.hasMore && (await getSyncState(client)).cursor !== null && (await isOutboxEmpty(client)),

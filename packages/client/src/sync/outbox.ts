@@ -2,6 +2,7 @@ import { changeSchema, isSameWrite, type Change, type FieldMap } from '@sop/doma
 
 import type { Client } from '../client';
 import type { Tables } from '../database/tables';
+import { recordLatestWrite } from './latest-writes';
 
 /** Returns null for a change of the workspace's settings. */
 export function getChangeSopId(change: Change): string | null {
@@ -13,8 +14,16 @@ export function parseChangeRow({ changeJson }: Pick<Tables['outbox'], 'changeJso
   return changeSchema.parse(JSON.parse(changeJson));
 }
 
-export async function enqueueChange({ database }: Client, change: Change): Promise<void> {
-  await database
+/** Returns one change of the draft of `sopId`, or of the settings for null. Returns none when `fields` is empty. */
+export function createFieldChanges(client: Client, sopId: string | null, fields: FieldMap): Change[] {
+  if (Object.keys(fields).length === 0) return [];
+  const id = client.generateId();
+  return [sopId === null ? { id, kind: 'settings', fields } : { id, kind: 'draft', sopId, fields }];
+}
+
+export async function enqueueChange(client: Client, change: Change): Promise<void> {
+  if (change.kind !== 'event') await recordLatestWrite(client, getChangeSopId(change), change.fields);
+  await client.database
     .insertInto('outbox')
     .values({
       id: change.id,

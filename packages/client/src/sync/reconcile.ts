@@ -1,9 +1,11 @@
 import {
   hasPermission,
   isFieldCovering,
+  isJsonEqual,
   isSameWrite,
   isVisibleToReader,
   mergeDraftFields,
+  selectWinningFields,
   SERVER_DEVICE_ID,
   type Change,
   type FieldMap,
@@ -15,8 +17,8 @@ import type { Client } from '../client';
 import { deleteEvents, loadEvents, storeEvents } from '../sops/event-store';
 import { loadDraftFields, loadSopState } from '../sops/stored-sop';
 import type { Workspace } from '../workspace/workspace';
-import { enqueueChange, listOutboxChanges } from './outbox';
-import { storeRecoveredChanges } from './recovered-store';
+import { createFieldChanges, enqueueChange, listOutboxChanges } from './outbox';
+import { listOwnRecoveredChanges, storeRecoveredChanges } from './recovered-store';
 
 export interface ReconcileContext {
   client: Client;
@@ -30,36 +32,40 @@ interface LostFields {
   others: FieldMap;
 }
 
-function listQueuedFields(changes: Change[]): FieldMap[] {
+function listChangedFields(changes: Change[]): FieldMap[] {
   return changes.flatMap((change) => (change.kind === 'event' ? [] : [change.fields]));
 }
 
-/** Returns the fields that this device holds and that are neither on the server nor on their way to it. */
-function findLostFields(
+/** Returns the fields that this device holds and that are not on the server, on their way to it, or rejected by it. */
+async function findLostFields(
+  { client, workspace, isRestoring }: ReconcileContext,
+  sopId: string | null,
   localFields: FieldMap,
-  serverFields: FieldMap,
-  queuedChanges: Change[],
-  deviceId: string,
-): LostFields {
-  const queuedFields = listQueuedFields(queuedChanges);
+  server: Pick<SopChanges, 'fields' | 'events'>,
+): Promise<LostFields> {
+  const keptFields = listChangedFields([
+    ...(await listOutboxChanges(client, sopId)),
+    ...(await listOwnRecoveredChanges(client, sopId)),
+  ]);
+  const conflicts = server.events.filter((event) => event.kind === 'conflictLogged');
+  const newerFields = selectWinningFields(server.fields, localFields);
   const lostFields: LostFields = { own: {}, others: {} };
   for (const [path, field] of Object.entries(localFields)) {
-    if (
-      isFieldCovering(serverFields[path], field) ||
-      queuedFields.some((fields) => isSameWrite(fields[path], field))
-    )
-      continue;
+    const isKept =
+      isFieldCovering(server.fields[path], field) ||
+      keptFields.some((fields) => isSameWrite(fields[path], field)) ||
+      (!newerFields[path] &&
+        conflicts.some(
+          ({ fieldPath, losingValue }) => fieldPath === path && isJsonEqual(losingValue, field.value),
+        ));
+    if (isKept) continue;
     // No other device would send a code that the server assigned.
-    const isOwn = field.deviceId === deviceId || field.deviceId === SERVER_DEVICE_ID;
-    lostFields[isOwn ? 'own' : 'others'][path] = field;
+    if (field.deviceId === workspace.deviceId || field.deviceId === SERVER_DEVICE_ID)
+      lostFields.own[path] = field;
+    // Without a restore, the server has replaced an older value by a merge, and logged any conflict.
+    else if (isRestoring || newerFields[path]) lostFields.others[path] = field;
   }
   return lostFields;
-}
-
-function createFieldChanges(client: Client, sopId: string | null, fields: FieldMap): Change[] {
-  if (Object.keys(fields).length === 0) return [];
-  const id = client.generateId();
-  return [sopId === null ? { id, kind: 'settings', fields } : { id, kind: 'draft', sopId, fields }];
 }
 
 function createEventChange(event: SopEvent): Change {
@@ -76,37 +82,39 @@ async function requeueChanges(client: Client, lostChanges: Change[], queuedChang
 
 /** Returns the server's settings with this device's unsent changes on top. */
 export async function reconcileSettings(
-  { client, workspace }: ReconcileContext,
+  context: ReconcileContext,
   serverFields: FieldMap,
 ): Promise<FieldMap> {
+  const { client, workspace } = context;
   const queuedChanges = await listOutboxChanges(client, null);
-  const lostFields = findLostFields(workspace.fields, serverFields, queuedChanges, workspace.deviceId);
+  const lostFields = await findLostFields(context, null, workspace.fields, {
+    fields: serverFields,
+    events: [],
+  });
   await requeueChanges(client, createFieldChanges(client, null, lostFields.own), queuedChanges);
   await storeRecoveredChanges(client, createFieldChanges(client, null, lostFields.others), {
     reason: 'server_restored',
     isOwn: false,
   });
-  return [lostFields.own, ...listQueuedFields(queuedChanges)].reduce(mergeDraftFields, serverFields);
+  return [lostFields.own, ...listChangedFields(queuedChanges)].reduce(mergeDraftFields, serverFields);
 }
 
 /**
  * Compares an SOP on this device with the whole of it on the server. What the server lacks is queued again
  * if it is this member's, and otherwise kept under Recovered. Returns the draft's new fields.
  */
-export async function reconcileSop(
-  { client, workspace, isRestoring }: ReconcileContext,
-  serverSop: SopChanges,
-): Promise<FieldMap> {
+export async function reconcileSop(context: ReconcileContext, serverSop: SopChanges): Promise<FieldMap> {
+  const { client, workspace, isRestoring } = context;
   const { sopId } = serverSop;
-  const { member, deviceId } = workspace;
+  const { member } = workspace;
   const queuedChanges = await listOutboxChanges(client, sopId);
   const presentIds = new Set([...serverSop.events, ...queuedChanges].map(({ id }) => id));
   const absentEvents = (await loadEvents(client, sopId)).filter(({ id }) => !presentIds.has(id));
-  const lostFields = findLostFields(
+  const lostFields = await findLostFields(
+    context,
+    sopId,
     (await loadDraftFields(client, sopId)).fields,
-    serverSop.fields,
-    queuedChanges,
-    deviceId,
+    serverSop,
   );
 
   // A reader is not sent drafts, so their absence means a loss only after a restore, and only their own are kept.
@@ -159,5 +167,5 @@ export async function reconcileSop(
       .where('sopId', '=', sopId)
       .where('state', 'in', ['uploaded', 'remote'])
       .execute();
-  return [ownFields, ...listQueuedFields(queuedChanges)].reduce(mergeDraftFields, serverSop.fields);
+  return [ownFields, ...listChangedFields(queuedChanges)].reduce(mergeDraftFields, serverSop.fields);
 }

@@ -43,6 +43,17 @@ export async function storeRecoveredChanges(
   }
 }
 
+/** Returns this member's recovered changes of `sopId`, where null selects the settings. */
+export async function listOwnRecoveredChanges({ database }: Client, sopId: string | null): Promise<Change[]> {
+  const rows = await database
+    .selectFrom('recoveredChanges')
+    .select('changeJson')
+    .where('sopId', 'is', sopId)
+    .where('isOwn', '=', 1)
+    .execute();
+  return rows.map(parseChangeRow);
+}
+
 /** Deletes what a restore took back from `sopId` and the server now has again, among `fields` and `events`. */
 export async function deleteReturnedChanges(
   { database }: Client,

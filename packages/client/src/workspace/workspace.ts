@@ -18,6 +18,7 @@ import {
 import { runTransaction, type Client } from '../client';
 import { ClientError, requireFound } from '../client-error';
 import type { Tables } from '../database/tables';
+import { findLatestWriteMs } from '../sync/latest-writes';
 import { enqueueChange } from '../sync/outbox';
 
 export interface Workspace extends WorkspaceSettings {
@@ -140,6 +141,7 @@ export function updateWorkspaceSettings(
     const changedFields = createChangedFields(fields, changes, {
       deviceId,
       timeMs: transaction.clock.getTime().timeMs,
+      latestWriteMs: await findLatestWriteMs(transaction, null),
     });
     await transaction.database
       .updateTable('workspace')

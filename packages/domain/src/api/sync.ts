@@ -38,6 +38,8 @@ const sopChangesSchema = z.object({
   sopId: idSchema,
   fields: fieldMapSchema,
   events: z.array(sopEventSchema),
+  /** The photos that the SOP refers to and the server lacks. Absent when there is none, and for a reader. */
+  missingMediaIds: z.array(idSchema).optional(),
 });
 export type SopChanges = z.infer<typeof sopChangesSchema>;
 

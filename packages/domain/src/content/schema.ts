@@ -2,8 +2,14 @@ import { z } from 'zod';
 
 import { DEFAULT_REVIEW_INTERVAL_MONTHS } from './limits';
 
-/** Ids appear in field paths and file names, so they contain no dot and no slash. */
-export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+/**
+ * Ids appear in field paths and file names, so they contain no dot and no slash. They are object keys
+ * too, so none is a name that every object has, such as `__proto__` or `toString`.
+ */
+export const idSchema = z
+  .string()
+  .regex(/^[\w-]{1,64}$/)
+  .refine((id) => !(id in Object.prototype));
 
 export const DOCUMENT_TYPES = [
   'lockout_tagout',

@@ -21,6 +21,8 @@ export interface FieldWriter {
   timeMs: number;
   /** The paths whose stored value the writer has not seen. Writing one is a conflict, not a replacement. */
   unseenPaths?: ReadonlySet<string>;
+  /** The timestamp of the device's latest write to this document, which a merge may have replaced since. */
+  latestWriteMs?: number;
 }
 
 /** The `deviceId` of the fields that the server writes. */
@@ -47,31 +49,67 @@ export function getSeenTimestampMs(field: Field, deviceId: string): number {
   return field.deviceId === deviceId ? field.timestampMs : (field.versionVector?.[deviceId] ?? -1);
 }
 
-function createVersionVector(seenFields: Field[], writerId: string): Field['versionVector'] {
-  const timestampsMs = new Map<string, number>();
-  for (const field of seenFields) {
-    for (const [deviceId, timestampMs] of Object.entries({
-      ...field.versionVector,
-      [field.deviceId]: field.timestampMs,
-    })) {
-      if (deviceId !== writerId)
-        timestampsMs.set(deviceId, Math.max(timestampMs, timestampsMs.get(deviceId) ?? 0));
-    }
-  }
-  return timestampsMs.size > 0 ? Object.fromEntries(timestampsMs) : undefined;
+/** Returns `steps.<id>.` and `steps.<id>.checklist.<id>.` for a path under both. */
+export function listItemPrefixes(path: string): string[] {
+  const segments = path.split('.');
+  const prefixes: string[] = [];
+  for (let length = 2; length < segments.length; length += 2)
+    prefixes.push(`${segments.slice(0, length).join('.')}.`);
+  return prefixes;
 }
 
-/** A removal follows every field of its item, so that an edit which it did not follow shows as a conflict. */
-function listSeenFields(
+/** Returns true when the item at `itemPrefix` was removed by someone who had not seen `field`. */
+export function isRemovedUnseen(fields: FieldMap, itemPrefix: string, field: Field): boolean {
+  const removal = fields[itemPrefix + REMOVED_FIELD_NAME];
+  return removal?.value === true && getSeenTimestampMs(removal, field.deviceId) < field.timestampMs;
+}
+
+/** A value that arrived under a removed item has never been on the writer's screen. */
+function isSeenByWriter(fields: FieldMap, path: string, field: Field, { unseenPaths }: FieldWriter): boolean {
+  return (
+    !unseenPaths?.has(path) &&
+    !listItemPrefixes(path).some((prefix) => isRemovedUnseen(fields, prefix, field))
+  );
+}
+
+/** A removal follows every field of its item that the writer saw, so that any other edit shows as a conflict. */
+function addItemTimestamps(
+  timestampsMs: Map<string, number>,
+  fields: FieldMap,
+  itemPrefix: string,
+  writer: FieldWriter,
+): void {
+  const entries = Object.entries(fields).filter(([path]) => path.startsWith(itemPrefix));
+  for (const [, { deviceId, timestampMs }] of entries)
+    timestampsMs.set(deviceId, Math.max(timestampMs, timestampsMs.get(deviceId) ?? 0));
+  // An entry covers all earlier writes of its device, so it stops short of the first unseen one.
+  for (const [path, field] of entries) {
+    if (!isSeenByWriter(fields, path, field, writer))
+      timestampsMs.set(
+        field.deviceId,
+        Math.min(field.timestampMs - 1, timestampsMs.get(field.deviceId) ?? 0),
+      );
+  }
+}
+
+function createVersionVector(
   fields: FieldMap,
   path: string,
   value: unknown,
-  { unseenPaths }: FieldWriter,
-): Field[] {
+  writer: FieldWriter,
+): Field['versionVector'] {
+  const previous = fields[path];
+  const timestampsMs = new Map(
+    previous && isSeenByWriter(fields, path, previous, writer)
+      ? Object.entries({ ...previous.versionVector, [previous.deviceId]: previous.timestampMs })
+      : [],
+  );
   const itemPrefix = value === true ? getRemovedItemPrefix(path) : null;
-  const paths =
-    itemPrefix === null ? [path] : Object.keys(fields).filter((other) => other.startsWith(itemPrefix));
-  return paths.filter((other) => !unseenPaths?.has(other)).flatMap((other) => fields[other] ?? []);
+  if (itemPrefix !== null) addItemTimestamps(timestampsMs, fields, itemPrefix, writer);
+  const entries = [...timestampsMs].filter(
+    ([deviceId, timestampMs]) => deviceId !== writer.deviceId && timestampMs >= 0,
+  );
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
 /** Returns the fields that writing `changes` over `fields` creates. A value that is already stored creates none. */
@@ -80,7 +118,7 @@ export function createChangedFields(fields: FieldMap, changes: FieldChanges, wri
   // A device's timestamps in one document only increase, even when its clock goes back.
   const ownLatestMs = Object.values(fields).reduce(
     (latestMs, field) => Math.max(latestMs, getSeenTimestampMs(field, deviceId)),
-    -1,
+    writer.latestWriteMs ?? -1,
   );
   const writes = Object.entries(changes).filter(([path, value]) => {
     const previous = fields[path];
@@ -97,7 +135,7 @@ export function createChangedFields(fields: FieldMap, changes: FieldChanges, wri
 
   return Object.fromEntries(
     writes.map(([path, value]) => {
-      const versionVector = createVersionVector(listSeenFields(fields, path, value, writer), deviceId);
+      const versionVector = createVersionVector(fields, path, value, writer);
       return [path, { value, timestampMs, deviceId, ...(versionVector && { versionVector }) }];
     }),
   );

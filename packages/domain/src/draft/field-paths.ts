@@ -1,10 +1,11 @@
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 import { idSchema } from '../content/schema';
 import {
   getRemovedItemPrefix,
   isJsonEqual,
   REMOVED_FIELD_NAME,
+  type Field,
   type FieldChanges,
   type FieldMap,
 } from './field-map';
@@ -143,19 +144,28 @@ function isValidPath(segments: string[]): boolean {
   );
 }
 
+/** Other devices copy a field's history into their own writes, so it must be valid there too. */
+const fieldHistorySchema = z.object({
+  deviceId: idSchema,
+  versionVector: z.record(idSchema, z.int().min(0)).optional(),
+});
+
+function isValidField(path: string, field: Field): boolean {
+  return (
+    field.value !== undefined &&
+    path.length <= MAX_PATH_LENGTH &&
+    isValidPath(path.split('.')) &&
+    fieldHistorySchema.safeParse(field).success
+  );
+}
+
 /**
  * Returns true when each of `fields` is valid by itself, under a removed item too. Any merge of valid
  * fields can then be parsed by `schema`.
  */
 export function areFieldsValid(fields: FieldMap, schema: ZodType): boolean {
   const entries = Object.entries(fields);
-  if (
-    !entries.every(
-      ([path, { value }]) =>
-        value !== undefined && path.length <= MAX_PATH_LENGTH && isValidPath(path.split('.')),
-    )
-  )
-    return false;
+  if (!entries.every(([path, field]) => isValidField(path, field))) return false;
   const valueFields = Object.fromEntries(entries.filter(([path]) => getRemovedItemPrefix(path) === null));
   return schema.safeParse(assembleFields(valueFields)).success;
 }

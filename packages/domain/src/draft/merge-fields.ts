@@ -3,6 +3,8 @@ import {
   getSeenTimestampMs,
   isEmptyValue,
   isJsonEqual,
+  isRemovedUnseen,
+  listItemPrefixes,
   type Field,
   type FieldMap,
 } from './field-map';
@@ -63,19 +65,15 @@ function listConcurrentEdits(fields: FieldMap, incoming: FieldMap): FieldConflic
 }
 
 function listEditsToRemovedItems(merged: FieldMap, incoming: FieldMap): FieldConflict[] {
-  const entries = Object.entries(merged);
-  const incomingPaths = Object.keys(incoming);
-  return entries.flatMap(([removalPath, removal]) => {
-    const itemPrefix = removal.value === true ? getRemovedItemPrefix(removalPath) : null;
-    if (itemPrefix === null || !incomingPaths.some((path) => path.startsWith(itemPrefix))) return [];
-    return entries
-      .filter(
-        ([path, field]) =>
-          path.startsWith(itemPrefix) && getRemovedItemPrefix(path) === null && !isEmptyValue(field.value),
-      )
-      .filter(([, field]) => getSeenTimestampMs(removal, field.deviceId) < field.timestampMs)
-      .map(([path, losingField]): FieldConflict => ({ path, losingField, cause: 'item_removed' }));
-  });
+  const changedPrefixes = new Set(Object.keys(incoming).flatMap(listItemPrefixes));
+  return Object.entries(merged)
+    .filter(([path, field]) => getRemovedItemPrefix(path) === null && !isEmptyValue(field.value))
+    .filter(([path, field]) =>
+      listItemPrefixes(path).some(
+        (prefix) => changedPrefixes.has(prefix) && isRemovedUnseen(merged, prefix, field),
+      ),
+    )
+    .map(([path, losingField]) => ({ path, losingField, cause: 'item_removed' }));
 }
 
 /** Returns the values that merging `incoming` into `fields` hides, and that no writer chose to replace. */

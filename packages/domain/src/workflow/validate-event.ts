@@ -2,7 +2,9 @@ import { ZodError } from 'zod';
 
 import { computeContentHash, parseContentJson } from '../content/content-hash';
 import { normalizeContent } from '../content/normalize';
+import type { SopContent } from '../content/schema';
 import { validateSubmission } from '../content/validate-submission';
+import { isJsonEqual } from '../draft/field-map';
 import { hasPermission, type Member, type Permission, type WorkspaceMode } from '../workspace';
 import type { SopEvent } from './events';
 import { findReview, findRevision, findUnsyncedDecision, isSopActive, type SopState } from './sop-state';
@@ -89,9 +91,23 @@ function requirePendingReview(state: SopState, submissionId: string): EventRejec
   return requireCurrent(target?.review.state === 'pending' && target.revision.state === 'in_review');
 }
 
+/** A run and a diff identify an item by its id, so completing one step must not complete another. */
+function hasUniqueItemIds({ steps, ppeItems, safetyNotes, energySources, references }: SopContent): boolean {
+  const checks = steps.flatMap((step) => step.checklist);
+  return [steps, checks, ppeItems, safetyNotes, energySources, references].every(
+    (items) => new Set(items.map(({ id }) => id)).size === items.length,
+  );
+}
+
+/** A submission is shown as it is stored, so it must already be normalized. */
 function isSubmittableJson(contentJson: string): boolean {
   try {
-    return validateSubmission(normalizeContent(parseContentJson(contentJson))).length === 0;
+    const content = parseContentJson(contentJson);
+    return (
+      isJsonEqual(normalizeContent(content), content) &&
+      hasUniqueItemIds(content) &&
+      validateSubmission(content).length === 0
+    );
   } catch (error) {
     if (error instanceof SyntaxError || error instanceof ZodError) return false;
     throw error;

@@ -1,0 +1,189 @@
+import * as sop from '@sop/client';
+import {
+  canEditDraft,
+  computeFieldChanges,
+  hasPermission,
+  isOwnSubmission,
+  type Member,
+  type SopState,
+} from '@sop/domain';
+import { buildSopContent, buildStep } from '@sop/fakes';
+
+import { drawContentEdit } from './content-edits';
+import { assertStoredOnDevice } from './invariants';
+import type { SimulatedDevice, World } from './world';
+
+const MAX_SOP_COUNT = 3;
+
+interface Scene {
+  world: World;
+  device: SimulatedDevice;
+  client: sop.Client;
+  sopId: string;
+  state: SopState;
+}
+
+interface Action {
+  name: string;
+  weight: number;
+  run(): Promise<unknown>;
+}
+
+async function createSop({ world: { ledger, random }, device, client }: Scene) {
+  const steps = [0, 1].map(() => buildStep({ id: random.drawId(), text: ledger.createToken() }));
+  const content = buildSopContent({ code: '', title: ledger.createToken(), steps });
+  ledger.recordEdit(device, await sop.createSop(client, content), {}, content);
+}
+
+async function editDirectly({ world, device, client, sopId }: Scene) {
+  const { name, update } = await drawContentEdit(world, device, sopId);
+  world.trace.push(`    ${name}`);
+  const before = await sop.getDraftContent(client, sopId);
+  await sop.saveDraftChanges(client, sopId, computeFieldChanges(before, update(before)));
+  await assertStoredOnDevice(device, recordDraftEdit(world, device, sopId, before, update(before)));
+}
+
+function recordDraftEdit(
+  { ledger }: World,
+  device: SimulatedDevice,
+  sopId: string,
+  before: object,
+  after: object,
+) {
+  return ledger.recordEdit(device, sopId, { ...before, category: null }, { ...after, category: null });
+}
+
+/** The edit stays unsaved until `saveEditor`, so a sync in between makes the editor's content stale. */
+async function typeInEditor({ world, device, client, sopId }: Scene) {
+  const { name, update } = await drawContentEdit(world, device, sopId);
+  const editor = await sop.getDraftEditor(client, sopId);
+  const before = editor.getContent();
+  const isUndo = editor.store.getState().canUndo && world.random.drawBoolean(0.4);
+  world.trace.push(`    ${isUndo ? 'undo' : name}`);
+  if (isUndo) editor.undo();
+  else editor.edit(update);
+  const tokens = recordDraftEdit(world, device, sopId, before, editor.getContent());
+  device.finishTyping = async () => {
+    device.finishTyping = undefined;
+    if (!(await editor.flush())) throw editor.store.getState().saveError;
+    await assertStoredOnDevice(device, tokens);
+  };
+}
+
+async function submit({ world, device, client, sopId, state }: Scene) {
+  const { submissionId } = await sop.submitForReview(client, sopId, world.ledger.createToken());
+  const { content, review } = await sop.getReviewView(client, { sopId, submissionId });
+  world.ledger.submissions.set(submissionId, {
+    contentJson: JSON.stringify(content),
+    changeSummary: review.submission.changeSummary,
+    authorIds: [device.memberId, state.openRevision?.start.actor.memberId ?? ''],
+  });
+}
+
+async function revise({ world, device, client, sopId }: Scene) {
+  const before = await sop.getDraftContent(client, sopId);
+  await sop.startRevision(client, sopId, { keepDraftChanges: world.random.drawBoolean() });
+  recordDraftEdit(world, device, sopId, before, await sop.getDraftContent(client, sopId));
+}
+
+async function restoreConflict({ world, device, client, sopId, state }: Scene) {
+  const conflict = world.random.drawItem(
+    await sop.listConflicts(client, sopId, state.openRevision?.id ?? ''),
+  );
+  if (!conflict) return;
+  world.trace.push(`    ${conflict.event.fieldPath} = ${JSON.stringify(conflict.event.losingValue)}`);
+  const before = await sop.getDraftContent(client, sopId);
+  await sop.restoreConflictValue(client, conflict.event);
+  recordDraftEdit(world, device, sopId, before, await sop.getDraftContent(client, sopId));
+}
+
+async function runChecklist({ client, sopId }: Scene) {
+  await sop.startRun(client, sopId);
+  await sop.stopRun(client, sopId, 'Shift ended.');
+}
+
+async function editCategories({ world: { ledger, random }, device, client }: Scene) {
+  const before = (await sop.getWorkspace(client)).categories;
+  const category = random.drawItem(before);
+  if (!category) await sop.addCategory(client, ledger.createToken());
+  else if (random.drawBoolean(0.25)) await sop.removeCategory(client, category.id);
+  else await sop.renameCategory(client, category.id, ledger.createToken());
+  ledger.recordEdit(device, null, before, (await sop.getWorkspace(client)).categories);
+}
+
+/** Returns the actions that the SOP's state offers. The client refuses those that the member's roles do not allow. */
+function listSopActions(scene: Scene, member: Member): Action[] {
+  const { world, client, sopId, state } = scene;
+  const { openRevision, approvedRevision } = state;
+  const target = { sopId, submissionId: openRevision?.reviews.at(-1)?.submission.id ?? '' };
+  const revisionId = approvedRevision?.id ?? '';
+  const suspensionId = approvedRevision?.suspension?.id ?? '';
+  const canEdit = hasPermission(member, 'editDrafts');
+  const canApprove =
+    hasPermission(member, 'approve') && !isOwnSubmission(state, target.submissionId, member.id);
+  const isEditable = canEdit && canEditDraft(state);
+  const isInReview = openRevision?.state === 'in_review';
+  const candidates: [isOffered: unknown, name: string, weight: number, run: Action['run']][] = [
+    [isEditable, 'edit', 14, () => editDirectly(scene)],
+    [isEditable, 'type', 14, () => typeInEditor(scene)],
+    [isEditable, 'restore conflict', 2, () => restoreConflict(scene)],
+    [isEditable, 'submit', 6, () => submit(scene)],
+    [
+      isEditable && approvedRevision,
+      'discard',
+      1,
+      () => sop.discardRevision(client, sopId, openRevision?.id ?? ''),
+    ],
+    [isInReview, 'approve', canApprove ? 40 : 1, () => sop.approveReview(client, target)],
+    [isInReview, 'return', 3, () => sop.returnReview(client, target, world.ledger.createToken())],
+    [isInReview, 'withdraw', 2, () => sop.withdrawReview(client, target)],
+    [isInReview, 'comment', 3, () => sop.addComment(client, target, world.ledger.createToken())],
+    [canEdit && !openRevision, 'revise', 12, () => revise(scene)],
+    [approvedRevision, 'run', 3, () => runChecklist(scene)],
+    [approvedRevision, 'suspend', 2, () => sop.suspendRevision(client, sopId, revisionId, 'Wrong breaker.')],
+    [suspensionId, 'reinstate', 4, () => sop.reinstateRevision(client, sopId, suspensionId, 'Checked.')],
+    [true, 'archive', 1, () => sop.archiveSop(client, sopId)],
+    [state.archival, 'unarchive', 20, () => sop.unarchiveSop(client, sopId)],
+    [true, 'delete', 1, () => sop.deleteSop(client, sopId)],
+    [state.deletion, 'restore', 4, () => sop.restoreSop(client, sopId)],
+  ];
+  return candidates
+    .filter(([isOffered]) => isOffered)
+    .map(([, name, weight, run]) => ({ name, weight, run }));
+}
+
+function listUnsyncedEvents({ database }: sop.Client) {
+  return database.selectFrom('events').select(['id', 'sopId']).where('isUnsynced', '=', 1).execute();
+}
+
+/** Does one thing that a user could do on `device`. */
+export async function runUserAction(world: World, device: SimulatedDevice) {
+  await device.finishTyping?.();
+  const { client } = device;
+  const rows = await client.database.selectFrom('libraryRows').select('sopId').orderBy('sopId').execute();
+  // The first SOP is chosen most often, so that devices meet in it.
+  const sopId = (world.random.drawBoolean() ? rows[0] : world.random.drawItem(rows))?.sopId ?? '';
+  const scene = { world, device, client, sopId, state: await sop.loadSopState(client, sopId) };
+  const { member } = await sop.getWorkspace(client);
+  const { name, run } = world.random.drawWeighted([
+    {
+      name: 'create',
+      weight: rows.length === 0 ? 20 : Number(rows.length < MAX_SOP_COUNT),
+      run: () => createSop(scene),
+    },
+    { name: 'edit categories', weight: 2, run: () => editCategories(scene) },
+    ...(sopId ? listSopActions(scene, member) : []),
+  ]);
+
+  world.trace.push(`  ${device.name}: ${name} ${sopId}`);
+  const previousIds = (await listUnsyncedEvents(client)).map(({ id }) => id);
+  try {
+    await run();
+  } catch (error) {
+    if (!(error instanceof sop.ClientError) || error.reason === 'not_found') throw error;
+    world.trace.push(`    refused: ${error.reason}`);
+  }
+  for (const event of await listUnsyncedEvents(client))
+    if (!previousIds.includes(event.id))
+      world.ledger.savedEvents.set(event.id, { device, sopId: event.sopId });
+}
