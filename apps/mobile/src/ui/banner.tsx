@@ -54,7 +54,10 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '35%',
+    maxWidth: '40%',
+    // The touch target takes in the banner's padding, which leaves the text more room.
+    marginRight: -14,
+    paddingRight: 14,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

@@ -113,11 +113,14 @@ export function describeConflict(
   const isItemRemoved =
     name !== 'removed' &&
     itemIndexes.some((index) => fields[`${segments.slice(0, index + 2).join('.')}.removed`]?.value === true);
+  // The stored order omits a step that another device added at the same time.
+  const currentValue =
+    fieldPath === 'stepOrder' ? content.steps.map(({ id }) => id) : fields[fieldPath]?.value;
   return {
     subject: [...itemLabels, FIELD_LABELS[name] ?? 'Detail'].filter(Boolean).join(' · '),
     losingText: formatValue(name, losingValue, content, fields),
     losingPhoto: photoSchema.safeParse(losingValue).data ?? null,
-    currentText: isItemRemoved ? '' : formatValue(name, fields[fieldPath]?.value, content, fields),
+    currentText: isItemRemoved ? '' : formatValue(name, currentValue, content, fields),
     isRestored: !isItemRemoved && isJsonEqual(fields[fieldPath]?.value, losingValue),
   };
 }

@@ -2,6 +2,7 @@ import type { ReviewView } from '@sop/client';
 import { findUnsyncedDecision, hasPermission, isSopActive, type Member } from '@sop/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import History from 'lucide-react-native/icons/history';
 import UserX from 'lucide-react-native/icons/user-x';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useWorkspace } from '../../data/use-client-query';
 import { Banner } from '../../ui/banner';
 import { formatCount } from '../../ui/text';
+import { routes } from '../navigation/routes';
 import { RecoveredBanners } from '../sync/recovered-items';
 import { UnsyncedBanner } from '../sync/unsynced-events';
 
@@ -53,13 +55,24 @@ function AskedApproversBanner({ view }: { view: ReviewView }): ReactNode {
 
 /** What a team's review waits for: the server, an approver or its photos. */
 export function TeamReviewNotices({ view }: { view: ReviewView }): ReactNode {
-  const { sopId, state, revision, review, missingPhotoCount } = view;
+  const { sopId, submissionId, state, revision, missingPhotoCount } = view;
+  const latestId = revision.reviews.at(-1)?.submission.id ?? submissionId;
   const isUndecided = isReviewUndecided(view);
   return (
     <>
       <RecoveredBanners sopId={sopId} />
-      {revision.reviews.at(-1)?.submission.id === review.submission.id && (
+      {latestId === submissionId ? (
         <UnsyncedBanner state={state} revision={revision} />
+      ) : (
+        <Banner
+          tone="info"
+          icon={History}
+          title="It has been submitted again since."
+          action={{
+            label: 'Open latest',
+            onPress: () => router.replace(routes.review({ sopId, submissionId: latestId })),
+          }}
+        />
       )}
       {isUndecided && <AskedApproversBanner view={view} />}
       {isUndecided && missingPhotoCount > 0 && (

@@ -25,7 +25,7 @@ export function ShareLinkSection({ view }: { view: RevisionView }): ReactNode {
       <ListRow
         icon={LinkIcon}
         title="Share by link"
-        description="For an auditor or contractor without the app"
+        description="For someone without the app"
         onPress={() => router.navigate(routes.share(view.sopId, view.revision.id))}
       />
     </ListGroup>

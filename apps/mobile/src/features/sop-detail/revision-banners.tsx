@@ -116,6 +116,7 @@ function OpenRevisionBanners({ sopId, state, revision }: RevisionView): ReactNod
   const { approvedRevision } = state;
   const decision = revision.reviews.at(-1)?.decision;
   const isTeam = useIsTeam();
+  const canEditDrafts = usePermission('editDrafts');
   const conflicts = useConflicts(revision);
   const isWaitingForReview = useUnsyncedKind(state, revision) === null && revision.state === 'in_review';
   const isApprovedInUse = isSopActive(state) && !approvedRevision?.suspension;
@@ -136,7 +137,7 @@ function OpenRevisionBanners({ sopId, state, revision }: RevisionView): ReactNod
           title={`Returned by ${decision.actor.name}`}
           message={decision.reason}
           action={
-            isTeam
+            isTeam && canEditDrafts
               ? { label: 'Open review', onPress: () => router.navigate(routes.review(decision)) }
               : undefined
           }

@@ -24,7 +24,7 @@ const CAUSE_MESSAGES: Record<ConflictEvent['cause'], string> = {
   code_taken: 'Another procedure took this code first, so this one got the next free code.',
 };
 const STEP_ORDER_MESSAGE =
-  'Steps were added or moved on two phones at once. Check that each is in its place.';
+  'Steps were added or moved on two phones at once. Check that each is in its place. A step that an order leaves out goes last.';
 
 function ConflictValue({ label, text }: { label: string; text: string }): ReactNode {
   return (

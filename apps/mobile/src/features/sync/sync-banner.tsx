@@ -27,7 +27,9 @@ function formatBannerTitle(phase: SyncPhase, status: SyncStatus): string {
   if (phase === 'downloading')
     return `${formatCount(status.waitingDownloadCount, 'photo')} still to download.`;
   if (unsentCount > 0) return `${title}. ${changesText} saved on this phone.`;
-  return phase === 'offline' ? 'Offline. Showing the last sync.' : `${title}.`;
+  return phase === 'offline' && status.lastSyncedAtMs !== null
+    ? 'Offline. Showing the last sync.'
+    : `${title}.`;
 }
 
 function TeamSyncBanner({

@@ -80,7 +80,7 @@ export function MediaImage({ style, ...props }: MediaImageProps): ReactNode {
   );
 }
 
-export function openPhotoViewer(photo: Photo, label: string): void {
+function openPhotoViewer(photo: Photo, label: string): void {
   router.navigate({ pathname: '/photo/[mediaId]', params: { mediaId: photo.mediaId, label } });
 }
 
