@@ -33,7 +33,7 @@ test('creating, switching and converting', async ({ page, device, capture }) => 
   await pressButton(page, 'Upload and create team');
   await expect(page.getByText(/Uploading photo 1 of/)).toBeVisible();
   await capture('team-convert-progress');
-  // react-native-web misses a change of colour scheme in a component that renders before the next frame.
+  // The light theme, which `capture` restores, must reach the app before the error renders.
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await device.setOffline(true);
   await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../ui/icon';
 import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { useRootNavigation } from '../navigation/use-root-navigation';
 
 /** Keeps the hint and the button below the focused field above the keyboard. */
@@ -22,11 +23,12 @@ interface FormScreenProps {
 /** One step of signing in, or of joining or creating a team. */
 export function FormScreen({ icon, title, message, onBack, children }: FormScreenProps): ReactNode {
   const { leaveScreen } = useRootNavigation();
+  const isShortScreen = useIsShortScreen();
   return (
     <Screen>
       <ScreenHeader onBack={onBack ?? leaveScreen} />
       <ScreenScroll bottomOffset={KEYBOARD_CLEARANCE} contentContainerStyle={styles.content}>
-        <IconTile icon={icon} size={56} />
+        {!isShortScreen && <IconTile icon={icon} size={56} />}
         <View style={styles.texts}>
           <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
             {title}

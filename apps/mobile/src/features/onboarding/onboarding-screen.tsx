@@ -13,6 +13,7 @@ import { PpePictogram } from '../../ui/sop/ppe';
 import { StepNumber } from '../../ui/sop/step-number';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
+import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { DisconnectDrawing } from './disconnect-drawing';
 
 const EXAMPLE_PPE_NAMES = ['Safety glasses', 'Insulated gloves', 'Hard hat'];
@@ -20,18 +21,21 @@ const SOFT_SHADOW = '0 12px 32px rgba(10, 92, 102, 0.16)';
 
 function ExampleStep(): ReactNode {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
-    <View aria-hidden style={styles.example}>
+    <View aria-hidden style={[styles.example, isShortScreen && styles.smallExample]}>
       <Card style={styles.card}>
         <View style={styles.drawing}>
           <DisconnectDrawing />
         </View>
-        <View style={styles.stepRow}>
-          <StepNumber value={2} />
-          <Text maxFontSizeMultiplier={1} style={styles.stepText}>
-            Open disconnect DS-12 and apply your lock.
-          </Text>
-        </View>
+        {!isShortScreen && (
+          <View style={styles.stepRow}>
+            <StepNumber value={2} />
+            <Text maxFontSizeMultiplier={1} style={styles.stepText}>
+              Open disconnect DS-12 and apply your lock.
+            </Text>
+          </View>
+        )}
       </Card>
       <View style={styles.stamp}>
         <StatusBadge status="approved" />
@@ -86,6 +90,7 @@ const useStyles = createStyles((colors) => ({
   content: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: 12 },
   introduction: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingBottom: 16 },
   example: { width: '84%', alignSelf: 'center', marginTop: 24, marginBottom: 60 },
+  smallExample: { width: '72%', marginTop: 16, marginBottom: 48 },
   card: { padding: 12, paddingBottom: 20, transform: [{ rotate: '-3deg' }], boxShadow: SOFT_SHADOW },
   drawing: { aspectRatio: 3 / 2, borderRadius: RADII.photo, overflow: 'hidden' },
   stepRow: { flexDirection: 'row', gap: 10 },
