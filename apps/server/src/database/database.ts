@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kyse
 import pg from 'pg';
 
 import type { ServerConfig } from '../config';
+import { createPreparingPool } from './prepared-statements';
 import type { Tables } from './tables';
 
 /** A transaction is a Database too. */
@@ -39,7 +40,10 @@ export function createDatabase(config: ServerConfig, onConnectionError: (error: 
   pool.on('acquire', (client) => client.on('error', onConnectionError));
   pool.on('release', (_error, client) => client.off('error', onConnectionError));
 
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -16,7 +16,7 @@ import {
 import { updateCodes } from './codes';
 import { logConflicts } from './conflicts';
 import { claimPhotos, listFieldPhotos } from './photo-claims';
-import { findSopRow, loadFields, storeFields, updateSopRow, type MemberWrite } from './sop-store';
+import { findSopRowWithFields, storeFields, type MemberWrite } from './sop-store';
 
 /** Every device reads the settings with the member list, so they stay small. */
 const MAX_SETTINGS_LENGTH = 200_000;
@@ -46,24 +46,21 @@ export async function acceptDraftFields(
   if (!hasPermission(member, 'editDrafts')) return 'role_missing';
   if (!areFieldsValid(fields, sopContentSchema) || !hasAcceptableTimestamps(fields, write.timeMs))
     return 'change_invalid';
-  const sop = await findSopRow(write, sopId);
+  const sop = await findSopRowWithFields(write, sopId);
   if (!sop) return 'target_not_current';
   if (sop.isPurged) return 'sop_purged';
 
-  const storedFields = await loadFields(write, sopId);
+  const storedFields = fieldMapSchema.parse(JSON.parse(sop.fieldsJson));
   const winningFields = selectWinningFields(storedFields, fields);
-  const storedLength = JSON.stringify(storedFields).length;
+  const storedLength = sop.fieldsJson.length;
   const mergedLength = JSON.stringify({ ...storedFields, ...winningFields }).length;
   if (mergedLength > Math.max(storedLength, MAX_CHANGE_LENGTH)) return 'too_large';
   if (!(await claimPhotos(write, sopId, listFieldPhotos(fields)))) return 'change_invalid';
 
-  await storeFields(write, sopId, winningFields);
-  await updateSopRow(
-    write,
-    sopId,
-    { editorIds: [...new Set([...sop.editorIds, member.id])] },
-    mergedLength - storedLength,
-  );
+  await storeFields(write, sopId, winningFields, {
+    editorIds: [...new Set([...sop.editorIds, member.id])],
+    addedByteCount: mergedLength - storedLength,
+  });
   await logConflicts(write, sopId, listFieldConflicts(storedFields, fields));
   if (winningFields.code) await updateCodes(write, sopId);
   return null;

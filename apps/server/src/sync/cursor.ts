@@ -1,7 +1,3 @@
-import { hasPermission, type Member, type SyncPage } from '@sop/domain';
-
-import type { Database } from '../database/database';
-
 export interface Cursor {
   /** The workspace's version when the cursor was made, and the random id stored with it. */
   headVersion: number;
@@ -31,7 +27,7 @@ export function formatCursor({
   ].join('.');
 }
 
-function parseCursor(text: string): Cursor | null {
+export function parseCursor(text: string): Cursor | null {
   const match = CURSOR_PATTERN.exec(text);
   if (!match) return null;
   const [, headVersion, headVersionId = '', access, baseVersion, afterVersion, afterSopId] = match;
@@ -42,28 +38,4 @@ function parseCursor(text: string): Cursor | null {
     baseVersion: Number(baseVersion),
     after: afterSopId ? { version: Number(afterVersion), sopId: afterSopId } : null,
   };
-}
-
-export type CursorCheck =
-  { cursor: Cursor; reset?: undefined } | { cursor: null; reset: NonNullable<SyncPage['reset']> };
-
-/** Returns the cursor that `since` names, or why the device must pull from the start. */
-export async function checkCursor(
-  database: Database,
-  workspaceId: string,
-  member: Member,
-  since: string | undefined,
-): Promise<CursorCheck> {
-  const cursor = parseCursor(since ?? '');
-  if (!cursor) return { cursor: null, reset: 'initial' };
-  const stored = await database
-    .selectFrom('workspaceVersions')
-    .select('versionId')
-    .where('workspaceId', '=', workspaceId)
-    .where('version', '=', cursor.headVersion)
-    .executeTakeFirst();
-  if (stored?.versionId !== cursor.headVersionId) return { cursor: null, reset: 'restored' };
-  return cursor.canReadDrafts === hasPermission(member, 'readDrafts')
-    ? { cursor }
-    : { cursor: null, reset: 'access_changed' };
 }

@@ -7,7 +7,7 @@ import type { RawPage } from './read-page';
 const EMPTY_READ_PAUSE_MS = 250;
 
 function isEmptyPage(page: RawPage): boolean {
-  return page.sopJsons.length === 0 && page.roster === undefined;
+  return page.sopsJson === null && page.roster === undefined;
 }
 
 interface LongPoll {

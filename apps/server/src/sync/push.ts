@@ -9,16 +9,13 @@ import type { z } from 'zod';
 
 import type { ServerContext } from '../context';
 import { requireMember } from '../teams/require-member';
-import {
-  advanceWorkspaceVersion,
-  createWorkspaceUnknownError,
-  lockWorkspace,
-} from '../teams/workspace-version';
+import { advanceWorkspaceVersion, lockWorkspace } from '../teams/workspace-version';
 import { acceptEvent } from './accept-event';
 import { acceptDraftFields, acceptSettingsFields } from './accept-fields';
-import { checkCursor } from './cursor';
+import { parseCursor } from './cursor';
 import { isJsonTooDeep } from './json-depth';
 import type { MemberWrite } from './sop-store';
+import { readSyncHead } from './sync-head';
 
 async function acceptChange(write: MemberWrite, unparsedChange: unknown): Promise<ChangeRejection | null> {
   if (isJsonTooDeep(unparsedChange)) return 'change_invalid';
@@ -34,24 +31,22 @@ async function acceptChange(write: MemberWrite, unparsedChange: unknown): Promis
  * Answers each change, in order, under the workspace lock. A change that the member has sent before gets
  * the same answer. With a cursor that is no longer valid, none is answered: the device must reconcile first.
  */
-export function pushChanges(
+export async function pushChanges(
   { database, clock }: ServerContext,
   userId: string,
   { workspaceId, since, changes }: z.infer<typeof SYNC_ENDPOINTS.push.body>,
 ): Promise<ChangeResult[]> {
-  return database.transaction().execute(async (transaction) => {
-    // These checks come before the lock, so that an outsider cannot hold it and a member holds it briefly.
-    const { reset } = await checkCursor(
-      transaction,
-      workspaceId,
-      await requireMember(transaction, workspaceId, userId),
-      since,
-    );
-    if (reset || changes.length === 0) return [];
+  // These checks come before the lock, so that an outsider cannot hold it and a member holds it briefly.
+  const head = await readSyncHead(database, { workspaceId, userId, cursor: parseCursor(since ?? '') });
+  if (head.reset || changes.length === 0) return [];
 
-    if ((await lockWorkspace(transaction, workspaceId)).isAwaitingImport)
-      throw createWorkspaceUnknownError(workspaceId);
-    const member = await requireMember(transaction, workspaceId, userId);
+  return database.transaction().execute(async (transaction) => {
+    const { rosterVersion } = await lockWorkspace(transaction, workspaceId);
+    // Every change to a member advances `rosterVersion` under this lock.
+    const member =
+      rosterVersion === head.rosterVersion
+        ? head.member
+        : await requireMember(transaction, workspaceId, userId);
     const answeredRows = await transaction
       .selectFrom('changeResults')
       .select(['id', 'rejection'])

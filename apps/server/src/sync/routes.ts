@@ -44,15 +44,19 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
     async ({ userId, sessionId, query: { workspaceId, since, wait = 0 } }, reply) => {
       const disconnection = new AbortController();
       reply.raw.once('close', () => disconnection.abort());
+      let readCount = 0;
       const page = await waitForPage({
         listener,
         workspaceId,
         waitMs: wait * 1000,
         signal: disconnection.signal,
-        readPage: () => readPage(database, workspaceId, userId, since),
+        readPage() {
+          readCount += 1;
+          return readPage(database, workspaceId, userId, since);
+        },
       });
-      // The session may have been revoked during the wait.
-      if (wait > 0) await requireSession(database, sessionId);
+      // The session may have been revoked during the wait. The first read does not follow one.
+      if (readCount > 1) await requireSession(database, sessionId);
       return sendPage(reply, page);
     },
   );

@@ -11,14 +11,11 @@ import {
   type SopState,
   type WorkflowEvent,
 } from '@sop/domain';
-import type { Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 
 import type { DatabaseTransaction } from '../database/database';
 import type { Tables } from '../database/tables';
 import { createCodeKey } from './code-key';
-
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const MAX_INSERT_ROW_COUNT = 5000;
 
 /** A write to one workspace, whose lock `transaction` holds. */
 export interface WorkspaceWrite {
@@ -87,44 +84,62 @@ export async function loadWorkflow(
   return { events, state: deriveSopState(events) };
 }
 
-/** Loads the fields at `paths`, or all of them. */
+/**
+ * The JSON object of the fields above `baseVersion`, for the row of `sops` that the query calls `sopAlias`.
+ * Field paths are validated as word characters, hyphens and dots, so they need no escaping.
+ */
+export function selectFieldsJson(sopAlias: string, baseVersion = -1): RawBuilder<string> {
+  const sop = sql.id(sopAlias);
+  return sql`(select concat('{', string_agg('"' || path || '":' || field_json, ','), '}') from draft_fields
+    where workspace_id = ${sop}.workspace_id and sop_id = ${sop}.id and version > ${baseVersion})`;
+}
+
+/** Returns the SOP's row with its whole draft, in one statement. */
+export function findSopRowWithFields(
+  { transaction, workspaceId }: WorkspaceWrite,
+  sopId: string,
+): Promise<(SopRow & { fieldsJson: string }) | undefined> {
+  return transaction
+    .selectFrom('sops')
+    .selectAll()
+    .select(selectFieldsJson('sops').as('fieldsJson'))
+    .where('workspaceId', '=', workspaceId)
+    .where('id', '=', sopId)
+    .executeTakeFirst();
+}
+
 export async function loadFields(
   { transaction, workspaceId }: WorkspaceWrite,
   sopId: string,
-  paths?: string[],
+  paths: string[],
 ): Promise<FieldMap> {
-  const query = transaction
+  const rows = await transaction
     .selectFrom('draftFields')
     .select(['path', 'fieldJson'])
     .where('workspaceId', '=', workspaceId)
-    .where('sopId', '=', sopId);
-  const rows = await (paths ? query.where('path', 'in', paths) : query).execute();
+    .where('sopId', '=', sopId)
+    .where('path', 'in', paths)
+    .execute();
   return fieldMapSchema.parse(Object.fromEntries(rows.map((row) => [row.path, JSON.parse(row.fieldJson)])));
 }
 
+/** Also marks the SOP as changed, in one statement for any number of fields. */
 export async function storeFields(
   { transaction, workspaceId, version }: WorkspaceWrite,
   sopId: string,
   fields: FieldMap,
+  { editorIds, addedByteCount = 0 }: { editorIds?: string[]; addedByteCount?: number } = {},
 ): Promise<void> {
-  const rows = Object.entries(fields).map(([path, field]) => ({
-    workspaceId,
-    sopId,
-    path,
-    version,
-    fieldJson: JSON.stringify(field),
-  }));
-  for (let start = 0; start < rows.length; start += MAX_INSERT_ROW_COUNT) {
-    await transaction
-      .insertInto('draftFields')
-      .values(rows.slice(start, start + MAX_INSERT_ROW_COUNT))
-      .onConflict((conflict) =>
-        conflict
-          .columns(['workspaceId', 'sopId', 'path'])
-          .doUpdateSet((eb) => ({ version, fieldJson: eb.ref('excluded.fieldJson') })),
-      )
-      .execute();
-  }
+  const fieldJsons = Object.values(fields).map((field) => JSON.stringify(field));
+  await sql`
+    with stored as (
+      insert into draft_fields (workspace_id, sop_id, version, path, field_json)
+      select ${workspaceId}, ${sopId}, ${version}, * from unnest(${Object.keys(fields)}::text[], ${fieldJsons}::text[])
+      on conflict (workspace_id, sop_id, path) do update set version = excluded.version, field_json = excluded.field_json
+    )
+    update sops
+    set version = ${version}, byte_count = byte_count + ${addedByteCount}, editor_ids = coalesce(${editorIds ?? null}, editor_ids)
+    where workspace_id = ${workspaceId} and id = ${sopId}`.execute(transaction);
 }
 
 export function findEventRow(

@@ -9,6 +9,18 @@ export function requirePermission(member: Member, permission: Permission): void 
   throw new ApiError('role_missing', `member ${member.id} lacks the permission ${permission}`);
 }
 
+export interface MemberRow extends Member {
+  removedAtMs: number | null;
+}
+
+/** Throws member_removed for a former member. */
+export function parseMemberRow(row: MemberRow, workspaceId: string): Member {
+  const { id, displayName, roles, joinedAtMs, removedAtMs } = row;
+  if (removedAtMs !== null)
+    throw new ApiError('member_removed', `member ${id} was removed from workspace ${workspaceId}`);
+  return { id, displayName, roles, joinedAtMs };
+}
+
 /** Returns the user's current member record. Before a write, call this under the workspace lock. */
 export async function requireMember(
   database: Database,
@@ -23,10 +35,7 @@ export async function requireMember(
     .where('userId', '=', userId)
     .executeTakeFirst();
   if (!row) throw createWorkspaceUnknownError(workspaceId);
-  const { removedAtMs, ...member } = row;
-  if (removedAtMs !== null) {
-    throw new ApiError('member_removed', `member ${member.id} was removed from workspace ${workspaceId}`);
-  }
+  const member = parseMemberRow(row, workspaceId);
   if (permission) requirePermission(member, permission);
   return member;
 }

@@ -98,11 +98,9 @@ export async function applySopChanges(context: ReconcileContext, allSops: SopCha
   const fieldMaps = await loadFieldMaps(client, sopIds);
   for (const sop of sops) {
     const localFields = fieldMaps.get(sop.sopId);
-    const needsReconciling = localFields !== undefined && unreconciledIds.has(sop.sopId);
-    fieldMaps.set(
-      sop.sopId,
-      needsReconciling ? await reconcileSop(context, sop) : mergeDraftFields(localFields ?? {}, sop.fields),
-    );
+    if (!localFields) fieldMaps.set(sop.sopId, sop.fields);
+    else if (unreconciledIds.has(sop.sopId)) fieldMaps.set(sop.sopId, await reconcileSop(context, sop));
+    else fieldMaps.set(sop.sopId, mergeDraftFields(localFields, sop.fields));
   }
 
   const events = sops.flatMap((sop) => sop.events);

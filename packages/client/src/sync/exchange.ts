@@ -18,6 +18,7 @@ import { getWorkspace } from '../workspace/workspace';
 import { applySyncPage } from './apply-page';
 import { clearWorkspace } from './clear-workspace';
 import { isOutboxEmpty, parseChangeRow } from './outbox';
+import { createPagePuller, type PagePuller } from './page-puller';
 import { getSyncState } from './sync-state';
 
 /** A batch stops after the change that takes it past this length, so that a slow link can finish it. */
@@ -90,6 +91,7 @@ interface ExchangeResult {
 async function exchangeOnce(
   client: Client,
   api: ServerApi,
+  pullPage: PagePuller,
   signal: AbortSignal,
   mayWait: boolean,
 ): Promise<ExchangeResult> {
@@ -109,7 +111,7 @@ async function exchangeOnce(
   if (changes.length > 0)
     answer = await api.call(SYNC_ENDPOINTS.push, { body: { ...target, changes }, signal });
   else if (mayWait && (await isOutboxEmpty(client))) answer = await waitForPage(client, api, target, signal);
-  else answer = await api.call(SYNC_ENDPOINTS.pull, { querystring: target, signal });
+  else answer = await pullPage(target);
 
   if (!answer || !(await applySyncPage(client, cursor, answer, [...localResults, ...(answer.results ?? [])])))
     return { isSettled: false, hasChanges: false };
@@ -142,10 +144,11 @@ export async function exchangeChanges(
   signal: AbortSignal,
   mayWait: boolean,
 ): Promise<{ hasChanges: boolean } | null> {
+  const pullPage = createPagePuller(api, signal);
   let hasChanges = false;
   try {
     for (let isFirst = true; !(await getSyncState(client)).isMemberRemoved; isFirst = false) {
-      const result = await exchangeOnce(client, api, signal, mayWait && isFirst);
+      const result = await exchangeOnce(client, api, pullPage, signal, mayWait && isFirst);
       hasChanges ||= result.hasChanges;
       if (result.isSettled) return { hasChanges };
     }

@@ -28,7 +28,7 @@ export interface FieldWriter {
 /** The `deviceId` of the fields that the server writes. */
 export const SERVER_DEVICE_ID = 'server';
 
-/** The field that marks a list item as removed. Every item has it. */
+/** The field that marks a list item as removed. A new item has it only if it has no other field. */
 export const REMOVED_FIELD_NAME = 'removed';
 
 export function isJsonEqual(left: unknown, right: unknown): boolean {
@@ -112,6 +112,22 @@ function createVersionVector(
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
+/** Leaves out the values that `fields` already gives: the stored ones, and the defaults of absent fields. */
+function listWrites(fields: FieldMap, changes: FieldChanges): [path: string, value: unknown][] {
+  const entries = Object.entries(changes);
+  const writtenItemPrefixes = new Set(
+    entries.filter(([, value]) => !isEmptyValue(value)).flatMap(([path]) => listItemPrefixes(path)),
+  );
+  return entries.filter(([path, value]) => {
+    const previous = fields[path];
+    if (previous) return !isJsonEqual(previous.value, value);
+    if (!isEmptyValue(value)) return true;
+    // An item exists through any of its fields, so only a blank one needs `removed: false`.
+    const itemPrefix = getRemovedItemPrefix(path);
+    return itemPrefix !== null && !writtenItemPrefixes.has(itemPrefix);
+  });
+}
+
 /** Returns the fields that writing `changes` over `fields` creates. A value that is already stored creates none. */
 export function createChangedFields(fields: FieldMap, changes: FieldChanges, writer: FieldWriter): FieldMap {
   const { deviceId } = writer;
@@ -120,13 +136,7 @@ export function createChangedFields(fields: FieldMap, changes: FieldChanges, wri
     (latestMs, field) => Math.max(latestMs, getSeenTimestampMs(field, deviceId)),
     writer.latestWriteMs ?? -1,
   );
-  const writes = Object.entries(changes).filter(([path, value]) => {
-    const previous = fields[path];
-    // An absent field reads as its schema default, so an empty first value needs no storage.
-    return previous
-      ? !isJsonEqual(previous.value, value)
-      : !isEmptyValue(value) || getRemovedItemPrefix(path) !== null;
-  });
+  const writes = listWrites(fields, changes);
   // The writes share one timestamp, which follows that of every value that they replace.
   const timestampMs = writes.reduce(
     (latestMs, [path]) => Math.max(latestMs, (fields[path]?.timestampMs ?? -1) + 1),

@@ -89,36 +89,39 @@ export function computeFieldChanges<Document extends Values>(
 
 interface FieldNode {
   values: Values;
-  /** List name, then item id. */
-  lists: Map<string, Map<string, FieldNode>>;
+  /** List name, then item id. Absent for most items, which have no list. */
+  lists?: Map<string, Map<string, FieldNode>>;
 }
 
-function createNode(values: Values): FieldNode {
-  return { values, lists: new Map() };
+/** Returns the item `itemId` of the list `name`, which is added to `node` if it is new. */
+function getItemNode(node: FieldNode, name: string, itemId: string): FieldNode {
+  node.lists ??= new Map();
+  const items = node.lists.get(name) ?? new Map<string, FieldNode>();
+  const item = items.get(itemId) ?? { values: { id: itemId } };
+  node.lists.set(name, items.set(itemId, item));
+  return item;
 }
 
-function insertField(node: FieldNode, segments: string[], value: unknown): void {
-  const [name = '', itemId, ...itemSegments] = segments;
-  if (itemId === undefined) {
-    node.values[name] = value;
+function insertField(node: FieldNode, path: string, value: unknown): void {
+  const nameEnd = path.indexOf('.');
+  const itemIdEnd = path.indexOf('.', nameEnd + 1);
+  if (itemIdEnd < 0) {
+    node.values[path] = value;
     return;
   }
-  const items = node.lists.get(name) ?? new Map<string, FieldNode>();
-  const item = items.get(itemId) ?? createNode({ id: itemId });
-  node.lists.set(name, items.set(itemId, item));
-  insertField(item, itemSegments, value);
+  const item = getItemNode(node, path.slice(0, nameEnd), path.slice(nameEnd + 1, itemIdEnd));
+  insertField(item, path.slice(itemIdEnd + 1), value);
 }
 
 function assembleNode({ values, lists }: FieldNode): Values {
-  for (const [name, items] of lists) {
+  for (const [name, items] of lists ?? []) {
     const order = values[ORDER_FIELD_NAMES.get(name) ?? ''];
+    const ids = new Set(Array.isArray(order) ? order.filter((id) => typeof id === 'string') : []);
     // Items that the order omits follow it, sorted by id, so that every device shows the same sequence.
-    const ids = new Set([
-      ...(Array.isArray(order) ? order.filter((id) => typeof id === 'string') : []),
-      ...[...items.keys()].sort(),
-    ]);
-    values[name] = [...ids]
-      .flatMap((id) => items.get(id) ?? [])
+    const omittedIds = [...items.keys()].filter((id) => !ids.has(id)).sort();
+    values[name] = [...ids, ...omittedIds]
+      .map((id) => items.get(id))
+      .filter((item) => item !== undefined)
       .filter((item) => item.values[REMOVED_FIELD_NAME] !== true)
       .map(assembleNode);
   }
@@ -127,8 +130,8 @@ function assembleNode({ values, lists }: FieldNode): Values {
 
 /** Returns the nested document that `fields` describes, for a schema to parse. */
 export function assembleFields(fields: FieldMap): unknown {
-  const root = createNode({});
-  for (const [path, field] of Object.entries(fields)) insertField(root, path.split('.'), field.value);
+  const root = { values: {} };
+  for (const [path, field] of Object.entries(fields)) insertField(root, path, field.value);
   return assembleNode(root);
 }
 
