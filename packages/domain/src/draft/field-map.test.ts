@@ -19,3 +19,14 @@ it('records the earlier writers in the version vector', () => {
 
   expect(updated.title.versionVector).toEqual({ phone: 5000 });
 });
+
+it.each([
+  ['only the text of a new item that has one', 'Close V-2.', ['steps.a.text']],
+  ['only the removal field of a new blank item', '', ['steps.a.removed']],
+])('stores %s', (_title, text, expectedPaths) => {
+  const changes = { 'steps.a.removed': false, 'steps.a.text': text };
+
+  expect(Object.keys(applyFieldChanges({}, changes, { deviceId: 'phone', timeMs: 1 }))).toEqual(
+    expectedPaths,
+  );
+});
