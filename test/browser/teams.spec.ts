@@ -8,6 +8,7 @@ import {
   createTeam,
   expectLibrary,
   getVisibleText,
+  joinTeam,
   launchMember,
   launchOwner,
   openMember,
@@ -189,4 +190,17 @@ test('the caption above a tab switches workspaces', async ({ page, device }) => 
 
   await expectLibrary(page, 'North Plant');
   await expect(page.getByText('Pump P-3 lockout')).toBeVisible();
+});
+
+test('a team that is joined by typed code shows none of the phone’s own procedures', async ({
+  createDevice,
+}) => {
+  const [owner, member] = [await createDevice(), await createDevice()];
+  await launchOwner(owner);
+  await member.device.launch('samples');
+  await signIn(member, 'Maintenance Tech');
+
+  await joinTeam(owner, member, 'Author');
+
+  await expect(member.page.getByText('No procedures yet')).toBeVisible();
 });
