@@ -147,6 +147,41 @@ it('keeps the photo of a queued edit when its author becomes a reader', async ()
   expect(hasPhotoFile(author, photo)).toBe(true);
 });
 
+it('uploads the photo of an accepted edit when its author gets their role back', async () => {
+  const photo = await takePhoto(author, sopId);
+  await saveChanges(owner, { 'steps.a.photo': photo });
+  await setRoles(owner, author, ['reader']);
+  await author.sync();
+
+  await setRoles(owner, author, ['author']);
+  await syncAll(author, owner);
+
+  expect(hasPhotoFile(owner, photo)).toBe(true);
+});
+
+it('stops uploading a photo when its author loses the role', async () => {
+  await takePhoto(author, sopId);
+
+  await setRoles(owner, author, ['approver']);
+  await author.sync();
+
+  expect((await getSyncStatus(author.client)).waitingUploadCount).toBe(0);
+});
+
+it('does not hide a rejected text under Recovered behind one that is rejected later', async () => {
+  for (const title of ['First rejected', 'Second rejected']) {
+    await saveDraftChanges(author.client, sopId, { title });
+    await setRoles(owner, author, ['approver']);
+    await author.sync();
+    await setRoles(owner, author, ['author']);
+    await author.sync();
+  }
+
+  const items = await listRecoveredItems(author.client);
+
+  expect(items.map((item) => item.editedContent.title).sort()).toEqual(['First rejected', 'Second rejected']);
+});
+
 it('keeps the photo of an unsaved edit when its SOP is purged', async () => {
   await purgeSop();
   const photo = await takePhoto(author, sopId);

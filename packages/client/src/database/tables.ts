@@ -17,7 +17,7 @@ export type SopLocation = 'library' | 'archive' | 'trash';
 /** "remote" is a photo that this device has not downloaded yet; in every other state the file is here. */
 export type MediaState = 'local' | 'uploading' | 'uploaded' | 'failed' | 'remote';
 
-export type RecoveryReason = ChangeRejection | 'server_restored' | 'member_removed';
+export type RecoveryReason = ChangeRejection | 'concurrent_edit' | 'server_restored' | 'member_removed';
 
 export type JobKind = 'sync' | 'upload' | 'download';
 export type JobFailureReason = ServerErrorReason | 'device_error';
@@ -80,6 +80,8 @@ export interface Tables {
     reason: RecoveryReason;
     isOwn: SqlBoolean;
     recoveredAtMs: number;
+    /** Changes with different values here are never shown as one item. */
+    groupId: string;
     changeJson: string;
   };
   /** The timestamp of this device's latest queued write to each draft, and to the settings. */
@@ -89,6 +91,8 @@ export interface Tables {
     cursor: string | null;
     isMemberRemoved: SqlBoolean;
     isRestoring: SqlBoolean;
+    /** A new id at each pull from the start. */
+    resetId: Generated<string>;
     lastSyncedAtMs: number | null;
   };
   /** During a pull from the start, the SOPs on this device that the server has not sent yet. */

@@ -44,8 +44,8 @@ export async function uploadMedia(
     await api.putMedia(media.address, await client.fileStore.readFile(getMediaPath(mediaId)), signal);
   } catch (error) {
     await setMediaState(client, mediaId, 'failed');
-    // The SOP has been purged, so no retry can succeed. The file stays while Recovered refers to it.
-    if (isServerError(error, 'not_found')) return;
+    // A retry cannot help when the SOP is purged or the role is lost. The sync queues it again with the role.
+    if (isServerError(error, 'not_found') || isServerError(error, 'role_missing')) return;
     throw error;
   }
   await setMediaState(client, mediaId, 'uploaded');

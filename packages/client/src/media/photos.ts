@@ -158,6 +158,21 @@ export function requeueUploads(client: Client, mediaIds: string[]): Promise<void
   });
 }
 
+/** Queues the uploads that ended because the server refused them. */
+export async function requeueRefusedUploads(client: Client): Promise<void> {
+  const rows = await client.database
+    .selectFrom('media')
+    .select('id')
+    .where('state', '=', 'failed')
+    .where('id', 'not in', (builder) => builder.selectFrom('jobs').select('subjectId'))
+    .execute();
+  await enqueueJobs(
+    client,
+    'upload',
+    rows.map(({ id }) => id),
+  );
+}
+
 /** Returns null for a photo that this device does not know. */
 export async function findMediaState({ database }: Client, mediaId: string): Promise<MediaState | null> {
   return (
@@ -184,9 +199,16 @@ export async function assertPhotosOnDevice(client: Client, content: SopContent):
     throw new ClientError('media_missing', `mediaIds ${missingIds.join(', ')} are not downloaded`);
 }
 
+/** The team's draft may refer to a photo that was never uploaded, although this member can no longer see that draft. */
+const IS_ONLY_COPY = sql<boolean>`(
+  state not in ('uploaded', 'remote')
+  and exists (select 1 from sync_state where not is_member_removed)
+  and not exists (select 1 from events where sop_id = media.sop_id and kind = 'sopPurged'))`;
+
 /**
  * Deletes the photos of SOPs that are gone and those that the member may no longer see, except the ones
- * that a queued or recovered change needs. Each row goes after its file, so an interrupted call can be repeated.
+ * that the team, or a queued or recovered change, needs. Each row goes after its file, so an interrupted
+ * call can be repeated.
  */
 export async function deleteOrphanedMedia({ database, fileStore }: Client): Promise<void> {
   const rows = await database
@@ -199,6 +221,7 @@ export async function deleteOrphanedMedia({ database, fileStore }: Client): Prom
       ]),
     )
     .where(sql<boolean>`not exists (select 1 from recovered_changes where instr(change_json, media.id) > 0)`)
+    .where((builder) => builder.not(IS_ONLY_COPY))
     .where(sql<boolean>`not exists (select 1 from outbox where instr(change_json, media.id) > 0)`)
     .execute();
   for (const { id } of rows) {

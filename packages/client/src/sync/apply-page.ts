@@ -2,7 +2,7 @@ import { hasPermission, type Change, type ChangeResult, type Member, type SyncPa
 
 import { runTransaction, type Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
-import { requeueUploads } from '../media/photos';
+import { requeueRefusedUploads, requeueUploads } from '../media/photos';
 import { deleteTombstones } from '../sops/erase-sop';
 import { deleteEvents } from '../sops/event-store';
 import { getWorkspace, toMemberRow } from '../workspace/workspace';
@@ -56,6 +56,7 @@ async function beginReconciliation(client: Client, reset: SyncPage['reset']): Pr
     .expression(database.selectFrom('drafts').select('sopId'))
     .execute();
   await deleteTombstones(client);
+  await updateSyncState(client, { resetId: client.generateId() });
   if (reset !== 'restored') return;
   await updateSyncState(client, { isRestoring: 1 });
   // The media directory may be older than the database, so the server cannot tell which photos it has lost.
@@ -111,6 +112,8 @@ export function applySyncPage(
       isRestoring: Boolean((await getSyncState(transaction)).isRestoring),
     };
     if (page.roster) await applySettings(context, page.roster.settingsFields, page.reset !== undefined);
+    if (page.roster && hasPermission(context.workspace.member, 'editDrafts'))
+      await requeueRefusedUploads(transaction);
     if (page.sops.length > 0) await applySopChanges(context, page.sops);
 
     if (!page.hasMore) {

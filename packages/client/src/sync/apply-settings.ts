@@ -19,8 +19,9 @@ async function recoverLosingNames(
     )
     .map(({ path, losingField }) => [path, losingField] as const);
   await storeRecoveredChanges(client, createFieldChanges(client, null, Object.fromEntries(losingEntries)), {
-    reason: 'target_not_current',
+    reason: 'concurrent_edit',
     isOwn: true,
+    groupId: client.generateId(),
   });
 }
 

@@ -45,7 +45,8 @@ function mergeChangedFields(changes: Change[], kind: 'draft' | 'settings'): unkn
 /** Returns the newest item first. */
 export async function listRecoveredItems({ database }: Client): Promise<RecoveredItem[]> {
   const rows = await database.selectFrom('recoveredChanges').selectAll().orderBy('recoveredAtMs').execute();
-  const getKey = (row: (typeof rows)[number]): string => `${row.sopId} ${row.reason} ${row.isOwn}`;
+  const getKey = (row: (typeof rows)[number]): string =>
+    `${row.sopId} ${row.reason} ${row.isOwn} ${row.groupId}`;
   const lastRows = [...new Map(rows.map((row) => [getKey(row), row])).values()];
 
   const items = lastRows.map((lastRow) => {

@@ -3,6 +3,7 @@ import { isFieldCovering, type Change, type FieldMap, type SopEvent } from '@sop
 import type { Client } from '../client';
 import type { RecoveryReason } from '../database/tables';
 import { getChangeSopId, parseChangeRow } from './outbox';
+import { getSyncState } from './sync-state';
 
 interface RecoveryOptions {
   reason: RecoveryReason;
@@ -10,14 +11,20 @@ interface RecoveryOptions {
   isOwn: boolean;
   /** Used when the SOP is no longer in the Library. */
   fallbackTitle?: string;
+  /**
+   * By default, the changes between two pulls from the start form a group. Such a pull takes rejected
+   * values out of the draft, so a later change must not be merged over them.
+   */
+  groupId?: string;
 }
 
 /** Keeps `changes`, which the server does not hold, until the user dismisses them. Call it before the SOP is erased. */
 export async function storeRecoveredChanges(
-  { database, clock }: Client,
+  client: Client,
   changes: Change[],
-  { reason, isOwn, fallbackTitle = '' }: RecoveryOptions,
+  { reason, isOwn, fallbackTitle = '', groupId }: RecoveryOptions,
 ): Promise<void> {
+  const { database, clock } = client;
   for (const change of changes) {
     const sopId = getChangeSopId(change);
     const libraryRow =
@@ -37,6 +44,7 @@ export async function storeRecoveredChanges(
         reason,
         isOwn: Number(isOwn),
         recoveredAtMs: clock.getTime().timeMs,
+        groupId: groupId ?? (await getSyncState(client)).resetId,
         changeJson: JSON.stringify(change),
       })
       .execute();

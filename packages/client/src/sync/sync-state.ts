@@ -1,16 +1,17 @@
+import type { Selectable } from 'kysely';
+
 import type { Client } from '../client';
 import { requireFound } from '../client-error';
 import type { Tables } from '../database/tables';
 import { enqueueJobs } from '../jobs/job-queue';
 
-export async function getSyncState({ database }: Client): Promise<Tables['syncState']> {
+type SyncState = Selectable<Tables['syncState']>;
+
+export async function getSyncState({ database }: Client): Promise<SyncState> {
   return requireFound(await database.selectFrom('syncState').selectAll().executeTakeFirst(), 'sync state');
 }
 
-export async function updateSyncState(
-  { database }: Client,
-  values: Partial<Tables['syncState']>,
-): Promise<void> {
+export async function updateSyncState({ database }: Client, values: Partial<SyncState>): Promise<void> {
   await database.updateTable('syncState').set(values).execute();
 }
 

@@ -43,7 +43,7 @@ export function getSyncStatus(client: Client): Promise<SyncStatus> {
       .executeTakeFirstOrThrow();
     const recoveredGroups = await database
       .selectFrom('recoveredChanges')
-      .select(['sopId', 'reason', 'isOwn'])
+      .select(['sopId', 'reason', 'isOwn', 'groupId'])
       .distinct()
       .execute();
     return {

@@ -4,16 +4,18 @@ import { MAX_TIME_MS, MS_PER_DAY, MS_PER_MINUTE, TRASH_RETENTION_DAYS, type Role
 import { purgeExpiredSops } from '@sop/server';
 import { expect } from 'vitest';
 
+import { pullPage } from '../api-team';
 import { backUpDatabase } from '../database-backup';
 import { runFinalChecks } from './final-checks';
 import {
   assertApprovalsCurrent,
   assertApprovalsGenuine,
+  assertOnlyApprovedReceived,
   recordAcceptedKeys,
   recordPublishedTokens,
 } from './invariants';
 import { attachNetwork } from './network';
-import { runUserAction } from './user-actions';
+import { approveFirstSop, runUserAction } from './user-actions';
 import { createWorld, type SimulatedDevice, type World } from './world';
 
 const STEP_COUNT = 120;
@@ -45,6 +47,7 @@ async function syncDevice(world: World, device: SimulatedDevice) {
   const { failure } = await getSyncStatus(device.client);
   expect([undefined, 'unreachable'], 'the reason of a failed sync').toContain(failure?.reason);
   if (!failure) await assertApprovalsCurrent(world, device);
+  await assertOnlyApprovedReceived(world, await pullPage(world.auditor), world.auditor.headers.authorization);
 }
 
 async function restartDevice(device: SimulatedDevice) {
@@ -79,6 +82,7 @@ async function purgeTrash(world: World, waitMs: number) {
   await purgeExpiredSops(server.context);
   // The devices stay signed in however far the clock has moved.
   await server.database.updateTable('sessions').set({ expiresAtMs: MAX_TIME_MS }).execute();
+  await world.auditor.refreshAccessToken();
   const rows = await server.database
     .selectFrom('sops')
     .select('id')
@@ -144,6 +148,7 @@ async function runStep(world: World, seed: number) {
 export async function runSimulation(server: TestServer, seed: number, onFailure: (trace: string) => void) {
   const world = await createWorld(server, seed);
   try {
+    if (world.random.drawBoolean()) await approveFirstSop(world);
     for (const device of world.devices) attachNetwork(world, device);
     for (let step = 0; step < STEP_COUNT; step += 1) await runStep(world, seed);
     await runFinalChecks(world);

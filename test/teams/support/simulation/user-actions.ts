@@ -9,6 +9,7 @@ import {
 } from '@sop/domain';
 import { buildSopContent, buildStep } from '@sop/fakes';
 
+import { syncAll } from '../team-devices';
 import { drawContentEdit } from './content-edits';
 import { assertStoredOnDevice } from './invariants';
 import type { SimulatedDevice, World } from './world';
@@ -29,10 +30,12 @@ interface Action {
   run(): Promise<unknown>;
 }
 
-async function createSop({ world: { ledger, random }, device, client }: Scene) {
+async function createSop({ world: { ledger, random }, device, client }: Omit<Scene, 'sopId' | 'state'>) {
   const steps = [0, 1].map(() => buildStep({ id: random.drawId(), text: ledger.createToken() }));
   const content = buildSopContent({ code: '', title: ledger.createToken(), steps });
-  ledger.recordEdit(device, await sop.createSop(client, content), {}, content);
+  const sopId = await sop.createSop(client, content);
+  ledger.recordEdit(device, sopId, {}, content);
+  return sopId;
 }
 
 async function editDirectly({ world, device, client, sopId }: Scene) {
@@ -78,6 +81,7 @@ async function submit({ world, device, client, sopId, state }: Scene) {
     changeSummary: review.submission.changeSummary,
     authorIds: [device.memberId, state.openRevision?.start.actor.memberId ?? ''],
   });
+  return { sopId, submissionId };
 }
 
 async function revise({ world, device, client, sopId }: Scene) {
@@ -154,6 +158,17 @@ function listSopActions(scene: Scene, member: Member): Action[] {
 
 function listUnsyncedEvents({ database }: sop.Client) {
   return database.selectFrom('events').select(['id', 'sopId']).where('isUnsynced', '=', 1).execute();
+}
+
+/** Random actions take long to reach an approval, so some scenarios start from one. */
+export async function approveFirstSop(world: World) {
+  const [owner, device] = world.devices;
+  const { client } = device;
+  const sopId = await createSop({ world, device, client });
+  const target = await submit({ world, device, client, sopId, state: await sop.loadSopState(client, sopId) });
+  await syncAll(device, owner);
+  await sop.approveReview(owner.client, target);
+  await syncAll(...world.devices);
 }
 
 /** Does one thing that a user could do on `device`. */

@@ -1,5 +1,5 @@
 import { joinTeam, type HttpRequest } from '@sop/client';
-import { createTeam, type TestServer } from '@sop/dev-server/testing';
+import { addMember, createTeam, type TestServer } from '@sop/dev-server/testing';
 import { TEAM_ENDPOINTS, type Role } from '@sop/domain';
 
 import type { DatabaseBackup } from '../database-backup';
@@ -39,6 +39,8 @@ export async function createWorld(server: TestServer, seed: number) {
     workspaceId,
     random,
     ledger: createLedger(),
+    /** A reader without a device, who pulls from the start after each sync. */
+    auditor: await addMember(administrator, await server.signIn(undefined, 'Auditor'), ['reader']),
     devices: [] as SimulatedDevice[],
     /** The instance that the devices reach. */
     instance: await server.startInstance(),

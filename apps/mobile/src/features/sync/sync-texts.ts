@@ -66,6 +66,7 @@ export const RECOVERY_MESSAGES: Record<RecoveryReason, string> = {
   too_large: 'It is too large for the team server.',
   change_invalid:
     'The team server could not read it. Check this phone’s date, and that the app is up to date.',
+  concurrent_edit: 'Someone else changed this at the same time, and the team has their change.',
   server_restored: 'The team server was restored from a backup that does not have this.',
   member_removed: 'You were no longer in the team when this was to be sent.',
 };
