@@ -14,11 +14,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.VIBRATE',
 ];
 
-const EXPECTED_IOS_PERMISSIONS = [
-  'NSCameraUsageDescription',
-  // expo-dev-client adds this key, and a build phase that deletes it from release builds.
-  'NSLocalNetworkUsageDescription',
-];
+const EXPECTED_IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription'];
 
 const IOS_PERMISSION_KEY_PATTERN = /UsageDescription$|^UIBackgroundModes$|^UIFileSharingEnabled$/;
 

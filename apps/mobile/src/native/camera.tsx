@@ -1,10 +1,19 @@
-import { Camera as ExpoCamera, CameraView, type PermissionResponse } from 'expo-camera';
+import {
+  Camera as ExpoCamera,
+  CameraView,
+  type CameraMountError,
+  type PermissionResponse,
+} from 'expo-camera';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import type { Camera, CameraViewProps, PermissionStatus } from '../services';
+import type { Camera, CameraViewProps, PermissionStatus, QrScannerProps } from '../services';
 
 function getPermissionStatus(response: PermissionResponse): PermissionStatus {
   if (response.granted) return 'granted';
   return response.canAskAgain ? response.status : 'blocked';
+}
+
+function createMountError({ message }: CameraMountError): Error {
+  return new Error(`Camera failed to start: ${message}`);
 }
 
 function NativeCameraView({ ref, style, isTorchOn, onReady, onError }: CameraViewProps): ReactElement {
@@ -27,13 +36,27 @@ function NativeCameraView({ ref, style, isTorchOn, onReady, onError }: CameraVie
       // The app is locked to portrait. Without this, iOS saves a landscape photo sideways.
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
-      onMountError={({ message }) => onError(new Error(`Camera failed to start: ${message}`))}
+      onMountError={(event) => onError(createMountError(event))}
+    />
+  );
+}
+
+function NativeQrScanner({ style, onScan, onError }: QrScannerProps): ReactElement {
+  return (
+    <CameraView
+      style={style}
+      facing="back"
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      // On Android `data` is ML Kit's display value, which may omit part of the text. iOS has no `raw`.
+      onBarcodeScanned={({ raw, data }) => onScan(raw ?? data)}
+      onMountError={(event) => onError(createMountError(event))}
     />
   );
 }
 
 export const camera: Camera = {
   View: NativeCameraView,
+  QrScanner: NativeQrScanner,
 
   async getPermission() {
     return getPermissionStatus(await ExpoCamera.getCameraPermissionsAsync());

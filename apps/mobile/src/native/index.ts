@@ -5,12 +5,14 @@ import { camera } from './camera';
 import { device } from './device';
 import { fileStore } from './file-store';
 import { gallery } from './gallery';
+import { isHttpsRequired, sendRequest } from './http';
 import { imageEncoder } from './image-encoder';
 import { network } from './network';
 import { printer } from './printer';
+import { secretStore } from './secret-store';
 import { computeSha256 } from './sha256';
 import { sharing } from './sharing';
-import { createSqlConnection } from './sql-connection';
+import { openSqlConnection } from './sql-connection';
 import { deleteExpiredTemporaryFiles } from './temporary-files';
 
 export { keepSplashScreenVisible } from './device';
@@ -19,7 +21,9 @@ export { keepSplashScreenVisible } from './device';
 export async function createNativeServices(): Promise<Services> {
   deleteExpiredTemporaryFiles(Date.now());
   return {
-    sqlConnection: createSqlConnection(),
+    openSqlConnection,
+    secretStore,
+    fetch: sendRequest,
     fileStore,
     clock: systemClock,
     generateId: randomUUID,
@@ -31,5 +35,8 @@ export async function createNativeServices(): Promise<Services> {
     sharing,
     network,
     device,
+    // Expo inlines the value when it bundles the app.
+    defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+    isHttpsRequired: isHttpsRequired(),
   };
 }

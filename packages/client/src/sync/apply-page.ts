@@ -1,0 +1,138 @@
+import { hasPermission, type Change, type ChangeResult, type Member, type SyncPage } from '@sop/domain';
+
+import { runTransaction, type Client } from '../client';
+import { writeInChunks } from '../database/write-in-chunks';
+import { requeueRefusedUploads, requeueUploads } from '../media/photos';
+import { deleteTombstones } from '../sops/erase-sop';
+import { deleteEvents } from '../sops/event-store';
+import { getWorkspace, toMemberRow } from '../workspace/workspace';
+import { applySettings } from './apply-settings';
+import { applySopChanges } from './apply-sops';
+import { deleteOutboxChanges, getChangeSopId } from './outbox';
+import type { ReconcileContext } from './reconcile';
+import { storeRecoveredChanges } from './recovered-store';
+import { getSyncState, updateSyncState } from './sync-state';
+
+interface AnsweredChanges {
+  accepted: Change[];
+  rejected: Change[];
+}
+
+/** Removes the answered changes from the outbox, and keeps the rejected ones under Recovered. */
+async function applyResults(client: Client, results: ChangeResult[]): Promise<AnsweredChanges> {
+  const answered: AnsweredChanges = { accepted: [], rejected: [] };
+  for (const change of await deleteOutboxChanges(
+    client,
+    results.map(({ id }) => id),
+  )) {
+    const rejection = results.find(({ id }) => id === change.id)?.rejection;
+    answered[rejection ? 'rejected' : 'accepted'].push(change);
+    if (!rejection) continue;
+    await storeRecoveredChanges(client, [change], { reason: rejection, isOwn: true });
+    if (change.kind === 'event') await deleteEvents(client, [change.id]);
+  }
+  return answered;
+}
+
+/**
+ * Only a pull from the start brings back the values that a rejected field had replaced. It also removes
+ * what the server had accepted from a member who is now a reader, and so will not be sent it.
+ */
+function needsPullFromStart({ accepted, rejected }: AnsweredChanges, member: Member): boolean {
+  const isRun = (change: Change): boolean =>
+    change.kind === 'event' && change.event.kind === 'checklistRunEnded';
+  return (
+    rejected.some((change) => change.kind !== 'event') ||
+    (!hasPermission(member, 'readDrafts') && !accepted.every(isRun))
+  );
+}
+
+async function beginReconciliation(client: Client, reset: SyncPage['reset']): Promise<void> {
+  const { database } = client;
+  await database
+    .insertInto('unreconciledSops')
+    .orIgnore()
+    .columns(['sopId'])
+    .expression(database.selectFrom('drafts').select('sopId'))
+    .execute();
+  await deleteTombstones(client);
+  await updateSyncState(client, { resetId: client.generateId() });
+  if (reset !== 'restored') return;
+  await updateSyncState(client, { isRestoring: 1 });
+  // The media directory may be older than the database, so the server cannot tell which photos it has lost.
+  if (!hasPermission((await getWorkspace(client)).member, 'editDrafts')) return;
+  const rows = await database.selectFrom('media').select('id').execute();
+  await requeueUploads(
+    client,
+    rows.map(({ id }) => id),
+  );
+}
+
+async function applyMembers(
+  { database }: Client,
+  { memberId, members }: NonNullable<SyncPage['roster']>,
+): Promise<void> {
+  await database.deleteFrom('members').execute();
+  await writeInChunks(members, (chunk) =>
+    database.insertInto('members').values(chunk.map(toMemberRow)).execute(),
+  );
+  await database.updateTable('workspace').set({ memberId }).execute();
+}
+
+/** Passes `sopIds` through the merge with nothing from the server, which reconciles them or rewrites their projections. */
+function refreshSops(context: ReconcileContext, sopIds: string[]): Promise<void> {
+  return writeInChunks(sopIds, (chunk) =>
+    applySopChanges(
+      context,
+      chunk.map((sopId) => ({ sopId, fields: {}, events: [] })),
+    ),
+  );
+}
+
+/**
+ * Applies the answer to a request that was made with `requestCursor`, in one transaction. If another
+ * request has moved the cursor meanwhile, the answer is dropped, and false is returned.
+ */
+export function applySyncPage(
+  client: Client,
+  requestCursor: string | null,
+  page: SyncPage,
+  results: ChangeResult[],
+): Promise<boolean> {
+  return runTransaction(client, async (transaction) => {
+    const { cursor, isMemberRemoved } = await getSyncState(transaction);
+    if (cursor !== requestCursor || isMemberRemoved) return false;
+
+    const answered = await applyResults(transaction, results);
+    if (page.roster) await applyMembers(transaction, page.roster);
+    if (page.reset) await beginReconciliation(transaction, page.reset);
+    const context = {
+      client: transaction,
+      workspace: await getWorkspace(transaction),
+      isRestoring: Boolean((await getSyncState(transaction)).isRestoring),
+    };
+    if (page.roster) await applySettings(context, page.roster.settingsFields, page.reset !== undefined);
+    if (page.roster && hasPermission(context.workspace.member, 'editDrafts'))
+      await requeueRefusedUploads(transaction);
+    if (page.sops.length > 0) await applySopChanges(context, page.sops);
+
+    if (!page.hasMore) {
+      const absentRows = await transaction.database.selectFrom('unreconciledSops').select('sopId').execute();
+      await refreshSops(
+        context,
+        absentRows.map(({ sopId }) => sopId),
+      );
+      await updateSyncState(transaction, {
+        isRestoring: 0,
+        lastSyncedAtMs: transaction.clock.getTime().timeMs,
+      });
+    }
+    await refreshSops(context, [
+      ...new Set(answered.rejected.flatMap((change) => getChangeSopId(change) ?? [])),
+    ]);
+    await updateSyncState(transaction, {
+      cursor: needsPullFromStart(answered, context.workspace.member) ? null : page.cursor,
+    });
+    return true;
+  });
+}
