@@ -62,7 +62,6 @@ export * from './workspace/members';
 export * from './workspace/preferences';
 export {
   createSoloWorkspace,
-  findWorkspace,
   getWorkspace,
   renameWorkspace,
   setDisplayName,

@@ -5,7 +5,7 @@ import { runTransaction, type Client } from '../client';
 import type { SopLocation, Tables } from '../database/tables';
 import { createMatchExpression } from './search-text';
 
-export const LIBRARY_PAGE_SIZE = 40;
+const LIBRARY_PAGE_SIZE = 40;
 
 export const LIBRARY_SORTS = ['updated', 'title', 'code'] as const;
 export type LibrarySort = (typeof LIBRARY_SORTS)[number];

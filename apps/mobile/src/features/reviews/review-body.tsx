@@ -29,7 +29,7 @@ function listComparisons({ sinceApproved, sinceReturned }: ReviewView): Comparis
     },
     sinceReturned && {
       value: 'sinceReturned',
-      label: `Since return ${sinceReturned.changes.length}`,
+      label: `Fixes ${sinceReturned.changes.length}`,
       baselineName: 'the returned submission',
       changes: sinceReturned.changes,
     },

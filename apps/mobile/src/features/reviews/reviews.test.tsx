@@ -146,7 +146,7 @@ describe('changes', () => {
 
     await openReview(device, await submitForReview(device.client, target.sopId));
 
-    expect(await screen.findByRole('tab', { name: 'Since return 1' })).toBeSelected();
+    expect(await screen.findByRole('tab', { name: 'Fixes 1' })).toBeSelected();
     expect(screen.getByText('State the scope.')).toBeOnTheScreen();
     expect(screen.getByLabelText('added: Seal work')).toBeOnTheScreen();
   });

@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import History from 'lucide-react-native/icons/history';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { useClient } from '../../data/client-provider';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
 import { useClientQuery, useWorkspace } from '../../data/use-client-query';
+import { Badge } from '../../ui/badge';
 import { Button, IconButton } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { Screen, ScreenHeader } from '../../ui/screen';
@@ -23,6 +25,11 @@ import { routes } from '../navigation/routes';
 import { getPrimaryAction } from './primary-action';
 import { RevisionBanners } from './revision-banners';
 import { showSopMenu } from './sop-menu';
+
+function HeaderBadge({ view: { status, state } }: { view: RevisionView }): ReactNode {
+  if (status === 'archived' && state.deletion) return <Badge label="Deleted" icon={Trash2} tone="neutral" />;
+  return status !== 'approved' && <StatusBadge status={status} />;
+}
 
 function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinishedRun: boolean }): ReactNode {
   const { sopId, revision, status, content, category } = view;
@@ -57,7 +64,7 @@ function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinish
       }
     >
       {/* A status that forbids use stays in view while the steps scroll. */}
-      <ScreenHeader badge={status !== 'approved' && <StatusBadge status={status} />}>
+      <ScreenHeader badge={<HeaderBadge view={view} />}>
         <IconButton icon={History} label="History" onPress={() => router.navigate(routes.history(sopId))} />
         <IconButton
           icon={Share}
