@@ -85,8 +85,6 @@ export async function openDatabase<Tables>(
     },
     plugins: [new CamelCasePlugin()],
   });
-  // It applies to a new database. A draft then fits in one page, and a first pull makes a quarter of the writes.
-  await sql`pragma page_size = 16384`.execute(database);
   await sql`pragma journal_mode = wal`.execute(database);
   // With "normal", a commit in WAL mode can be lost when the battery dies.
   await sql`pragma synchronous = full`.execute(database);
