@@ -51,17 +51,32 @@ it("keeps a conflict's step number when a later revision moves the step", async 
   expect(await listConflicts(owner.client, sopId, revisionId)).toMatchObject([{ subject: 'Step 1' }]);
 });
 
-it('lists the steps of both devices as the current order in a conflict', async () => {
+async function createOrderConflict() {
   const appendStep = (device, text) =>
     updateDraft(device.client, sopId, (content) => ({ ...content, steps: [waitStep, buildStep({ text })] }));
   await appendStep(author, 'Close V-31.');
   owner.dependencies.clock.advance(1000);
   await appendStep(owner, 'Try the start button.');
+  await syncAll(author, owner);
+}
+
+it('lists the steps of both devices as the current order in a conflict', async () => {
+  await createOrderConflict();
+
+  expect(await listConflicts(author.client, sopId, revisionId)).toMatchObject([
+    { currentText: '1. Wait 2 minutes.\n2. Try the start button.\n3. Close V-31.' },
+  ]);
+});
+
+it('describes the losing order of a submitted revision with the submitted texts', async () => {
+  await createOrderConflict();
+  await setWaitText(owner, 'Wait 10 minutes.');
+  await submitForReview(author.client, sopId);
 
   await syncAll(author, owner);
 
   expect(await listConflicts(author.client, sopId, revisionId)).toMatchObject([
-    { currentText: '1. Wait 2 minutes.\n2. Try the start button.\n3. Close V-31.' },
+    { losingText: '1. Wait 2 minutes.\n2. Close V-31.' },
   ]);
 });
 

@@ -77,9 +77,10 @@ function formatItem(content: SopContent, listName: string, itemId: unknown): str
   return source ? `Energy source ${formatEnergySourceLabel(source)}` : 'A removed energy source';
 }
 
-function formatOrder(itemIds: string[], fields: FieldMap): string {
+function formatOrder(itemIds: string[], content: SopContent, fields: FieldMap): string {
   const paths = Object.keys(fields);
   const findText = (itemId: string): unknown =>
+    content.steps.find(({ id }) => id === itemId)?.text ||
     ITEM_TEXT_FIELD_NAMES.map(
       (name) => fields[paths.find((path) => path.endsWith(`.${itemId}.${name}`)) ?? '']?.value,
     ).find(Boolean);
@@ -94,11 +95,11 @@ function formatValue(name: string, value: unknown, content: SopContent, fields: 
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') return String(value);
   const texts = z.array(z.string()).safeParse(value).data;
-  if (texts) return name.endsWith('Order') ? formatOrder(texts, fields) : texts.join(', ');
+  if (texts) return name.endsWith('Order') ? formatOrder(texts, content, fields) : texts.join(', ');
   return categorySchema.safeParse(value).data?.name ?? '';
 }
 
-/** Describes `event` in the words of the Builder. `content` numbers the steps, and `fields` is the draft as it is now. */
+/** Describes `event` in the words of the Builder. `content` gives the steps' numbers and texts, and `fields` is the draft as it is now. */
 export function describeConflict(
   { fieldPath, losingValue }: ConflictEvent,
   content: SopContent,

@@ -14,7 +14,7 @@ const BADGE_DELAY_MS = 1500;
 /** Every upload fails while the device is offline, which the user need not act on. */
 function UploadBadge({ hasFailed }: { hasFailed: boolean }): ReactNode {
   return useIsOnline() && hasFailed ? (
-    <Badge tone="danger" icon={CloudAlert} label="Upload failed. It will be retried." />
+    <Badge tone="danger" icon={CloudAlert} label="Upload failed, will retry" />
   ) : (
     <Badge tone="attention" icon={CloudUpload} label="Photo waiting to upload" />
   );
