@@ -64,6 +64,7 @@ export function createFakeServices() {
     ...dependencies,
     ...voiceServices,
     defaultServerUrl: '',
+    isHttpsRequired: true,
     camera: {
       View: FakeCameraView,
       QrScanner: function FakeQrScanner({ style, onScan }: QrScannerProps) {

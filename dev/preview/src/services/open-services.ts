@@ -44,5 +44,6 @@ export async function openServices(shouldErase: boolean): Promise<Services> {
     network,
     device,
     defaultServerUrl: serverUrl,
+    isHttpsRequired: false,
   };
 }

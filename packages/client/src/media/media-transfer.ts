@@ -1,7 +1,7 @@
 import { runTransaction, type Client } from '../client';
 import type { MediaState } from '../database/tables';
 import type { MediaAddress, ServerApi } from '../server/server-api';
-import { ServerError } from '../server/server-error';
+import { isServerError, ServerError } from '../server/server-error';
 import { getWorkspace } from '../workspace/workspace';
 import { getMediaPath } from './photos';
 
@@ -44,6 +44,8 @@ export async function uploadMedia(
     await api.putMedia(media.address, await client.fileStore.readFile(getMediaPath(mediaId)), signal);
   } catch (error) {
     await setMediaState(client, mediaId, 'failed');
+    // A retry cannot help when the SOP is purged or the role is lost. The sync queues it again with the role.
+    if (isServerError(error, 'not_found') || isServerError(error, 'role_missing')) return;
     throw error;
   }
   await setMediaState(client, mediaId, 'uploaded');

@@ -9,7 +9,8 @@ import {
 } from '@sop/domain';
 
 import { subscribeToCommits, type Client } from '../client';
-import { reloadDraftEditors } from '../editor/editor-registry';
+import { flushDraftEditors, reloadDraftEditors } from '../editor/editor-registry';
+import { listJobs } from '../jobs/job-queue';
 import { deleteOrphanedMedia } from '../media/photos';
 import type { ServerApi } from '../server/server-api';
 import { isServerError } from '../server/server-error';
@@ -17,6 +18,7 @@ import { getWorkspace } from '../workspace/workspace';
 import { applySyncPage } from './apply-page';
 import { clearWorkspace } from './clear-workspace';
 import { isOutboxEmpty, parseChangeRow } from './outbox';
+import { createPagePuller, type PagePuller } from './page-puller';
 import { getSyncState } from './sync-state';
 
 /** A batch stops after the change that takes it past this length, so that a slow link can finish it. */
@@ -46,7 +48,11 @@ async function loadBatch({ database }: Client): Promise<Batch> {
   return batch;
 }
 
-/** Waits for the server's next change. Resolves with null if this device queues one of its own first. */
+async function isExchangeNeeded(client: Client): Promise<boolean> {
+  return !(await isOutboxEmpty(client)) || (await listJobs(client, 'sync')).some((job) => job.dueAtMs === 0);
+}
+
+/** Waits for the server's next change. Resolves with null if this device first queues one of its own, or calls `makeJobsDue`. */
 async function waitForPage(
   client: Client,
   api: ServerApi,
@@ -55,7 +61,8 @@ async function waitForPage(
 ): Promise<SyncPage | null> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const abortIfChanged = (): void => void isOutboxEmpty(client).then((isEmpty) => isEmpty || abort(), abort);
+  const abortIfChanged = (): void =>
+    void isExchangeNeeded(client).then((isNeeded) => isNeeded && abort(), abort);
   const unsubscribe = subscribeToCommits(client, abortIfChanged);
   signal.addEventListener('abort', abort);
   abortIfChanged();
@@ -84,6 +91,7 @@ interface ExchangeResult {
 async function exchangeOnce(
   client: Client,
   api: ServerApi,
+  pullPage: PagePuller,
   signal: AbortSignal,
   mayWait: boolean,
 ): Promise<ExchangeResult> {
@@ -103,7 +111,7 @@ async function exchangeOnce(
   if (changes.length > 0)
     answer = await api.call(SYNC_ENDPOINTS.push, { body: { ...target, changes }, signal });
   else if (mayWait && (await isOutboxEmpty(client))) answer = await waitForPage(client, api, target, signal);
-  else answer = await api.call(SYNC_ENDPOINTS.pull, { querystring: target, signal });
+  else answer = await pullPage(target);
 
   if (!answer || !(await applySyncPage(client, cursor, answer, [...localResults, ...(answer.results ?? [])])))
     return { isSettled: false, hasChanges: false };
@@ -114,7 +122,11 @@ async function exchangeOnce(
   );
   // Only a purge and the end of a pull from the start leave photos behind.
   const hasPurge = answer.sops.some((sop) => sop.events.some((event) => event.kind === 'sopPurged'));
-  if (hasPurge || ((isReconciling || answer.reset) && !answer.hasMore)) await deleteOrphanedMedia(client);
+  if (hasPurge || ((isReconciling || answer.reset) && !answer.hasMore)) {
+    // An unsaved edit may refer to one of them.
+    await flushDraftEditors(client);
+    await deleteOrphanedMedia(client);
+  }
   return {
     isSettled:
       !answer.hasMore && (await getSyncState(client)).cursor !== null && (await isOutboxEmpty(client)),
@@ -132,10 +144,11 @@ export async function exchangeChanges(
   signal: AbortSignal,
   mayWait: boolean,
 ): Promise<{ hasChanges: boolean } | null> {
+  const pullPage = createPagePuller(api, signal);
   let hasChanges = false;
   try {
     for (let isFirst = true; !(await getSyncState(client)).isMemberRemoved; isFirst = false) {
-      const result = await exchangeOnce(client, api, signal, mayWait && isFirst);
+      const result = await exchangeOnce(client, api, pullPage, signal, mayWait && isFirst);
       hasChanges ||= result.hasChanges;
       if (result.isSettled) return { hasChanges };
     }

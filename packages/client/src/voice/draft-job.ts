@@ -23,7 +23,7 @@ import type { VoiceJobContext } from './voice-job-context';
 type Draft = GeneratedContent & { isRawTranscript: boolean };
 type OfferedText = Pick<TranscriptOffer, 'answerKey' | 'fieldPath' | 'voiceCaptureId' | 'text'>;
 
-/** Resolves with null when the server cannot be asked, so that the phone drafts instead. */
+/** Resolves with null when the server cannot be asked or is busy, so that the phone drafts instead. */
 async function requestDraft(
   api: ServerApi,
   body: { workspaceId: string; answers: Answers },
@@ -35,8 +35,9 @@ async function requestDraft(
   try {
     return await api.call(AI_ENDPOINTS.draft, { body, signal, timeoutMs: DRAFT_TIMEOUT_MS });
   } catch (error) {
-    if (isServerError(error, 'session_ended') || (isServerError(error, 'unreachable') && !isTimedOut))
-      return null;
+    const hasDrafterFailed =
+      isTimedOut || isServerError(error, 'response_invalid') || isServerError(error, 'internal');
+    if (error instanceof ServerError && !hasDrafterFailed) return null;
     throw error;
   } finally {
     clearTimeout(timer);

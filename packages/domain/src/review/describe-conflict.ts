@@ -11,6 +11,8 @@ export interface ConflictDescription {
   subject: string;
   losingText: string;
   losingPhoto: Photo | null;
+  /** What the draft has in its place now. Empty for a photo, and for an item that is removed. */
+  currentText: string;
   /** True when the draft has the losing value again. */
   isRestored: boolean;
 }
@@ -75,9 +77,10 @@ function formatItem(content: SopContent, listName: string, itemId: unknown): str
   return source ? `Energy source ${formatEnergySourceLabel(source)}` : 'A removed energy source';
 }
 
-function formatOrder(itemIds: string[], fields: FieldMap): string {
+function formatOrder(itemIds: string[], content: SopContent, fields: FieldMap): string {
   const paths = Object.keys(fields);
   const findText = (itemId: string): unknown =>
+    content.steps.find(({ id }) => id === itemId)?.text ||
     ITEM_TEXT_FIELD_NAMES.map(
       (name) => fields[paths.find((path) => path.endsWith(`.${itemId}.${name}`)) ?? '']?.value,
     ).find(Boolean);
@@ -92,11 +95,11 @@ function formatValue(name: string, value: unknown, content: SopContent, fields: 
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') return String(value);
   const texts = z.array(z.string()).safeParse(value).data;
-  if (texts) return name.endsWith('Order') ? formatOrder(texts, fields) : texts.join(', ');
+  if (texts) return name.endsWith('Order') ? formatOrder(texts, content, fields) : texts.join(', ');
   return categorySchema.safeParse(value).data?.name ?? '';
 }
 
-/** Describes `event` in the words of the Builder. `content` and `fields` are the draft as it is now. */
+/** Describes `event` in the words of the Builder. `content` gives the steps' numbers and texts, and `fields` is the draft as it is now. */
 export function describeConflict(
   { fieldPath, losingValue }: ConflictEvent,
   content: SopContent,
@@ -111,10 +114,14 @@ export function describeConflict(
   const isItemRemoved =
     name !== 'removed' &&
     itemIndexes.some((index) => fields[`${segments.slice(0, index + 2).join('.')}.removed`]?.value === true);
+  // The stored order omits a step that another device added at the same time.
+  const currentValue =
+    fieldPath === 'stepOrder' ? content.steps.map(({ id }) => id) : fields[fieldPath]?.value;
   return {
     subject: [...itemLabels, FIELD_LABELS[name] ?? 'Detail'].filter(Boolean).join(' · '),
     losingText: formatValue(name, losingValue, content, fields),
     losingPhoto: photoSchema.safeParse(losingValue).data ?? null,
+    currentText: isItemRemoved ? '' : formatValue(name, currentValue, content, fields),
     isRestored: !isItemRemoved && isJsonEqual(fields[fieldPath]?.value, losingValue),
   };
 }

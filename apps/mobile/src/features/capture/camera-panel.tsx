@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { isDiskFullError, UserFacingError } from '../../data/format-error';
 import { useAction } from '../../data/use-action';
-import { usePermission } from '../../data/use-permission';
+import { useDevicePermission } from '../../data/use-device-permission';
 import type { CameraHandle } from '../../services';
 import { useServices } from '../../services/services-context';
 import { Button, IconButton } from '../../ui/button';
@@ -35,7 +35,7 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
   const { colors } = useTheme();
   const { camera, gallery, device } = useServices();
   const { runAction, isBusy } = useAction();
-  const { status, requestPermission } = usePermission(camera, { shouldAsk: true });
+  const { status, requestPermission } = useDevicePermission(camera, { shouldAsk: true });
   const cameraRef = useRef<CameraHandle>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const canShoot = status === 'granted' && cameraState === 'ready';

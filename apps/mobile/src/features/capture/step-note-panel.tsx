@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isPermissionRefused, usePermission } from '../../data/use-permission';
+import { isPermissionRefused, useDevicePermission } from '../../data/use-device-permission';
 import { useServices } from '../../services/services-context';
 import { Button, IconButton } from '../../ui/button';
 import { MediaImage } from '../../ui/sop/photo';
@@ -37,7 +37,7 @@ export function StepNotePanel({
 }: StepNotePanelProps): ReactNode {
   const bottomInset = useSafeAreaInsets().bottom;
   const isMicrophoneOff = isPermissionRefused(
-    usePermission(useServices().microphone, { shouldAsk: false }).status,
+    useDevicePermission(useServices().microphone, { shouldAsk: false }).status,
   );
   return (
     <KeyboardAvoidingView

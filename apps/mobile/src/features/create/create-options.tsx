@@ -4,7 +4,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 
-import { isPermissionRefused, usePermission } from '../../data/use-permission';
+import { isPermissionRefused, useDevicePermission } from '../../data/use-device-permission';
 import { useServices } from '../../services/services-context';
 import { ListGroup, ListRow } from '../../ui/list';
 
@@ -28,7 +28,7 @@ const METHODS_WITHOUT_MICROPHONE = {
 };
 
 export function CreateOptions({ onChoose }: { onChoose(method: CreateMethod): void }): ReactNode {
-  const { status } = usePermission(useServices().microphone, { shouldAsk: false });
+  const { status } = useDevicePermission(useServices().microphone, { shouldAsk: false });
   const methods = isPermissionRefused(status) ? METHODS_WITHOUT_MICROPHONE : CREATE_METHODS;
   return (
     <ListGroup>

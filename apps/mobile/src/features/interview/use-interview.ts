@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useClient } from '../../data/client-provider';
 import { formatError } from '../../data/format-error';
-import { usePermission } from '../../data/use-permission';
+import { useDevicePermission } from '../../data/use-device-permission';
 import { useServices } from '../../services/services-context';
 import { showErrorToast } from '../../ui/toast';
 import { useDraftSession } from '../builder/draft/draft-session';
@@ -17,7 +17,7 @@ export function useInterview(): { controller: InterviewController; isMicrophoneO
   const services = useRecorderServices();
   const { editor } = useDraftSession();
   const requestVoiceAccess = useRequestVoiceAccess();
-  const { status } = usePermission(useServices().microphone, { shouldAsk: true });
+  const { status } = useDevicePermission(useServices().microphone, { shouldAsk: true });
   const isMicrophoneOn = status === null ? null : status === 'granted';
   const [controller] = useState(
     () => new InterviewController(client, editor.sopId, editor.getContent().documentType, services),

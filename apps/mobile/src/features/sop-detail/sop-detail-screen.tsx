@@ -5,13 +5,15 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import History from 'lucide-react-native/icons/history';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useClient } from '../../data/client-provider';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
-import { useClientQuery } from '../../data/use-client-query';
+import { useClientQuery, useWorkspace } from '../../data/use-client-query';
+import { Badge } from '../../ui/badge';
 import { Button, IconButton } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { Screen, ScreenHeader } from '../../ui/screen';
@@ -24,33 +26,45 @@ import { getPrimaryAction } from './primary-action';
 import { RevisionBanners } from './revision-banners';
 import { showSopMenu } from './sop-menu';
 
+function HeaderBadge({ view: { status, state } }: { view: RevisionView }): ReactNode {
+  if (status === 'archived' && state.deletion) return <Badge label="Deleted" icon={Trash2} tone="neutral" />;
+  return status !== 'approved' && <StatusBadge status={status} />;
+}
+
 function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinishedRun: boolean }): ReactNode {
   const { sopId, revision, status, content, category } = view;
-  const context = { client: useClient(), dialogs: useDialogs(), requireName: useRequireName(), view };
+  const { member } = useWorkspace();
+  const context = { client: useClient(), dialogs: useDialogs(), requireName: useRequireName(), view, member };
   const { runAction } = useAction();
-  const primaryAction = getPrimaryAction(view, hasUnfinishedRun);
+  const primaryAction = getPrimaryAction(context, hasUnfinishedRun);
+  const openPrint = (): void => router.navigate(routes.export(sopId, revision.id, 'print'));
 
   return (
     <Screen
       footer={
-        <>
+        primaryAction ? (
+          <>
+            <Button
+              label={primaryAction.label}
+              icon={primaryAction.icon}
+              onPress={() => runAction(() => primaryAction.run(context))}
+              style={styles.primaryButton}
+            />
+            <IconButton variant="large" icon={Printer} label="Print" onPress={openPrint} />
+          </>
+        ) : (
           <Button
-            label={primaryAction.label}
-            icon={primaryAction.icon}
-            onPress={() => runAction(() => primaryAction.run(context))}
-            style={styles.primaryButton}
-          />
-          <IconButton
-            variant="large"
+            variant="secondary"
             icon={Printer}
             label="Print"
-            onPress={() => router.navigate(routes.export(sopId, revision.id, 'print'))}
+            onPress={openPrint}
+            style={styles.primaryButton}
           />
-        </>
+        )
       }
     >
       {/* A status that forbids use stays in view while the steps scroll. */}
-      <ScreenHeader badge={status !== 'approved' && <StatusBadge status={status} />}>
+      <ScreenHeader badge={<HeaderBadge view={view} />}>
         <IconButton icon={History} label="History" onPress={() => router.navigate(routes.history(sopId))} />
         <IconButton
           icon={Share}

@@ -3,7 +3,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
 import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
 
-import { isPermissionRefused, usePermission } from '../../data/use-permission';
+import { isPermissionRefused, useDevicePermission } from '../../data/use-device-permission';
 import { useServices } from '../../services/services-context';
 import { Button, IconButton } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
@@ -42,7 +42,7 @@ export function DictateStepButton({ stepId, stepNumber, style }: DictateStepButt
   const dialogs = useDialogs();
   const { microphone, device } = useServices();
   const requestVoiceAccess = useRequestVoiceAccess();
-  const isOff = isPermissionRefused(usePermission(microphone, { shouldAsk: false }).status);
+  const isOff = isPermissionRefused(useDevicePermission(microphone, { shouldAsk: false }).status);
 
   async function offerSettings(): Promise<void> {
     const shouldOpenSettings = await dialogs.confirm({

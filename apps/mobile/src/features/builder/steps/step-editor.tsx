@@ -16,7 +16,9 @@ import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { DictationNotes } from '../../voice/dictation-notes';
 import { useBuilderViewStore } from '../builder-view';
+import { DraftStepComments } from '../draft-comments';
 import { useDraftContent, useFocusTarget } from '../draft/draft-session';
+import { PhotoUploadBadge } from '../draft/photo-upload-badge';
 import { StepDetails } from './step-details';
 import { StepSummary } from './step-summary';
 import { useStepActions } from './use-step-actions';
@@ -120,6 +122,10 @@ export const StepEditor = memo(function StepEditor({
         ) : (
           <StepSummary step={step} onPress={toggleDetails} />
         )}
+        {step.photo && !isActive && (
+          <PhotoUploadBadge mediaId={step.photo.mediaId} style={styles.uploadBadge} />
+        )}
+        <DraftStepComments stepId={stepId} stepNumber={stepNumber} />
       </View>
     </View>
   );
@@ -143,5 +149,6 @@ const useStyles = createStyles((colors) => ({
   input: { flex: 1, minHeight: ROW_HEIGHT, paddingTop: 15, paddingBottom: 13 },
   dictation: { paddingHorizontal: 12, paddingBottom: 12 },
   thumbnail: { marginLeft: 8, paddingVertical: 10 },
+  uploadBadge: { marginTop: -4, paddingLeft: ROW_HEIGHT, paddingRight: 12, paddingBottom: 12 },
   handle: { width: MIN_TOUCH_SIZE, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));

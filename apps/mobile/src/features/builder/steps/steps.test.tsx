@@ -33,6 +33,29 @@ it('makes one step per pasted line', async () => {
   expect(listShownStepTexts()).toEqual(['Stop the pump.', 'Close V-31.']);
 });
 
+it('makes one check per pasted line', async () => {
+  const { getSavedDraft } = await openDraft({ steps: buildSteps('Lock.') });
+  await press('Tools for step 1');
+  await press('Add check');
+
+  await enterText('Check 1 of step 1', '• Handle is off\n• 0.5 bar or less');
+
+  const [step] = (await getSavedDraft()).steps;
+  expect(step?.checklist.map((item) => item.text)).toEqual(['Handle is off', '0.5 bar or less']);
+});
+
+it('removes the Undo toast when a menu opens', async () => {
+  await openDraft({ steps: buildSteps('Stop.', 'Open.', 'Lock.') });
+  await press('Move or delete step 3');
+  await press('Move up');
+  await screen.findByText('Step 3 is now step 2');
+
+  await press('Move or delete step 2');
+  await advanceTime(1000);
+
+  expect(screen.queryByText('Step 3 is now step 2')).toBeNull();
+});
+
 it('says where the pasted lines past the limit went', async () => {
   await openDraft({ steps: [buildStep({ text: '' }), ...buildNumberedSteps(198)] });
 
@@ -153,7 +176,10 @@ describe('the tools of a step', () => {
     await press('Take a photo');
     await press('Take photo');
 
-    expect(services.fileStore.files.has(`media/${(await getSavedStep()).photo?.mediaId}.jpg`)).toBe(true);
+    const { photo } = await getSavedStep();
+    expect([...services.fileStore.files.keys()]).toEqual([
+      expect.stringContaining(`media/${photo?.mediaId}.jpg`),
+    ]);
     expect(services.imageEncoder.encodeJpeg).toHaveBeenCalledWith(
       'file:///cache/camera.jpg',
       MAX_PHOTO_EDGE_PX,
