@@ -18,7 +18,7 @@ import type { SopContent } from '@sop/domain';
 import { buildSopContent } from './content-builders';
 import { createFakeDependencies } from './fake-dependencies';
 
-const TEST_MEMBER_NAME = 'Maintenance Tech';
+export const TEST_MEMBER_NAME = 'Maintenance Tech';
 
 /** Opens a client past onboarding. An empty `displayName` leaves the member unnamed. */
 export async function createTestClient(
