@@ -27,6 +27,8 @@ const WORDS_BEFORE_CODE = createWordSet(
 const WORDS_AFTER_CODE = createWordSet(
   'bolt bolts nut nuts screw screws stud studs cartridge cartridges filters respirator',
 );
+/** These take one particular device, so the "a" of "close a v two" is a letter of its tag. */
+const WORDS_BEFORE_DEVICE = createWordSet('at close open shut isolate lock bleed vent');
 const WRITTEN_TAG_PATTERN = /^([a-z]{1,4})(-?)(\d{1,5}[a-z]?)$/i;
 
 function getLetter(token: Token | undefined): string {
@@ -51,14 +53,19 @@ function isPrefixWord(token: Token): boolean {
   return /^[A-Z.]{2,3}$/.test(token.text) && isContentWord(token) && !SHORT_WORDS.has(token.key);
 }
 
+function expectsDevice(tokens: Token[], index: number): boolean {
+  const isAfterLockOut = getKey(tokens, index - 2) === 'lock' && getKey(tokens, index - 1) === 'out';
+  return isAfterLockOut || WORDS_BEFORE_DEVICE.has(getKey(tokens, index - 1));
+}
+
 function readPrefix(tokens: Token[], index: number): { prefix: string; end: number } | null {
   const first = tokens[index];
   if (first && isPrefixWord(first)) return { prefix: first.key, end: index + 1 };
   const prefix = readLetters(tokens, index);
   if (prefix === '' || prefix.length > MAX_PREFIX_LENGTH || NON_TAG_PREFIXES.has(prefix)) return null;
   const previous = getKey(tokens, index - 1);
-  const isEnglishWord =
-    /^[ai]/.test(prefix) && !PREFIXES_WITH_VOWEL.has(prefix) && !EQUIPMENT_NOUNS.has(previous);
+  const isTagPosition = EQUIPMENT_NOUNS.has(previous) || (prefix.length > 1 && expectsDevice(tokens, index));
+  const isEnglishWord = /^[ai]/.test(prefix) && !PREFIXES_WITH_VOWEL.has(prefix) && !isTagPosition;
   // "2 x 4" is a size, and "5 w 30" an oil.
   const isInfix = (prefix === 'x' || prefix === 'w') && (isDigits(previous) || isCardinalWord(previous));
   return isEnglishWord || isInfix ? null : { prefix, end: index + prefix.length };

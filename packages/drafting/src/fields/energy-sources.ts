@@ -7,14 +7,13 @@ import { createWordSet, getKey } from '../text/phrases';
 import { joinTokens, renderLabel, renderSentence } from '../text/render';
 import { isFact, isPause, type Token } from '../text/tokens';
 import { DETERMINERS, isContentWord, isNegation } from '../text/vocabulary';
-import { getEnergyType, isDevice, isMagnitude } from './energy-words';
+import { ELECTRICAL_DEVICES, getEnergyType, isDevice, isMagnitude } from './energy-words';
 import { createSafetyNote, type SafetyNote } from './safety-notes';
 import { splitEnergySources } from './split-energy-sources';
 
 type EnergySource = NonNullable<GeneratedContent['energySources']>[number];
 
 const MAX_MODIFIER_COUNT = 3;
-const ELECTRICAL_DEVICES = createWordSet('disconnect breaker mcc fuse fuses cord');
 const MACHINE_NOUNS = createWordSet('pump motor tank fan boiler compressor');
 const PLACE_WORDS = createWordSet('on in at by behind next to near under of the');
 const LOCATION_WORDS = createWordSet('at from on by through via with');

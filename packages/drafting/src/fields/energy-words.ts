@@ -19,6 +19,7 @@ const TYPES_BY_WORD = new Map(
   TYPE_WORDS.flatMap(([type, words]) => words.split(' ').map((word) => [word, type] as const)),
 );
 const MAGNITUDE_DIMENSIONS = createWordSet('voltage current pressure temperature mass');
+export const ELECTRICAL_DEVICES = createWordSet('disconnect breaker mcc fuse fuses cord');
 export const DEVICE_NOUNS = createWordSet(
   'valve valves disconnect breaker switch panel isolator plug cord mcc cock shutoff bucket fuse fuses',
 );

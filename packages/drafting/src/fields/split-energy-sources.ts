@@ -7,12 +7,14 @@ import { createPhraseSet, getKey, hasPhraseAt, skipPhrases } from '../text/phras
 import { trimPunctuation } from '../text/render';
 import { isPause, splitSentences, type Token } from '../text/tokens';
 import { DETERMINERS, isContentWord, isNegation } from '../text/vocabulary';
-import { DEVICE_NOUNS, getEnergyType, isDevice, isMagnitude } from './energy-words';
+import { DEVICE_NOUNS, ELECTRICAL_DEVICES, getEnergyType, isDevice, isMagnitude } from './energy-words';
 
 /** The words of one source, and what they have named so far. */
 interface SourcePhrase {
   tokens: Token[];
   type?: EnergyType;
+  /** The energy that a device implies, such as a disconnect. */
+  deviceType?: EnergyType;
   hasDevice?: boolean;
   hasMagnitude?: boolean;
   /** True for "no air", whose negation may cover the rest of the sentence. */
@@ -23,17 +25,26 @@ const LIST_WORDS = createPhraseSet(`
   and, also, plus, then, there's, there is, there are, you've got, we've got, you have, we have, you got, we got, it's got, it has, it's`);
 const MAX_STATEMENT_LENGTH = 10;
 
+/** "Four eighty at the disconnect" names no energy, and is still not the source of the air that follows it. */
+function isOtherEnergy(type: EnergyType | null, current: SourcePhrase): boolean {
+  if (type === null || type === 'other') return false;
+  const currentType = current.type ?? current.deviceType;
+  return currentType !== undefined && type !== currentType;
+}
+
 /** Returns the energy that the phrase at `index` starts with: "other" for a bare magnitude, null for none. */
-function findOpeningType(tokens: Token[], index: number): EnergyType | null {
+function findOpeningType(tokens: Token[], index: number, current: SourcePhrase): EnergyType | null {
   let type: EnergyType | null = null;
-  const start = DETERMINERS.has(getKey(tokens, index)) ? index + 1 : index;
+  const phraseStart = getKey(tokens, index) === 'for' ? index + 1 : index;
+  const start = DETERMINERS.has(getKey(tokens, phraseStart)) ? phraseStart + 1 : phraseStart;
   for (let next = start; next < start + 4; next += 1) {
     const token = tokens[next];
     if (token?.key !== 'of' && token?.key !== 'no' && !isContentWord(token) && token?.kind !== 'quantity')
       break;
-    // "The air valve" is a device of the current source.
-    if (DEVICE_NOUNS.has(token?.key ?? '') || startsAction(tokens, next))
-      return isMagnitude(tokens[index]) ? type : null;
+    // "The air valve" is a device of the current source, unless that source is not air.
+    if (DEVICE_NOUNS.has(token?.key ?? '') || startsAction(tokens, next)) {
+      return isOtherEnergy(type, current) || isMagnitude(tokens[index]) ? type : null;
+    }
     type = (type === 'other' ? null : type) ?? getEnergyType(token) ?? (isMagnitude(token) ? 'other' : type);
   }
   return type;
@@ -54,18 +65,23 @@ function startsNewSource(sentence: Token[], index: number, current: SourcePhrase
   const previous = sentence[index - 1];
   const isListed = key === ',' || (hasPhraseAt(sentence, index, LIST_WORDS) && key !== "it's");
   if (previous && (current.isDenied || !(isListed || isDevice(previous)))) return false;
+  // In "DS-4 for the 480 V", the energy belongs to the device before it.
+  if (previous && key === 'for') return false;
   if (findRangeEnd(sentence, index - 1) >= 0) return false;
 
   const start = index + skipPhrases(sentence.slice(index, index + MAX_STATEMENT_LENGTH), 0, LIST_WORDS);
-  const type = findOpeningType(sentence, start) ?? findStatementType(sentence, start);
+  const type = findOpeningType(sentence, start, current) ?? findStatementType(sentence, start);
   if (type === null) return false;
-  const isOtherEnergy = current.type !== undefined && type !== current.type && type !== 'other';
-  return isOtherEnergy || (current.hasDevice === true && (current.hasMagnitude === true || key === 'and'));
+  return (
+    isOtherEnergy(type, current) ||
+    (current.hasDevice === true && (current.hasMagnitude === true || key === 'and'))
+  );
 }
 
 function appendToken(source: SourcePhrase, token: Token): void {
   source.tokens.push(token);
   source.type ??= getEnergyType(token);
+  if (ELECTRICAL_DEVICES.has(token.key)) source.deviceType = 'electrical';
   source.hasDevice ||= isDevice(token);
   source.hasMagnitude ||= isMagnitude(token);
   source.isDenied ||= isNegation(token.key) && !source.hasDevice;
