@@ -37,3 +37,17 @@ test('loses no word when the app is killed in mid-sentence', async ({ page, devi
 
   await expect(getStepInput(page, 2)).toHaveValue('Close valve V-31.');
 });
+
+test('fits the tools of a step in one row of 48-point targets', async ({ page, device }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await device.say('stop the pump', 'finish');
+  await press(page, 'Tools for step 1');
+  await page.getByRole('checkbox', { name: 'Critical' }).click();
+
+  const dictateBox = await page.getByRole('button', { name: 'Dictate step' }).boundingBox();
+  const criticalBox = await page.getByRole('checkbox', { name: 'Critical' }).boundingBox();
+
+  expect(criticalBox?.y).toBe(dictateBox?.y);
+  expect(dictateBox?.width).toBeGreaterThanOrEqual(48);
+  expect(dictateBox?.height).toBeGreaterThanOrEqual(48);
+});

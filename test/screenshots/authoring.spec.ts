@@ -58,7 +58,7 @@ test('builder steps', async ({ page, device, capture }) => {
   await press(page, /^Warning/);
   await getInput(page, 'Warning note').last().fill('The return line can be at 80 °C.');
   await capture('builder-step-note');
-  await press(page, 'More actions');
+  await press(page, /^Move or delete step/);
   await capture('builder-step-menu');
   await press(page, 'Delete step');
   await capture('builder-delete-with-note');

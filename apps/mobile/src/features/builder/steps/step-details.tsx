@@ -7,7 +7,6 @@ import {
 } from '@sop/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -54,11 +53,10 @@ function CriticalToggle({ step: { id, isCritical } }: { step: Step }): ReactNode
 interface StepDetailsProps {
   step: Step;
   stepNumber: number;
-  onOpenMenu(): void;
 }
 
 /** The active step's notes, photo, checklist and tools. */
-export function StepDetails({ step, stepNumber, onOpenMenu }: StepDetailsProps): ReactNode {
+export function StepDetails({ step, stepNumber }: StepDetailsProps): ReactNode {
   const styles = useStyles();
   const session = useDraftSession();
   const dialogs = useDialogs();
@@ -121,13 +119,6 @@ export function StepDetails({ step, stepNumber, onOpenMenu }: StepDetailsProps):
           onPress={() =>
             session.runAction(() => addSafetyNote(session, dialogs, { id: generateId(), stepId: step.id }))
           }
-          style={styles.tool}
-        />
-        <IconButton
-          variant="filled"
-          icon={Ellipsis}
-          label="More actions"
-          onPress={onOpenMenu}
           style={styles.tool}
         />
         <CriticalToggle step={step} />

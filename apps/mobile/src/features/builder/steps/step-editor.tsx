@@ -1,4 +1,5 @@
 import { findStep, getItemPath } from '@sop/domain';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { memo, type ReactNode } from 'react';
@@ -27,7 +28,14 @@ import { useStepActions } from './use-step-actions';
 const DRAG_DELAY_MS = 200;
 const ROW_HEIGHT = 52;
 
-function DragHandle({ stepNumber, onPress }: { stepNumber: number; onPress(): void }): ReactNode {
+interface DragHandleProps {
+  stepNumber: number;
+  isActive: boolean;
+  onPress(): void;
+}
+
+/** A long press drags the step, and a tap opens its menu. The active step shows the menu's icon. */
+function DragHandle({ stepNumber, isActive, onPress }: DragHandleProps): ReactNode {
   const startDrag = useReorderableDrag();
   const { device } = useServices();
   return (
@@ -41,7 +49,7 @@ function DragHandle({ stepNumber, onPress }: { stepNumber: number; onPress(): vo
       onPress={() => onPress()}
       style={useStyles().handle}
     >
-      <Icon icon={GripVertical} color="textMuted" />
+      <Icon icon={isActive ? EllipsisVertical : GripVertical} color="textMuted" />
     </Touchable>
   );
 }
@@ -114,11 +122,15 @@ export const StepEditor = memo(function StepEditor({
               <PhotoThumbnail mediaId={step.photo.mediaId} size={MIN_TOUCH_SIZE} />
             </Touchable>
           )}
-          <DragHandle stepNumber={stepNumber} onPress={() => actions.openStepMenu(stepId)} />
+          <DragHandle
+            stepNumber={stepNumber}
+            isActive={isActive}
+            onPress={() => actions.openStepMenu(stepId)}
+          />
         </View>
         <DictationNotes itemPath={getItemPath('steps', stepId)} style={styles.dictation} />
         {isActive ? (
-          <StepDetails step={step} stepNumber={stepNumber} onOpenMenu={() => actions.openStepMenu(stepId)} />
+          <StepDetails step={step} stepNumber={stepNumber} />
         ) : (
           <StepSummary step={step} onPress={toggleDetails} />
         )}
