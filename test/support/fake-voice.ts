@@ -14,6 +14,10 @@ export function createFakeVoice(readFileAt: (uri: string) => Uint8Array | undefi
     recording: null as RecordingOptions | null,
     spokenTexts: [] as string[],
     playedUris: [] as string[],
+    /** When false, the platform sends no level at all. */
+    hasLevels: true,
+    /** When set, a recording with recognition does not start. */
+    isRecognizerBroken: false,
     /** When set, speech lasts until `endSpeech`. */
     isSpeechHeld: false,
     endSpeech: () => {},
@@ -22,7 +26,7 @@ export function createFakeVoice(readFileAt: (uri: string) => Uint8Array | undefi
       if (!voice.recording) throw new Error(`no recording is running to hear "${speech}"`);
       const { recordingId, recognition, onLevel, onUtterance } = voice.recording;
       speechById.set(recordingId, `${speechById.get(recordingId)} ${speech}`.trim());
-      onLevel(0.8);
+      if (voice.hasLevels) onLevel(0.8);
       if (recognition) onUtterance(heardText, isFinal);
     },
     endRecording(cause: 'interrupted' | 'failed') {
@@ -38,7 +42,9 @@ export function createFakeVoice(readFileAt: (uri: string) => Uint8Array | undefi
       requestPermission: async () => voice.permission,
       async startRecording(options) {
         if (voice.recording) throw new Error('a recording is already running');
+        if (options.recognition && voice.isRecognizerBroken) throw new Error('the recognizer did not start');
         voice.recording = options;
+        if (voice.hasLevels) options.onLevel(0);
         speechById.set(options.recordingId, '');
         return {
           async stop() {

@@ -65,6 +65,7 @@ function startRecording({
 
   localStorage.setItem(getStorageKey(recordingId), '');
   updateSettings({ isListening: true });
+  onLevel(0);
   return { stop: async () => stopRecording() };
 }
 

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-field';
 import { createStyles, RECORDING_COLOR } from '../../ui/theme';
-import { AWAITING_BADGE } from '../voice/capture-status';
+import { AwaitingBadge } from '../voice/awaiting-badge';
+import { describeMissingText } from '../voice/capture-status';
 import { LiveTimer, TranscriptView } from '../voice/live-parts';
+import { useCanTranscribe } from '../voice/use-can-transcribe';
 import type { InterviewController, InterviewState } from './interview-controller';
 
 /** The stored transcript of a running recording lags behind the recorder's, which takes its position. */
@@ -31,12 +32,13 @@ function joinLiveText(
 function describePhase(
   phase: InterviewState['phase'],
   hasRecognition: boolean,
+  missingText: string,
 ): [label: string, placeholder: string] {
   if (phase === 'speaking') return ['Asking', 'Answer when the question ends.'];
   if (phase !== 'listening') return ['Paused', 'Tap the microphone to answer.'];
   return hasRecognition
     ? ['Listening', 'Say your answer.']
-    : ['Recording', 'Say your answer. The text comes later.'];
+    : ['Recording', `Say your answer. ${missingText}`];
 }
 
 export function SpokenAnswerCard({ controller }: { controller: InterviewController }): ReactNode {
@@ -50,7 +52,8 @@ export function SpokenAnswerCard({ controller }: { controller: InterviewControll
     ),
   );
   const answer = findAnswer(interview, question.answerKey);
-  const [label, placeholder] = describePhase(phase, recognition !== null);
+  const missingText = describeMissingText(useCanTranscribe());
+  const [label, placeholder] = describePhase(phase, recognition !== null, missingText);
   const isListening = phase === 'listening';
   const isAwaiting = answer?.captures.some(({ state }) => state === 'recorded');
   return (
@@ -65,11 +68,11 @@ export function SpokenAnswerCard({ controller }: { controller: InterviewControll
       <TranscriptView
         text={joinLiveText(answer, voiceCaptureId, finalText)}
         partialText={partialText}
-        placeholder={answer?.isIncomplete && !isListening ? 'Recorded. The text comes later.' : placeholder}
+        placeholder={answer?.isIncomplete && !isListening ? `Recorded. ${missingText}` : placeholder}
         style={phase === 'paused' ? styles.wholeTranscript : styles.transcript}
         textStyle={styles.text}
       />
-      {isAwaiting && phase !== 'paused' && <Badge {...AWAITING_BADGE} />}
+      {isAwaiting && phase !== 'paused' && <AwaitingBadge />}
     </Card>
   );
 }

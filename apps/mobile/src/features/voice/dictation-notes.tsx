@@ -13,13 +13,12 @@ import { memo, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useServices } from '../../services/services-context';
-import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
 import { useDraftContent, useDraftSession } from '../builder/draft/draft-session';
-import { AWAITING_BADGE } from './capture-status';
+import { AwaitingBadge } from './awaiting-badge';
 import { OfferCard } from './offer-card';
 import { PlayButton } from './play-button';
 import { useVoiceNotes } from './use-voice-notes';
@@ -111,7 +110,7 @@ export const DictationNotes = memo(function DictationNotes({
       {awaitingCaptures.map((capture) => (
         <View key={capture.id} style={styles.awaiting}>
           <View style={styles.awaitingBadge}>
-            <Badge {...AWAITING_BADGE} />
+            <AwaitingBadge />
           </View>
           <PlayButton capture={capture} variant="plain" color="info" />
         </View>

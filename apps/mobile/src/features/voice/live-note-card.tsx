@@ -5,17 +5,20 @@ import { useStore } from 'zustand';
 
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { describeMissingText } from './capture-status';
 import { EndCauseBanner } from './end-cause-banner';
 import { LiveTimer, LiveWaveform, TranscriptView } from './live-parts';
+import { useCanTranscribe } from './use-can-transcribe';
 import type { StepRecording } from './use-step-recording';
 
 /** A step's note while it is recorded: level, time and live text. */
 export function LiveNoteCard({ recorder, endCause, resume }: StepRecording): ReactNode {
   const finalText = useStore(recorder.store, (state) => state.finalText);
   const partialText = useStore(recorder.store, (state) => state.partialText);
+  const missingText = describeMissingText(useCanTranscribe());
   const placeholder = useStore(recorder.store, ({ isRecording, recognition }) => {
     if (!isRecording) return 'Starting the microphone…';
-    return recognition ? 'Say what to do in this step.' : 'Recording. The text comes later.';
+    return recognition ? 'Say what to do in this step.' : `Recording. ${missingText}`;
   });
   if (endCause) return <EndCauseBanner cause={endCause} onResume={resume} />;
   return (

@@ -57,7 +57,8 @@ interface ActiveNote {
   options: NoteOptions;
   recording: Recording | null;
   commandText: string;
-  peakLevel: number;
+  /** Null until the platform reports a level, which some never do. */
+  peakLevel: number | null;
   endCause: RecorderEndCause | null;
   isStopping: boolean;
   clearTimers(): void;
@@ -95,7 +96,8 @@ export class NoteRecorder {
   start(options: NoteOptions): Promise<void> {
     return this.runExclusively(async () => {
       await this.storeNote();
-      await this.startNote(options);
+      const recognition = options.isRecognitionOff ? null : await this.selectRecognition();
+      await this.startNote(options, recognition);
     });
   }
 
@@ -118,17 +120,16 @@ export class NoteRecorder {
     return selectRecognitionMode(modes, preferences, this.services.isOnline());
   }
 
-  private async startNote(options: NoteOptions): Promise<void> {
+  private async startNote(options: NoteOptions, recognition: RecognitionMode | null): Promise<void> {
     const { client, sopId, services } = this;
     services.speaker.stop();
-    const recognition = options.isRecognitionOff ? null : await this.selectRecognition();
     const vocabulary = await listVocabulary(client, sopId);
     const note: ActiveNote = {
       id: await beginVoiceCapture(client, sopId, options.target),
       options,
       recording: null,
       commandText: '',
-      peakLevel: 0,
+      peakLevel: null,
       endCause: null,
       isStopping: false,
       clearTimers: () => {},
@@ -146,6 +147,8 @@ export class NoteRecorder {
       });
     } catch (cause) {
       await this.storeNote();
+      // A recognizer that cannot start fails the same way at each retry, while plain recording may work.
+      if (recognition) return this.startNote(options, null);
       throw new UserFacingError('The microphone did not start. A call or another app may be using it.', {
         cause,
       });
@@ -188,7 +191,7 @@ export class NoteRecorder {
   }
 
   private handleLevel(note: ActiveNote, level: number): void {
-    note.peakLevel = Math.max(note.peakLevel, level);
+    note.peakLevel = Math.max(note.peakLevel ?? 0, level);
     this.store.setState(({ levels }) => ({ levels: [...levels.slice(1), level] }));
   }
 
@@ -220,7 +223,8 @@ export class NoteRecorder {
 
   private isTranscriptComplete(note: ActiveNote, transcript: string): boolean {
     const { recognition, elapsedMs } = this.store.getState();
-    const isQuiet = note.peakLevel < SPEECH_LEVEL;
+    const isQuiet = note.peakLevel !== null && note.peakLevel < SPEECH_LEVEL;
+    if (!note.recording) return true;
     if (note.endCause === 'interrupted' || note.endCause === 'failed') return false;
     if (recognition === null) return isQuiet && elapsedMs < MIN_QUIET_NOTE_MS;
     return transcript.trim() !== '' || note.commandText !== '' || (isQuiet && elapsedMs < MIN_QUIET_NOTE_MS);

@@ -2,6 +2,7 @@ import { listDraftableAnswers, type Client } from '@sop/client';
 
 import type { Dialogs } from '../../ui/dialogs/use-dialogs';
 import { formatCount } from '../../ui/text';
+import { getAwaitingBadge } from './capture-status';
 import { loadVoiceNotes, type VoiceNotes } from './use-voice-notes';
 
 export interface PendingSpeech {
@@ -12,7 +13,10 @@ export interface PendingSpeech {
 }
 
 /** Returns what was said and is not in the draft yet, or null. */
-export function describePendingSpeech({ captures, offers, interview }: VoiceNotes): PendingSpeech | null {
+export function describePendingSpeech(
+  { captures, offers, interview }: VoiceNotes,
+  canTranscribe: boolean,
+): PendingSpeech | null {
   const hasAnswers = interview?.answers.some((answer) => answer.text !== '' || answer.captures.length > 0);
   if (hasAnswers && !interview?.isFinished)
     return { message: 'Finish the interview to add its answers', actionLabel: 'Resume', route: 'interview' };
@@ -26,7 +30,7 @@ export function describePendingSpeech({ captures, offers, interview }: VoiceNote
   if (untranscribed.length > 0) {
     const status = untranscribed.every(({ state }) => state === 'failed')
       ? 'Not transcribed'
-      : 'Awaiting transcription';
+      : getAwaitingBadge(canTranscribe).label;
     return describe(`${status}: ${formatCount(untranscribed.length, 'recording')}`);
   }
   if (listDraftableAnswers(interview).length > 0) return describe('Adding your answers to the draft');
@@ -38,8 +42,9 @@ export async function confirmPendingSpeech(
   client: Client,
   dialogs: Dialogs,
   sopId: string,
+  canTranscribe: boolean,
 ): Promise<boolean> {
-  const pending = describePendingSpeech(await loadVoiceNotes(client, sopId));
+  const pending = describePendingSpeech(await loadVoiceNotes(client, sopId), canTranscribe);
   if (!pending) return true;
   return dialogs.confirm({
     title: 'Some of what you said is not in the draft',

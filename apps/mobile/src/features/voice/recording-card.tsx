@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { describeCapture, getCaptureBadge } from './capture-status';
 import { formatDuration } from './live-parts';
 import { PlayButton } from './play-button';
+import { useCanTranscribe } from './use-can-transcribe';
 
 interface RecordingCardProps {
   capture: VoiceCapture;
@@ -24,11 +25,12 @@ export function RecordingCard({ capture, title, hasTranscript }: RecordingCardPr
   const client = useClient();
   const dialogs = useDialogs();
   const { runAction } = useAction();
-  const badge = getCaptureBadge(capture);
-  const description = describeCapture(capture);
+  const canTranscribe = useCanTranscribe();
+  const badge = getCaptureBadge(capture, canTranscribe);
+  const description = describeCapture(capture, canTranscribe);
   const transcript = capture.transcript.trim();
   const canTranscribeAgain =
-    capture.audioFormat !== null && (capture.state === 'done' || capture.state === 'failed');
+    canTranscribe && capture.audioFormat !== null && (capture.state === 'done' || capture.state === 'failed');
   const hasNoText = transcript === '';
 
   function promptForTranscript(): Promise<boolean> {

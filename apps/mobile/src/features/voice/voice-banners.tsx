@@ -12,13 +12,14 @@ import { SCREEN_MARGIN } from '../../ui/theme';
 import { useDraftContent, useDraftSession } from '../builder/draft/draft-session';
 import { routes } from '../navigation/routes';
 import { describePendingSpeech } from './pending-speech';
+import { useCanTranscribe } from './use-can-transcribe';
 import { useVoiceNotes } from './use-voice-notes';
 
 /** Stands above the Builder's tab content while speech is unconfirmed or not in the draft yet. */
 export function VoiceBanners(): ReactNode {
   const { sopId } = useDraftSession().editor;
   const voiceNotes = useVoiceNotes();
-  const pending = describePendingSpeech(voiceNotes);
+  const pending = describePendingSpeech(voiceNotes, useCanTranscribe());
   const itemCount = useDraftContent((content) => listDictatedItems(content).length);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isKeyboardVisible || (!pending && itemCount === 0)) return null;

@@ -9,6 +9,7 @@ import { useDialogs } from '../../../ui/dialogs/use-dialogs';
 import { useRequireName } from '../../identity/use-require-name';
 import { routes } from '../../navigation/routes';
 import { confirmPendingSpeech } from '../../voice/pending-speech';
+import { useCanTranscribe } from '../../voice/use-can-transcribe';
 import { showLocation, useBuilderViewStore } from '../builder-view';
 import { requestFocus, useDraftSession } from '../draft/draft-session';
 import { requireSaved } from '../draft/save-status';
@@ -22,6 +23,7 @@ export function useSubmit(): (revision: Revision) => void {
   const client = useClient();
   const isTeam = useIsTeam();
   const dialogs = useDialogs();
+  const canTranscribe = useCanTranscribe();
   const { device } = useServices();
   const requireName = useRequireName();
   const session = useDraftSession();
@@ -59,7 +61,7 @@ export function useSubmit(): (revision: Revision) => void {
       return fix && showFix(fix);
     }
 
-    if (!(await confirmPendingSpeech(client, dialogs, editor.sopId))) return;
+    if (!(await confirmPendingSpeech(client, dialogs, editor.sopId, canTranscribe))) return;
     if (!(await requireName())) return;
     const approverId = isTeam ? await chooseApprover(client, dialogs, editor.sopId) : null;
     if (approverId === undefined) return;
