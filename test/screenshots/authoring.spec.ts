@@ -58,7 +58,10 @@ test('builder steps', async ({ page, device, capture }) => {
   await press(page, /^Warning/);
   await getInput(page, 'Warning note').last().fill('The return line can be at 80 °C.');
   await capture('builder-step-note');
-  await press(page, /^Move or delete step/);
+  const openStepLabel = await page
+    .getByRole('button', { name: /^Tools for step/, expanded: true })
+    .getAttribute('aria-label');
+  await press(page, String(openStepLabel).replace('Tools for', 'Move or delete'));
   await capture('builder-step-menu');
   await press(page, 'Delete step');
   await capture('builder-delete-with-note');
