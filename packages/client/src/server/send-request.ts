@@ -29,6 +29,12 @@ function createResponseError(status: number, bodyText: string): ServerError {
   );
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('the request was aborted'))),
+  );
+}
+
 /** Every failure, a timeout or an abort included, rejects with a ServerError. */
 export async function sendRequest<Result>(
   fetch: SessionDependencies['fetch'],
@@ -41,10 +47,15 @@ export async function sendRequest<Result>(
   signal?.addEventListener('abort', abort);
   if (signal?.aborted) abort();
 
-  try {
+  async function send(): Promise<Result> {
     const response = await fetch(url, { ...request, signal: controller.signal });
     if (response.status >= 300) throw createResponseError(response.status, await response.text());
-    return await readBody(response);
+    return readBody(response);
+  }
+
+  try {
+    // An abort during the body can leave the read pending for ever, which would stop the sync job.
+    return await Promise.race([send(), rejectOnAbort(controller.signal)]);
   } catch (error) {
     throw error instanceof ServerError
       ? error
