@@ -172,8 +172,3 @@ export function areFieldsValid(fields: FieldMap, schema: ZodType): boolean {
   const valueFields = Object.fromEntries(entries.filter(([path]) => getRemovedItemPrefix(path) === null));
   return schema.safeParse(assembleFields(valueFields)).success;
 }
-
-/** Returns the values of `fields` as changes. */
-export function getFieldValues(fields: FieldMap): FieldChanges {
-  return Object.fromEntries(Object.entries(fields).map(([path, field]) => [path, field.value]));
-}

@@ -7,7 +7,7 @@ import { expect } from 'vitest';
 import { listTokens } from './ledger';
 import type { SimulatedDevice, World } from './world';
 
-export function computeSha256(data: string | Uint8Array) {
+function computeSha256(data: string | Uint8Array) {
   return createHash('sha256').update(data).digest('hex');
 }
 

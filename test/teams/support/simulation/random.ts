@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
 
-export type Random = ReturnType<typeof createRandom>;
-
 /** Returns a generator whose values depend only on `seed`. */
 export function createRandom(seed: string) {
   let drawCount = 0;

@@ -1,4 +1,34 @@
-import * as sop from '@sop/client';
+import {
+  addCategory,
+  addComment,
+  approveReview,
+  archiveSop,
+  ClientError,
+  createSop,
+  deleteSop,
+  discardRevision,
+  getDraftContent,
+  getDraftEditor,
+  getReviewView,
+  getWorkspace,
+  listConflicts,
+  loadSopState,
+  reinstateRevision,
+  removeCategory,
+  renameCategory,
+  restoreConflictValue,
+  restoreSop,
+  returnReview,
+  saveDraftChanges,
+  startRevision,
+  startRun,
+  stopRun,
+  submitForReview,
+  suspendRevision,
+  unarchiveSop,
+  withdrawReview,
+  type Client,
+} from '@sop/client';
 import {
   canEditDraft,
   computeFieldChanges,
@@ -19,7 +49,7 @@ const MAX_SOP_COUNT = 3;
 interface Scene {
   world: World;
   device: SimulatedDevice;
-  client: sop.Client;
+  client: Client;
   sopId: string;
   state: SopState;
 }
@@ -30,10 +60,10 @@ interface Action {
   run(): Promise<unknown>;
 }
 
-async function createSop({ world: { ledger, random }, device, client }: Omit<Scene, 'sopId' | 'state'>) {
+async function addSop({ world: { ledger, random }, device, client }: Omit<Scene, 'sopId' | 'state'>) {
   const steps = [0, 1].map(() => buildStep({ id: random.drawId(), text: ledger.createToken() }));
   const content = buildSopContent({ code: '', title: ledger.createToken(), steps });
-  const sopId = await sop.createSop(client, content);
+  const sopId = await createSop(client, content);
   ledger.recordEdit(device, sopId, {}, content);
   return sopId;
 }
@@ -41,8 +71,8 @@ async function createSop({ world: { ledger, random }, device, client }: Omit<Sce
 async function editDirectly({ world, device, client, sopId }: Scene) {
   const { name, update } = await drawContentEdit(world, device, sopId);
   world.trace.push(`    ${name}`);
-  const before = await sop.getDraftContent(client, sopId);
-  await sop.saveDraftChanges(client, sopId, computeFieldChanges(before, update(before)));
+  const before = await getDraftContent(client, sopId);
+  await saveDraftChanges(client, sopId, computeFieldChanges(before, update(before)));
   await assertStoredOnDevice(device, recordDraftEdit(world, device, sopId, before, update(before)));
 }
 
@@ -59,7 +89,7 @@ function recordDraftEdit(
 /** The edit stays unsaved until `saveEditor`, so a sync in between makes the editor's content stale. */
 async function typeInEditor({ world, device, client, sopId }: Scene) {
   const { name, update } = await drawContentEdit(world, device, sopId);
-  const editor = await sop.getDraftEditor(client, sopId);
+  const editor = await getDraftEditor(client, sopId);
   const before = editor.getContent();
   const isUndo = editor.store.getState().canUndo && world.random.drawBoolean(0.4);
   world.trace.push(`    ${isUndo ? 'undo' : name}`);
@@ -74,8 +104,8 @@ async function typeInEditor({ world, device, client, sopId }: Scene) {
 }
 
 async function submit({ world, device, client, sopId, state }: Scene) {
-  const { submissionId } = await sop.submitForReview(client, sopId, world.ledger.createToken());
-  const { content, review } = await sop.getReviewView(client, { sopId, submissionId });
+  const { submissionId } = await submitForReview(client, sopId, world.ledger.createToken());
+  const { content, review } = await getReviewView(client, { sopId, submissionId });
   world.ledger.submissions.set(submissionId, {
     contentJson: JSON.stringify(content),
     changeSummary: review.submission.changeSummary,
@@ -85,34 +115,32 @@ async function submit({ world, device, client, sopId, state }: Scene) {
 }
 
 async function revise({ world, device, client, sopId }: Scene) {
-  const before = await sop.getDraftContent(client, sopId);
-  await sop.startRevision(client, sopId, { keepDraftChanges: world.random.drawBoolean() });
-  recordDraftEdit(world, device, sopId, before, await sop.getDraftContent(client, sopId));
+  const before = await getDraftContent(client, sopId);
+  await startRevision(client, sopId, { keepDraftChanges: world.random.drawBoolean() });
+  recordDraftEdit(world, device, sopId, before, await getDraftContent(client, sopId));
 }
 
 async function restoreConflict({ world, device, client, sopId, state }: Scene) {
-  const conflict = world.random.drawItem(
-    await sop.listConflicts(client, sopId, state.openRevision?.id ?? ''),
-  );
+  const conflict = world.random.drawItem(await listConflicts(client, sopId, state.openRevision?.id ?? ''));
   if (!conflict) return;
   world.trace.push(`    ${conflict.event.fieldPath} = ${JSON.stringify(conflict.event.losingValue)}`);
-  const before = await sop.getDraftContent(client, sopId);
-  await sop.restoreConflictValue(client, conflict.event);
-  recordDraftEdit(world, device, sopId, before, await sop.getDraftContent(client, sopId));
+  const before = await getDraftContent(client, sopId);
+  await restoreConflictValue(client, conflict.event);
+  recordDraftEdit(world, device, sopId, before, await getDraftContent(client, sopId));
 }
 
 async function runChecklist({ client, sopId }: Scene) {
-  await sop.startRun(client, sopId);
-  await sop.stopRun(client, sopId, 'Shift ended.');
+  await startRun(client, sopId);
+  await stopRun(client, sopId, 'Shift ended.');
 }
 
 async function editCategories({ world: { ledger, random }, device, client }: Scene) {
-  const before = (await sop.getWorkspace(client)).categories;
+  const before = (await getWorkspace(client)).categories;
   const category = random.drawItem(before);
-  if (!category) await sop.addCategory(client, ledger.createToken());
-  else if (random.drawBoolean(0.25)) await sop.removeCategory(client, category.id);
-  else await sop.renameCategory(client, category.id, ledger.createToken());
-  ledger.recordEdit(device, null, before, (await sop.getWorkspace(client)).categories);
+  if (!category) await addCategory(client, ledger.createToken());
+  else if (random.drawBoolean(0.25)) await removeCategory(client, category.id);
+  else await renameCategory(client, category.id, ledger.createToken());
+  ledger.recordEdit(device, null, before, (await getWorkspace(client)).categories);
 }
 
 /** Returns the actions that the SOP's state offers. The client refuses those that the member's roles do not allow. */
@@ -136,27 +164,27 @@ function listSopActions(scene: Scene, member: Member): Action[] {
       isEditable && approvedRevision,
       'discard',
       1,
-      () => sop.discardRevision(client, sopId, openRevision?.id ?? ''),
+      () => discardRevision(client, sopId, openRevision?.id ?? ''),
     ],
-    [isInReview, 'approve', canApprove ? 40 : 1, () => sop.approveReview(client, target)],
-    [isInReview, 'return', 3, () => sop.returnReview(client, target, world.ledger.createToken())],
-    [isInReview, 'withdraw', 2, () => sop.withdrawReview(client, target)],
-    [isInReview, 'comment', 3, () => sop.addComment(client, target, world.ledger.createToken())],
+    [isInReview, 'approve', canApprove ? 40 : 1, () => approveReview(client, target)],
+    [isInReview, 'return', 3, () => returnReview(client, target, world.ledger.createToken())],
+    [isInReview, 'withdraw', 2, () => withdrawReview(client, target)],
+    [isInReview, 'comment', 3, () => addComment(client, target, world.ledger.createToken())],
     [canEdit && !openRevision, 'revise', 12, () => revise(scene)],
     [approvedRevision, 'run', 3, () => runChecklist(scene)],
-    [approvedRevision, 'suspend', 2, () => sop.suspendRevision(client, sopId, revisionId, 'Wrong breaker.')],
-    [suspensionId, 'reinstate', 4, () => sop.reinstateRevision(client, sopId, suspensionId, 'Checked.')],
-    [true, 'archive', 1, () => sop.archiveSop(client, sopId)],
-    [state.archival, 'unarchive', 20, () => sop.unarchiveSop(client, sopId)],
-    [true, 'delete', 1, () => sop.deleteSop(client, sopId)],
-    [state.deletion, 'restore', 4, () => sop.restoreSop(client, sopId)],
+    [approvedRevision, 'suspend', 2, () => suspendRevision(client, sopId, revisionId, 'Wrong breaker.')],
+    [suspensionId, 'reinstate', 4, () => reinstateRevision(client, sopId, suspensionId, 'Checked.')],
+    [true, 'archive', 1, () => archiveSop(client, sopId)],
+    [state.archival, 'unarchive', 20, () => unarchiveSop(client, sopId)],
+    [true, 'delete', 1, () => deleteSop(client, sopId)],
+    [state.deletion, 'restore', 4, () => restoreSop(client, sopId)],
   ];
   return candidates
     .filter(([isOffered]) => isOffered)
     .map(([, name, weight, run]) => ({ name, weight, run }));
 }
 
-function listUnsyncedEvents({ database }: sop.Client) {
+function listUnsyncedEvents({ database }: Client) {
   return database.selectFrom('events').select(['id', 'sopId']).where('isUnsynced', '=', 1).execute();
 }
 
@@ -164,10 +192,10 @@ function listUnsyncedEvents({ database }: sop.Client) {
 export async function approveFirstSop(world: World) {
   const [owner, device] = world.devices;
   const { client } = device;
-  const sopId = await createSop({ world, device, client });
-  const target = await submit({ world, device, client, sopId, state: await sop.loadSopState(client, sopId) });
+  const sopId = await addSop({ world, device, client });
+  const target = await submit({ world, device, client, sopId, state: await loadSopState(client, sopId) });
   await syncAll(device, owner);
-  await sop.approveReview(owner.client, target);
+  await approveReview(owner.client, target);
   await syncAll(...world.devices);
 }
 
@@ -178,13 +206,13 @@ export async function runUserAction(world: World, device: SimulatedDevice) {
   const rows = await client.database.selectFrom('libraryRows').select('sopId').orderBy('sopId').execute();
   // The first SOP is chosen most often, so that devices meet in it.
   const sopId = (world.random.drawBoolean() ? rows[0] : world.random.drawItem(rows))?.sopId ?? '';
-  const scene = { world, device, client, sopId, state: await sop.loadSopState(client, sopId) };
-  const { member } = await sop.getWorkspace(client);
+  const scene = { world, device, client, sopId, state: await loadSopState(client, sopId) };
+  const { member } = await getWorkspace(client);
   const { name, run } = world.random.drawWeighted([
     {
       name: 'create',
       weight: rows.length === 0 ? 20 : Number(rows.length < MAX_SOP_COUNT),
-      run: () => createSop(scene),
+      run: () => addSop(scene),
     },
     { name: 'edit categories', weight: 2, run: () => editCategories(scene) },
     ...(sopId ? listSopActions(scene, member) : []),
@@ -195,7 +223,7 @@ export async function runUserAction(world: World, device: SimulatedDevice) {
   try {
     await run();
   } catch (error) {
-    if (!(error instanceof sop.ClientError) || error.reason === 'not_found') throw error;
+    if (!(error instanceof ClientError) || error.reason === 'not_found') throw error;
     world.trace.push(`    refused: ${error.reason}`);
   }
   for (const event of await listUnsyncedEvents(client))
