@@ -1,6 +1,8 @@
+export * from './backup';
 export { openClient, runTransaction, subscribeToCommits, type Client } from './client';
 export { ClientError, type ClientErrorReason } from './client-error';
-export type { JobFailureReason, MediaState, RecoveryReason, SopLocation } from './database/tables';
+export * from './control';
+export type { JobFailureReason, MediaState, RecoveryReason } from './database/tables';
 export type * from './dependencies';
 export * from './editor/change-document-type';
 export {
@@ -11,13 +13,16 @@ export {
   type DraftEditorState,
 } from './editor/draft-editor';
 export * from './editor/editor-registry';
+export * from './import';
 export { makeJobsDue } from './jobs/job-queue';
+export * from './labels';
+export type { SopLocation } from './library/library-tables';
 export * from './library/library-query';
 export { assertPhotosOnDevice, findMediaState, getMediaPath, storePhoto } from './media/photos';
+export * from './onedrive';
 export * from './reviews/review-actions';
 export * from './reviews/review-queries';
-export * from './runs/run-actions';
-export * from './runs/run-queries';
+export * from './runs';
 export type { ServerApi } from './server/server-api';
 export * from './server/server-error';
 export * from './server/server-url';

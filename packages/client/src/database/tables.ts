@@ -1,33 +1,26 @@
-import type {
-  Change,
-  ChangeRejection,
-  DocumentType,
-  ReviewState,
-  RevisionStatus,
-  RunOutcome,
-  SopEvent,
-  WorkspaceMode,
-} from '@sop/domain';
+import type { Change, ChangeRejection, ReviewState, SopEvent, WorkspaceMode } from '@sop/domain';
 import type { Generated, Kysely } from 'kysely';
 
+import type { BackupTables } from '../backup/backup-tables';
+import type { ControlTables } from '../control/control-tables';
+import type { LibraryTables } from '../library/library-tables';
+import type { RunTables } from '../runs/run-tables';
 import type { ServerErrorReason } from '../server/server-error';
 import type { VoiceTables } from '../voice/voice-tables';
-
-export type SopLocation = 'library' | 'archive' | 'trash';
 
 /** "remote" is a photo that this device has not downloaded yet; in every other state the file is here. */
 export type MediaState = 'local' | 'uploading' | 'uploaded' | 'failed' | 'remote';
 
 export type RecoveryReason = ChangeRejection | 'concurrent_edit' | 'server_restored' | 'member_removed';
 
-export type JobKind = 'sync' | 'upload' | 'download' | 'transcribe' | 'draft';
+export type JobKind = 'sync' | 'upload' | 'download' | 'transcribe' | 'draft' | 'backup';
 export type JobFailureReason = ServerErrorReason | 'device_error';
 
 /** SQLite stores a boolean as 0 or 1. */
-type SqlBoolean = number;
+export type SqlBoolean = number;
 
-/** The tables that `migrations.ts` creates, with their names in camel case. */
-export interface Tables extends VoiceTables {
+/** The tables that the migrations create, with their names in camel case. */
+export interface Tables extends BackupTables, ControlTables, LibraryTables, RunTables, VoiceTables {
   workspace: {
     id: string;
     mode: WorkspaceMode;
@@ -66,7 +59,6 @@ export interface Tables extends VoiceTables {
     isReleased: Generated<SqlBoolean>;
   };
   favourites: { sopId: string };
-  unfinishedRuns: { id: string; sopId: string; runJson: string };
   outbox: {
     sequence: Generated<number>;
     id: string;
@@ -106,27 +98,6 @@ export interface Tables extends VoiceTables {
     dueAtMs: number;
     failureReason: Generated<JobFailureReason | null>;
   };
-  libraryRows: {
-    rowId: Generated<number>;
-    sopId: string;
-    location: SopLocation;
-    title: string;
-    titleSortKey: string;
-    code: string;
-    codeSortKey: string;
-    documentType: DocumentType;
-    categoryId: string | null;
-    status: RevisionStatus;
-    revisionNumber: number;
-    approvedRevisionNumber: number | null;
-    isSuspended: SqlBoolean;
-    thumbnailMediaId: string | null;
-    updatedAtMs: number;
-    deletedAtMs: number | null;
-  };
-  libraryTags: { sopId: string; normalizedTag: string; tag: string };
-  sopCodes: { normalizedCode: string; sopId: string; isReserved: SqlBoolean };
-  searchIndex: { rowid: number; header: string; body: string };
   reviewRows: {
     submissionId: string;
     sopId: string;
@@ -139,21 +110,6 @@ export interface Tables extends VoiceTables {
     submitterName: string;
     changeSummary: string;
     submittedAtMs: number;
-  };
-  runRows: {
-    runId: string;
-
-    sopId: string;
-    revisionNumber: number;
-    title: string;
-    code: string;
-    outcome: RunOutcome;
-    memberName: string;
-    endedAtMs: number;
-    utcOffsetMinutes: number;
-    completedStepCount: number;
-    stepCount: number;
-    failedCheckCount: number;
   };
 }
 

@@ -14,7 +14,8 @@ import type { Insertable } from 'kysely';
 
 import type { Client } from '../client';
 import { requireFound } from '../client-error';
-import type { SopLocation, Tables } from '../database/tables';
+import type { Tables } from '../database/tables';
+import type { SopLocation } from './library-tables';
 import { writeInChunks } from '../database/write-in-chunks';
 import { loadRevisionContent, type StoredSop } from '../sops/stored-sop';
 import { createSearchColumns } from './search-text';

@@ -2,7 +2,8 @@ import { normalizeName, type DocumentType, type RevisionStatus } from '@sop/doma
 import { sql, type Expression, type ExpressionBuilder, type RawBuilder, type SqlBool } from 'kysely';
 
 import { runTransaction, type Client } from '../client';
-import type { SopLocation, Tables } from '../database/tables';
+import type { Tables } from '../database/tables';
+import type { SopLocation } from './library-tables';
 import { createMatchExpression } from './search-text';
 
 const LIBRARY_PAGE_SIZE = 40;

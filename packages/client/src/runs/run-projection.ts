@@ -1,4 +1,4 @@
-import { countCheckResults, findRevision, isStepCompleted, type RunEvent, type SopState } from '@sop/domain';
+import { countCheckResults, findRevision, isStepCompleted, type SopEvent, type SopState } from '@sop/domain';
 
 import type { Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
@@ -8,8 +8,9 @@ import { loadRevisionContent } from '../sops/stored-sop';
 export async function updateRunProjection(
   client: Client,
   state: SopState,
-  events: RunEvent[],
+  sopEvents: SopEvent[],
 ): Promise<void> {
+  const events = sopEvents.filter((event) => event.kind === 'checklistRunEnded');
   for (const revisionId of new Set(events.map((event) => event.run.revisionId))) {
     const revision = findRevision(state, revisionId);
     // A restore of the server can take back the approval that an unsynced run refers to.

@@ -4,11 +4,11 @@ import { runTransaction, type Client } from '../client';
 import { ClientError } from '../client-error';
 import { updateLibraryProjection } from '../library/library-projection';
 import { updateReviewProjection } from '../reviews/review-projection';
-import { updateRunProjection } from '../runs/run-projection';
 import { enqueueChange } from '../sync/outbox';
 import { getWorkspace } from '../workspace/workspace';
 import { replaceSopWithTombstone } from './erase-sop';
 import { storeEvents } from './event-store';
+import { updateRecordProjections } from './record-projections';
 import { loadDraft, loadSopState } from './stored-sop';
 
 async function computeEventTimestamp(client: Client, sopId: string, timeMs: number): Promise<number> {
@@ -52,7 +52,7 @@ export function appendEvent(
 
     await storeEvents(transaction, [event], { isUnsynced: mode === 'team' });
     if (mode === 'team') await enqueueChange(transaction, { id: event.id, kind: 'event', event });
-    if (event.kind === 'checklistRunEnded') await updateRunProjection(transaction, state, [event]);
+    await updateRecordProjections(transaction, state, [event]);
     if (isWorkflowEvent(event)) {
       const sop = {
         sopId,

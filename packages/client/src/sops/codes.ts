@@ -1,7 +1,7 @@
 import { computeNextCode, getCodePrefix, normalizeName, type DocumentType } from '@sop/domain';
 
 import type { Client } from '../client';
-import type { SopLocation } from '../database/tables';
+import type { SopLocation } from '../library/library-tables';
 
 export interface CodeHolder {
   title: string;

@@ -12,9 +12,9 @@ import { writeInChunks } from '../database/write-in-chunks';
 import { updateLibraryProjection } from '../library/library-projection';
 import { registerRemotePhotos, requeueUploads } from '../media/photos';
 import { updateReviewProjection } from '../reviews/review-projection';
-import { updateRunProjection } from '../runs/run-projection';
 import { eraseSop, hideSop, replaceSopWithTombstone } from '../sops/erase-sop';
 import { storeEvents } from '../sops/event-store';
+import { updateRecordProjections } from '../sops/record-projections';
 import { createStoredDraft, loadSopStates, storeDrafts, type StoredSop } from '../sops/stored-sop';
 import { deleteOutboxChanges, listOutboxChanges } from './outbox';
 import { reconcileSop, type ReconcileContext } from './reconcile';
@@ -136,8 +136,7 @@ export async function applySopChanges(context: ReconcileContext, allSops: SopCha
     .execute();
   const recoveredIds = new Set(recoveredRows.map((row) => row.sopId));
   for (const sop of sops) {
-    const runEvents = sop.events.filter((event) => event.kind === 'checklistRunEnded');
-    if (runEvents.length > 0) await updateRunProjection(client, getState(sop.sopId), runEvents);
+    await updateRecordProjections(client, getState(sop.sopId), sop.events);
     if (recoveredIds.has(sop.sopId))
       await deleteReturnedChanges(client, sop.sopId, fieldMaps.get(sop.sopId) ?? {}, sop.events);
   }

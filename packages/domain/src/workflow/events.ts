@@ -81,6 +81,14 @@ export const runEventSchema = eventStampSchema.extend({
 });
 export type RunEvent = z.infer<typeof runEventSchema>;
 
+export const problemResolutionEventSchema = eventStampSchema.extend({
+  kind: z.literal('problemResolved'),
+  runId: idSchema,
+  problemId: idSchema,
+  note: z.string(),
+});
+export type ProblemResolutionEvent = z.infer<typeof problemResolutionEventSchema>;
+
 export type WorkflowEventOf<Kind extends WorkflowEvent['kind']> = Extract<WorkflowEvent, { kind: Kind }>;
 
 export const conflictEventSchema = eventStampSchema.extend({
@@ -99,6 +107,7 @@ export const sopEventSchema = z.discriminatedUnion('kind', [
   submissionHeaderSchema.extend({ contentJson: z.string() }),
   commentEventSchema,
   runEventSchema,
+  problemResolutionEventSchema,
   conflictEventSchema,
 ]);
 export type SopEvent = z.infer<typeof sopEventSchema>;
@@ -106,12 +115,18 @@ export type SopEvent = z.infer<typeof sopEventSchema>;
 type WithoutStamp<Event> = Event extends unknown ? Omit<Event, keyof EventStamp> : never;
 export type EventPayload = WithoutStamp<SopEvent>;
 
+/** Records say what people did or said. They do not change the state of an SOP. */
+const RECORD_EVENT_KINDS = [
+  'commentAdded',
+  'conflictLogged',
+  'checklistRunEnded',
+  'problemResolved',
+] as const;
+
 export function isWorkflowEvent(
   event: SopEvent,
-): event is Exclude<SopEvent, CommentEvent | RunEvent | ConflictEvent> {
-  return (
-    event.kind !== 'commentAdded' && event.kind !== 'checklistRunEnded' && event.kind !== 'conflictLogged'
-  );
+): event is Exclude<SopEvent, { kind: (typeof RECORD_EVENT_KINDS)[number] }> {
+  return !RECORD_EVENT_KINDS.some((kind) => kind === event.kind);
 }
 
 /** Returns the two columns that store `event`, on a device and on the server. */

@@ -14,6 +14,7 @@ const READER_EVENT_KINDS = new Set<SopEvent['kind']>([
   'sopDeleted',
   'sopRestored',
   'checklistRunEnded',
+  'problemResolved',
 ]);
 
 /** Returns true when a member who is only a reader may receive `event`, of an SOP in `state`. */

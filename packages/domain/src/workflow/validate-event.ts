@@ -49,6 +49,7 @@ const REQUIRED_PERMISSIONS: Record<SopEvent['kind'], Permission | null> = {
   commentAdded: 'comment',
   conflictLogged: 'manageWorkspace',
   checklistRunEnded: null,
+  problemResolved: 'comment',
 };
 
 /** In a team, only the server creates these. */
@@ -63,6 +64,7 @@ const SIGNED_EVENT_KINDS = new Set<SopEvent['kind']>([
   'revisionReinstated',
   'commentAdded',
   'checklistRunEnded',
+  'problemResolved',
 ]);
 
 /** An author may delete and restore only an SOP that was never approved. */
@@ -215,6 +217,8 @@ function validateTransition(state: SopState, event: SopEvent, member: ActingMemb
         requireCurrent(findReview(state, event.submissionId) !== null) ??
         requireText(event.text)
       );
+    case 'problemResolved':
+      return requireCurrent(approvedRevision !== null) ?? requireText(event.note);
     case 'conflictLogged':
       return null;
     case 'checklistRunEnded':

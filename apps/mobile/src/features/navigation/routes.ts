@@ -21,6 +21,10 @@ export const routes = {
   export: (sopId: string, revisionId: string, format?: 'print'): Href =>
     getSopRoute('/export', sopId, { revisionId, format }),
   share: (sopId: string, revisionId: string): Href => getSopRoute('/share', sopId, { revisionId }),
+  placard: (sopId: string, revisionId: string): Href => getSopRoute('/placard', sopId, { revisionId }),
+  acknowledge: (sopId: string): Href => getSopRoute('/acknowledge', sopId),
+  acknowledgements: (sopId: string): Href => getSopRoute('/acknowledgements', sopId),
+  periodicReview: (sopId: string): Href => getSopRoute('/periodic-review', sopId),
   lateEdits: (sopId: string): Href => getSopRoute('/late-edits', sopId),
   recovered: (changeId: string): Href => ({ pathname: '/recovered/[changeId]', params: { changeId } }),
   review: ({ sopId, submissionId }: ReviewTarget): Href => getSopRoute('/review', sopId, { submissionId }),

@@ -47,6 +47,7 @@ export const CHANGE_LABELS: Record<WaitingKind, string> = {
   commentAdded: 'Comment',
   conflictLogged: 'Conflicting edit',
   checklistRunEnded: 'Checklist run',
+  problemResolved: 'Resolved problem',
 };
 
 export const RECOVERY_MESSAGES: Record<RecoveryReason, string> = {

@@ -1,0 +1,30 @@
+import type { DocumentType, RevisionStatus } from '@sop/domain';
+import type { Generated } from 'kysely';
+
+import type { SqlBoolean } from '../database/tables';
+
+export type SopLocation = 'library' | 'archive' | 'trash';
+
+export interface LibraryTables {
+  libraryRows: {
+    rowId: Generated<number>;
+    sopId: string;
+    location: SopLocation;
+    title: string;
+    titleSortKey: string;
+    code: string;
+    codeSortKey: string;
+    documentType: DocumentType;
+    categoryId: string | null;
+    status: RevisionStatus;
+    revisionNumber: number;
+    approvedRevisionNumber: number | null;
+    isSuspended: SqlBoolean;
+    thumbnailMediaId: string | null;
+    updatedAtMs: number;
+    deletedAtMs: number | null;
+  };
+  libraryTags: { sopId: string; normalizedTag: string; tag: string };
+  sopCodes: { normalizedCode: string; sopId: string; isReserved: SqlBoolean };
+  searchIndex: { rowid: number; header: string; body: string };
+}
