@@ -9,7 +9,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['packages/**/*.test.ts', 'dev/**/*.test.ts'],
+          include: ['packages/**/*.test.ts', 'dev/**/*.test.ts', 'test/backup/**/*.test.ts'],
           exclude: [...defaultExclude, 'dev/server/**'],
         },
       },
