@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import {
   addMember,
   buildJpeg,
+  createFakeTranscriber,
   createUniqueEmail,
   getSignInCode,
   startTestServer,
 } from '@sop/dev-server/testing';
-import { ACCOUNT_ENDPOINTS, SYNC_ENDPOINTS, TEAM_ENDPOINTS } from '@sop/domain';
+import { ACCOUNT_ENDPOINTS, AI_ENDPOINTS, SYNC_ENDPOINTS, TEAM_ENDPOINTS } from '@sop/domain';
 import { buildStep } from '@sop/fakes';
 import { parseConfig, startServer } from '@sop/server';
 import { afterAll, expect, it } from 'vitest';
@@ -21,7 +22,7 @@ import {
   uploadPhoto,
 } from './support/api-team';
 
-const server = await startTestServer();
+const server = await startTestServer({ transcriber: createFakeTranscriber() });
 afterAll(() => server.close());
 
 const team = await createApiTeam(server);
@@ -58,6 +59,7 @@ const PUBLIC = { ...SIGNED_IN, anonymous: 'ok' };
 const allowRoles = (...roles) => ({ anonymous: 'token_invalid', ...buildExpectedAnswers(roles, 'ok') });
 const MEMBERS = allowRoles('reader', 'author', 'approver', 'owner');
 const OWNERS = allowRoles('owner');
+const AUTHORS = allowRoles('author', 'owner');
 const APPROVERS = allowRoles('approver', 'owner');
 
 const MEDIA_URL = '/media/:workspaceId/:sopId/:mediaId.jpg';
@@ -157,10 +159,24 @@ const ROUTES = [
     expected: { ...OWNERS, owner: 'workspace_not_empty' },
     createInput: () => ({ body: { settingsFields: {}, sops: [] } }),
   },
+  {
+    route: AI_ENDPOINTS.transcribe,
+    expected: AUTHORS,
+    createInput: () => ({
+      query: { workspaceId },
+      body: Buffer.from('recording'),
+      headers: { 'content-type': 'audio/wav' },
+    }),
+  },
+  {
+    route: AI_ENDPOINTS.draft,
+    expected: AUTHORS,
+    createInput: () => ({ body: { workspaceId, answers: { steps: 'close the valve' } } }),
+  },
   { route: defineGet(MEDIA_URL), expected: MEMBERS },
   {
     route: { method: 'PUT', url: MEDIA_URL },
-    expected: allowRoles('author', 'owner'),
+    expected: AUTHORS,
     createInput: async () => ({
       params: { mediaId: randomUUID() },
       body: await buildJpeg(),
@@ -187,6 +203,7 @@ async function sendRequest({ method, url }, { params, headers, ...input }, actor
 it('lists every route of the server', async () => {
   const routeNames = [];
   const instance = await startServer(parseConfig(server.environment), {
+    ai: server.context.ai,
     logStream: { write: (line) => server.logLines.push(line) },
     async registerPlugins(app) {
       app.addHook('onRoute', ({ method, url }) => void routeNames.push(`${method} ${url}`));
