@@ -94,3 +94,5 @@ export function addGeneratedContent(
   addSteps(result, generated, idPrefix);
   return result;
 }
+
+export * from './create-imported-content';
