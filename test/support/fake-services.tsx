@@ -5,6 +5,7 @@ import type {
   CameraViewProps,
   ExportedFile,
   PermissionStatus,
+  PickedFile,
   QrScannerProps,
   Services,
 } from '@sop/mobile/services';
@@ -20,6 +21,16 @@ export const JPEG_BYTES = new Uint8Array(
     'base64',
   ),
 );
+
+export function buildPickedFile(fileName: string, content: Uint8Array | string): PickedFile {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return {
+    fileName,
+    sizeBytes: bytes.byteLength,
+    readAll: async () => bytes,
+    readRange: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
+  };
+}
 
 function FakeCameraView({ ref, style, onReady }: CameraViewProps) {
   useImperativeHandle(ref, () => ({ takePicture: async () => 'file:///cache/camera.jpg' }));
@@ -47,6 +58,9 @@ export function createFakeServices() {
     /** What the user answers to the system's prompt. */
     requestedCameraPermission: 'granted' as PermissionStatus,
     galleryUris: ['file:///cache/gallery.jpg'],
+    /** What the user picks in the document picker. An empty list is a cancellation. */
+    pickedFiles: [] as PickedFile[],
+    clipboardText: '',
     sharedFiles: [] as ExportedFile[],
     printedFiles: [] as ExportedFile[],
     isScreenKeptAwake: false,
@@ -75,6 +89,8 @@ export function createFakeServices() {
       requestPermission: async () => (state.cameraPermission = state.requestedCameraPermission),
     },
     gallery: { pickImages: async (maxCount: number) => state.galleryUris.slice(0, maxCount) },
+    documentPicker: { pickFiles: jest.fn(async () => state.pickedFiles) },
+    clipboard: { readText: jest.fn(async () => state.clipboardText) },
     imageEncoder: { encodeJpeg: jest.fn(async () => ({ bytes: JPEG_BYTES, width: 3, height: 2 })) },
     printer: {
       renderPdf: async (): Promise<Uint8Array> => {

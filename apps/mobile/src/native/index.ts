@@ -2,7 +2,9 @@ import { systemClock } from '@sop/client';
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services';
 import { camera } from './camera';
+import { clipboard } from './clipboard';
 import { device } from './device';
+import { documentPicker } from './document-picker';
 import { fileStore } from './file-store';
 import { gallery } from './gallery';
 import { isHttpsRequired, sendRequest } from './http';
@@ -33,6 +35,8 @@ export async function createNativeServices(): Promise<Services> {
     computeSha256,
     camera,
     gallery,
+    documentPicker,
+    clipboard,
     imageEncoder,
     printer,
     sharing,

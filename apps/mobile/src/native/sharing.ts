@@ -7,6 +7,7 @@ import { writeExportedFile } from './exported-file';
 const MIME_TYPES: Record<ExportedFile['format'], string> = {
   pdf: 'application/pdf',
   docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  csv: 'text/csv',
 };
 
 export const sharing: Sharing = {

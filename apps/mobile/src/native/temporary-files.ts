@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 const RETENTION_MS = 24 * 60 * 60 * 1000;
 
-/** The Expo modules for the camera, gallery, image encoding and printing write to these cache directories. */
-const MODULE_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator', 'Print'];
+/** The Expo modules for the camera, the pickers, image encoding and printing write to these cache directories. */
+const MODULE_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
 const TEMPORARY_DIRECTORY_NAME = 'temporary';
 
 function writeAllBytes(file: File, bytes: Uint8Array): void {

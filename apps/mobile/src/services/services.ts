@@ -42,6 +42,35 @@ export interface Gallery {
   pickImages(maxCount: number): Promise<string[]>;
 }
 
+export interface PickedFile {
+  /** The file's name with its extension. Another app chose it, so it is never used as a path. */
+  fileName: string;
+  sizeBytes: number;
+  /** Loads the whole file into memory, so check `sizeBytes` first. */
+  readAll(): Promise<Uint8Array>;
+  /** Returns `byteCount` bytes from `offset`, or fewer where the file ends. */
+  readRange(offset: number, byteCount: number): Promise<Uint8Array>;
+}
+
+export interface DocumentPickerOptions {
+  /** Without it, files of every type can be picked. */
+  mimeTypes?: string[];
+  isMultiple: boolean;
+}
+
+export interface DocumentPicker {
+  /** Opens the system picker, which needs no permission. Returns no files when the user cancels. */
+  pickFiles(options: DocumentPickerOptions): Promise<PickedFile[]>;
+}
+
+export interface Clipboard {
+  /**
+   * Returns an empty string when the clipboard has no text or the user refuses. Call it only on a tap,
+   * since iOS asks the user and Android shows a notice.
+   */
+  readText(): Promise<string>;
+}
+
 export interface JpegImage {
   bytes: Uint8Array;
   width: number;
@@ -59,7 +88,7 @@ export interface ImageEncoder {
 export interface ExportedFile {
   /** A base name with its extension, and no directory. */
   fileName: string;
-  format: 'pdf' | 'docx';
+  format: 'pdf' | 'docx' | 'csv';
   bytes: Uint8Array;
 }
 
@@ -100,6 +129,8 @@ export interface Device {
 export interface Services extends SessionDependencies, VoiceServices {
   camera: Camera;
   gallery: Gallery;
+  documentPicker: DocumentPicker;
+  clipboard: Clipboard;
   imageEncoder: ImageEncoder;
   printer: Printer;
   sharing: Sharing;

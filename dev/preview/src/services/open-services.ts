@@ -3,7 +3,9 @@ import type { Services } from '@sop/mobile/services';
 
 import { fetchServerInfo } from '../device/server-info';
 import { camera } from './camera';
+import { clipboard } from './clipboard';
 import { device } from './device';
+import { documentPicker } from './document-picker';
 import { openFileStore } from './file-store';
 import { gallery } from './gallery';
 import { createFetch } from './http';
@@ -38,6 +40,8 @@ export async function openServices(shouldErase: boolean): Promise<Services> {
     speechRecognizer,
     speaker,
     gallery,
+    documentPicker,
+    clipboard,
     imageEncoder,
     printer,
     sharing,

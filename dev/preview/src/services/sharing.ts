@@ -6,6 +6,7 @@ import { createBlob } from './blob-bytes';
 const MIME_TYPES: Record<ExportedFile['format'], string> = {
   pdf: 'application/pdf',
   docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  csv: 'text/csv',
 };
 
 export function createFileUrl(file: ExportedFile): string {

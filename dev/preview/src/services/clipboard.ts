@@ -1,0 +1,3 @@
+import type { Clipboard } from '@sop/mobile/services';
+
+export const clipboard: Clipboard = { readText: () => navigator.clipboard.readText() };
