@@ -28,7 +28,7 @@ function formatDocumentType(documentType: DocumentType): string {
     : `${DOCUMENT_TYPE_LABELS[documentType]} procedure`;
 }
 
-function createPrintedPhoto(source: Photo, box: Size, subject: string, caption: string): PrintedPhoto {
+export function createPrintedPhoto(source: Photo, box: Size, subject: string, caption: string): PrintedPhoto {
   const scale = Math.min(box.width / source.width, box.height / source.height);
   return {
     source,

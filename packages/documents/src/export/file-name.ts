@@ -29,15 +29,22 @@ function createNamePart(text: string, maxBytes: number): string {
   return truncateToBytes(safeText, maxBytes).replace(/^[. ]+|[. ]+$/g, '');
 }
 
+/** Returns "<code> <title> - <suffix> - ….<extension>". `suffixes` are fixed text, and empty ones are left out. */
+export function createFileName(
+  subject: { code: string; title: string },
+  suffixes: string[],
+  extension: string,
+): string {
+  const code = createNamePart(subject.code, MAX_CODE_BYTES);
+  const title = createNamePart(subject.title, MAX_TITLE_BYTES);
+  const name = `${code} ${title}`.trim().replace(WINDOWS_DEVICE_PREFIX, '$1_');
+  return `${[name, ...suffixes].filter(Boolean).join(' - ')}.${extension}`;
+}
+
 /** Returns a name such as "LOTO-003 Pump P-3 lockout - Rev 3 - Draft.pdf". */
 export function createExportFileName(document: ExportDocument, format: 'pdf' | 'docx'): string {
+  const { content, revisionNumber } = document;
   const status = getPrintedStatus(document);
-  const code = createNamePart(document.content.code, MAX_CODE_BYTES);
-  const title = createNamePart(formatTitle(document.content), MAX_TITLE_BYTES);
-  const parts = [
-    `${code} ${title}`.trim().replace(WINDOWS_DEVICE_PREFIX, '$1_'),
-    `Rev ${document.revisionNumber}`,
-    status === 'approved' ? '' : STATUS_LABELS[status],
-  ];
-  return `${parts.filter(Boolean).join(' - ')}.${format}`;
+  const suffixes = [`Rev ${revisionNumber}`, status === 'approved' ? '' : STATUS_LABELS[status]];
+  return createFileName({ code: content.code, title: formatTitle(content) }, suffixes, format);
 }

@@ -1,6 +1,6 @@
 import { JpegEmbedder } from '@cantoo/pdf-lib';
 
-import type { Block, PrintedPhoto, PrintModel } from './model';
+import type { Block, PrintedPhoto, Section } from './model';
 import { reportProgress, STAGE_START_FRACTIONS } from './progress';
 import type { ExportOptions } from './types';
 
@@ -10,6 +10,10 @@ const POINTS_PER_INCH = 72;
 function listBlockPhotos(block: Block): PrintedPhoto[] {
   if (block.kind === 'photoRow') return block.photos;
   return block.kind === 'step' && block.photo ? [block.photo] : [];
+}
+
+export function listSectionPhotos(sections: Section[]): PrintedPhoto[] {
+  return sections.flatMap((section) => section.blocks.flatMap(listBlockPhotos));
 }
 
 async function loadJpeg(photo: PrintedPhoto, options: ExportOptions): Promise<Uint8Array> {
@@ -27,15 +31,14 @@ async function loadJpeg(photo: PrintedPhoto, options: ExportOptions): Promise<Ui
 }
 
 /**
- * Loads the photos of `model` one at a time, and keeps only what `convertJpeg` returns for each.
+ * Loads `photos` one at a time, and keeps only what `convertJpeg` returns for each.
  * Returns the lookup function for those values.
  */
 export async function loadPhotos<Value>(
-  model: PrintModel,
+  photos: PrintedPhoto[],
   options: ExportOptions,
   convertJpeg: (jpeg: Uint8Array) => Value,
 ): Promise<(photo: PrintedPhoto) => Value> {
-  const photos = model.sections.flatMap((section) => section.blocks.flatMap(listBlockPhotos));
   const values = new Map<PrintedPhoto, Value>();
   for (const [index, photo] of photos.entries()) {
     const fraction = (STAGE_START_FRACTIONS.layout * index) / photos.length;
@@ -45,7 +48,7 @@ export async function loadPhotos<Value>(
 
   return (photo) => {
     const value = values.get(photo);
-    if (value === undefined) throw new Error(`mediaId ${photo.source.mediaId} is not in the model.`);
+    if (value === undefined) throw new Error(`mediaId ${photo.source.mediaId} is not in photos.`);
     return value;
   };
 }

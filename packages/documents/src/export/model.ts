@@ -9,6 +9,8 @@ export interface PrintedPhoto extends Size {
   caption: string;
 }
 
+export type GetPhotoUrl = (photo: PrintedPhoto) => string;
+
 export interface NoteBlock {
   kind: 'note';
   level: SafetyLevel;

@@ -1,4 +1,12 @@
-import { formatDate, formatTitle, STATUS_LABELS, type RevisionStatus } from '@sop/domain';
+import {
+  formatDate,
+  formatDateTime,
+  formatTitle,
+  formatUtcOffset,
+  STATUS_LABELS,
+  type RevisionStatus,
+  type ZonedTime,
+} from '@sop/domain';
 
 import { cleanLine, cleanText, joinParts, truncateLine } from './text';
 import type { ExportDocument } from './types';
@@ -35,20 +43,39 @@ export function getPrintedStatus({ status, approval }: ExportDocument): Revision
   return status === 'approved' && approval === null ? 'draft' : status;
 }
 
+function formatIdentifier(code: string, title: string): string {
+  const shortCode = truncateLine(cleanLine(code), MAX_IDENTIFIER_LENGTH / 2);
+  return joinParts([shortCode, truncateLine(cleanLine(title), MAX_IDENTIFIER_LENGTH - shortCode.length - 3)]);
+}
+
+/** Returns the marks of a record about an SOP. `label` is fixed text, such as "Audit report". */
+export function createRecordMarks(record: {
+  code: string;
+  title: string;
+  label: string;
+  exportTime: ZonedTime;
+}): PageMarks {
+  return {
+    identifier: formatIdentifier(record.code, record.title),
+    statusAndRevision: record.label,
+    isWithdrawn: false,
+    footer: `Exported ${formatDateTime(record.exportTime)} ${formatUtcOffset(record.exportTime)}.`,
+    watermark: null,
+  };
+}
+
 export function createPageMarks(document: ExportDocument): PageMarks {
   const { content, approval, revisionNumber, exportTime } = document;
   const status = getPrintedStatus(document);
   const withdrawalWarning = WITHDRAWAL_WARNINGS[status];
   const warning = approval === null ? DRAFT_WARNING : withdrawalWarning;
-  const code = truncateLine(cleanLine(content.code), MAX_IDENTIFIER_LENGTH / 2);
-  const title = truncateLine(cleanLine(formatTitle(content)), MAX_IDENTIFIER_LENGTH - code.length - 3);
   const statusLabel = status === 'suspended' ? STATUS_LABELS[status].toUpperCase() : STATUS_LABELS[status];
   const advice = warning
     ? `${warning.heading}. ${warning.text}`
     : 'Check that this copy is current before use.';
 
   return {
-    identifier: joinParts([code, title]),
+    identifier: formatIdentifier(content.code, formatTitle(content)),
     statusAndRevision: joinParts([statusLabel, `Rev ${revisionNumber}`]),
     isWithdrawn: withdrawalWarning !== undefined,
     footer: `Exported ${formatDate(exportTime)}. ${advice}`,

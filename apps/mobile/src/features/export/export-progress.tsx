@@ -17,12 +17,16 @@ const STAGE_LABELS: Record<ExportProgress['stage'], string> = {
 
 interface ExportProgressViewProps {
   progress: ExportProgress;
-  watermark: string | null;
+  watermark?: string | null;
   onCancel(): void;
 }
 
 /** Cancel is here, not in the bottom bar, where the second tap of a double tap would hit it. */
-export function ExportProgressView({ progress, watermark, onCancel }: ExportProgressViewProps): ReactNode {
+export function ExportProgressView({
+  progress,
+  watermark = null,
+  onCancel,
+}: ExportProgressViewProps): ReactNode {
   useKeepAwake();
   const percentage = Math.round(progress.fraction * 100);
   return (

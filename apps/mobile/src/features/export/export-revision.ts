@@ -1,20 +1,18 @@
-import { assertPhotosOnDevice, getMediaPath, getRevisionView, getWorkspace, type Client } from '@sop/client';
-import type { ExportDocument, ExportOptions } from '@sop/documents/export';
+import { assertPhotosOnDevice, getRevisionView, getWorkspace, type Client } from '@sop/client';
+import type { ExportDocument } from '@sop/documents/export';
 import { formatEnergySourceLabel, type PaperSize, type Photo, type SopContent } from '@sop/domain';
 
-import { isDiskFullError, UserFacingError } from '../../data/format-error';
-import type { ExportedFile, Services } from '../../services/services';
+import type { ExportedFile } from '../../services/services';
+import { createPdfOptions, type ExportContext } from './export-options';
 
 export type ExportFormat = 'pdf' | 'docx' | 'print';
 
-export interface ExportRequest {
+interface ExportRequest {
   sopId: string;
   revisionId: string;
   format: ExportFormat;
   paperSize: PaperSize;
 }
-
-export class UnreadablePhotoError extends UserFacingError {}
 
 async function createExportDocument(client: Client, request: ExportRequest): Promise<ExportDocument> {
   const view = await getRevisionView(client, request.sopId, request.revisionId);
@@ -45,47 +43,19 @@ function describePhoto({ steps, energySources }: SopContent, { mediaId }: Photo)
   return source ? `The photo of energy source ${formatEnergySourceLabel(source)}` : 'A reference photo';
 }
 
-function createPhotoLoader(
-  { fileStore }: Client,
-  { imageEncoder }: Services,
-  content: SopContent,
-): ExportOptions['loadPhoto'] {
-  return async (photo, maxEdgePx) => {
-    try {
-      return (await imageEncoder.encodeJpeg(fileStore.getUri(getMediaPath(photo.mediaId)), maxEdgePx)).bytes;
-    } catch (cause) {
-      // Encoding writes a temporary file, so a full disk fails here too, and the photo is not at fault.
-      if (isDiskFullError(cause)) throw cause;
-      throw new UnreadablePhotoError(`${describePhoto(content, photo)} is missing or damaged.`, { cause });
-    }
-  };
-}
-
 /** Reads the revision anew, so that the file has its status at this moment. Printing uses a PDF. */
-export async function createExportedFile(
-  client: Client,
-  services: Services,
+export async function createRevisionFile(
+  context: ExportContext,
   request: ExportRequest,
-  controls: Pick<ExportOptions, 'onProgress' | 'isCancelled'>,
 ): Promise<ExportedFile> {
   const { createExportFileName, exportDocx, exportPdf } = await import('@sop/documents/export');
-  const { printer } = services;
-  const document = await createExportDocument(client, request);
-  await assertPhotosOnDevice(client, document.content);
-  const options: ExportOptions = {
-    ...controls,
-    paperSize: request.paperSize,
-    loadPhoto: createPhotoLoader(client, services, document.content),
-  };
+  const document = await createExportDocument(context.client, request);
+  await assertPhotosOnDevice(context.client, document.content);
+  const options = await createPdfOptions(context, request.paperSize, (photo) =>
+    describePhoto(document.content, photo),
+  );
 
   const format = request.format === 'docx' ? 'docx' : 'pdf';
-  const bytes =
-    format === 'docx'
-      ? await exportDocx(document, options)
-      : await exportPdf(document, {
-          ...options,
-          fonts: await printer.loadFonts(),
-          renderPdf: printer.renderPdf,
-        });
+  const bytes = await (format === 'docx' ? exportDocx : exportPdf)(document, options);
   return { fileName: createExportFileName(document, format), format, bytes };
 }

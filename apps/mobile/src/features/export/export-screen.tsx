@@ -28,7 +28,7 @@ import { UnsyncedBanner } from '../sync/unsynced-events';
 import { ExportFailureBanner } from './export-failure-banner';
 import { getExportMark } from './export-mark';
 import { ExportProgressView } from './export-progress';
-import type { ExportFormat } from './export-revision';
+import { createRevisionFile, type ExportFormat } from './export-revision';
 import { RevisionSummaryCard } from './revision-summary-card';
 import { useExport } from './use-export';
 
@@ -81,7 +81,11 @@ function ExportForm({
   async function exportRevision(): Promise<void> {
     // A submission has its author's name. A draft prints the name of this device's member.
     if (!findContentReview(revision) && !(await requireName())) return;
-    startExport({ sopId, revisionId: revision.id, format, paperSize });
+    startExport({
+      destination: format === 'print' ? 'print' : 'share',
+      createFile: (context) =>
+        createRevisionFile(context, { sopId, revisionId: revision.id, format, paperSize }),
+    });
   }
 
   return (

@@ -4,8 +4,14 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useClient } from '../../data/client-provider';
 import { formatError } from '../../data/format-error';
+import type { ExportedFile } from '../../services/services';
 import { useServices } from '../../services/services-context';
-import { createExportedFile, UnreadablePhotoError, type ExportRequest } from './export-revision';
+import { UnreadablePhotoError, type ExportContext } from './export-options';
+
+interface ExportRequest {
+  destination: 'share' | 'print';
+  createFile(context: ExportContext): Promise<ExportedFile>;
+}
 
 export interface ExportFailure {
   message: string;
@@ -36,15 +42,18 @@ export function useExport(): Export {
 
   async function runExport(request: ExportRequest, signal: AbortSignal): Promise<void> {
     try {
-      const file = await createExportedFile(client, services, request, {
+      const controls: ExportContext['controls'] = {
         isCancelled: () => signal.aborted,
         onProgress: (nextProgress) => {
           if (!signal.aborted) setProgress(nextProgress);
         },
-      });
+      };
+      const file = await request.createFile({ client, services, controls });
       if (signal.aborted) return;
       setProgress(null);
-      await (request.format === 'print' ? services.printer.printPdf(file) : services.sharing.shareFile(file));
+      await (request.destination === 'print'
+        ? services.printer.printPdf(file)
+        : services.sharing.shareFile(file));
     } catch (error) {
       // A cancelled export rejects at its next stage, and nobody waits for its result any more.
       if (signal.aborted) return;

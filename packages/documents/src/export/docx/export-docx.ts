@@ -1,7 +1,7 @@
 import { Document, ImageRun, Packer, type ISectionPropertiesOptions } from 'docx';
 
 import { createPrintModel } from '../create-model';
-import { loadPhotos } from '../load-photos';
+import { listSectionPhotos, loadPhotos } from '../load-photos';
 import type { PrintedPhoto } from '../model';
 import { reportCompletion, startStage } from '../progress';
 import { getContentWidth, PAGE_LAYOUTS } from '../theme';
@@ -35,7 +35,9 @@ export async function exportDocx(document: ExportDocument, options: ExportOption
   const layout = PAGE_LAYOUTS[options.paperSize];
   const contentWidth = getContentWidth(layout);
   const photoParts = new PhotoParts();
-  const getPhotoToken = await loadPhotos(model, options, (jpeg) => photoParts.createToken(jpeg));
+  const getPhotoToken = await loadPhotos(listSectionPhotos(model.sections), options, (jpeg) =>
+    photoParts.createToken(jpeg),
+  );
   const createPhotoRun = (photo: PrintedPhoto): ImageRun =>
     new ImageRun({
       type: 'jpg',

@@ -2,6 +2,7 @@ import { getPpePictogramPath, PPE_DISC_COLOR, SAFETY_LEVEL_STYLES } from '@sop/d
 
 import type {
   Block,
+  GetPhotoUrl,
   NoteBlock,
   PhotoRowBlock,
   PrintedPhoto,
@@ -20,13 +21,11 @@ import {
 } from '../symbols';
 import { escapeHtml } from './html';
 
-type GetPhotoUrl = (photo: PrintedPhoto) => string;
-
 /** These may cross a page. Any other block stays whole unless it is taller than a page. */
 const FLOWING_BLOCK_KINDS: Block['kind'][] = ['paragraph', 'detail', 'table', 'reference'];
 
 /** Returns an element that holds escaped `text`, or nothing when there is no text. */
-function renderText(tagName: string, text: string | null, className = ''): string {
+export function renderText(tagName: string, text: string | null, className = ''): string {
   if (!text) return '';
   return `<${tagName}${className && ` class="${className}"`}>${escapeHtml(text)}</${tagName}>`;
 }
@@ -44,7 +43,7 @@ function renderPpeItem(name: string): string {
   return `<div class="ppe-item">${svg}${renderText('span', name)}</div>`;
 }
 
-function renderPhoto(photo: PrintedPhoto, getPhotoUrl: GetPhotoUrl): string {
+export function renderPhoto(photo: PrintedPhoto, getPhotoUrl: GetPhotoUrl): string {
   const style = `width: ${photo.width.toFixed(2)}pt; height: ${photo.height.toFixed(2)}pt`;
   return `<img style="${style}" alt="${escapeHtml(photo.altText)}" src="${getPhotoUrl(photo)}">`;
 }
@@ -62,7 +61,7 @@ function renderNote({ level, signalWord, text }: NoteBlock): string {
   return `<div class="note ${level}"><p class="signal-word">${symbol}${signalWord}</p>${renderText('p', text)}</div>`;
 }
 
-function renderTable({ columns, rows, hasRowHeadings }: TableBlock): string {
+export function renderTable({ columns, rows, hasRowHeadings }: TableBlock): string {
   const headings = columns.map(
     ({ heading, widthFraction }) =>
       `<th style="width: ${Math.round(widthFraction * 100)}%">${escapeHtml(heading)}</th>`,
@@ -129,7 +128,7 @@ function renderBlock(block: Block, getPhotoUrl: GetPhotoUrl): string {
 }
 
 /** WebKit ignores `break-after: avoid`, so the heading shares the unbroken box of its first block. */
-function renderSection({ heading, blocks }: Section, getPhotoUrl: GetPhotoUrl): string {
+export function renderSection({ heading, blocks }: Section, getPhotoUrl: GetPhotoUrl): string {
   const blockHtmls = blocks.map((block, index) => {
     const html = (index === 0 ? renderText('h2', heading) : '') + renderBlock(block, getPhotoUrl);
     return FLOWING_BLOCK_KINDS.includes(block.kind) ? html : `<div class="unbroken">${html}</div>`;

@@ -1,7 +1,7 @@
 import { colorString, ParseSpeeds, PDFDocument, radians, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
 
 import type { PrintModel } from '../model';
-import { listPageLabelParts } from '../page-marks';
+import { listPageLabelParts, type PageMarks } from '../page-marks';
 import { reportProgress, STAGE_START_FRACTIONS } from '../progress';
 import { COLORS, getContentWidth, WATERMARK_OPACITY } from '../theme';
 import type { PageLayout, PdfExportOptions } from '../types';
@@ -43,7 +43,7 @@ type StampPage = (page: PDFPage, pageLabel: string) => void;
 
 async function createPageStamper(
   pdf: PDFDocument,
-  { marks }: PrintModel,
+  marks: PageMarks,
   layout: PageLayout,
   options: PdfExportOptions,
 ): Promise<StampPage> {
@@ -85,7 +85,7 @@ async function createPageStamper(
 /** Adds the header, footer and watermark after printing, because iOS does not repeat fixed HTML elements. */
 export async function stampPages(
   printedPdf: Uint8Array,
-  model: PrintModel,
+  { title, authorName, marks }: Pick<PrintModel, 'title' | 'authorName' | 'marks'>,
   layout: PageLayout,
   options: PdfExportOptions,
 ): Promise<Uint8Array> {
@@ -93,7 +93,7 @@ export async function stampPages(
   const pages = pdf.getPages();
   if (pages.length === 0) throw new Error('renderPdf returned a PDF with no pages.');
 
-  const stampPage = await createPageStamper(pdf, model, layout, options);
+  const stampPage = await createPageStamper(pdf, marks, layout, options);
   const startFraction = STAGE_START_FRACTIONS.stamp;
   for (const [index, page] of pages.entries()) {
     const fraction = startFraction + ((1 - startFraction) * index) / pages.length;
@@ -101,7 +101,7 @@ export async function stampPages(
     stampPage(page, listPageLabelParts(index + 1, pages.length).join(''));
   }
 
-  pdf.setTitle(model.title);
-  pdf.setAuthor(model.authorName);
+  pdf.setTitle(title);
+  pdf.setAuthor(authorName);
   return pdf.save();
 }
