@@ -50,6 +50,44 @@ export function formatUtcOffset({ utcOffsetMinutes }: ZonedTime): string {
   return `UTC${sign}${hours}${minutes === 0 ? '' : `:${String(minutes).padStart(2, '0')}`}`;
 }
 
+/** Returns text such as "Jan 8, 2027, 14:32 UTC-5". */
+export function formatZonedDateTime(time: ZonedTime): string {
+  return `${formatDateTime(time)} ${formatUtcOffset(time)}`;
+}
+
+/** A day without a zone, such as "2027-01-08". Text order is date order. */
+export type CalendarDate = string;
+
+const MIN_CALENDAR_DATE_MS = 0;
+
+function toCalendarDate(utcTimeMs: number): CalendarDate {
+  return new Date(Math.min(Math.max(utcTimeMs, MIN_CALENDAR_DATE_MS), MAX_TIME_MS))
+    .toISOString()
+    .slice(0, 10);
+}
+
+export function getCalendarDate(time: ZonedTime): CalendarDate {
+  return toCalendarDate(getWallClock(time).getTime());
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(Date.parse(date) + dayCount * MS_PER_DAY);
+}
+
+/** A day that the resulting month lacks becomes that month's last day. */
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  const start = new Date(date);
+  const year = start.getUTCFullYear();
+  const monthIndex = start.getUTCMonth() + monthCount;
+  const lastDayMs = Date.UTC(year, monthIndex + 1, 0);
+  return toCalendarDate(Math.min(Date.UTC(year, monthIndex, start.getUTCDate()), lastDayMs));
+}
+
+/** Returns text such as "Jan 8, 2027". */
+export function formatCalendarDate(date: CalendarDate): string {
+  return formatDate({ timeMs: Date.parse(date), utcOffsetMinutes: 0 });
+}
+
 /** Returns "Just now", "5 min ago", "2 h ago", "Yesterday", "Jan 4" or "Mar 2, 2026", in the zone of `now`. */
 export function formatRelativeTime(timeMs: number, now: ZonedTime): string {
   const time = { ...now, timeMs };

@@ -1,1 +1,2 @@
-export {};
+export * from './acknowledgements';
+export * from './periodic-reviews';

@@ -1,1 +1,1 @@
-export {};
+export * from './periodic-review';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../content/schema';
+import { periodicReviewSchema } from '../control/periodic-review';
 import { runResultSchema } from '../run/schema';
 import { timeMsSchema } from '../time';
 
@@ -52,6 +53,11 @@ const eventSchemasWithoutContent = [
     suspensionId: idSchema,
     reason: z.string(),
   }),
+  eventStampSchema.extend({
+    kind: z.literal('periodicReviewRecorded'),
+    revisionId: idSchema,
+    ...periodicReviewSchema.shape,
+  }),
   eventStampSchema.extend({ kind: z.literal('sopArchived') }),
   eventStampSchema.extend({ kind: z.literal('sopUnarchived') }),
   eventStampSchema.extend({ kind: z.literal('sopDeleted') }),
@@ -89,6 +95,15 @@ export const problemResolutionEventSchema = eventStampSchema.extend({
 });
 export type ProblemResolutionEvent = z.infer<typeof problemResolutionEventSchema>;
 
+export const acknowledgementEventSchema = eventStampSchema.extend({
+  kind: z.literal('revisionAcknowledged'),
+  revisionId: idSchema,
+  /** The hash that the revision's approval names. */
+  contentHash: z.string(),
+  meaning: z.literal('read_and_understood'),
+});
+export type AcknowledgementEvent = z.infer<typeof acknowledgementEventSchema>;
+
 export type WorkflowEventOf<Kind extends WorkflowEvent['kind']> = Extract<WorkflowEvent, { kind: Kind }>;
 
 export const conflictEventSchema = eventStampSchema.extend({
@@ -108,6 +123,7 @@ export const sopEventSchema = z.discriminatedUnion('kind', [
   commentEventSchema,
   runEventSchema,
   problemResolutionEventSchema,
+  acknowledgementEventSchema,
   conflictEventSchema,
 ]);
 export type SopEvent = z.infer<typeof sopEventSchema>;
@@ -121,6 +137,7 @@ const RECORD_EVENT_KINDS = [
   'conflictLogged',
   'checklistRunEnded',
   'problemResolved',
+  'revisionAcknowledged',
 ] as const;
 
 export function isWorkflowEvent(

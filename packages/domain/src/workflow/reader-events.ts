@@ -15,6 +15,8 @@ const READER_EVENT_KINDS = new Set<SopEvent['kind']>([
   'sopRestored',
   'checklistRunEnded',
   'problemResolved',
+  'revisionAcknowledged',
+  'periodicReviewRecorded',
 ]);
 
 /** Returns true when a member who is only a reader may receive `event`, of an SOP in `state`. */

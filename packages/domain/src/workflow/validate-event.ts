@@ -4,7 +4,9 @@ import { computeContentHash, parseContentJson } from '../content/content-hash';
 import { normalizeContent } from '../content/normalize';
 import type { SopContent } from '../content/schema';
 import { validateSubmission } from '../content/validate-submission';
+import { listPeriodicReviewProblems } from '../control/periodic-review';
 import { isJsonEqual } from '../draft/field-map';
+import { getCalendarDate } from '../time';
 import { hasPermission, type Member, type Permission, type WorkspaceMode } from '../workspace';
 import type { SopEvent } from './events';
 import { findReview, findRevision, findUnsyncedDecision, isSopActive, type SopState } from './sop-state';
@@ -50,6 +52,8 @@ const REQUIRED_PERMISSIONS: Record<SopEvent['kind'], Permission | null> = {
   conflictLogged: 'manageWorkspace',
   checklistRunEnded: null,
   problemResolved: 'comment',
+  revisionAcknowledged: null,
+  periodicReviewRecorded: 'approve',
 };
 
 /** In a team, only the server creates these. */
@@ -65,6 +69,8 @@ const SIGNED_EVENT_KINDS = new Set<SopEvent['kind']>([
   'commentAdded',
   'checklistRunEnded',
   'problemResolved',
+  'revisionAcknowledged',
+  'periodicReviewRecorded',
 ]);
 
 /** An author may delete and restore only an SOP that was never approved. */
@@ -149,6 +155,25 @@ function validateApprovalEvent(
   return isSelfApproval && member.workspaceMode === 'team' ? 'self_approval' : null;
 }
 
+/** The member did read the revision, so the signature is accepted even if the revision is no longer in use. */
+function validateAcknowledgementEvent(
+  state: SopState,
+  event: EventOf<'revisionAcknowledged'>,
+): EventRejection | null {
+  const approval = findRevision(state, event.revisionId)?.approval;
+  if (!approval) return 'target_not_current';
+  return approval.contentHash === event.contentHash ? null : 'content_hash_mismatch';
+}
+
+function validatePeriodicReviewEvent(
+  { approvedRevision }: SopState,
+  event: EventOf<'periodicReviewRecorded'>,
+): EventRejection | null {
+  if (approvedRevision?.id !== event.revisionId) return 'target_not_current';
+  if (approvedRevision.suspension && event.outcome === 'no_change') return 'target_not_current';
+  return listPeriodicReviewProblems(event, getCalendarDate(event.time)).length > 0 ? 'content_invalid' : null;
+}
+
 function validateTransition(state: SopState, event: SopEvent, member: ActingMember): EventRejection | null {
   const { approvedRevision, openRevision } = state;
   const inactiveRejection = isSopActive(state) ? null : 'sop_inactive';
@@ -219,6 +244,10 @@ function validateTransition(state: SopState, event: SopEvent, member: ActingMemb
       );
     case 'problemResolved':
       return requireCurrent(approvedRevision !== null) ?? requireText(event.note);
+    case 'revisionAcknowledged':
+      return validateAcknowledgementEvent(state, event);
+    case 'periodicReviewRecorded':
+      return inactiveRejection ?? validatePeriodicReviewEvent(state, event);
     case 'conflictLogged':
       return null;
     case 'checklistRunEnded':

@@ -48,6 +48,8 @@ export const CHANGE_LABELS: Record<WaitingKind, string> = {
   conflictLogged: 'Conflicting edit',
   checklistRunEnded: 'Checklist run',
   problemResolved: 'Resolved problem',
+  revisionAcknowledged: 'Read and sign',
+  periodicReviewRecorded: 'Periodic review',
 };
 
 export const RECOVERY_MESSAGES: Record<RecoveryReason, string> = {
