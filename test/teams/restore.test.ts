@@ -205,6 +205,39 @@ it('pushes again a suspension', async () => {
   expect((await getRevisionView(author.client, sopId)).status).toBe('suspended');
 });
 
+it('suspends again a revision whose approval returns after its suspension', async () => {
+  const approver = await createMemberDevice(server, owner, 'Safety Lead', ['approver']);
+  const target = await submitSop();
+  const backup = await backUpDatabase(server);
+  await approveSop(target);
+  await approver.sync();
+  const { revision } = await getRevisionView(approver.client, sopId);
+  await suspendRevision(approver.client, sopId, revision.id, 'Wrong breaker.');
+  await approver.sync();
+
+  await backup.restore();
+  for (const device of [approver, owner, approver, author]) await device.sync();
+
+  expect((await getRevisionView(author.client, sopId)).status).toBe('suspended');
+  expect(await listRecoveredItems(approver.client)).toEqual([]);
+});
+
+it("pushes again a reader's run once its revision's approval has returned", async () => {
+  const reader = await createMemberDevice(server, owner, 'Operator', ['reader']);
+  const target = await submitSop();
+  const backup = await backUpDatabase(server);
+  await approveSop(target);
+  await reader.sync();
+  await startRun(reader.client, sopId);
+  await stopRun(reader.client, sopId, 'Shift ended.');
+  await reader.sync();
+
+  await backup.restore();
+  for (const device of [reader, owner, reader, owner]) await device.sync();
+
+  expect(await listRunRows(owner.client, 9)).toMatchObject([{ memberName: 'Operator' }]);
+});
+
 it("takes an SOP whose approval is gone off a reader's Library", async () => {
   const reader = await createMemberDevice(server, owner, 'Operator', ['reader']);
   const target = await submitSop();

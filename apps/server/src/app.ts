@@ -51,7 +51,6 @@ export function createApp(config: ServerConfig, logStream?: LogStream): FastifyI
 
 export async function registerFeatures(app: FastifyInstance, context: ServerContext): Promise<void> {
   registerConnectionDraining(app);
-  registerConnectionDraining(app);
   registerRequestLog(app);
   registerResponseHeaders(app);
   registerAuthentication(app, context);

@@ -5,6 +5,7 @@ import {
   mergeDraftFields,
   type FieldMap,
   type SopChanges,
+  type SopEvent,
 } from '@sop/domain';
 
 import type { Client } from '../client';
@@ -15,7 +16,14 @@ import { updateReviewProjection } from '../reviews/review-projection';
 import { eraseSop, hideSop, replaceSopWithTombstone } from '../sops/erase-sop';
 import { storeEvents } from '../sops/event-store';
 import { updateRecordProjections } from '../sops/record-projections';
-import { createStoredDraft, loadSopStates, storeDrafts, type StoredSop } from '../sops/stored-sop';
+import {
+  createStoredDraft,
+  loadSopState,
+  loadSopStates,
+  storeDrafts,
+  type StoredSop,
+} from '../sops/stored-sop';
+import { releaseHeldEvents } from './held-events';
 import { deleteOutboxChanges, listOutboxChanges } from './outbox';
 import { reconcileSop, type ReconcileContext } from './reconcile';
 import { deleteReturnedChanges, storeRecoveredChanges } from './recovered-store';
@@ -81,6 +89,27 @@ async function writeSops(
   );
 }
 
+/** Takes off Recovered what has returned since a restore. Returns the held events that are queued again, by SOP id. */
+async function settleRestoredChanges(
+  client: Client,
+  sops: SopChanges[],
+  fieldMaps: Map<string, FieldMap>,
+): Promise<Map<string, SopEvent[]>> {
+  const recoveredRows = await client.database
+    .selectFrom('recoveredChanges')
+    .select('sopId')
+    .distinct()
+    .where('reason', '=', 'server_restored')
+    .execute();
+  const recoveredIds = new Set(recoveredRows.map((row) => row.sopId));
+  const releasedEvents = new Map<string, SopEvent[]>();
+  for (const { sopId, events } of sops.filter((sop) => recoveredIds.has(sop.sopId))) {
+    await deleteReturnedChanges(client, sopId, fieldMaps.get(sopId) ?? {}, events);
+    releasedEvents.set(sopId, await releaseHeldEvents(client, sopId, await loadSopState(client, sopId)));
+  }
+  return releasedEvents;
+}
+
 /** Merges what the server sent for `allSops`, at most a page, and rewrites their projections. */
 export async function applySopChanges(context: ReconcileContext, allSops: SopChanges[]): Promise<void> {
   const { client } = context;
@@ -113,6 +142,8 @@ export async function applySopChanges(context: ReconcileContext, allSops: SopCha
     ),
   );
 
+  const releasedEvents = await settleRestoredChanges(client, sops, fieldMaps);
+
   const getState = await loadSopStates(client, sopIds);
   const { timeMs } = client.clock.getTime();
   const storedSops = [...fieldMaps].map(([sopId, fields]) => ({
@@ -128,16 +159,9 @@ export async function applySopChanges(context: ReconcileContext, allSops: SopCha
       sops.flatMap((sop) => sop.missingMediaIds ?? []),
     );
 
-  const recoveredRows = await database
-    .selectFrom('recoveredChanges')
-    .select('sopId')
-    .distinct()
-    .where('reason', '=', 'server_restored')
-    .execute();
-  const recoveredIds = new Set(recoveredRows.map((row) => row.sopId));
-  for (const sop of sops) {
-    await updateRecordProjections(client, getState(sop.sopId), sop.events);
-    if (recoveredIds.has(sop.sopId))
-      await deleteReturnedChanges(client, sop.sopId, fieldMaps.get(sop.sopId) ?? {}, sop.events);
-  }
+  for (const { sopId, events: receivedEvents } of sops)
+    await updateRecordProjections(client, getState(sopId), [
+      ...receivedEvents,
+      ...(releasedEvents.get(sopId) ?? []),
+    ]);
 }

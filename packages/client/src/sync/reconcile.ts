@@ -17,6 +17,7 @@ import type { Client } from '../client';
 import { deleteEvents, loadEvents, storeEvents } from '../sops/event-store';
 import { loadDraftFields, loadSopState } from '../sops/stored-sop';
 import type { Workspace } from '../workspace/workspace';
+import { selectHeldEvents } from './held-events';
 import { createFieldChanges, enqueueChange, listOutboxChanges } from './outbox';
 import { listOwnRecoveredChanges, storeRecoveredChanges } from './recovered-store';
 
@@ -123,12 +124,14 @@ export async function reconcileSop(context: ReconcileContext, serverSop: SopChan
   const state = await loadSopState(client, sopId);
   const isOwn = (event: SopEvent): boolean =>
     event.actor.memberId === member.id && event.kind !== 'conflictLogged';
-  const ownEvents = absentEvents.filter(
+  const lostEvents = absentEvents.filter(
     (event) => isOwn(event) && (keepsOwnDrafts || isVisibleToReader(state, event)),
   );
   const otherEvents = absentEvents.filter(
     (event) => !isOwn(event) && (canReadDrafts || isVisibleToReader(state, event)),
   );
+  const heldEvents = selectHeldEvents(state, lostEvents, otherEvents);
+  const ownEvents = lostEvents.filter((event) => !heldEvents.includes(event));
   const ownFields = keepsOwnDrafts ? lostFields.own : {};
 
   const creations = ownEvents.filter((event) => event.kind === 'sopCreated');
@@ -150,6 +153,10 @@ export async function reconcileSop(context: ReconcileContext, serverSop: SopChan
     ],
     { reason: 'server_restored', isOwn: false },
   );
+  await storeRecoveredChanges(client, heldEvents.map(createEventChange), {
+    reason: 'server_restored',
+    isOwn: true,
+  });
 
   await deleteEvents(
     client,
