@@ -39,11 +39,11 @@ async function applyResults(client: Client, results: ChangeResult[]): Promise<An
  * what the server had accepted from a member who is now a reader, and so will not be sent it.
  */
 function needsPullFromStart({ accepted, rejected }: AnsweredChanges, member: Member): boolean {
-  const isRun = (change: Change): boolean =>
-    change.kind === 'event' && change.event.kind === 'checklistRunEnded';
+  const isReaderRecord = (change: Change): boolean =>
+    change.kind === 'event' && ['checklistRunEnded', 'revisionAcknowledged'].includes(change.event.kind);
   return (
     rejected.some((change) => change.kind !== 'event') ||
-    (!hasPermission(member, 'readDrafts') && !accepted.every(isRun))
+    (!hasPermission(member, 'readDrafts') && !accepted.every(isReaderRecord))
   );
 }
 

@@ -10,6 +10,8 @@ import { enqueueChange, parseChangeRow } from './outbox';
 function findApprovedRevisionId(event: SopEvent, events: SopEvent[]): string | null {
   switch (event.kind) {
     case 'revisionSuspended':
+    case 'revisionAcknowledged':
+    case 'periodicReviewRecorded':
       return event.revisionId;
     case 'checklistRunEnded':
       return event.run.revisionId;
