@@ -1,4 +1,11 @@
-import { listPhotos, type Photo, type SopContent } from '@sop/domain';
+import {
+  hasPermission,
+  isProblemMediaId,
+  listPhotos,
+  PROBLEM_MEDIA_ID_PREFIX,
+  type Photo,
+  type SopContent,
+} from '@sop/domain';
 import { sql } from 'kysely';
 
 import { runTransaction, type Client } from '../client';
@@ -23,12 +30,16 @@ async function storeLocalPhotoRows(client: Client, sopId: string, photos: Photo[
     state: 'local' as const,
   }));
   await writeInChunks(rows, (chunk) => client.database.insertInto('media').values(chunk).execute());
-  if ((await getWorkspace(client)).mode === 'team')
-    await enqueueJobs(
-      client,
-      'upload',
-      rows.map((row) => row.id),
-    );
+}
+
+/** Does nothing in a solo workspace. */
+export async function enqueueUploads(client: Client, photos: Photo[]): Promise<void> {
+  if ((await getWorkspace(client)).mode === 'solo') return;
+  await enqueueJobs(
+    client,
+    'upload',
+    photos.map((photo) => photo.mediaId),
+  );
 }
 
 /** Runs `write`, and deletes the files of `mediaIds` if it fails: a purge finds a file only by its row. */
@@ -45,28 +56,45 @@ async function deleteFilesOnFailure<Result>(
   }
 }
 
+export interface EncodedJpeg {
+  bytes: Uint8Array;
+  width: number;
+  height: number;
+}
+
+/** Writes the file, then commits its row together with whatever `writeReference` writes. */
+export async function writePhoto(
+  client: Client,
+  { sopId, mediaId, jpeg }: { sopId: string; mediaId: string; jpeg: EncodedJpeg },
+  writeReference: (transaction: Client, photo: Photo) => Promise<void>,
+): Promise<Photo> {
+  const { bytes, width, height } = jpeg;
+  const photo = { mediaId, sha256: await client.computeSha256(bytes), width, height, annotations: [] };
+  await deleteFilesOnFailure(client, [mediaId], async () => {
+    await client.fileStore.writeFile(getMediaPath(mediaId), bytes);
+    await runTransaction(client, async (transaction) => {
+      await storeLocalPhotoRows(transaction, sopId, [photo]);
+      await writeReference(transaction, photo);
+    });
+  });
+  return photo;
+}
+
 /**
  * Stores an encoded JPEG for `sopId` and returns the value for a content's `photo` field. The file never
  * changes, and stays until the SOP is purged, because undo and earlier revisions refer to it.
  */
-export async function storePhoto(
-  client: Client,
-  sopId: string,
-  jpeg: { bytes: Uint8Array; width: number; height: number },
-): Promise<Photo> {
-  const { bytes, width, height } = jpeg;
-  const photo = {
-    mediaId: client.generateId(),
-    sha256: await client.computeSha256(bytes),
-    width,
-    height,
-    annotations: [],
-  };
-  await deleteFilesOnFailure(client, [photo.mediaId], async () => {
-    await client.fileStore.writeFile(getMediaPath(photo.mediaId), bytes);
-    await runTransaction(client, (transaction) => storeLocalPhotoRows(transaction, sopId, [photo]));
-  });
-  return photo;
+export function storePhoto(client: Client, sopId: string, jpeg: EncodedJpeg): Promise<Photo> {
+  return writePhoto(client, { sopId, mediaId: client.generateId(), jpeg }, (transaction, photo) =>
+    enqueueUploads(transaction, [photo]),
+  );
+}
+
+/** Marks photos that nothing refers to any more, for `deleteOrphanedMedia`. */
+export async function releasePhotos({ database }: Client, mediaIds: string[]): Promise<void> {
+  await writeInChunks(mediaIds, (ids) =>
+    database.updateTable('media').set({ isReleased: 1 }).where('id', 'in', ids).execute(),
+  );
 }
 
 export function mapContentPhotos(content: SopContent, replace: (photo: Photo) => Photo | null): SopContent {
@@ -105,12 +133,13 @@ export async function copyContentPhotos<Result>(
     // The rows and the SOP commit together, so that `deleteOrphanedMedia` cannot run between them.
     return runTransaction(target, async (transaction) => {
       await storeLocalPhotoRows(transaction, sopId, listPhotos(copiedContent));
+      await enqueueUploads(transaction, listPhotos(copiedContent));
       return createSop(transaction, copiedContent);
     });
   });
 }
 
-/** Queues the download of those photos that this device lacks, at once even if an earlier try failed. */
+/** Queues the download of every photo of `sops` that this device lacks, at once even if an earlier try failed. */
 export async function registerRemotePhotos(
   client: Client,
   sops: { sopId: string; photos: Photo[] }[],
@@ -125,30 +154,41 @@ export async function registerRemotePhotos(
       state: 'remote' as const,
     })),
   );
-  if (rows.length === 0 || (await getWorkspace(client)).mode === 'solo') return;
-  await writeInChunks(rows, async (chunk) => {
-    const storedRows = await client.database
+  if (sops.length === 0 || (await getWorkspace(client)).mode === 'solo') return;
+  await writeInChunks(rows, (chunk) =>
+    client.database
       .insertInto('media')
       .values(chunk)
       .onConflict((conflict) => conflict.column('id').doUpdateSet({ isReleased: 0 }))
-      .returning(['id', 'state'])
+      .execute(),
+  );
+  await writeInChunks([...new Set(sops.map(({ sopId }) => sopId))], async (sopIds) => {
+    const remoteRows = await client.database
+      .selectFrom('media')
+      .select('id')
+      .where('state', '=', 'remote')
+      .where('sopId', 'in', sopIds)
+      .where('isReleased', '=', 0)
       .execute();
     await enqueueJobs(
       client,
       'download',
-      storedRows.filter((row) => row.state === 'remote').map((row) => row.id),
+      remoteRows.map(({ id }) => id),
     );
   });
 }
 
-/** Queues the upload of those of `mediaIds` that this device holds and is not already sending. */
-export function requeueUploads(client: Client, mediaIds: string[]): Promise<void> {
-  return writeInChunks(mediaIds, async (ids) => {
+/** Queues the upload of those of `mediaIds` that this device holds, may upload and is not already sending. */
+export async function requeueUploads(client: Client, mediaIds: string[]): Promise<void> {
+  if (mediaIds.length === 0) return;
+  const canEditDrafts = hasPermission((await getWorkspace(client)).member, 'editDrafts');
+  await writeInChunks(canEditDrafts ? mediaIds : mediaIds.filter(isProblemMediaId), async (ids) => {
     const rows = await client.database
       .updateTable('media')
       .set({ state: 'local' })
       .where('id', 'in', ids)
-      .where('state', '=', 'uploaded')
+      .where('state', 'in', ['uploaded', 'failed'])
+      .where('id', 'not in', (builder) => builder.selectFrom('jobs').select('subjectId'))
       .returning('id')
       .execute();
     await enqueueJobs(
@@ -200,15 +240,19 @@ export async function assertPhotosOnDevice(client: Client, content: SopContent):
     throw new ClientError('media_missing', `mediaIds ${missingIds.join(', ')} are not downloaded`);
 }
 
-/** The team's draft may refer to a photo that was never uploaded, although this member can no longer see that draft. */
+/**
+ * The team's draft may refer to a photo that was never uploaded, although this member can no longer see that
+ * draft. A problem's photo in that state is released only when its problem is gone.
+ */
 const IS_ONLY_COPY = sql<boolean>`(
   state not in ('uploaded', 'remote')
+  and not (is_released and instr(id, ${PROBLEM_MEDIA_ID_PREFIX}) = 1)
   and exists (select 1 from sync_state where not is_member_removed)
   and not exists (select 1 from events where sop_id = media.sop_id and kind = 'sopPurged'))`;
 
 /**
  * Deletes the photos and recordings of SOPs that are gone and the photos that the member may no longer see,
- * except those that the team, or a queued or recovered change, needs. Each row goes after its file, so an
+ * except those that the team, an unfinished run, or a queued or recovered change needs. Each row goes after its file, so an
  * interrupted call can be repeated.
  */
 export async function deleteOrphanedMedia(client: Client): Promise<void> {
@@ -226,6 +270,7 @@ export async function deleteOrphanedMedia(client: Client): Promise<void> {
     .where(sql<boolean>`not exists (select 1 from recovered_changes where instr(change_json, media.id) > 0)`)
     .where((builder) => builder.not(IS_ONLY_COPY))
     .where(sql<boolean>`not exists (select 1 from outbox where instr(change_json, media.id) > 0)`)
+    .where(sql<boolean>`not exists (select 1 from unfinished_runs where instr(run_json, media.id) > 0)`)
     .execute();
   for (const { id } of rows) {
     await fileStore.deleteFile(getMediaPath(id));

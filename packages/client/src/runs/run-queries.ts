@@ -1,8 +1,11 @@
 import {
   checklistRunSchema,
   findRevision,
+  getPreviousRunId,
+  problemResolutionEventSchema,
   runEventSchema,
   type ChecklistRun,
+  type ProblemResolutionEvent,
   type RunEvent,
 } from '@sop/domain';
 
@@ -11,10 +14,13 @@ import { requireFound } from '../client-error';
 import type { Tables } from '../database/tables';
 import { getRevisionView, type RevisionView } from '../sops/revision-view';
 import { loadSopState } from '../sops/stored-sop';
+import { getWorkspace } from '../workspace/workspace';
 
 /** An unfinished run with the revision that it started on, which may no longer be the approved one. */
 export interface UnfinishedRun extends RevisionView {
   run: ChecklistRun;
+  /** The name that the run's record will carry. */
+  signerName: string;
 }
 
 /** Returns null while the run's approval is missing, as it can be after a restore of the server. */
@@ -24,7 +30,9 @@ async function parseUnfinishedRun(
 ): Promise<UnfinishedRun | null> {
   const run = checklistRunSchema.parse(JSON.parse(row.runJson));
   if (findRevision(await loadSopState(client, row.sopId), run.revisionId)?.state !== 'approved') return null;
-  return { ...(await getRevisionView(client, row.sopId, run.revisionId)), run };
+  const { mode, member } = await getWorkspace(client);
+  const signerName = (mode === 'solo' ? row.signerName : null) ?? member.displayName;
+  return { ...(await getRevisionView(client, row.sopId, run.revisionId)), run, signerName };
 }
 
 /** An SOP has at most one unfinished run on a device. */
@@ -59,20 +67,70 @@ export function listRunRows(client: Client, limit: number, sopId?: string): Prom
   return (sopId ? query.where('sopId', '=', sopId) : query).execute();
 }
 
+/** Returns the handed-over runs, of `sopId` or of all SOPs, that no known run continues, newest first. */
+export function listWaitingHandovers(client: Client, sopId?: string): Promise<RunRow[]> {
+  return runSnapshot(client, async ({ database }) => {
+    const unfinishedRows = await database.selectFrom('unfinishedRuns').select('runJson').execute();
+    const continuedIds = unfinishedRows.flatMap(
+      ({ runJson }) => getPreviousRunId(checklistRunSchema.parse(JSON.parse(runJson))) ?? [],
+    );
+    const query = database
+      .selectFrom('runRows')
+      .selectAll()
+      .where('outcome', '=', 'handed_over')
+      .where('runId', 'not in', continuedIds)
+      .where(({ exists, not, selectFrom }) =>
+        not(
+          exists(
+            selectFrom('runRows as next')
+              .select('next.runId')
+              .whereRef('next.previousRunId', '=', 'runRows.runId'),
+          ),
+        ),
+      );
+    const rows = await (sopId ? query.where('sopId', '=', sopId) : query).execute();
+    return rows.sort((left, right) => right.endedAtMs - left.endedAtMs);
+  });
+}
+
 export interface RunRecord extends RevisionView {
   /** Its actor and time say who ended the run, and when. */
   event: RunEvent;
+  /** The resolutions of its problems, oldest first. Two members can resolve one problem offline. */
+  resolutions: ProblemResolutionEvent[];
+  /** The ended runs that continue it, oldest first. Two members can continue one run offline. */
+  continuations: RunRow[];
 }
 
 export function getRunRecord(client: Client, runId: string): Promise<RunRecord> {
   return runSnapshot(client, async (snapshot) => {
-    const row = await snapshot.database
+    const { database } = snapshot;
+    const row = await database
       .selectFrom('runRows')
       .innerJoin('events', 'events.id', 'runRows.runId')
       .select('eventJson')
       .where('runId', '=', runId)
       .executeTakeFirst();
     const event = runEventSchema.parse(JSON.parse(requireFound(row, `runId ${runId}`).eventJson));
-    return { ...(await getRevisionView(snapshot, event.sopId, event.run.revisionId)), event };
+    const resolutionRows = await database
+      .selectFrom('problemResolutionRows')
+      .innerJoin('events', 'events.id', 'eventId')
+      .select('eventJson')
+      .where('runId', '=', runId)
+      .orderBy('timestampMs')
+      .execute();
+    return {
+      ...(await getRevisionView(snapshot, event.sopId, event.run.revisionId)),
+      event,
+      resolutions: resolutionRows.map(({ eventJson }) =>
+        problemResolutionEventSchema.parse(JSON.parse(eventJson)),
+      ),
+      continuations: await database
+        .selectFrom('runRows')
+        .selectAll()
+        .where('previousRunId', '=', runId)
+        .orderBy('endedAtMs')
+        .execute(),
+    };
   });
 }

@@ -1,9 +1,9 @@
 import {
   isWorkflowEvent,
+  listEventPhotos,
   listPhotos,
   parseContentJson,
   parseStoredEvent,
-  photoSchema,
   serializeEvent,
   type SopEvent,
 } from '@sop/domain';
@@ -11,6 +11,7 @@ import {
 import type { Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
 import { registerRemotePhotos } from '../media/photos';
+import { deleteRunProjection } from '../runs/run-projection';
 
 /** Stores `events`, replacing any with the same id: the server's copy replaces the one that this device created. */
 export async function storeEvents(
@@ -43,16 +44,13 @@ export async function storeEvents(
   await writeInChunks(contentRows, (chunk) =>
     database.replaceInto('submissionContents').values(chunk).execute(),
   );
-  const losingPhotos = events
-    .filter((event) => event.kind === 'conflictLogged')
-    .filter(({ fieldPath }) => fieldPath.endsWith('.photo'))
-    .flatMap(({ sopId, losingValue }) => {
-      const { data: photo } = photoSchema.safeParse(losingValue);
-      return photo ? [{ sopId, photos: [photo] }] : [];
-    });
+  const recordPhotos = events
+    .filter((event) => !isWorkflowEvent(event))
+    .map((event) => ({ sopId: event.sopId, photos: listEventPhotos(event) }))
+    .filter(({ photos }) => photos.length > 0);
   await registerRemotePhotos(client, [
     ...submissions.map(({ event, content }) => ({ sopId: event.sopId, photos: listPhotos(content) })),
-    ...losingPhotos,
+    ...recordPhotos,
   ]);
 }
 
@@ -70,10 +68,11 @@ export async function loadEvents({ database }: Client, sopId: string): Promise<S
   return rows.map(parseStoredEvent);
 }
 
-export function deleteEvents({ database }: Client, eventIds: string[]): Promise<void> {
+export function deleteEvents(client: Client, eventIds: string[]): Promise<void> {
+  const { database } = client;
   return writeInChunks(eventIds, async (ids) => {
     await database.deleteFrom('events').where('id', 'in', ids).execute();
     await database.deleteFrom('submissionContents').where('submissionId', 'in', ids).execute();
-    await database.deleteFrom('runRows').where('runId', 'in', ids).execute();
+    await deleteRunProjection(client, ids);
   });
 }

@@ -62,6 +62,7 @@ const readingSchema = z.object({
   minimum: z.number().nullable(),
   maximum: z.number().nullable(),
 });
+export type ReadingLimits = z.infer<typeof readingSchema>;
 
 const checklistItemSchema = z.object({
   id: idSchema,

@@ -1,2 +1,7 @@
+export * from './event-photos';
+export * from './handover';
+export * from './labels';
 export * from './progress';
+export * from './readings';
 export * from './schema';
+export * from './validate-run';

@@ -1,5 +1,5 @@
 import type { SopContent, Step } from '../content/schema';
-import type { ChecklistRun, CheckResult } from './schema';
+import type { CheckAnswer, ChecklistRun, CheckResult } from './schema';
 
 export function getCheckResult(run: ChecklistRun, itemId: string): CheckResult {
   return run.answers[itemId]?.result ?? 'unanswered';
@@ -30,22 +30,45 @@ export function findStepBlocker(run: ChecklistRun, step: Step): StepBlocker | nu
   return counts.unanswered > 0 ? 'checks_unanswered' : null;
 }
 
+/** Returns the first critical step with a failed check, or null. Such a run can only end as failed. */
+export function findFailedCriticalStep(run: ChecklistRun, content: SopContent): Step | null {
+  return content.steps.find((step) => findStepBlocker(run, step) === 'critical_check_not_passed') ?? null;
+}
+
 function omitKey<Value>(record: Record<string, Value>, omittedKey: string): Record<string, Value> {
   return Object.fromEntries(Object.entries(record).filter(([key]) => key !== omittedKey));
 }
 
-/** Returns `run` with the answer. A completed step whose new answers would block it must be completed again. */
+export function clearStepCompletion(run: ChecklistRun, stepId: string): ChecklistRun {
+  return { ...run, stepCompletionTimesMs: omitKey(run.stepCompletionTimesMs, stepId) };
+}
+
+/**
+ * Returns `run` with `answer`, where null clears it. A failure that it replaces stays in the run, and a
+ * completed step whose new answers would block it must be completed again.
+ */
 export function applyCheckAnswer(
   run: ChecklistRun,
   step: Step,
-  answer: { itemId: string; result: CheckResult; timeMs: number },
+  itemId: string,
+  answer: CheckAnswer | null,
 ): ChecklistRun {
-  const { itemId, result, timeMs } = answer;
-  const answers =
-    result === 'unanswered'
-      ? omitKey(run.answers, itemId)
-      : { ...run.answers, [itemId]: { result, answeredAtMs: timeMs } };
-  const answeredRun = { ...run, answers };
-  if (findStepBlocker(answeredRun, step) === null) return answeredRun;
-  return { ...answeredRun, stepCompletionTimesMs: omitKey(run.stepCompletionTimesMs, step.id) };
+  const previousAnswer = run.answers[itemId];
+  const answeredRun = {
+    ...run,
+    answers: answer ? { ...run.answers, [itemId]: answer } : omitKey(run.answers, itemId),
+    replacedFailures:
+      previousAnswer?.result === 'failed'
+        ? [...run.replacedFailures, { ...previousAnswer, itemId }]
+        : run.replacedFailures,
+  };
+  return findStepBlocker(answeredRun, step) === null
+    ? answeredRun
+    : clearStepCompletion(answeredRun, step.id);
+}
+
+/** Returns the number, from 1, of the step with `stepId`, or null when `content` has none. */
+export function findStepNumber(content: SopContent, stepId: string | null): number | null {
+  const index = content.steps.findIndex((step) => step.id === stepId);
+  return index === -1 ? null : index + 1;
 }

@@ -2,6 +2,7 @@ import { getRunRecord, type RunRecord } from '@sop/client';
 import {
   countCheckResults,
   formatDateTime,
+  formatRunTime,
   formatUtcOffset,
   getCheckResult,
   type RunEvent,
@@ -30,7 +31,6 @@ import { formatCount, Text } from '../../ui/text';
 import { routes } from '../navigation/routes';
 import { UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
 import { CheckResultLine } from './check-result';
-import { formatRunTime } from './format-run-time';
 import { RUN_APPEARANCES } from './run-badges';
 import { RunTotals, TotalRow } from './run-totals';
 

@@ -1,8 +1,10 @@
-import type { RunOutcome } from '@sop/domain';
+import { RUN_OUTCOME_LABELS, type RunOutcome } from '@sop/domain';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import OctagonX from 'lucide-react-native/icons/octagon-x';
 import type { ReactNode } from 'react';
 
 import { Badge, type BadgeProps } from '../../ui/badge';
@@ -12,8 +14,10 @@ type RunStatus = RunOutcome | 'unfinished';
 
 export const RUN_APPEARANCES: Record<RunStatus, BadgeProps> = {
   unfinished: { label: 'Unfinished', icon: Hourglass, tone: 'info' },
-  completed: { label: 'Completed', icon: CircleCheck, tone: 'success' },
-  stopped: { label: 'Stopped', icon: CircleStop, tone: 'attention' },
+  completed: { label: RUN_OUTCOME_LABELS.completed, icon: CircleCheck, tone: 'success' },
+  stopped: { label: RUN_OUTCOME_LABELS.stopped, icon: CircleStop, tone: 'attention' },
+  failed: { label: RUN_OUTCOME_LABELS.failed, icon: OctagonX, tone: 'danger' },
+  handed_over: { label: RUN_OUTCOME_LABELS.handed_over, icon: ArrowRightLeft, tone: 'info' },
 };
 
 export function RunBadges({

@@ -1,4 +1,10 @@
-import { getCheckResult, type ChecklistItem, type ChecklistRun, type CheckResult } from '@sop/domain';
+import {
+  formatRunTime,
+  getCheckResult,
+  type ChecklistItem,
+  type ChecklistRun,
+  type CheckResult,
+} from '@sop/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
@@ -12,7 +18,6 @@ import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { CHECK_APPEARANCES, CheckMark } from '../records/check-result';
-import { formatRunTime } from '../records/format-run-time';
 
 const RESULTS: CheckResult[] = ['passed', 'failed', 'not_applicable', 'unanswered'];
 

@@ -1,6 +1,7 @@
 import {
   countCheckResults,
   findStepBlocker,
+  formatRunTime,
   isStepCompleted,
   listStepSafetyNotes,
   type ChecklistRun,
@@ -27,7 +28,6 @@ import { CriticalBadge } from '../../ui/sop/badges';
 import { PhotoView } from '../../ui/sop/photo';
 import { SafetyNoteCard } from '../../ui/sop/safety-note-card';
 import { formatCount, Text } from '../../ui/text';
-import { formatRunTime } from '../records/format-run-time';
 import { CheckRow } from './check-row';
 import { GuardedButton } from './guarded-button';
 import { RunFrame, type RunContext } from './run-frame';
