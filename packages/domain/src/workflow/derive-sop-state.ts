@@ -20,6 +20,7 @@ function startRevision(state: SopState, start: Revision['start']): void {
     approval: null,
     suspension: null,
     suspensionEvents: [],
+    periodicReviews: [],
     discard: null,
   });
 }
@@ -93,6 +94,9 @@ function applyEvent(state: SopState, event: WorkflowEvent): void {
       revision.suspensionEvents.push(event);
       return;
     }
+    case 'periodicReviewRecorded':
+      findRevision(state, event.revisionId)?.periodicReviews.push(event);
+      return;
     case 'sopArchived':
     case 'sopUnarchived':
       state.archival = event.kind === 'sopArchived' ? event : null;
@@ -125,10 +129,12 @@ export function deriveSopState(events: WorkflowEvent[], unsyncedEvents: Workflow
     deletion: null,
     isPurged: false,
     unsyncedDecisions: [],
+    unsyncedPeriodicReviews: [],
   };
   for (const event of [...events].sort(compareEvents)) applyEvent(state, event);
   for (const event of [...unsyncedEvents].sort(compareEvents)) {
     if (isDecision(event)) state.unsyncedDecisions.push(event);
+    else if (event.kind === 'periodicReviewRecorded') state.unsyncedPeriodicReviews.push(event);
     else applyEvent(state, event);
   }
   state.openRevision = state.revisions.filter(isOpen).at(-1) ?? null;

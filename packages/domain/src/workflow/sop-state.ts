@@ -24,6 +24,9 @@ export interface Revision {
   suspension: WorkflowEventOf<'revisionSuspended'> | null;
   /** Every suspension and reinstatement, oldest first. */
   suspensionEvents: WorkflowEventOf<'revisionSuspended' | 'revisionReinstated'>[];
+  /** Oldest first. */
+  periodicReviews: WorkflowEventOf<'periodicReviewRecorded'>[];
+  /** Null too for a discarded revision that another solo device's revision replaced. */
   discard: WorkflowEventOf<'revisionDiscarded'> | null;
 }
 
@@ -41,6 +44,8 @@ export interface SopState {
   isPurged: boolean;
   /** This device's decisions that the server has not accepted. They have no effect on the rest of the state. */
   unsyncedDecisions: UnsyncedDecision[];
+  /** This device's periodic reviews that the server has not accepted. They move no review date. */
+  unsyncedPeriodicReviews: WorkflowEventOf<'periodicReviewRecorded'>[];
 }
 
 export function findRevision(state: Pick<SopState, 'revisions'>, revisionId: string | null): Revision | null {
