@@ -1,4 +1,10 @@
-import { fieldMapSchema, hasPermission, type Member, type SyncPage } from '@sop/domain';
+import {
+  fieldMapSchema,
+  hasPermission,
+  PROBLEM_MEDIA_ID_PREFIX,
+  type Member,
+  type SyncPage,
+} from '@sop/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/database';
@@ -43,11 +49,12 @@ function selectSopJson(position: Position): RawBuilder<string> {
       else left(event_json, -1) || ',"contentJson":' || to_json(content_json)::text || '}' end, ',')
     from events
     where workspace_id = sop.workspace_id and sop_id = sop.id and ${getVersionColumn(position)} > ${baseVersion}`;
-  const missingMediaJson = canReadDrafts
-    ? sql`select ',"missingMediaIds":' || json_agg(media_id)::text from photo_claims as claim
-          where workspace_id = sop.workspace_id and sop_id = sop.id and sha256 is not null and not exists (
-            select from media where workspace_id = sop.workspace_id and sop_id = sop.id and id = claim.media_id)`
-    : sql`select null`;
+  const missingMediaJson = sql`
+    select ',"missingMediaIds":' || json_agg(media_id)::text from photo_claims as claim
+    where workspace_id = sop.workspace_id and sop_id = sop.id and sha256 is not null
+      ${canReadDrafts ? sql`` : sql`and starts_with(media_id, ${PROBLEM_MEDIA_ID_PREFIX})`}
+      and not exists (
+        select from media where workspace_id = sop.workspace_id and sop_id = sop.id and id = claim.media_id)`;
   return sql`concat('{"sopId":"', sop.id, '","fields":', ${fieldsJson}, ',"events":[', (${eventsJson}), ']',
     (${missingMediaJson}), '}')`;
 }

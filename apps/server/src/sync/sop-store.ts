@@ -59,11 +59,10 @@ export async function updateSopRow(
   write: WorkspaceWrite,
   sopId: string,
   values: Partial<SopRow>,
-  addedByteCount = 0,
 ): Promise<void> {
   await write.transaction
     .updateTable('sops')
-    .set((eb) => ({ byteCount: eb('byteCount', '+', addedByteCount), ...values, version: write.version }))
+    .set({ ...values, version: write.version })
     .where('workspaceId', '=', write.workspaceId)
     .where('id', '=', sopId)
     .execute();
@@ -161,10 +160,17 @@ export async function insertEvent<Event extends SopEvent>(
 ): Promise<Event> {
   const { transaction, workspaceId, version, timeMs } = write;
   const { id, sopId, kind } = event;
-  const timestampMs = Math.max(
-    event.timestampMs,
-    ((await findSopRow(write, sopId))?.latestTimestampMs ?? 0) + 1,
-  );
+  const { latestTimestampMs: timestampMs } = await transaction
+    .updateTable('sops')
+    .set((eb) => ({
+      version,
+      byteCount: eb('byteCount', '+', JSON.stringify(event).length),
+      latestTimestampMs: sql<number>`greatest(latest_timestamp_ms + 1, ${event.timestampMs})`,
+    }))
+    .where('workspaceId', '=', workspaceId)
+    .where('id', '=', sopId)
+    .returning('latestTimestampMs')
+    .executeTakeFirstOrThrow();
   const storedEvent = { ...event, timestampMs, receivedAtMs: timeMs };
   const { eventJson, contentJson } = serializeEvent(storedEvent);
   const codeKey = contentJson && createCodeKey(parseContentJson(contentJson).code);
@@ -183,11 +189,5 @@ export async function insertEvent<Event extends SopEvent>(
       codeKey,
     })
     .execute();
-  await updateSopRow(
-    write,
-    sopId,
-    { latestTimestampMs: timestampMs },
-    eventJson.length + (contentJson?.length ?? 0),
-  );
   return storedEvent;
 }

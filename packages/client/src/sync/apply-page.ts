@@ -60,7 +60,6 @@ async function beginReconciliation(client: Client, reset: SyncPage['reset']): Pr
   if (reset !== 'restored') return;
   await updateSyncState(client, { isRestoring: 1 });
   // The media directory may be older than the database, so the server cannot tell which photos it has lost.
-  if (!hasPermission((await getWorkspace(client)).member, 'editDrafts')) return;
   const rows = await database.selectFrom('media').select('id').execute();
   await requeueUploads(
     client,

@@ -1,6 +1,7 @@
 import {
   fieldMapSchema,
   hasPermission,
+  isSameWrite,
   listPhotos,
   mergeDraftFields,
   type FieldMap,
@@ -54,6 +55,17 @@ export async function loadFieldMaps({ database }: Client, sopIds: string[]): Pro
     .where('sopId', 'in', sopIds)
     .execute();
   return new Map(rows.map((row) => [row.sopId, fieldMapSchema.parse(JSON.parse(row.fieldsJson))]));
+}
+
+/** Returns true when `sop` holds nothing but fields that this device has, as the answer to its own edit does. */
+function isEcho({ fields, events, missingMediaIds }: SopChanges, localFields: FieldMap = {}): boolean {
+  const entries = Object.entries(fields);
+  return (
+    entries.length > 0 &&
+    events.length === 0 &&
+    !missingMediaIds &&
+    entries.every(([path, field]) => isSameWrite(localFields[path], field))
+  );
 }
 
 /** A device with a wrong clock must not keep its SOP at the top of the Library. */
@@ -121,12 +133,17 @@ export async function applySopChanges(context: ReconcileContext, allSops: SopCha
     .returning('sopId')
     .execute();
   const unreconciledIds = new Set(unreconciledRows.map((row) => row.sopId));
-  const sops = await applyTombstones(client, allSops);
+  const liveSops = await applyTombstones(client, allSops);
+  const localFieldMaps = await loadFieldMaps(client, allSopIds);
+  const sops = liveSops.filter(
+    (sop) => unreconciledIds.has(sop.sopId) || !isEcho(sop, localFieldMaps.get(sop.sopId)),
+  );
+  if (sops.length === 0) return;
   const sopIds = sops.map((sop) => sop.sopId);
 
-  const fieldMaps = await loadFieldMaps(client, sopIds);
+  const fieldMaps = new Map<string, FieldMap>();
   for (const sop of sops) {
-    const localFields = fieldMaps.get(sop.sopId);
+    const localFields = localFieldMaps.get(sop.sopId);
     if (!localFields) fieldMaps.set(sop.sopId, sop.fields);
     else if (unreconciledIds.has(sop.sopId)) fieldMaps.set(sop.sopId, await reconcileSop(context, sop));
     else fieldMaps.set(sop.sopId, mergeDraftFields(localFields, sop.fields));
@@ -153,11 +170,10 @@ export async function applySopChanges(context: ReconcileContext, allSops: SopCha
   }));
   await writeSops(context, storedSops);
   // An upload moves no cursor, so a restore can take it back unnoticed.
-  if (hasPermission(context.workspace.member, 'editDrafts'))
-    await requeueUploads(
-      client,
-      sops.flatMap((sop) => sop.missingMediaIds ?? []),
-    );
+  await requeueUploads(
+    client,
+    sops.flatMap((sop) => sop.missingMediaIds ?? []),
+  );
 
   for (const { sopId, events: receivedEvents } of sops)
     await updateRecordProjections(client, getState(sopId), [

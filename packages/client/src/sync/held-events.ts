@@ -1,43 +1,62 @@
-// After a restore of the server, a member's suspension or record can return before the approval that it
-// refers to, and the server would reject it. It is held under Recovered until that approval is back.
-import { compareEvents, findRevision, type SopEvent, type SopState } from '@sop/domain';
+// After a restore of the server, a member's suspension or record can return before another member's event
+// that it refers to, and the server would reject it. It is held under Recovered until that event is back.
+import { compareEvents, findRevision, getPreviousRunId, type SopEvent, type SopState } from '@sop/domain';
 
 import type { Client } from '../client';
 import { storeEvents } from '../sops/event-store';
 import { enqueueChange, parseChangeRow } from './outbox';
 
-/** Returns the id of the approved revision that `event` is about, or null. `events` holds a reinstatement's suspension. */
-function findApprovedRevisionId(event: SopEvent, events: SopEvent[]): string | null {
+interface Prerequisites {
+  /** A revision that must be approved. */
+  revisionId?: string;
+  /** An event that must exist. */
+  eventId?: string | null;
+}
+
+function getPrerequisites(event: SopEvent): Prerequisites {
   switch (event.kind) {
     case 'revisionSuspended':
     case 'revisionAcknowledged':
     case 'periodicReviewRecorded':
-      return event.revisionId;
+      return { revisionId: event.revisionId };
     case 'checklistRunEnded':
-      return event.run.revisionId;
-    case 'revisionReinstated': {
-      const suspension = events.find(({ id }) => id === event.suspensionId);
-      return suspension ? findApprovedRevisionId(suspension, events) : null;
-    }
+      return { revisionId: event.run.revisionId, eventId: getPreviousRunId(event.run) };
+    case 'problemResolved':
+      return { eventId: event.runId };
+    case 'revisionReinstated':
+      return { eventId: event.suspensionId };
     default:
-      return null;
+      return {};
   }
 }
 
-/** Returns those of `ownEvents` whose revision, in `state`, was approved by one of `otherEvents`. */
+/** Returns those of `ownEvents`, which are in their order, that need one of `otherEvents` or a held event. */
 export function selectHeldEvents(
   state: SopState,
   ownEvents: SopEvent[],
   otherEvents: SopEvent[],
 ): SopEvent[] {
-  const otherIds = new Set(otherEvents.map(({ id }) => id));
-  return ownEvents.filter((event) => {
-    const approval = findRevision(state, findApprovedRevisionId(event, ownEvents))?.approval;
-    return approval && otherIds.has(approval.id);
-  });
+  const awaitedIds = new Set(otherEvents.map(({ id }) => id));
+  const heldEvents: SopEvent[] = [];
+  for (const event of ownEvents) {
+    const { revisionId = null, eventId } = getPrerequisites(event);
+    const approvalId = findRevision(state, revisionId)?.approval?.id;
+    if (![approvalId, eventId].some((id) => id && awaitedIds.has(id))) continue;
+    heldEvents.push(event);
+    awaitedIds.add(event.id);
+  }
+  return heldEvents;
 }
 
-/** Queues again the held events of `sopId` whose revision is approved in `state`, and returns them. */
+async function hasPrerequisites({ database }: Client, state: SopState, event: SopEvent): Promise<boolean> {
+  const { revisionId, eventId } = getPrerequisites(event);
+  if (revisionId && findRevision(state, revisionId)?.state !== 'approved') return false;
+  if (!eventId) return true;
+  const row = await database.selectFrom('events').select('id').where('id', '=', eventId).executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Queues again the held events of `sopId` whose prerequisites are back, and returns them. */
 export async function releaseHeldEvents(client: Client, sopId: string, state: SopState): Promise<SopEvent[]> {
   const rows = await client.database
     .selectFrom('recoveredChanges')
@@ -48,16 +67,16 @@ export async function releaseHeldEvents(client: Client, sopId: string, state: So
     .execute();
   const heldEvents = rows
     .map(parseChangeRow)
-    .flatMap((change) => (change.kind === 'event' ? [change.event] : []));
-  const events = heldEvents
-    .filter((event) => findRevision(state, findApprovedRevisionId(event, heldEvents))?.state === 'approved')
-    .map((event) => ({ ...event, receivedAtMs: undefined }))
+    .flatMap((change) => (change.kind === 'event' ? [{ ...change.event, receivedAtMs: undefined }] : []))
     .sort(compareEvents);
 
-  await storeEvents(client, events, { isUnsynced: true });
-  for (const event of events) {
+  const releasedEvents: SopEvent[] = [];
+  for (const event of heldEvents) {
+    if (!(await hasPrerequisites(client, state, event))) continue;
     await client.database.deleteFrom('recoveredChanges').where('id', '=', event.id).execute();
+    await storeEvents(client, [event], { isUnsynced: true });
     await enqueueChange(client, { id: event.id, kind: 'event', event });
+    releasedEvents.push(event);
   }
-  return events;
+  return releasedEvents;
 }

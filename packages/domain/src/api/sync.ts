@@ -38,7 +38,7 @@ const sopChangesSchema = z.object({
   sopId: idSchema,
   fields: fieldMapSchema,
   events: z.array(sopEventSchema),
-  /** The photos that the SOP refers to and the server lacks. Absent when there is none, and for a reader. */
+  /** The photos that the SOP refers to and the server lacks. Absent when there is none. A reader gets only those of problems. */
   missingMediaIds: z.array(idSchema).optional(),
 });
 export type SopChanges = z.infer<typeof sopChangesSchema>;
