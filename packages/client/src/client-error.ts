@@ -11,6 +11,10 @@ export type ClientErrorReason =
   | 'too_many_steps'
   | 'revision_not_runnable'
   | 'step_incomplete'
+  | 'answer_invalid'
+  | 'note_too_long'
+  | 'too_many_problems'
+  | 'run_unfinished'
   | 'media_missing'
   | 'signed_out';
 

@@ -23,6 +23,10 @@ const REASON_MESSAGES: Record<ClientErrorReason, string> = {
   decision_unsynced: 'Your decision on this is waiting to sync.',
   media_missing: 'Some photos have not reached this phone yet. Try again when they have.',
   signed_out: 'Sign in first.',
+  answer_invalid: 'This check cannot be answered that way.',
+  note_too_long: 'Use 2,000 characters or fewer.',
+  too_many_problems: 'A run can hold up to 50 problems.',
+  run_unfinished: 'This procedure has an unfinished run on this phone. Finish or stop that one first.',
   step_incomplete: 'Finish the earlier steps and checks first.',
 };
 

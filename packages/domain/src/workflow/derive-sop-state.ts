@@ -2,7 +2,7 @@ import { compareEvents, type WorkflowEvent, type WorkflowEventOf } from './event
 import {
   findReview,
   findRevision,
-  type ReviewDecision,
+  type Review,
   type Revision,
   type SopState,
   type UnsyncedDecision,
@@ -36,25 +36,91 @@ function applySubmission(state: SopState, submission: WorkflowEventOf<'reviewSub
   if (isOpen(revision)) revision.state = 'in_review';
 }
 
-function applyDecision(state: SopState, decision: ReviewDecision): void {
-  const target = findReview(state, decision.submissionId);
-  if (!target || target.revision.approval) return;
-  const { revision, review } = target;
+/** Moves `review` from the approved `revision` to a new revision with the same number and the submission's id. */
+function splitRevision(state: SopState, revision: Revision, review: Review): Revision {
+  const sibling = {
+    ...revision,
+    id: review.submission.id,
+    reviews: [review],
+    suspensionEvents: [...revision.suspensionEvents],
+    periodicReviews: [],
+  };
+  revision.reviews = revision.reviews.filter((other) => other !== review);
+  state.revisions.push(sibling);
+  return sibling;
+}
 
-  // A stored approval counts even after a withdrawal, return or discard: someone may have worked by it.
-  if (decision.kind === 'reviewApproved') {
-    review.state = 'approved';
-    review.decision = decision;
-    revision.state = 'approved';
-    revision.approval = decision;
-    revision.discard = null;
-    if (revision.number >= (state.approvedRevision?.number ?? 0)) state.approvedRevision = revision;
-    return;
-  }
-  if (review.state !== 'pending') return;
+/** A stored approval counts even after a withdrawal, a return, a discard or another approval: someone may have worked by it. */
+function applyApproval(state: SopState, approval: WorkflowEventOf<'reviewApproved'>): void {
+  const target = findReview(state, approval.submissionId);
+  if (!target || target.review.state === 'approved') return;
+  const { review } = target;
+  const revision = target.revision.approval ? splitRevision(state, target.revision, review) : target.revision;
+  review.state = 'approved';
+  review.decision = approval;
+  revision.state = 'approved';
+  revision.approval = approval;
+  revision.discard = null;
+  if (revision.number >= (state.approvedRevision?.number ?? 0)) state.approvedRevision = revision;
+}
+
+function applyReturnOrWithdrawal(
+  state: SopState,
+  decision: WorkflowEventOf<'reviewReturned' | 'reviewWithdrawn'>,
+): void {
+  const target = findReview(state, decision.submissionId);
+  if (target?.review.state !== 'pending') return;
+  const { revision, review } = target;
   review.state = decision.kind === 'reviewReturned' ? 'returned' : 'withdrawn';
   review.decision = decision;
-  if (isOpen(revision)) revision.state = decision.kind === 'reviewReturned' ? 'returned' : 'draft';
+  // Another solo device may have submitted the revision since.
+  if (isOpen(revision) && review === revision.reviews.at(-1))
+    revision.state = decision.kind === 'reviewReturned' ? 'returned' : 'draft';
+}
+
+/** Revisions that solo devices started from the same approved one share the draft, so they are discarded together. */
+function applyDiscard(state: SopState, discard: WorkflowEventOf<'revisionDiscarded'>): void {
+  const target = findRevision(state, discard.revisionId);
+  if (!target || !isOpen(target)) return;
+  target.discard = discard;
+  for (const revision of state.revisions) {
+    if (isOpen(revision) && revision.previousRevisionId === target.previousRevisionId)
+      revision.state = 'discarded';
+  }
+}
+
+/** The id of a split revision may have meant either of its approved texts, so a suspension covers both. */
+function applySuspension(state: SopState, suspension: WorkflowEventOf<'revisionSuspended'>): void {
+  for (const revision of state.revisions) {
+    if (revision.id !== suspension.revisionId && revision.start.id !== suspension.revisionId) continue;
+    revision.suspension = suspension;
+    revision.suspensionEvents.push(suspension);
+  }
+}
+
+function applyReinstatement(state: SopState, reinstatement: WorkflowEventOf<'revisionReinstated'>): void {
+  for (const revision of state.revisions) {
+    if (revision.suspension?.id !== reinstatement.suspensionId) continue;
+    revision.suspension = null;
+    revision.suspensionEvents.push(reinstatement);
+  }
+}
+
+/** Leaves at most one open revision and one pending review. Only the merged history of solo devices has more. */
+function closeConcurrentRevisions({ revisions, approvedRevision }: SopState): void {
+  const candidates = revisions.filter(
+    (revision) => isOpen(revision) && revision.number > (approvedRevision?.number ?? 0),
+  );
+  const openRevision =
+    candidates.filter((revision) => revision.state === 'in_review').at(-1) ??
+    candidates.filter((revision) => revision.reviews.length > 0).at(-1) ??
+    candidates.at(-1);
+  for (const revision of revisions) {
+    if (isOpen(revision) && revision !== openRevision) revision.state = 'discarded';
+    for (const review of revision.reviews) {
+      if (review.state === 'pending' && review !== openRevision?.reviews.at(-1)) review.state = 'withdrawn';
+    }
+  }
 }
 
 function applyEvent(state: SopState, event: WorkflowEvent): void {
@@ -65,35 +131,21 @@ function applyEvent(state: SopState, event: WorkflowEvent): void {
     case 'reviewSubmitted':
       return applySubmission(state, event);
     case 'reviewApproved':
+      return applyApproval(state, event);
     case 'reviewReturned':
     case 'reviewWithdrawn':
-      return applyDecision(state, event);
+      return applyReturnOrWithdrawal(state, event);
     case 'draftReopened': {
       const revision = findReview(state, event.submissionId)?.revision;
       if (revision?.state === 'returned') revision.state = 'draft';
       return;
     }
-    case 'revisionDiscarded': {
-      const revision = findRevision(state, event.revisionId);
-      if (!revision || !isOpen(revision)) return;
-      revision.state = 'discarded';
-      revision.discard = event;
-      return;
-    }
-    case 'revisionSuspended': {
-      const revision = findRevision(state, event.revisionId);
-      if (!revision) return;
-      revision.suspension = event;
-      revision.suspensionEvents.push(event);
-      return;
-    }
-    case 'revisionReinstated': {
-      const revision = state.revisions.find(({ suspension }) => suspension?.id === event.suspensionId);
-      if (!revision) return;
-      revision.suspension = null;
-      revision.suspensionEvents.push(event);
-      return;
-    }
+    case 'revisionDiscarded':
+      return applyDiscard(state, event);
+    case 'revisionSuspended':
+      return applySuspension(state, event);
+    case 'revisionReinstated':
+      return applyReinstatement(state, event);
     case 'periodicReviewRecorded':
       findRevision(state, event.revisionId)?.periodicReviews.push(event);
       return;
@@ -132,6 +184,7 @@ export function deriveSopState(events: WorkflowEvent[], unsyncedEvents: Workflow
     unsyncedPeriodicReviews: [],
   };
   for (const event of [...events].sort(compareEvents)) applyEvent(state, event);
+  closeConcurrentRevisions(state);
   for (const event of [...unsyncedEvents].sort(compareEvents)) {
     if (isDecision(event)) state.unsyncedDecisions.push(event);
     else if (event.kind === 'periodicReviewRecorded') state.unsyncedPeriodicReviews.push(event);

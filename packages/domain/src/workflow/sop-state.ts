@@ -1,4 +1,4 @@
-import type { WorkflowEventOf } from './events';
+import { compareEvents, type WorkflowEventOf } from './events';
 
 export type ReviewDecision = WorkflowEventOf<'reviewApproved' | 'reviewReturned' | 'reviewWithdrawn'>;
 export type ReviewState = 'pending' | 'approved' | 'returned' | 'withdrawn';
@@ -7,6 +7,7 @@ export interface Review {
   /** The submission's id is also the review's. */
   submission: WorkflowEventOf<'reviewSubmitted'>;
   state: ReviewState;
+  /** Null too for a withdrawn review that another solo device's submission or approval replaced. */
   decision: ReviewDecision | null;
 }
 
@@ -61,6 +62,30 @@ export function findReview(
     if (review) return { revision, review };
   }
   return null;
+}
+
+/**
+ * Returns the revision that a record was made on. `submissionId` tells the two apart when solo devices have
+ * approved different submissions of `revisionId`.
+ */
+export function findRecordedRevision(
+  state: Pick<SopState, 'revisions'>,
+  { revisionId, submissionId }: { revisionId: string; submissionId?: string },
+): Revision | null {
+  return submissionId ? (findReview(state, submissionId)?.revision ?? null) : findRevision(state, revisionId);
+}
+
+/** Returns the revisions that solo devices approved under one number, until a higher number is approved after them. */
+export function listCompetingRevisions({ revisions }: Pick<SopState, 'revisions'>): Revision[] {
+  const approvals = revisions.flatMap((revision) =>
+    revision.approval ? [{ revision, number: revision.number, event: revision.approval }] : [],
+  );
+  const unresolved = approvals.find(
+    ({ revision, number, event }) =>
+      approvals.some((other) => other.number === number && other.revision !== revision) &&
+      !approvals.some((other) => other.number > number && compareEvents(other.event, event) > 0),
+  );
+  return approvals.filter(({ number }) => number === unresolved?.number).map(({ revision }) => revision);
 }
 
 /** Returns the review whose submission is the content of `revision`, or null when the draft is its content. */
