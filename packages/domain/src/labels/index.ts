@@ -1,1 +1,2 @@
-export {};
+export * from './check-scan';
+export * from './sop-link';

@@ -1,1 +1,4 @@
-export {};
+export * from './annotation';
+export * from './edit-annotations';
+export * from './geometry';
+export { fitInFrame, scalePoint, type Bounds, type Point, type Size } from './plane';

@@ -1,4 +1,4 @@
-import { idSchema } from '@sop/domain';
+import { photoSchema, type Photo } from '@sop/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -12,18 +12,27 @@ import { ForcedDarkTheme } from '../../ui/theme';
 import { NotFoundScreen } from '../navigation/not-found-screen';
 import { ZoomableView } from './zoomable-view';
 
+/** A link can carry any text, and the photo's mediaId becomes part of a file path. */
+function parsePhoto(photoJson = ''): Photo | null {
+  try {
+    return photoSchema.parse(JSON.parse(photoJson));
+  } catch {
+    return null;
+  }
+}
+
 export function PhotoViewerScreen(): ReactNode {
-  const { mediaId, label = 'Photo' } = useLocalSearchParams<{ mediaId: string; label?: string }>();
+  const { photoJson, label = 'Photo' } = useLocalSearchParams<{ photoJson?: string; label?: string }>();
   const insets = useSafeAreaInsets();
-  // A link can carry any text, and mediaId becomes part of a file path.
-  if (!idSchema.safeParse(mediaId).success) return <NotFoundScreen />;
+  const photo = parsePhoto(photoJson);
+  if (!photo) return <NotFoundScreen />;
   return (
     <ForcedDarkTheme>
       <Screen>
         <StatusBar style="light" />
         <ScreenHeader backKind="close" title={label} />
         <ZoomableView>
-          <MediaImage mediaId={mediaId} fit="contain" isFullResolution style={styles.photo} />
+          <MediaImage photo={photo} fit="contain" isFullResolution style={styles.photo} />
         </ZoomableView>
         <Text variant="caption" color="textMuted" style={[styles.hint, { marginBottom: insets.bottom }]}>
           Pinch or double-tap to zoom

@@ -1,5 +1,5 @@
 import { getMediaPath } from '@sop/client';
-import type { Photo } from '@sop/domain';
+import { formatAnnotations, type Photo } from '@sop/domain';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -13,20 +13,28 @@ import { Icon } from '../icon';
 import { Text } from '../text';
 import { createStyles, RADII } from '../theme';
 import { Touchable } from '../touchable';
+import { MarkupOverlay } from './markup-overlay';
 
 /** A taller photo is fitted into a frame of this shape, so that it does not push its step off the screen. */
 const MIN_FRAME_ASPECT_RATIO = 1;
 const WAITING_LABEL = 'Photo not on this phone yet';
 
 interface MediaImageProps {
-  mediaId: string;
+  /** Shows the photo without its markup. Prefer `photo`. */
+  mediaId?: string;
+  photo?: Photo;
   fit: 'contain' | 'cover';
   /** Decodes every pixel, for zooming, instead of only enough for the frame. */
   isFullResolution?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-function StoredImage({ mediaId, fit, isFullResolution = false }: Omit<MediaImageProps, 'style'>): ReactNode {
+function StoredImage({
+  photo,
+  mediaId = photo?.mediaId ?? '',
+  fit,
+  isFullResolution = false,
+}: Omit<MediaImageProps, 'style'>): ReactNode {
   const { fileStore } = useClient();
   const [failedMediaId, setFailedMediaId] = useState<string | null>(null);
   if (failedMediaId === mediaId) {
@@ -37,17 +45,20 @@ function StoredImage({ mediaId, fit, isFullResolution = false }: Omit<MediaImage
     );
   }
   return (
-    <Image
-      alt=""
-      source={{ uri: fileStore.getUri(getMediaPath(mediaId)) }}
-      recyclingKey={mediaId}
-      contentFit={fit}
-      allowDownscaling={!isFullResolution}
-      // The file is already on the device; a disk cache would keep a copy after a purge.
-      cachePolicy="memory"
-      onError={() => setFailedMediaId(mediaId)}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      <Image
+        alt=""
+        source={{ uri: fileStore.getUri(getMediaPath(mediaId)) }}
+        recyclingKey={mediaId}
+        contentFit={fit}
+        allowDownscaling={!isFullResolution}
+        // The file is already on the device; a disk cache would keep a copy after a purge.
+        cachePolicy="memory"
+        onError={() => setFailedMediaId(mediaId)}
+        style={StyleSheet.absoluteFill}
+      />
+      {photo && photo.annotations.length > 0 && <MarkupOverlay photo={photo} fit={fit} />}
+    </>
   );
 }
 
@@ -68,7 +79,7 @@ function WaitingImage({ hasCaption }: { hasCaption: boolean }): ReactNode {
 /** A photo in a frame that `style` sizes. One that is not downloaded or cannot be read shows as an icon. */
 export function MediaImage({ style, ...props }: MediaImageProps): ReactNode {
   const styles = useStyles();
-  const mediaState = useMediaState(props.mediaId);
+  const mediaState = useMediaState(props.photo?.mediaId ?? props.mediaId ?? '');
   return (
     <View style={[styles.frame, style]}>
       {mediaState === 'remote' ? (
@@ -81,7 +92,9 @@ export function MediaImage({ style, ...props }: MediaImageProps): ReactNode {
 }
 
 function openPhotoViewer(photo: Photo, label: string): void {
-  router.navigate({ pathname: '/photo/[mediaId]', params: { mediaId: photo.mediaId, label } });
+  // The router percent-decodes a parameter more than once, which would alter a label such as "50%25".
+  const photoJson = JSON.stringify(photo).replaceAll('%', '\\u0025');
+  router.navigate({ pathname: '/photo/[mediaId]', params: { mediaId: photo.mediaId, label, photoJson } });
 }
 
 /** The whole photo, never cropped, which opens full screen. `label` is text such as "Photo of step 2". */
@@ -95,14 +108,15 @@ export function PhotoView({
   maxHeight?: number;
 }): ReactNode {
   const aspectRatio = Math.max(photo.width / photo.height, MIN_FRAME_ASPECT_RATIO);
+  const markupText = formatAnnotations(photo.annotations);
   return (
     <Touchable
-      aria-label={label}
+      aria-label={markupText ? `${label}, marked with: ${markupText}` : label}
       accessibilityHint="Opens it full screen"
       onPress={() => openPhotoViewer(photo, label)}
     >
       <MediaImage
-        mediaId={photo.mediaId}
+        photo={photo}
         fit="contain"
         style={{ width: '100%', aspectRatio, maxHeight, alignSelf: 'center' }}
       />
@@ -110,8 +124,15 @@ export function PhotoView({
   );
 }
 
-export function PhotoThumbnail({ mediaId, size }: { mediaId: string; size: number }): ReactNode {
-  return <MediaImage mediaId={mediaId} fit="cover" style={{ width: size, height: size }} />;
+export function PhotoThumbnail({
+  size,
+  ...props
+}: {
+  mediaId?: string;
+  photo?: Photo;
+  size: number;
+}): ReactNode {
+  return <MediaImage {...props} fit="cover" style={{ width: size, height: size }} />;
 }
 
 const useStyles = createStyles((colors) => ({
