@@ -1,1 +1,2 @@
 export * from './periodic-review';
+export * from './next-review';
