@@ -1,7 +1,9 @@
 import {
+  computeNextReview,
   findContentReview,
   formatTitle,
   hasPermission,
+  isSopActive,
   listPhotos,
   normalizeName,
   type Member,
@@ -62,9 +64,11 @@ async function createEntry(
   const content = await loadContent(latestRevision);
   const latestReview = latestRevision.reviews.at(-1);
   const title = formatTitle(content);
+  const olderApprovedContent = openRevision && approvedRevision && (await loadContent(approvedRevision));
+  const nextReview = isSopActive(state) ? computeNextReview(state, olderApprovedContent ?? content) : null;
 
   return {
-    contents: openRevision && approvedRevision ? [content, await loadContent(approvedRevision)] : [content],
+    contents: olderApprovedContent ? [content, olderApprovedContent] : [content],
     row: {
       sopId,
       location: getLocation(state),
@@ -81,6 +85,10 @@ async function createEntry(
       thumbnailMediaId: listPhotos(content)[0]?.mediaId ?? null,
       updatedAtMs: Math.max(draft.updatedAtMs, latestReview?.decision?.time.timeMs ?? 0),
       deletedAtMs: state.deletion && (state.deletion.receivedAtMs ?? state.deletion.time.timeMs),
+      approvedRevisionId: approvedRevision?.id ?? null,
+      reviewDueDate: nextReview?.dueDate ?? null,
+      reviewStartDate: nextReview?.startDate ?? null,
+      isRevisionNeeded: Number(nextReview?.isRevisionNeeded ?? false),
     },
   };
 }

@@ -1,9 +1,10 @@
-import { normalizeName, type DocumentType, type RevisionStatus } from '@sop/domain';
+import { getCalendarDate, normalizeName, type DocumentType, type ReviewDueStatus, type RevisionStatus } from '@sop/domain';
 import { sql, type Expression, type ExpressionBuilder, type RawBuilder, type SqlBool } from 'kysely';
 
 import { runTransaction, type Client } from '../client';
 import type { Tables } from '../database/tables';
 import type { SopLocation } from './library-tables';
+import { createTaskCondition, getRowReviewStatus, type LibraryTask } from './library-tasks';
 import { createMatchExpression } from './search-text';
 
 const LIBRARY_PAGE_SIZE = 40;
@@ -21,6 +22,7 @@ export interface LibraryQuery {
   categoryId?: string | null;
   tag?: string | null;
   isFavouriteOnly?: boolean;
+  task?: LibraryTask | null;
   sort?: LibrarySort;
 }
 
@@ -40,6 +42,10 @@ export interface LibraryRow {
   thumbnailMediaId: string | null;
   updatedAtMs: number;
   deletedAtMs: number | null;
+  /** Null unless the SOP is approved and in the Library. */
+  reviewStatus: ReviewDueStatus | null;
+  /** True when the member has not signed the revision in use. */
+  isUnsigned: boolean;
 }
 
 const SORT_COLUMNS = {
@@ -97,6 +103,7 @@ async function selectRows(
   limit: number,
 ): Promise<LibraryRow[]> {
   const { column, direction } = SORT_COLUMNS[query.sort ?? 'updated'];
+  const currentDate = getCalendarDate(client.clock.getTime());
   const rows = await client.database
     .selectFrom('libraryRows')
     .select([
@@ -112,16 +119,23 @@ async function selectRows(
       'thumbnailMediaId',
       'updatedAtMs',
       'deletedAtMs',
+      'reviewDueDate',
+      'reviewStartDate',
+      'isRevisionNeeded',
     ])
+    .select(createTaskCondition('unsigned', currentDate).as('isUnsigned'))
     .select((builder) => builder.parens(createFavouriteCondition(builder)).as('isFavourite'))
     .where((builder) => createFilterCondition(builder, query))
+    .where(query.task ? createTaskCondition(query.task, currentDate) : sql.lit(true))
     .$if(matchExpression !== null, (builder) => builder.where(createMatchCondition(matchExpression ?? '')))
     .orderBy(column, direction)
     .orderBy('rowId', direction)
     .limit(limit)
     .execute();
-  return rows.map((row) => ({
+  return rows.map(({ reviewDueDate, reviewStartDate, isRevisionNeeded, ...row }) => ({
     ...row,
+    reviewStatus: getRowReviewStatus({ reviewDueDate, reviewStartDate, isRevisionNeeded }, currentDate),
+    isUnsigned: Boolean(row.isUnsigned),
     isSuspended: Boolean(row.isSuspended),
     isFavourite: Boolean(row.isFavourite),
   }));

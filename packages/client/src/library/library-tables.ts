@@ -1,4 +1,4 @@
-import type { DocumentType, RevisionStatus } from '@sop/domain';
+import type { CalendarDate, DocumentType, RevisionStatus } from '@sop/domain';
 import type { Generated } from 'kysely';
 
 import type { SqlBoolean } from '../database/tables';
@@ -23,6 +23,11 @@ export interface LibraryTables {
     thumbnailMediaId: string | null;
     updatedAtMs: number;
     deletedAtMs: number | null;
+    approvedRevisionId: string | null;
+    /** The fields of `NextReview`. The dates are null unless the SOP is approved and in the Library. */
+    reviewDueDate: CalendarDate | null;
+    reviewStartDate: CalendarDate | null;
+    isRevisionNeeded: SqlBoolean;
   };
   libraryTags: { sopId: string; normalizedTag: string; tag: string };
   sopCodes: { normalizedCode: string; sopId: string; isReserved: SqlBoolean };

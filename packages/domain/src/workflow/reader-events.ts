@@ -2,7 +2,7 @@ import type { SopEvent } from './events';
 import { findReview, type SopState } from './sop-state';
 
 /** These say that a revision is in use or in progress, or are its records. None holds unapproved text. */
-const READER_EVENT_KINDS = new Set<SopEvent['kind']>([
+export const READER_EVENT_KINDS: SopEvent['kind'][] = [
   'sopCreated',
   'revisionStarted',
   'revisionDiscarded',
@@ -17,11 +17,11 @@ const READER_EVENT_KINDS = new Set<SopEvent['kind']>([
   'problemResolved',
   'revisionAcknowledged',
   'periodicReviewRecorded',
-]);
+];
 
 /** Returns true when a member who is only a reader may receive `event`, of an SOP in `state`. */
 export function isVisibleToReader(state: SopState, event: Pick<SopEvent, 'id' | 'kind'>): boolean {
   if (!state.approvedRevision) return false;
   if (event.kind === 'reviewSubmitted') return findReview(state, event.id)?.review.state === 'approved';
-  return READER_EVENT_KINDS.has(event.kind);
+  return READER_EVENT_KINDS.includes(event.kind);
 }
