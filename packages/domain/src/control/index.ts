@@ -1,2 +1,3 @@
 export * from './periodic-review';
 export * from './next-review';
+export * from './trail';

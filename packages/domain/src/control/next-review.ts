@@ -29,6 +29,12 @@ export interface NextReview {
 
 export type ReviewDueStatus = 'scheduled' | 'due' | 'overdue';
 
+export const REVIEW_DUE_LABELS: Record<ReviewDueStatus, string> = {
+  scheduled: 'Up to date',
+  due: 'Review due',
+  overdue: 'Review overdue',
+};
+
 function getMaxIntervalMonths({ documentType }: Pick<SopContent, 'documentType'>): number {
   return documentType === 'lockout_tagout' ? MAX_INSPECTION_INTERVAL_MONTHS : MAX_REVIEW_INTERVAL_MONTHS;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CalendarDate } from '../time';
+import { formatCalendarDate, type CalendarDate } from '../time';
 import { normalizeName } from '../workspace';
 
 export const MAX_FINDINGS_LENGTH = 2000;
@@ -28,6 +28,16 @@ export const PERIODIC_REVIEW_OUTCOME_LABELS: Record<PeriodicReview['outcome'], s
   no_change: 'Reviewed, no change',
   revision_needed: 'Reviewed, needs a revision',
 };
+
+/** Returns the inspection's facts and the findings, one a line. */
+export function listPeriodicReviewLines({ inspection, findings }: PeriodicReview): string[] {
+  const inspectionLines = inspection && [
+    `Machine: ${inspection.machine}`,
+    `Inspected ${formatCalendarDate(inspection.date)} by ${inspection.inspectorName}`,
+    `Employees included: ${inspection.employeeNames.join('; ')}`,
+  ];
+  return [...(inspectionLines ?? []), ...(findings ? [`Findings: ${findings}`] : [])];
+}
 
 export type PeriodicReviewProblem =
   | 'machine_missing'

@@ -116,15 +116,26 @@ export const conflictEventSchema = eventStampSchema.extend({
 });
 export type ConflictEvent = z.infer<typeof conflictEventSchema>;
 
-/** A complete event, as it is validated and sent. */
-export const sopEventSchema = z.discriminatedUnion('kind', [
-  ...eventSchemasWithoutContent,
-  submissionHeaderSchema.extend({ contentJson: z.string() }),
+const recordEventSchemas = [
   commentEventSchema,
   runEventSchema,
   problemResolutionEventSchema,
   acknowledgementEventSchema,
   conflictEventSchema,
+] as const;
+
+/** Any event, as the trail shows it: a submission has no content. */
+export const trailEventSchema = z.discriminatedUnion('kind', [
+  ...workflowEventSchema.options,
+  ...recordEventSchemas,
+]);
+export type TrailEvent = z.infer<typeof trailEventSchema>;
+
+/** A complete event, as it is validated and sent. */
+export const sopEventSchema = z.discriminatedUnion('kind', [
+  ...eventSchemasWithoutContent,
+  submissionHeaderSchema.extend({ contentJson: z.string() }),
+  ...recordEventSchemas,
 ]);
 export type SopEvent = z.infer<typeof sopEventSchema>;
 

@@ -1,5 +1,5 @@
-import { listTags, type StatusFilter } from '@sop/client';
-import { hasPermission, STATUS_LABELS } from '@sop/domain';
+import { countLibraryTasks, listTags, type Client, type LibraryTask, type StatusFilter } from '@sop/client';
+import { hasPermission, REVIEW_DUE_LABELS, STATUS_LABELS } from '@sop/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -11,9 +11,12 @@ import { Chip, ChipScroller } from '../../ui/chip';
 import type { Choice } from '../../ui/dialogs/choice-list';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { STATUS_APPEARANCES } from '../../ui/sop/badges';
+import { formatCount } from '../../ui/text';
+import { REVIEW_DUE_APPEARANCES, UNSIGNED_APPEARANCE } from '../control/control-badges';
 
 export interface LibraryFilters {
   status: StatusFilter | null;
+  task: LibraryTask | null;
   categoryId: string | null;
   tag: string | null;
   isFavouriteOnly: boolean;
@@ -21,6 +24,7 @@ export interface LibraryFilters {
 
 export const NO_FILTERS: LibraryFilters = {
   status: null,
+  task: null,
   categoryId: null,
   tag: null,
   isFavouriteOnly: false,
@@ -29,8 +33,21 @@ export const NO_FILTERS: LibraryFilters = {
 const READER_STATUS_FILTERS: StatusFilter[] = ['approved', 'suspended', 'archived'];
 const STATUS_FILTERS: StatusFilter[] = ['draft', 'in_review', 'returned', ...READER_STATUS_FILTERS];
 
+const TASK_CHOICES: Choice<LibraryTask>[] = [
+  { value: 'unsigned', icon: UNSIGNED_APPEARANCE.icon, label: 'To read and sign' },
+  { value: 'review_due', icon: REVIEW_DUE_APPEARANCES.due.icon, label: 'Review due or overdue' },
+  { value: 'review_overdue', icon: REVIEW_DUE_APPEARANCES.overdue.icon, label: REVIEW_DUE_LABELS.overdue },
+];
+
+async function listTaskChoices(client: Client): Promise<Choice<LibraryTask>[]> {
+  const counts = await countLibraryTasks(client);
+  return TASK_CHOICES.map((choice) => ({ ...choice, description: formatCount(counts[choice.value], 'procedure') }));
+}
+
 interface FilterChipProps<Value> {
   name: string;
+  /** The label of the choice that removes the filter. */
+  anyLabel?: string;
   value: Value | null;
   valueLabel: string | null;
   /** Called when the chip is pressed, so that the Library does not wait for it. */
@@ -41,6 +58,7 @@ interface FilterChipProps<Value> {
 
 function FilterChip<Value>({
   name,
+  anyLabel = `Any ${name.toLowerCase()}`,
   value,
   valueLabel,
   listChoices,
@@ -53,7 +71,7 @@ function FilterChip<Value>({
   async function chooseValue(): Promise<void> {
     const choices = await listChoices();
     const allChoices: Choice<Value | null>[] = [
-      { value: null, label: `Any ${name.toLowerCase()}` },
+      { value: null, label: anyLabel },
       ...choices,
     ];
     const chosenValue = await dialogs.choose({
@@ -112,6 +130,14 @@ export function FilterChips({ sopCount, filters, onChange }: FilterChipsProps): 
         }
         value={filters.status}
         onChange={(status) => onChange({ ...filters, status })}
+      />
+      <FilterChip
+        name="To do"
+        anyLabel="All procedures"
+        valueLabel={TASK_CHOICES.find(({ value }) => value === filters.task)?.label ?? null}
+        listChoices={() => listTaskChoices(client)}
+        value={filters.task}
+        onChange={(task) => onChange({ ...filters, task })}
       />
       <FilterChip
         name="Category"

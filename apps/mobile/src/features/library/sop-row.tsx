@@ -6,11 +6,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWorkspace } from '../../data/use-client-query';
+import { Badge } from '../../ui/badge';
 import { Icon, IconTile } from '../../ui/icon';
 import { DOCUMENT_TYPE_ICONS, StatusBadge } from '../../ui/sop/badges';
 import { PhotoThumbnail } from '../../ui/sop/photo';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { REVIEW_DUE_APPEARANCES, UNSIGNED_APPEARANCE } from '../control/control-badges';
 import { routes } from '../navigation/routes';
 import { isStatusEvent, UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
 
@@ -23,7 +25,8 @@ interface SopRowProps {
 }
 
 export function SopRow({ row, timeText }: SopRowProps): ReactNode {
-  const categoryName = useWorkspace().categories.find(({ id }) => id === row.categoryId)?.name;
+  const { categories, mode } = useWorkspace();
+  const categoryName = categories.find(({ id }) => id === row.categoryId)?.name;
   const unsyncedEvent = useUnsyncedEvents()
     .filter((event) => event.sopId === row.sopId && isStatusEvent(event))
     .at(-1);
@@ -32,6 +35,10 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
   const isOlderApprovalInUse =
     hasOlderApproval && !row.isSuspended && row.status !== 'archived' && row.deletedAtMs === null;
   const inUseText = isOlderApprovalInUse ? ` · Rev ${row.approvedRevisionNumber} in use` : '';
+  const reviewAppearance =
+    row.reviewStatus && row.reviewStatus !== 'scheduled' && REVIEW_DUE_APPEARANCES[row.reviewStatus];
+  // The only member of a solo workspace approved the text, so nobody asks them to sign it.
+  const isSignatureRequested = row.isUnsigned && mode === 'team';
 
   return (
     <Touchable onPress={() => router.navigate(routes.detail(row.sopId))} style={styles.row}>
@@ -75,6 +82,12 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
             <Text variant="caption" color="danger">
               Rev {row.approvedRevisionNumber} is suspended
             </Text>
+          </View>
+        )}
+        {(reviewAppearance || isSignatureRequested) && (
+          <View style={styles.statusLine}>
+            {reviewAppearance && <Badge {...reviewAppearance} />}
+            {isSignatureRequested && <Badge {...UNSIGNED_APPEARANCE} />}
           </View>
         )}
         {unsyncedEvent && (

@@ -23,6 +23,7 @@ export interface ActionContext {
   dialogs: Dialogs;
   view: RevisionView;
   member: Member;
+  isTeam: boolean;
   requireName(): Promise<boolean>;
 }
 

@@ -1,5 +1,5 @@
 import { computeDaysUntilPurge, type RevisionView } from '@sop/client';
-import { formatDateTime, isSopActive, type Revision } from '@sop/domain';
+import { computeNextReview, formatCalendarDate, formatDateTime, isSopActive, type Revision } from '@sop/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
@@ -16,6 +16,7 @@ import { usePermission } from '../../data/use-permission';
 import { useIsTeam } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
 import { formatCount } from '../../ui/text';
+import { AcknowledgementBanner, PeriodicReviewBanner } from '../control/control-banners';
 import { routes } from '../navigation/routes';
 import { ConflictBanner } from '../sync/conflict-list';
 import { RecoveredBanners } from '../sync/recovered-items';
@@ -61,8 +62,26 @@ function LocationBanner({ state: { deletion, archival } }: RevisionView): ReactN
   );
 }
 
-function ApprovedRevisionBanners({ state, revision, status }: RevisionView): ReactNode {
-  const { approval, suspension } = revision;
+function ApprovalBanner({ state, revision: { approval }, status, content }: RevisionView): ReactNode {
+  if (!approval) return null;
+  const nextReview = status === 'approved' && computeNextReview(state, content);
+  const lines = [
+    formatDateTime(approval.time) + (approval.isSelfApproval ? ' · Self-approved' : ''),
+    nextReview && `Next review ${formatCalendarDate(nextReview.dueDate)}`,
+  ];
+  return (
+    <Banner
+      tone={status === 'approved' ? 'success' : 'neutral'}
+      icon={Stamp}
+      title={`Approved by ${approval.actor.name}`}
+      message={lines.filter(Boolean).join('\n')}
+    />
+  );
+}
+
+function ApprovedRevisionBanners(view: RevisionView): ReactNode {
+  const { state, revision, status } = view;
+  const { suspension } = revision;
   const { approvedRevision, openRevision } = state;
   const canReadDrafts = usePermission('readDrafts');
   const isLatestApproved = approvedRevision?.id === revision.id;
@@ -86,14 +105,9 @@ function ApprovedRevisionBanners({ state, revision, status }: RevisionView): Rea
           action={createOpenAction(approvedRevision)}
         />
       )}
-      {approval && (
-        <Banner
-          tone={status === 'approved' ? 'success' : 'neutral'}
-          icon={Stamp}
-          title={`Approved by ${approval.actor.name}`}
-          message={formatDateTime(approval.time) + (approval.isSelfApproval ? ' · Self-approved' : '')}
-        />
-      )}
+      <ApprovalBanner {...view} />
+      {isLatestApproved && isSopActive(state) && <PeriodicReviewBanner {...view} />}
+      {status === 'approved' && <AcknowledgementBanner {...view} />}
       {openRevision && isLatestApproved && (
         <Banner
           tone="info"

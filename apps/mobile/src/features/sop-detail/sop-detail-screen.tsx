@@ -9,22 +9,20 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useClient } from '../../data/client-provider';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
-import { useClientQuery, useWorkspace } from '../../data/use-client-query';
+import { useClientQuery } from '../../data/use-client-query';
 import { Badge } from '../../ui/badge';
 import { Button, IconButton } from '../../ui/button';
-import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { StatusBadge } from '../../ui/sop/badges';
 import { ContentList } from '../../ui/sop/content-list';
 import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
-import { useRequireName } from '../identity/use-require-name';
 import { routes } from '../navigation/routes';
 import { getPrimaryAction } from './primary-action';
 import { RevisionBanners } from './revision-banners';
 import { showSopMenu } from './sop-menu';
+import { useActionContext } from './use-action-context';
 
 function HeaderBadge({ view: { status, state } }: { view: RevisionView }): ReactNode {
   if (status === 'archived' && state.deletion) return <Badge label="Deleted" icon={Trash2} tone="neutral" />;
@@ -33,8 +31,7 @@ function HeaderBadge({ view: { status, state } }: { view: RevisionView }): React
 
 function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinishedRun: boolean }): ReactNode {
   const { sopId, revision, status, content, category } = view;
-  const { member } = useWorkspace();
-  const context = { client: useClient(), dialogs: useDialogs(), requireName: useRequireName(), view, member };
+  const context = useActionContext(view);
   const { runAction } = useAction();
   const primaryAction = getPrimaryAction(context, hasUnfinishedRun);
   const openPrint = (): void => router.navigate(routes.export(sopId, revision.id, 'print'));

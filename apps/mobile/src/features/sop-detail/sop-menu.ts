@@ -9,6 +9,7 @@ import {
 } from '@sop/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -16,9 +17,11 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Signature from 'lucide-react-native/icons/signature';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Users from 'lucide-react-native/icons/users';
 
 import type { Choice } from '../../ui/dialogs/choice-list';
 import { showToast } from '../../ui/toast';
@@ -42,6 +45,7 @@ async function toggleFavourite({ client, view }: ActionContext): Promise<void> {
 function listMenuChoices({
   view: { sopId, state, revision, isFavourite },
   member,
+  isTeam,
 }: ActionContext): Choice<MenuAction>[] {
   const { approvedRevision, openRevision } = state;
   const isActive = isSopActive(state);
@@ -69,6 +73,24 @@ function listMenuChoices({
       value: () => router.push(routes.sopRecords(sopId)),
       icon: ClipboardCheck,
       label: 'Run records',
+    },
+    isLatestApproved &&
+      !revision.suspension && {
+        value: () => router.push(routes.acknowledge(sopId)),
+        icon: Signature,
+        label: 'Read and sign',
+      },
+    isLatestApproved &&
+      canApprove &&
+      isTeam && {
+        value: () => router.push(routes.acknowledgements(sopId)),
+        icon: Users,
+        label: 'Who has signed',
+      },
+    approvedRevision !== null && {
+      value: () => router.push(routes.periodicReviews(sopId)),
+      icon: CalendarCheck,
+      label: 'Periodic review',
     },
     canEditDrafts && { value: openDuplicate, icon: Copy, label: 'Duplicate' },
     isLatestApproved &&

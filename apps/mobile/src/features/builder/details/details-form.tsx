@@ -25,6 +25,7 @@ import { useDraftContent, useDraftSession } from '../draft/draft-session';
 import { CodeField } from './code-field';
 import { PickerField } from './picker-field';
 import { ReferencesEditor } from './references-editor';
+import { ReviewIntervalField } from './review-interval-field';
 import { TagsField } from './tags-field';
 
 const TITLE_COUNTER_THRESHOLD = 100;
@@ -137,6 +138,7 @@ export function DetailsForm(): ReactNode {
       <DictationNotes itemPath="scope" style={DICTATION_STYLE} />
       <CategoryField />
       <TagsField />
+      <ReviewIntervalField />
       <ReferencesEditor />
       <RecordingsRow />
     </>

@@ -1,0 +1,1 @@
+export { MasterListScreen as default } from '../../features/control/master-list-screen';

@@ -1,0 +1,1 @@
+export { AcknowledgeScreen as default } from '../../../../features/control/acknowledge-screen';

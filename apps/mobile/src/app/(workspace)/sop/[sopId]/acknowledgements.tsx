@@ -1,0 +1,1 @@
+export { AcknowledgementsScreen as default } from '../../../../features/control/acknowledgements-screen';

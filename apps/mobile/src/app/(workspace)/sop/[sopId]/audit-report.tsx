@@ -1,0 +1,1 @@
+export { AuditReportScreen as default } from '../../../../features/control/audit-report-screen';

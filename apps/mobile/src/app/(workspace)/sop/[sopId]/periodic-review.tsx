@@ -1,0 +1,1 @@
+export { PeriodicReviewScreen as default } from '../../../../features/control/periodic-review-screen';

@@ -1,0 +1,1 @@
+export { PeriodicReviewsScreen as default } from '../../../../features/control/periodic-reviews-screen';

@@ -1,0 +1,84 @@
+import { addDays, formatCalendarDate, type CalendarDate } from '@sop/domain';
+import type { ReactNode } from 'react';
+
+import { useAction } from '../../data/use-action';
+import { Section } from '../../ui/card';
+import { useDialogs } from '../../ui/dialogs/use-dialogs';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { PickerField } from '../builder/details/picker-field';
+import { VERBATIM_INPUT_PROPS, WRAPPING_INPUT_PROPS } from '../builder/draft/draft-field';
+import type { PeriodicReviewErrors, PeriodicReviewValues } from './periodic-review-values';
+
+const SELECTABLE_DAY_COUNT = 31;
+const RECENT_DAY_LABELS = ['Today', 'Yesterday'];
+
+interface InspectionFieldsProps {
+  values: PeriodicReviewValues;
+  errors: PeriodicReviewErrors;
+  currentDate: CalendarDate;
+  onChange(values: Partial<PeriodicReviewValues>): void;
+}
+
+/** The facts that 29 CFR 1910.147(c)(6) asks a certification to identify. */
+export function InspectionFields({ values, errors, currentDate, onChange }: InspectionFieldsProps): ReactNode {
+  const dialogs = useDialogs();
+  const { runAction } = useAction();
+
+  async function chooseDate(): Promise<void> {
+    const date = await dialogs.choose({
+      title: 'Date of inspection',
+      choices: Array.from({ length: SELECTABLE_DAY_COUNT }, (_, dayCount) => {
+        const value = addDays(currentDate, -dayCount);
+        const description = RECENT_DAY_LABELS[dayCount];
+        return { value, label: formatCalendarDate(value), description, isSelected: value === values.date };
+      }),
+    });
+    if (date) onChange({ date });
+  }
+
+  return (
+    <Section title="Lockout inspection" detail="29 CFR 1910.147(c)(6)">
+      <Text color="textMuted">
+        Watch the procedure in use, and go over each employee’s responsibilities with them.
+      </Text>
+      <TextField
+        {...VERBATIM_INPUT_PROPS}
+        {...WRAPPING_INPUT_PROPS}
+        label="Machine or equipment"
+        value={values.machine}
+        error={errors.machine}
+        onChangeText={(machine) => onChange({ machine })}
+      />
+      <PickerField
+        label="Date of inspection"
+        value={formatCalendarDate(values.date)}
+        onPress={() => runAction(chooseDate)}
+      />
+      {errors.date && (
+        <Text role="alert" variant="caption" color="danger">
+          {errors.date}
+        </Text>
+      )}
+      <TextField
+        multiline
+        autoCapitalize="words"
+        autoCorrect={false}
+        label="Employees included"
+        hint="One name on each line."
+        value={values.employeeNames}
+        error={errors.employeeNames}
+        onChangeText={(employeeNames) => onChange({ employeeNames })}
+      />
+      <TextField
+        autoCapitalize="words"
+        autoCorrect={false}
+        label="Inspector"
+        hint="An authorized employee who is not one of those using the procedure."
+        value={values.inspectorName}
+        error={errors.inspectorName}
+        onChangeText={(inspectorName) => onChange({ inspectorName })}
+      />
+    </Section>
+  );
+}

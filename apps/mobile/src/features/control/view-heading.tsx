@@ -1,0 +1,16 @@
+import type { RevisionView } from '@sop/client';
+import { formatTitle } from '@sop/domain';
+import type { ReactNode } from 'react';
+
+import { StatusBadge } from '../../ui/sop/badges';
+import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
+
+export function ViewHeading({ view: { content, revision, status } }: { view: RevisionView }): ReactNode {
+  return (
+    <SopHeading
+      reference={formatRevisionReference(content.code, revision.number)}
+      title={formatTitle(content)}
+      badge={<StatusBadge status={status} />}
+    />
+  );
+}
