@@ -25,7 +25,10 @@ export const memberSchema = z.object({
   roles: rolesSchema,
   joinedAtMs: z.number(),
 });
-export type Member = z.infer<typeof memberSchema>;
+export type Member = z.infer<typeof memberSchema> & {
+  /** Set in the copy that a team's backup opens as. */
+  isReadOnly?: boolean;
+};
 
 /** The roles that grant each permission, besides "owner", which grants all. Every member may read and run approved revisions. */
 const PERMISSION_ROLES = {
@@ -40,7 +43,11 @@ const PERMISSION_ROLES = {
 
 export type Permission = keyof typeof PERMISSION_ROLES;
 
-export function hasPermission({ roles }: Pick<Member, 'roles'>, permission: Permission): boolean {
+export function hasPermission(
+  { roles, isReadOnly }: Pick<Member, 'roles' | 'isReadOnly'>,
+  permission: Permission,
+): boolean {
+  if (isReadOnly) return permission === 'readDrafts';
   return roles.includes('owner') || PERMISSION_ROLES[permission].some((role) => roles.includes(role));
 }
 

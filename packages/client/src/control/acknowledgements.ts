@@ -2,6 +2,7 @@ import {
   acknowledgementEventSchema,
   diffContent,
   findRevision,
+  hasPermission,
   type AcknowledgementEvent,
   type ContentChange,
   type Member,
@@ -10,12 +11,12 @@ import {
 } from '@sop/domain';
 
 import { runSnapshot, runTransaction, type Client } from '../client';
-import { requireFound } from '../client-error';
+import { ClientError, requireFound } from '../client-error';
 import { appendEvent } from '../sops/append-event';
 import { getRevisionView, type RevisionView } from '../sops/revision-view';
 import { loadRevisionContent, loadSopState } from '../sops/stored-sop';
 import { listMembers } from '../workspace/members';
-import { assertPermission, getWorkspace } from '../workspace/workspace';
+import { getWorkspace } from '../workspace/workspace';
 import { EVENT_MEMBER_ID, IS_ACKNOWLEDGEMENT } from './acknowledgement-sql';
 
 export interface Acknowledgement {
@@ -49,7 +50,9 @@ async function loadLatestAcknowledgements(
     const event = acknowledgementEventSchema.parse(JSON.parse(row.eventJson));
     const revision = findRevision(state, event.revisionId);
     const previous = acknowledgements.get(event.actor.memberId);
-    if (revision?.approval && (!previous || getRank(revision) > getRank(previous.revision)))
+    // After a merge of two solo devices, the revision's id can stand for content that the member did not sign.
+    if (revision?.approval?.contentHash !== event.contentHash) continue;
+    if (!previous || getRank(revision) > getRank(previous.revision))
       acknowledgements.set(event.actor.memberId, { event, revision, isUnsynced: Boolean(row.isUnsynced) });
   }
   return acknowledgements;
@@ -102,6 +105,11 @@ export function getAcknowledgementView(client: Client, sopId: string): Promise<A
   });
 }
 
+/** Only an owner can open a team's backup, which is read-only. */
+export function canSeeAllAcknowledgements(member: Member): boolean {
+  return hasPermission(member, 'approve') || member.isReadOnly === true;
+}
+
 export interface MemberAcknowledgement {
   member: Member;
   /** True when `latest` is of the approved revision. */
@@ -112,12 +120,18 @@ export interface MemberAcknowledgement {
 /** Returns the current members by name, as of the last sync. Approvers and owners only. */
 export function listMemberAcknowledgements(client: Client, sopId: string): Promise<MemberAcknowledgement[]> {
   return runSnapshot(client, async (snapshot) => {
-    assertPermission(await getWorkspace(snapshot), 'approve');
+    const workspace = await getWorkspace(snapshot);
+    if (!canSeeAllAcknowledgements(workspace.member))
+      throw new ClientError('role_missing', `memberId ${workspace.member.id} lacks permission approve`);
     const state = await loadSopState(snapshot, sopId);
     const acknowledgements = await loadLatestAcknowledgements(snapshot, sopId, state);
     return (await listMembers(snapshot)).map((member) => {
       const latest = acknowledgements.get(member.id) ?? null;
-      return { member, latest, hasSigned: latest !== null && latest.revision.id === state.approvedRevision?.id };
+      return {
+        member,
+        latest,
+        hasSigned: latest !== null && latest.revision.id === state.approvedRevision?.id,
+      };
     });
   });
 }

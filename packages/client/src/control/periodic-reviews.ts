@@ -5,13 +5,13 @@ import { ClientError, requireFound } from '../client-error';
 import { appendEvent } from '../sops/append-event';
 import { loadRevisionContent, loadSopState } from '../sops/stored-sop';
 
-/** Records a review of the approved revision, and returns its id. A lockout's review must have an inspection. */
+/** Records a review of the approved revision. A lockout's review must have an inspection. */
 export function recordPeriodicReview(
   client: Client,
   sopId: string,
   revisionId: string,
   review: PeriodicReview,
-): Promise<string> {
+): Promise<void> {
   return runTransaction(client, async (transaction) => {
     const revision = findRevision(await loadSopState(transaction, sopId), revisionId);
     const { documentType } = await loadRevisionContent(
@@ -23,11 +23,10 @@ export function recordPeriodicReview(
         'content_invalid',
         `review of lockout revisionId ${revisionId} has no inspection`,
       );
-    const event = await appendEvent(transaction, sopId, () => ({
+    await appendEvent(transaction, sopId, () => ({
       kind: 'periodicReviewRecorded',
       revisionId,
       ...review,
     }));
-    return event.id;
   });
 }

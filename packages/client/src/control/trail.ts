@@ -4,12 +4,14 @@ import {
   trailEventSchema,
   type SopState,
   type TrailEntry,
+  type TrailEvent,
 } from '@sop/domain';
 
 import { runSnapshot, type Client } from '../client';
 import { loadSopState } from '../sops/stored-sop';
 import { getWorkspace } from '../workspace/workspace';
 import { EVENT_MEMBER_ID } from './acknowledgement-sql';
+import { canSeeAllAcknowledgements } from './acknowledgements';
 
 function listApprovedSubmissionIds({ revisions }: SopState): string[] {
   return revisions.flatMap(({ approval }) => approval?.submissionId ?? []);
@@ -30,9 +32,11 @@ export function listTrailEntries(client: Client, sopId: string, limit?: number):
       .orderBy('id', 'desc');
     if (!hasPermission(member, 'readDrafts')) {
       const submissionIds = listApprovedSubmissionIds(await loadSopState(snapshot, sopId));
-      query = query.where((builder) => builder('kind', 'in', READER_EVENT_KINDS).or('id', 'in', submissionIds));
+      query = query.where((builder) =>
+        builder('kind', 'in', READER_EVENT_KINDS).or('id', 'in', submissionIds),
+      );
     }
-    if (!hasPermission(member, 'approve'))
+    if (!canSeeAllAcknowledgements(member))
       query = query.where((builder) =>
         builder('kind', '!=', 'revisionAcknowledged').or(EVENT_MEMBER_ID, '=', member.id),
       );
@@ -42,4 +46,18 @@ export function listTrailEntries(client: Client, sopId: string, limit?: number):
       isUnsynced: Boolean(row.isUnsynced),
     }));
   });
+}
+
+/** Counts the SOP's events of each kind, without reading them. */
+export async function countEventsByKind(
+  { database }: Client,
+  sopId: string,
+): Promise<Partial<Record<TrailEvent['kind'], number>>> {
+  const rows = await database
+    .selectFrom('events')
+    .select(({ fn }) => ['kind', fn.countAll<number>().as('eventCount')])
+    .where('sopId', '=', sopId)
+    .groupBy('kind')
+    .execute();
+  return Object.fromEntries(rows.map(({ kind, eventCount }) => [kind, eventCount]));
 }

@@ -86,6 +86,7 @@ async function createEntry(
       updatedAtMs: Math.max(draft.updatedAtMs, latestReview?.decision?.time.timeMs ?? 0),
       deletedAtMs: state.deletion && (state.deletion.receivedAtMs ?? state.deletion.time.timeMs),
       approvedRevisionId: approvedRevision?.id ?? null,
+      approvedContentHash: approvedRevision?.approval?.contentHash ?? null,
       reviewDueDate: nextReview?.dueDate ?? null,
       reviewStartDate: nextReview?.startDate ?? null,
       isRevisionNeeded: Number(nextReview?.isRevisionNeeded ?? false),

@@ -1,4 +1,10 @@
-import { getCalendarDate, normalizeName, type DocumentType, type ReviewDueStatus, type RevisionStatus } from '@sop/domain';
+import {
+  getCalendarDate,
+  normalizeName,
+  type DocumentType,
+  type ReviewDueStatus,
+  type RevisionStatus,
+} from '@sop/domain';
 import { sql, type Expression, type ExpressionBuilder, type RawBuilder, type SqlBool } from 'kysely';
 
 import { runTransaction, type Client } from '../client';

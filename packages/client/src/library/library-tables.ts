@@ -24,6 +24,7 @@ export interface LibraryTables {
     updatedAtMs: number;
     deletedAtMs: number | null;
     approvedRevisionId: string | null;
+    approvedContentHash: string | null;
     /** The fields of `NextReview`. The dates are null unless the SOP is approved and in the Library. */
     reviewDueDate: CalendarDate | null;
     reviewStartDate: CalendarDate | null;

@@ -10,7 +10,12 @@ import {
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import type { Client } from '../client';
-import { EVENT_MEMBER_ID, EVENT_REVISION_ID, IS_ACKNOWLEDGEMENT } from '../control/acknowledgement-sql';
+import {
+  EVENT_CONTENT_HASH,
+  EVENT_MEMBER_ID,
+  EVENT_REVISION_ID,
+  IS_ACKNOWLEDGEMENT,
+} from '../control/acknowledgement-sql';
 import type { Tables } from '../database/tables';
 
 /** "review_due" includes the overdue reviews. */
@@ -21,7 +26,10 @@ type ReviewColumns = Pick<Tables['libraryRows'], 'reviewDueDate' | 'reviewStartD
 export function getRowReviewStatus(row: ReviewColumns, currentDate: CalendarDate): ReviewDueStatus | null {
   const { reviewDueDate: dueDate, reviewStartDate: startDate } = row;
   if (dueDate === null || startDate === null) return null;
-  return getReviewDueStatus({ dueDate, startDate, isRevisionNeeded: Boolean(row.isRevisionNeeded) }, currentDate);
+  return getReviewDueStatus(
+    { dueDate, startDate, isRevisionNeeded: Boolean(row.isRevisionNeeded) },
+    currentDate,
+  );
 }
 
 /** Returns a condition on `libraryRows`. The two on reviews are the SQL form of `getReviewDueStatus`. */
@@ -37,7 +45,7 @@ export function createTaskCondition(task: LibraryTask, currentDate: CalendarDate
       return sql`(approved_revision_id is not null and not is_suspended and location = 'library' and not exists (
         select 1 from events
         where ${IS_ACKNOWLEDGEMENT} and events.sop_id = library_rows.sop_id
-          and ${EVENT_REVISION_ID} = +approved_revision_id
+          and ${EVENT_REVISION_ID} = +approved_revision_id and ${EVENT_CONTENT_HASH} = +approved_content_hash
           and ${EVENT_MEMBER_ID} = (select +member_id from workspace)))`;
   }
 }

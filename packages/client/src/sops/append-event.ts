@@ -23,11 +23,13 @@ async function computeEventTimestamp(client: Client, sopId: string, timeMs: numb
 /**
  * Signs the event that `createPayload` returns as this device's member, validates it against the SOP's
  * state, and stores it with its projections and, in a team, its outbox row, all in one transaction.
+ * `signerName` replaces the member's name, for another person at a solo device.
  */
 export function appendEvent(
   client: Client,
   sopId: string,
   createPayload: (state: SopState) => EventPayload,
+  { signerName }: { signerName?: string } = {},
 ): Promise<SopEvent> {
   return runTransaction(client, async (transaction) => {
     const { member, mode } = await getWorkspace(transaction);
@@ -38,7 +40,7 @@ export function appendEvent(
       ...payload,
       id: payload.kind === 'checklistRunEnded' ? payload.run.id : transaction.generateId(),
       sopId,
-      actor: { memberId: member.id, name: member.displayName },
+      actor: { memberId: member.id, name: signerName ?? member.displayName },
       time,
       timestampMs: await computeEventTimestamp(transaction, sopId, time.timeMs),
     };

@@ -3,7 +3,15 @@ import { normalizeName, type WorkflowEventOf } from '@sop/domain';
 import type { Client } from '../client';
 import { storeEvents } from './event-store';
 
-const PROJECTION_TABLES = ['libraryRows', 'libraryTags', 'reviewRows', 'runRows', 'sopCodes'] as const;
+const PROJECTION_TABLES = [
+  'libraryRows',
+  'libraryTags',
+  'reviewRows',
+  'runRows',
+  'problemRows',
+  'problemResolutionRows',
+  'sopCodes',
+] as const;
 
 /** `media` keeps its rows until `deleteOrphanedMedia` has deleted the files. */
 const SYNCED_TABLES = ['drafts', 'events', 'submissionContents', ...PROJECTION_TABLES] as const;

@@ -97,7 +97,12 @@ export function computeNextReview(state: SopState, content: ReviewedContent): Ne
   if (!inspectionStartDate) return textReview;
   const inspectionDueDate = addMonths(inspectionStartDate, MAX_INSPECTION_INTERVAL_MONTHS);
   if (inspectionDueDate >= textReview.dueDate) return textReview;
-  return { ...textReview, dueDate: inspectionDueDate, startDate: inspectionStartDate, isInspectionOnly: true };
+  return {
+    ...textReview,
+    dueDate: inspectionDueDate,
+    startDate: inspectionStartDate,
+    isInspectionOnly: true,
+  };
 }
 
 /** Returns true when the interval counts from a date that has not come yet, so some device's clock was wrong. */

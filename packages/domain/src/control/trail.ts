@@ -1,3 +1,4 @@
+import { RUN_OUTCOME_LABELS } from '../run/labels';
 import type { TrailEvent } from '../workflow/events';
 import { findReview, findRevision, type Revision, type SopState } from '../workflow/sop-state';
 import { listPeriodicReviewLines, PERIODIC_REVIEW_OUTCOME_LABELS } from './periodic-review';
@@ -44,7 +45,7 @@ const EVENT_TITLES: Record<TrailEvent['kind'], string> = {
 function getEventTitle(event: TrailEvent): string {
   if (event.kind === 'reviewApproved' && event.isSelfApproval) return 'Self-approved';
   if (event.kind === 'periodicReviewRecorded') return PERIODIC_REVIEW_OUTCOME_LABELS[event.outcome];
-  if (event.kind === 'checklistRunEnded') return `Run ${event.run.outcome}`;
+  if (event.kind === 'checklistRunEnded') return `Run: ${RUN_OUTCOME_LABELS[event.run.outcome]}`;
   return EVENT_TITLES[event.kind];
 }
 
@@ -62,10 +63,16 @@ function listEventLines(event: TrailEvent): string[] {
   if (event.kind === 'reviewSubmitted')
     return [event.changeSummary, event.editorNames ? `Edited by ${event.editorNames.join(', ')}` : ''];
   if (event.kind === 'periodicReviewRecorded') return listPeriodicReviewLines(event);
-  if (event.kind === 'checklistRunEnded') return [event.run.stopReason];
+  if (event.kind === 'checklistRunEnded')
+    return [
+      event.run.stopReason,
+      event.run.handoverNote,
+      ...event.run.problems.map(({ note }) => `Problem: ${note}`),
+    ];
   if (event.kind === 'commentAdded') return [event.text];
   if (event.kind === 'problemResolved') return [event.note];
-  if (event.kind === 'conflictLogged') return typeof event.losingValue === 'string' ? [event.losingValue] : [];
+  if (event.kind === 'conflictLogged')
+    return typeof event.losingValue === 'string' ? [event.losingValue] : [];
   return 'reason' in event ? [event.reason] : [];
 }
 

@@ -25,7 +25,7 @@ export const EVENT_REJECTIONS = [
 ] as const;
 export type EventRejection = (typeof EVENT_REJECTIONS)[number];
 
-export interface ActingMember extends Pick<Member, 'id' | 'roles'> {
+export interface ActingMember extends Pick<Member, 'id' | 'roles' | 'isReadOnly'> {
   workspaceMode: WorkspaceMode;
 }
 
@@ -79,6 +79,7 @@ export function canDeleteSop(state: SopState, member: Pick<Member, 'roles'>): bo
 }
 
 function hasPermittedRole(state: SopState, event: SopEvent, member: ActingMember): boolean {
+  if (member.isReadOnly) return false;
   if (member.workspaceMode === 'team' && SERVER_EVENT_KINDS.has(event.kind)) return false;
   if (event.kind === 'sopDeleted' || event.kind === 'sopRestored') return canDeleteSop(state, member);
   const permission = REQUIRED_PERMISSIONS[event.kind];

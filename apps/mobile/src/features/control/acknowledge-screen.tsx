@@ -93,7 +93,9 @@ function AcknowledgementBody({ view, acknowledgement, sinceSigned }: Acknowledge
       {acknowledgement ? (
         <SignedBanner {...acknowledgement} />
       ) : (
-        <Text color="textMuted">{canSign ? instruction : 'It is out of use, so there is nothing to sign.'}</Text>
+        <Text color="textMuted">
+          {canSign ? instruction : 'It is out of use, so there is nothing to sign.'}
+        </Text>
       )}
       {sinceSigned && (
         <SegmentedControl

@@ -1,8 +1,4 @@
-import {
-  getApprovedRevisionView,
-  listMemberAcknowledgements,
-  type MemberAcknowledgement,
-} from '@sop/client';
+import { getApprovedRevisionView, listMemberAcknowledgements, type MemberAcknowledgement } from '@sop/client';
 import { formatDateTime } from '@sop/domain';
 import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';

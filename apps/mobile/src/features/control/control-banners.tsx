@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 
+import { useWorkspace } from '../../data/use-client-query';
 import { usePermission } from '../../data/use-permission';
 import { useTeamQuery } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
@@ -40,13 +41,18 @@ export function PeriodicReviewBanner(view: RevisionView): ReactNode {
 
 /** Asks a team's member to sign the revision in use. */
 export function AcknowledgementBanner({ sopId, revision }: RevisionView): ReactNode {
-  const query = useTeamQuery(['ownAcknowledgement', sopId], (client) => findOwnAcknowledgement(client, sopId));
-  if (!query.isSuccess || query.data?.revision.id === revision.id) return null;
+  const query = useTeamQuery(['ownAcknowledgement', sopId], (client) =>
+    findOwnAcknowledgement(client, sopId),
+  );
+  const { isReadOnly } = useWorkspace().member;
+  if (isReadOnly || !query.isSuccess || query.data?.revision.id === revision.id) return null;
   return (
     <Banner
       tone={UNSIGNED_APPEARANCE.tone}
       icon={UNSIGNED_APPEARANCE.icon}
-      title={query.data ? `Changed since you signed rev ${query.data.revision.number}` : 'You have not signed it'}
+      title={
+        query.data ? `Changed since you signed rev ${query.data.revision.number}` : 'You have not signed it'
+      }
       action={{ label: 'Read and sign', onPress: () => router.navigate(routes.acknowledge(sopId)) }}
     />
   );

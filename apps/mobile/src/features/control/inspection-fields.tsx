@@ -21,7 +21,12 @@ interface InspectionFieldsProps {
 }
 
 /** The facts that 29 CFR 1910.147(c)(6) asks a certification to identify. */
-export function InspectionFields({ values, errors, currentDate, onChange }: InspectionFieldsProps): ReactNode {
+export function InspectionFields({
+  values,
+  errors,
+  currentDate,
+  onChange,
+}: InspectionFieldsProps): ReactNode {
   const dialogs = useDialogs();
   const { runAction } = useAction();
 

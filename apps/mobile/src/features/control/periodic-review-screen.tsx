@@ -43,7 +43,10 @@ function listOutcomeChoices({ revision }: RevisionView): Choice<PeriodicReview['
   } as const;
   if (revision.suspension) return [revisionChoice];
   const description = `Rev ${revision.number} is still correct`;
-  return [{ value: 'no_change', icon: BadgeCheck, label: 'Reviewed, no change', description }, revisionChoice];
+  return [
+    { value: 'no_change', icon: BadgeCheck, label: 'Reviewed, no change', description },
+    revisionChoice,
+  ];
 }
 
 function PeriodicReviewForm({ view }: { view: RevisionView }): ReactNode {
@@ -80,7 +83,16 @@ function PeriodicReviewForm({ view }: { view: RevisionView }): ReactNode {
     values.outcome === 'revision_needed' && !state.openRevision && hasPermission(member, 'editDrafts');
 
   async function closeForm(): Promise<void> {
-    if (!isEdited || (await dialogs.confirmDiscard())) navigateBack();
+    const canClose =
+      !isEdited ||
+      (await dialogs.confirm({
+        title: 'Discard this review?',
+        message: 'Nothing has been recorded yet.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep writing',
+        isDestructive: true,
+      }));
+    if (canClose) navigateBack();
   }
   useAndroidBack(useIsFocused() && isEdited, () => runAction(closeForm));
 
@@ -101,7 +113,12 @@ function PeriodicReviewForm({ view }: { view: RevisionView }): ReactNode {
         <ViewHeading view={view} />
         <SuspensionBanner revision={revision} />
         {isLockout && (
-          <InspectionFields values={values} errors={shownErrors} currentDate={currentDate} onChange={changeValues} />
+          <InspectionFields
+            values={values}
+            errors={shownErrors}
+            currentDate={currentDate}
+            onChange={changeValues}
+          />
         )}
         <Section title="Result">
           <ChoiceList
@@ -147,7 +164,9 @@ function PeriodicReviewForm({ view }: { view: RevisionView }): ReactNode {
 
 export function PeriodicReviewScreen(): ReactNode {
   const { sopId } = useLocalSearchParams<{ sopId: string }>();
-  const query = useClientQuery(['approvedRevision', sopId], (client) => getApprovedRevisionView(client, sopId));
+  const query = useClientQuery(['approvedRevision', sopId], (client) =>
+    getApprovedRevisionView(client, sopId),
+  );
   if (!usePermission('approve'))
     return <RoleMissingScreen title={TITLE} message="Approvers and owners record periodic reviews." />;
   if (!query.isSuccess) return <QueryFallbackScreen query={query} title={TITLE} />;

@@ -33,7 +33,9 @@ const PROBLEM_ERRORS: Record<PeriodicReviewProblem, PeriodicReviewErrors> = {
   },
   inspector_missing: { inspectorName: 'Name the inspector.' },
   inspector_too_long: { inspectorName: TOO_LONG_MESSAGE },
-  inspector_is_employee: { inspectorName: 'The inspector cannot be one of the employees using the procedure.' },
+  inspector_is_employee: {
+    inspectorName: 'The inspector cannot be one of the employees using the procedure.',
+  },
   findings_missing: { findings: 'Say what must change.' },
   findings_too_long: { findings: `Use at most ${MAX_FINDINGS_LENGTH} characters.` },
 };

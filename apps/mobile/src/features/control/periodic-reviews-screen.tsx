@@ -35,7 +35,13 @@ import { ViewHeading } from './view-heading';
 
 const TITLE = 'Periodic review';
 
-function NextReviewCard({ view, nextReview }: { view: RevisionView; nextReview: NextReviewSummary }): ReactNode {
+function NextReviewCard({
+  view,
+  nextReview,
+}: {
+  view: RevisionView;
+  nextReview: NextReviewSummary;
+}): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.cardHeader}>
@@ -102,10 +108,10 @@ function PeriodicReviews({ view }: { view: RevisionView }): ReactNode {
   const paperSize = usePaperSize();
   const fileExport = useExport();
   const events = [...listPeriodicReviews(state), ...state.unsyncedPeriodicReviews].reverse();
-  const exportCertificate = (eventId: string): void =>
+  const exportCertificate = (event: ReviewCardProps['event']): void =>
     fileExport.startExport({
       destination: 'share',
-      createFile: (context) => createCertificateFile(context, { sopId, eventId, paperSize }),
+      createFile: (context) => createCertificateFile(context, event, paperSize),
     });
 
   return (
@@ -137,7 +143,12 @@ function PeriodicReviews({ view }: { view: RevisionView }): ReactNode {
             </Text>
           )}
           {events.map((event) => (
-            <ReviewCard key={event.id} view={view} event={event} onExportCertificate={() => exportCertificate(event.id)} />
+            <ReviewCard
+              key={event.id}
+              view={view}
+              event={event}
+              onExportCertificate={() => exportCertificate(event)}
+            />
           ))}
         </Section>
       </ExportScroll>
@@ -147,8 +158,14 @@ function PeriodicReviews({ view }: { view: RevisionView }): ReactNode {
 
 export function PeriodicReviewsScreen(): ReactNode {
   const { sopId } = useLocalSearchParams<{ sopId: string }>();
-  const query = useClientQuery(['approvedRevision', sopId], (client) => getApprovedRevisionView(client, sopId));
-  return query.isSuccess ? <PeriodicReviews view={query.data} /> : <QueryFallbackScreen query={query} title={TITLE} />;
+  const query = useClientQuery(['approvedRevision', sopId], (client) =>
+    getApprovedRevisionView(client, sopId),
+  );
+  return query.isSuccess ? (
+    <PeriodicReviews view={query.data} />
+  ) : (
+    <QueryFallbackScreen query={query} title={TITLE} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,20 +1,31 @@
 import { getSopHistory, type RevisionSummary } from '@sop/client';
 import { formatTitle, type SopState } from '@sop/domain';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useClientQuery } from '../../data/use-client-query';
+import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
 import { Screen, ScreenHeader } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
 import { SopHeading } from '../../ui/sop/sop-heading';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
+import { routes } from '../navigation/routes';
 import { RevisionConflicts } from '../sync/conflict-list';
 import { DiscardedRevisionNote, RevisionCard } from './revision-card';
+import { TrailList } from './trail-list';
 
 const MARKER_SIZE = 30;
+
+type PaneName = 'revisions' | 'trail';
+
+const PANE_OPTIONS: { value: PaneName; label: string }[] = [
+  { value: 'revisions', label: 'Revisions' },
+  { value: 'trail', label: 'Full trail' },
+];
 
 interface TimelineEntryProps {
   state: SopState;
@@ -54,26 +65,47 @@ function TimelineEntry({ state, summary, isLast }: TimelineEntryProps): ReactNod
 
 export function HistoryScreen(): ReactNode {
   const { sopId } = useLocalSearchParams<{ sopId: string }>();
+  const styles = useStyles();
+  const [paneName, setPaneName] = useState<PaneName>('revisions');
   const query = useClientQuery(['sopHistory', sopId], (client) => getSopHistory(client, sopId));
   if (!query.isSuccess) return <QueryFallbackScreen query={query} title="History" />;
 
   const { code, state, revisions } = query.data;
+  const header = (
+    <View style={styles.header}>
+      <SopHeading reference={code} title={formatTitle(query.data)} />
+      <SegmentedControl options={PANE_OPTIONS} value={paneName} onChange={setPaneName} />
+    </View>
+  );
   return (
     <Screen>
-      <ScreenHeader title="History" />
-      <CardList
-        items={revisions}
-        getKey={({ revision }) => revision.id}
-        renderItem={(summary, index) => (
-          <TimelineEntry state={state} summary={summary} isLast={index === revisions.length - 1} />
-        )}
-        header={<SopHeading reference={code} title={formatTitle(query.data)} />}
-      />
+      <ScreenHeader title="History">
+        <Button
+          variant="text"
+          label="Audit report"
+          onPress={() => router.navigate(routes.auditReport(sopId))}
+          style={styles.reportButton}
+        />
+      </ScreenHeader>
+      {paneName === 'trail' ? (
+        <TrailList sopId={sopId} state={state} header={header} />
+      ) : (
+        <CardList
+          items={revisions}
+          getKey={({ revision }) => revision.id}
+          renderItem={(summary, index) => (
+            <TimelineEntry state={state} summary={summary} isLast={index === revisions.length - 1} />
+          )}
+          header={header}
+        />
+      )}
     </Screen>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  header: { gap: 12 },
+  reportButton: { marginRight: 4 },
   entry: { flexDirection: 'row', gap: 10 },
   rail: { width: MARKER_SIZE, alignItems: 'center', paddingTop: 12 },
   marker: {

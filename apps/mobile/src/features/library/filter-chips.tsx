@@ -41,7 +41,10 @@ const TASK_CHOICES: Choice<LibraryTask>[] = [
 
 async function listTaskChoices(client: Client): Promise<Choice<LibraryTask>[]> {
   const counts = await countLibraryTasks(client);
-  return TASK_CHOICES.map((choice) => ({ ...choice, description: formatCount(counts[choice.value], 'procedure') }));
+  return TASK_CHOICES.map((choice) => ({
+    ...choice,
+    description: formatCount(counts[choice.value], 'procedure'),
+  }));
 }
 
 interface FilterChipProps<Value> {
@@ -70,10 +73,7 @@ function FilterChip<Value>({
 
   async function chooseValue(): Promise<void> {
     const choices = await listChoices();
-    const allChoices: Choice<Value | null>[] = [
-      { value: null, label: anyLabel },
-      ...choices,
-    ];
+    const allChoices: Choice<Value | null>[] = [{ value: null, label: anyLabel }, ...choices];
     const chosenValue = await dialogs.choose({
       title: name,
       message: choices.length === 0 ? emptyMessage : undefined,

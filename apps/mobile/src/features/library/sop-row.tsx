@@ -25,7 +25,7 @@ interface SopRowProps {
 }
 
 export function SopRow({ row, timeText }: SopRowProps): ReactNode {
-  const { categories, mode } = useWorkspace();
+  const { categories, mode, member } = useWorkspace();
   const categoryName = categories.find(({ id }) => id === row.categoryId)?.name;
   const unsyncedEvent = useUnsyncedEvents()
     .filter((event) => event.sopId === row.sopId && isStatusEvent(event))
@@ -38,7 +38,7 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
   const reviewAppearance =
     row.reviewStatus && row.reviewStatus !== 'scheduled' && REVIEW_DUE_APPEARANCES[row.reviewStatus];
   // The only member of a solo workspace approved the text, so nobody asks them to sign it.
-  const isSignatureRequested = row.isUnsigned && mode === 'team';
+  const isSignatureRequested = row.isUnsigned && mode === 'team' && !member.isReadOnly;
 
   return (
     <Touchable onPress={() => router.navigate(routes.detail(row.sopId))} style={styles.row}>

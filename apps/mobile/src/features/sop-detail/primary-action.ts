@@ -40,6 +40,7 @@ export function getPrimaryAction(
       icon: ArchiveRestore,
       run: ({ client }) => unarchiveSop(client, sopId),
     };
+  if (canRunRevision(state, revision.id) && member.isReadOnly) return null;
   if (canRunRevision(state, revision.id))
     return createLink(hasUnfinishedRun ? 'Resume checklist' : 'Run checklist', ListChecks, routes.run(sopId));
 

@@ -1,5 +1,11 @@
 import { computeDaysUntilPurge, type RevisionView } from '@sop/client';
-import { computeNextReview, formatCalendarDate, formatDateTime, isSopActive, type Revision } from '@sop/domain';
+import {
+  computeNextReview,
+  formatCalendarDate,
+  formatDateTime,
+  isSopActive,
+  type Revision,
+} from '@sop/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';

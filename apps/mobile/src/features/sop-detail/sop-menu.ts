@@ -75,7 +75,8 @@ function listMenuChoices({
       label: 'Run records',
     },
     isLatestApproved &&
-      !revision.suspension && {
+      !revision.suspension &&
+      !member.isReadOnly && {
         value: () => router.push(routes.acknowledge(sopId)),
         icon: Signature,
         label: 'Read and sign',

@@ -5,6 +5,7 @@ export const LIBRARY_STATEMENTS: string[] = [
     document_type text not null, category_id text, status text not null, revision_number integer not null,
     approved_revision_number integer, is_suspended integer not null, thumbnail_media_id text,
     updated_at_ms integer not null, deleted_at_ms integer, approved_revision_id text,
+    approved_content_hash text,
     review_due_date text, review_start_date text, is_revision_needed integer not null)`,
   `create index library_rows_by_update on library_rows (location, updated_at_ms)`,
   `create index library_rows_by_title on library_rows (location, title_sort_key)`,
