@@ -32,6 +32,8 @@ import { ViewHeading } from './view-heading';
 
 const TITLE = 'Read and sign';
 
+type PaneName = 'changes' | 'full';
+
 /** It follows the text, as on paper, so that nobody signs without having scrolled past all of it. */
 function SignatureCard({ view: { sopId, revision, content } }: { view: RevisionView }): ReactNode {
   const client = useClient();
@@ -81,7 +83,7 @@ function SignedBanner({ event, revision, isUnsynced }: Acknowledgement): ReactNo
 }
 
 function AcknowledgementBody({ view, acknowledgement, sinceSigned }: AcknowledgementView): ReactNode {
-  const [paneName, setPaneName] = useState<'changes' | 'full'>('changes');
+  const [paneName, setPaneName] = useState<PaneName>('changes');
   const canSign = !acknowledgement && view.status === 'approved';
   const instruction = sinceSigned
     ? `You last signed rev ${sinceSigned.revisionNumber}. Read what has changed, then sign at the end.`
@@ -98,7 +100,7 @@ function AcknowledgementBody({ view, acknowledgement, sinceSigned }: Acknowledge
         </Text>
       )}
       {sinceSigned && (
-        <SegmentedControl
+        <SegmentedControl<PaneName>
           options={[
             { value: 'changes', label: `Changes ${sinceSigned.changes.length}` },
             { value: 'full', label: 'Full procedure' },

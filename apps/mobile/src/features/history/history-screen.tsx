@@ -74,7 +74,7 @@ export function HistoryScreen(): ReactNode {
   const header = (
     <View style={styles.header}>
       <SopHeading reference={code} title={formatTitle(query.data)} />
-      <SegmentedControl options={PANE_OPTIONS} value={paneName} onChange={setPaneName} />
+      <SegmentedControl<PaneName> options={PANE_OPTIONS} value={paneName} onChange={setPaneName} />
     </View>
   );
   return (
