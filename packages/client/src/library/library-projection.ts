@@ -64,6 +64,7 @@ async function createEntry(
   const content = await loadContent(latestRevision);
   const latestReview = latestRevision.reviews.at(-1);
   const title = formatTitle(content);
+  const [thumbnail] = listPhotos(content);
   const olderApprovedContent = openRevision && approvedRevision && (await loadContent(approvedRevision));
   const nextReview = isSopActive(state) ? computeNextReview(state, olderApprovedContent ?? content) : null;
 
@@ -82,7 +83,7 @@ async function createEntry(
       revisionNumber: latestRevision.number,
       approvedRevisionNumber: approvedRevision?.number ?? null,
       isSuspended: Number(Boolean(approvedRevision?.suspension)),
-      thumbnailMediaId: listPhotos(content)[0]?.mediaId ?? null,
+      thumbnailJson: thumbnail ? JSON.stringify(thumbnail) : null,
       updatedAtMs: Math.max(draft.updatedAtMs, latestReview?.decision?.time.timeMs ?? 0),
       deletedAtMs: state.deletion && (state.deletion.receivedAtMs ?? state.deletion.time.timeMs),
       approvedRevisionId: approvedRevision?.id ?? null,

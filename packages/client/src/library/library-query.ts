@@ -1,7 +1,9 @@
 import {
   getCalendarDate,
   normalizeName,
+  photoSchema,
   type DocumentType,
+  type Photo,
   type ReviewDueStatus,
   type RevisionStatus,
 } from '@sop/domain';
@@ -45,7 +47,7 @@ export interface LibraryRow {
   /** True when the approved revision is suspended, whatever `status` is. */
   isSuspended: boolean;
   isFavourite: boolean;
-  thumbnailMediaId: string | null;
+  thumbnail: Photo | null;
   updatedAtMs: number;
   deletedAtMs: number | null;
   /** Null unless the SOP is approved and in the Library. */
@@ -122,7 +124,7 @@ async function selectRows(
       'revisionNumber',
       'approvedRevisionNumber',
       'isSuspended',
-      'thumbnailMediaId',
+      'thumbnailJson',
       'updatedAtMs',
       'deletedAtMs',
       'reviewDueDate',
@@ -138,8 +140,9 @@ async function selectRows(
     .orderBy('rowId', direction)
     .limit(limit)
     .execute();
-  return rows.map(({ reviewDueDate, reviewStartDate, isRevisionNeeded, ...row }) => ({
+  return rows.map(({ reviewDueDate, reviewStartDate, isRevisionNeeded, thumbnailJson, ...row }) => ({
     ...row,
+    thumbnail: thumbnailJson === null ? null : photoSchema.parse(JSON.parse(thumbnailJson)),
     reviewStatus: getRowReviewStatus({ reviewDueDate, reviewStartDate, isRevisionNeeded }, currentDate),
     isUnsigned: Boolean(row.isUnsigned),
     isSuspended: Boolean(row.isSuspended),

@@ -20,7 +20,7 @@ export interface LibraryTables {
     revisionNumber: number;
     approvedRevisionNumber: number | null;
     isSuspended: SqlBoolean;
-    thumbnailMediaId: string | null;
+    thumbnailJson: string | null;
     updatedAtMs: number;
     deletedAtMs: number | null;
     approvedRevisionId: string | null;

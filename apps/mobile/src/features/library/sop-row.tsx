@@ -42,8 +42,8 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
 
   return (
     <Touchable onPress={() => router.navigate(routes.detail(row.sopId))} style={styles.row}>
-      {row.thumbnailMediaId ? (
-        <PhotoThumbnail mediaId={row.thumbnailMediaId} size={THUMBNAIL_SIZE} />
+      {row.thumbnail ? (
+        <PhotoThumbnail photo={row.thumbnail} size={THUMBNAIL_SIZE} />
       ) : (
         <IconTile icon={DOCUMENT_TYPE_ICONS[row.documentType]} size={THUMBNAIL_SIZE} />
       )}

@@ -3,7 +3,7 @@ export const LIBRARY_STATEMENTS: string[] = [
     row_id integer primary key, sop_id text not null unique, location text not null,
     title text not null, title_sort_key text not null, code text not null, code_sort_key text not null,
     document_type text not null, category_id text, status text not null, revision_number integer not null,
-    approved_revision_number integer, is_suspended integer not null, thumbnail_media_id text,
+    approved_revision_number integer, is_suspended integer not null, thumbnail_json text,
     updated_at_ms integer not null, deleted_at_ms integer, approved_revision_id text,
     approved_content_hash text,
     review_due_date text, review_start_date text, is_revision_needed integer not null)`,
