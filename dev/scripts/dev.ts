@@ -11,6 +11,7 @@ import {
   type DevAi,
   type DevServer,
 } from '@sop/dev-server';
+import { startFakeMicrosoftServer } from '@sop/fakes';
 import { findChromiumExecutable } from '@sop/fakes/chromium';
 import { createExpoEnvironment, PREVIEW_DIRECTORY, startPreviewServer } from '@sop/preview/server';
 import concurrently from 'concurrently';
@@ -94,6 +95,7 @@ const previewPort = await resolvePort('PREVIEW_PORT', 8090);
 const previewMetroPort = await resolvePort('PREVIEW_METRO_PORT', previewPort + 1);
 const serverPort = await resolvePort('SERVER_PORT', previewPort + 2);
 const inboxPort = await resolvePort('INBOX_PORT', previewPort + 3);
+const microsoftPort = await resolvePort('MICROSOFT_PORT', previewPort + 4);
 const metroPort = await resolvePort('METRO_PORT', 8081);
 
 const ai = await selectDevAi(process.env).catch((error: unknown) => exitWithMessage(String(error)));
@@ -104,8 +106,14 @@ const serverUrl = `http://localhost:${serverPort}`;
 const lanServerUrl = `http://${findLanAddress()}:${serverPort}`;
 const inboxUrl = `http://127.0.0.1:${inboxPort}`;
 
+const microsoftServer = await startFakeMicrosoftServer(microsoftPort);
+
 const previewMetroUrl = `http://localhost:${previewMetroPort}`;
-await startPreviewServer(previewPort, { metroUrl: previewMetroUrl }, { serverUrl, inboxUrl, startFailure });
+await startPreviewServer(
+  previewPort,
+  { metroUrl: previewMetroUrl },
+  { serverUrl, inboxUrl, microsoft: microsoftServer.createConfig(), startFailure },
+);
 
 const env = createExpoEnvironment();
 const { result } = concurrently(
@@ -155,6 +163,7 @@ await waitForMetro(previewMetroUrl);
 console.log(`
   Browser preview           http://localhost:${previewPort}/preview/
   Metro for a phone build   http://${findLanAddress()}:${metroPort}
+  Fake OneDrive             ${microsoftServer.url}, for the preview only
   ${serverLines.join('\n  ')}
 
   The first load builds the bundle. Ctrl-C stops everything.

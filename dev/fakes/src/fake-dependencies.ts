@@ -87,6 +87,7 @@ export function createFakeSessionDependencies(
   return {
     ...createCommonDependencies(),
     fetch,
+    oneDrive: null,
     sqlConnections,
     secrets,
     openSqlConnection(name) {

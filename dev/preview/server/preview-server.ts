@@ -4,7 +4,7 @@ import { renderPdfWithChromium } from '@sop/fakes/chromium';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { SERVER_INFO_PATH, type ServerInfo } from '../src/device/server-info';
+import { ONEDRIVE_REDIRECT_PATH, SERVER_INFO_PATH, type ServerInfo } from '../src/device/server-info';
 import { buildPageAssets } from './page-assets';
 
 /** The HTML of an export carries its photos as base64. */
@@ -69,6 +69,8 @@ export async function startPreviewServer(
   });
   await addPageRoutes(server);
   server.get(SERVER_INFO_PATH, () => serverInfo);
+  // The app reads only this page's address. Without the route, a second app would start in the sign-in frame.
+  server.get(ONEDRIVE_REDIRECT_PATH, (_request, reply) => reply.type('text/html').send('<!doctype html>'));
   addPdfRoute(server);
   await addAppRoutes(server, source);
   await server.listen({ host: 'localhost', port });

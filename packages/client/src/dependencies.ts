@@ -53,8 +53,21 @@ export interface HttpRequest {
 
 export interface HttpResponse {
   status: number;
+  headers: { get(name: string): string | null };
   text(): Promise<string>;
   arrayBuffer(): Promise<ArrayBuffer>;
+}
+
+/** The app's registration with Microsoft, and the system browser in which the user signs in. */
+export interface OneDriveConfig {
+  clientId: string;
+  /** The URL under which `/authorize` and `/token` are. */
+  authorityUrl: string;
+  /** Includes the API version. */
+  graphUrl: string;
+  redirectUri: string;
+  /** Opens `url`. Resolves with the URL of the redirect to `redirectUri`, or with null when the user closes the browser. */
+  openAuthSession(url: string): Promise<string | null>;
 }
 
 /**
@@ -67,4 +80,6 @@ export interface SessionDependencies extends Omit<ClientDependencies, 'sqlConnec
   secretStore: SecretStore;
   /** The standard `fetch`: it decompresses responses, and rejects only when there is no response. */
   fetch(url: string, request: HttpRequest): Promise<HttpResponse>;
+  /** Null in a build without a Microsoft client id. */
+  oneDrive: OneDriveConfig | null;
 }

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createTestDatabaseUrl, dropDatabase, startDevServer } from '@sop/dev-server';
+import { startFakeMicrosoftServer } from '@sop/fakes';
 import { createExpoEnvironment, PREVIEW_DIRECTORY, startPreviewServer } from '@sop/preview/server';
 
 function exportPreview(exportDirectory: string): void {
@@ -22,8 +23,8 @@ function exportPreview(exportDirectory: string): void {
 }
 
 /**
- * Builds and serves the preview, with a team server on a new database, on free ports. Does nothing
- * when PREVIEW_URL names a running preview. Returns the teardown.
+ * Builds and serves the preview, with a team server on a new database and a fake OneDrive, on free ports.
+ * Does nothing when PREVIEW_URL names a running preview. Returns the teardown.
  */
 export default async function setUpPreview(): Promise<(() => Promise<void>) | undefined> {
   if (process.env.PREVIEW_URL) return undefined;
@@ -37,13 +38,19 @@ export default async function setUpPreview(): Promise<(() => Promise<void>) | un
   const databaseUrl = createTestDatabaseUrl();
   const mediaDirectory = path.join(temporaryDirectory, 'media');
   const teamServer = await startDevServer({ port: 0, inboxPort: 0, databaseUrl, mediaDirectory });
-  const serverInfo = { serverUrl: teamServer.url, inboxUrl: teamServer.inboxUrl, startFailure: null };
+  const microsoftServer = await startFakeMicrosoftServer();
+  const serverInfo = {
+    serverUrl: teamServer.url,
+    inboxUrl: teamServer.inboxUrl,
+    microsoft: microsoftServer.createConfig(),
+    startFailure: null,
+  };
   const previewServer = await startPreviewServer(0, { exportDirectory }, serverInfo);
   // Worker processes inherit this environment.
   process.env.PREVIEW_URL = `http://localhost:${new URL(previewServer.listeningOrigin).port}`;
 
   return async () => {
-    await Promise.all([previewServer.close(), teamServer.close()]);
+    await Promise.all([previewServer.close(), teamServer.close(), microsoftServer.close()]);
     await dropDatabase(databaseUrl);
   };
 }

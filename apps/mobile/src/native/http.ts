@@ -31,6 +31,7 @@ export async function sendRequest(url: string, request: HttpRequest): Promise<Ht
   });
   return {
     status: response.status,
+    headers: response.headers,
     text: () => response.text(),
     arrayBuffer: () => readCompleteBody(response),
   };

@@ -10,6 +10,7 @@ import { gallery } from './gallery';
 import { isHttpsRequired, sendRequest } from './http';
 import { imageEncoder } from './image-encoder';
 import { network } from './network';
+import { createOneDriveConfig } from './onedrive-config';
 import { printer } from './printer';
 import { secretStore } from './secret-store';
 import { computeSha256 } from './sha256';
@@ -29,6 +30,7 @@ export async function createNativeServices(): Promise<Services> {
     openSqlConnection,
     secretStore,
     fetch: sendRequest,
+    oneDrive: createOneDriveConfig(),
     fileStore,
     clock: systemClock,
     generateId: randomUUID,

@@ -12,6 +12,7 @@ import { createFetch } from './http';
 import { imageEncoder } from './image-encoder';
 import { microphone } from './microphone';
 import { network } from './network';
+import { createOneDriveConfig } from './onedrive-config';
 import { printer } from './printer';
 import { openSecretStore } from './secret-store';
 import { sharing } from './sharing';
@@ -26,11 +27,12 @@ async function computeSha256(bytes: Uint8Array): Promise<string> {
 export async function openServices(shouldErase: boolean): Promise<Services> {
   // SQLite starts first: its lock keeps a second tab from erasing files that are in use.
   const openSqlConnection = await startSqlite(shouldErase);
-  const { serverUrl } = await fetchServerInfo(location.origin);
+  const { serverUrl, microsoft } = await fetchServerInfo(location.origin);
   return {
     openSqlConnection,
     secretStore: await openSecretStore(shouldErase),
     fetch: createFetch(),
+    oneDrive: createOneDriveConfig(microsoft),
     fileStore: await openFileStore(shouldErase),
     clock: systemClock,
     generateId: () => crypto.randomUUID(),

@@ -1,1 +1,2 @@
-export {};
+export * from './onedrive';
+export type { OneDriveAccount } from './token-store';

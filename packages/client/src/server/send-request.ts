@@ -1,6 +1,7 @@
 import { apiErrorSchema, isApiErrorReason } from '@sop/domain';
 
 import type { HttpRequest, HttpResponse, SessionDependencies } from '../dependencies';
+import { runWithTimeout } from './run-with-timeout';
 import { ServerError } from './server-error';
 
 export interface RequestOptions<Result> extends Omit<HttpRequest, 'signal'> {
@@ -29,39 +30,21 @@ function createResponseError(status: number, bodyText: string): ServerError {
   );
 }
 
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_resolve, reject) =>
-    signal.addEventListener('abort', () => reject(new Error('the request was aborted'))),
-  );
-}
-
 /** Every failure, a timeout or an abort included, rejects with a ServerError. */
 export async function sendRequest<Result>(
   fetch: SessionDependencies['fetch'],
   options: RequestOptions<Result>,
 ): Promise<Result> {
   const { url, timeoutMs, signal, readBody, ...request } = options;
-  const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  signal?.addEventListener('abort', abort);
-  if (signal?.aborted) abort();
-
-  async function send(): Promise<Result> {
-    const response = await fetch(url, { ...request, signal: controller.signal });
-    if (response.status >= 300) throw createResponseError(response.status, await response.text());
-    return readBody(response);
-  }
-
   try {
-    // An abort during the body can leave the read pending for ever, which would stop the sync job.
-    return await Promise.race([send(), rejectOnAbort(controller.signal)]);
+    return await runWithTimeout(timeoutMs, signal, async (requestSignal) => {
+      const response = await fetch(url, { ...request, signal: requestSignal });
+      if (response.status >= 300) throw createResponseError(response.status, await response.text());
+      return readBody(response);
+    });
   } catch (error) {
     throw error instanceof ServerError
       ? error
       : new ServerError('unreachable', `${request.method} request failed: ${String(error)}`);
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
   }
 }

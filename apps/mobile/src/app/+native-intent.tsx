@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '../features/backup/redirect-system-path';
