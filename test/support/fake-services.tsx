@@ -90,7 +90,10 @@ export function createFakeServices() {
     },
     gallery: { pickImages: async (maxCount: number) => state.galleryUris.slice(0, maxCount) },
     documentPicker: { pickFiles: jest.fn(async () => state.pickedFiles) },
-    clipboard: { readText: jest.fn(async () => state.clipboardText) },
+    clipboard: {
+      readText: jest.fn(async () => state.clipboardText),
+      writeText: async (text: string) => void (state.clipboardText = text),
+    },
     imageEncoder: { encodeJpeg: jest.fn(async () => ({ bytes: JPEG_BYTES, width: 3, height: 2 })) },
     printer: {
       renderPdf: async (): Promise<Uint8Array> => {

@@ -69,6 +69,7 @@ export interface Clipboard {
    * since iOS asks the user and Android shows a notice.
    */
   readText(): Promise<string>;
+  writeText(text: string): Promise<void>;
 }
 
 export interface JpegImage {

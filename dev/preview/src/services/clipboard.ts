@@ -1,3 +1,6 @@
 import type { Clipboard } from '@sop/mobile/services';
 
-export const clipboard: Clipboard = { readText: () => navigator.clipboard.readText() };
+export const clipboard: Clipboard = {
+  readText: () => navigator.clipboard.readText(),
+  writeText: (text) => navigator.clipboard.writeText(text),
+};
