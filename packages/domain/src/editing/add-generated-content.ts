@@ -94,5 +94,3 @@ export function addGeneratedContent(
   addSteps(result, generated, idPrefix);
   return result;
 }
-
-export * from './create-imported-content';

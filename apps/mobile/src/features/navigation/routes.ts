@@ -1,4 +1,5 @@
 import type { ReviewTarget } from '@sop/client';
+import type { DocumentType } from '@sop/domain';
 import type { Href } from 'expo-router';
 
 function getSopRoute(screen: string, sopId: string, params: Record<string, string | undefined> = {}): Href {
@@ -30,5 +31,9 @@ export const routes = {
   lateEdits: (sopId: string): Href => getSopRoute('/late-edits', sopId),
   recovered: (changeId: string): Href => ({ pathname: '/recovered/[changeId]', params: { changeId } }),
   review: ({ sopId, submissionId }: ReviewTarget): Href => getSopRoute('/review', sopId, { submissionId }),
+  template: (documentType: DocumentType): Href => ({
+    pathname: '/template/[documentType]',
+    params: { documentType },
+  }),
   record: (runId: string): Href => ({ pathname: '/record/[runId]', params: { runId } }),
 };
