@@ -1,13 +1,14 @@
 import { createHash } from 'node:crypto';
 import { rm, stat } from 'node:fs/promises';
 
-import type { Selectable } from 'kysely';
+import { hasPermission, isProblemMediaId, MS_PER_DAY, PROBLEM_MEDIA_ID_PREFIX } from '@sop/domain';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 
 import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../database/database';
 import type { Tables } from '../database/tables';
 import { ApiError } from '../http/api-error';
-import { requireMember } from '../teams/require-member';
+import { requireMember, requirePermission } from '../teams/require-member';
 import { advanceWorkspaceVersion, lockWorkspace } from '../teams/workspace-version';
 import { validateJpeg } from './jpeg';
 import {
@@ -20,6 +21,9 @@ import {
   type MediaKey,
   type SopKey,
 } from './media-files';
+
+/** A photo is uploaded beside its run's record, which an offline phone can send much later. */
+const UNCLAIMED_PHOTO_RETENTION_MS = 30 * MS_PER_DAY;
 
 interface Upload extends MediaKey {
   stagedPath: string;
@@ -40,6 +44,33 @@ export function findMedia(
     .executeTakeFirst();
 }
 
+/** An author may upload any photo. Another member may upload only a problem's, for an SOP that readers receive. */
+export async function requireUploadAccess(database: Database, userId: string, key: MediaKey): Promise<void> {
+  const member = await requireMember(database, key.workspaceId, userId);
+  if (!isProblemMediaId(key.mediaId)) return requirePermission(member, 'editDrafts');
+  if (hasPermission(member, 'editDrafts')) return;
+  const sop = await database
+    .selectFrom('sops')
+    .select('id')
+    .where('workspaceId', '=', key.workspaceId)
+    .where('id', '=', key.sopId)
+    .where('readerVersion', 'is not', null)
+    .executeTakeFirst();
+  if (!sop) throw new ApiError('not_found', `SOP ${key.sopId} has no approved revision`);
+}
+
+/** Every member learns the id of a problem's photo from its run, possibly before the reporter has uploaded it. */
+async function assertMatchesClaim(transaction: DatabaseTransaction, upload: Upload): Promise<void> {
+  const claim = await transaction
+    .selectFrom('photoClaims')
+    .select(['sopId', 'sha256'])
+    .where('workspaceId', '=', upload.workspaceId)
+    .where('mediaId', '=', upload.mediaId)
+    .executeTakeFirst();
+  if (claim && (claim.sopId !== upload.sopId || claim.sha256 !== upload.sha256))
+    throw new ApiError('media_conflict', `media ${upload.mediaId} is claimed with another SOP or SHA-256`);
+}
+
 /** The caller holds the workspace lock. The file is durable before its row commits. */
 async function acceptUpload(
   context: ServerContext,
@@ -50,11 +81,12 @@ async function acceptUpload(
   const { mediaDirectory } = context.config;
   const sop = await transaction
     .selectFrom('sops')
-    .select('isPurged')
+    .select(['isPurged', 'readerVersion'])
     .where('workspaceId', '=', workspaceId)
     .where('id', '=', sopId)
     .executeTakeFirst();
   if (sop?.isPurged) throw new ApiError('not_found', `SOP ${sopId} has been purged`);
+  if (isProblemMediaId(mediaId)) await assertMatchesClaim(transaction, upload);
 
   const media = await findMedia(transaction, upload);
   if (media && media.sha256 !== sha256) {
@@ -75,7 +107,10 @@ async function acceptUpload(
   const version = await advanceWorkspaceVersion(transaction, workspaceId);
   await transaction
     .updateTable('sops')
-    .set({ version })
+    .set({
+      version,
+      ...(isProblemMediaId(mediaId) && sop.readerVersion !== null && { readerVersion: version }),
+    })
     .where('workspaceId', '=', workspaceId)
     .where('id', '=', sopId)
     .execute();
@@ -94,7 +129,7 @@ export async function storeMedia(
     await withStagedFile(context.config.mediaDirectory, bytes, (stagedPath) =>
       context.database.transaction().execute(async (transaction) => {
         await lockWorkspace(transaction, key.workspaceId);
-        await requireMember(transaction, key.workspaceId, userId, 'editDrafts');
+        await requireUploadAccess(transaction, userId, key);
         await acceptUpload(context, transaction, { ...key, stagedPath, sha256, byteCount: bytes.length });
       }),
     );
@@ -126,4 +161,42 @@ export async function deletePurgedMedia(context: ServerContext): Promise<void> {
     .where('sops.isPurged', '=', true)
     .execute();
   for (const key of keys) await deleteSopMedia(context, key);
+}
+
+/** Deletes the problem photos whose run never arrived. If it does later, its phone uploads them again. */
+export async function deleteUnclaimedProblemMedia({ config, database, clock }: ServerContext): Promise<void> {
+  const selectUnclaimed = (source: Database): SelectQueryBuilder<Tables, 'media', MediaKey> =>
+    source
+      .selectFrom('media')
+      .select(['workspaceId', 'sopId', 'id as mediaId'])
+      .where('id', 'like', `${PROBLEM_MEDIA_ID_PREFIX}%`)
+      .where('createdAtMs', '<', clock.getTimeMs() - UNCLAIMED_PHOTO_RETENTION_MS)
+      .where(({ exists, not, selectFrom }) =>
+        not(
+          exists(
+            selectFrom('photoClaims')
+              .select('photoClaims.mediaId')
+              .whereRef('photoClaims.workspaceId', '=', 'media.workspaceId')
+              .whereRef('photoClaims.sopId', '=', 'media.sopId')
+              .whereRef('photoClaims.mediaId', '=', 'media.id'),
+          ),
+        ),
+      );
+
+  const workspaceIds = new Set((await selectUnclaimed(database).execute()).map((key) => key.workspaceId));
+  for (const workspaceId of workspaceIds) {
+    await database.transaction().execute(async (transaction) => {
+      // A run may have arrived before the lock, so the photos are selected again under it.
+      await lockWorkspace(transaction, workspaceId);
+      for (const key of await selectUnclaimed(transaction).where('workspaceId', '=', workspaceId).execute()) {
+        await rm(getMediaFilePath(config.mediaDirectory, key), { force: true });
+        await transaction
+          .deleteFrom('media')
+          .where('workspaceId', '=', workspaceId)
+          .where('sopId', '=', key.sopId)
+          .where('id', '=', key.mediaId)
+          .execute();
+      }
+    });
+  }
 }

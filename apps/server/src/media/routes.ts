@@ -6,6 +6,7 @@ import {
   getMediaUrlPath,
   hasPermission,
   idSchema,
+  isProblemMediaId,
   MAX_MEDIA_BYTE_COUNT,
   MS_PER_DAY,
   MS_PER_MINUTE,
@@ -17,7 +18,13 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import { registerPeriodicTask } from '../periodic-task';
 import { requireMember } from '../teams/require-member';
-import { deletePurgedMedia, findMedia, storeMedia } from './media';
+import {
+  deletePurgedMedia,
+  deleteUnclaimedProblemMedia,
+  findMedia,
+  requireUploadAccess,
+  storeMedia,
+} from './media';
 import { deleteStaleStagedFiles, getMediaFilePath, ignoreMissingFile, type MediaKey } from './media-files';
 
 const MEDIA_ROUTE = getMediaUrlPath({ workspaceId: ':workspaceId', sopId: ':sopId', mediaId: ':mediaId' });
@@ -32,13 +39,14 @@ function registerUploadRoute(app: FastifyInstance, context: ServerContext): void
     {
       bodyLimit: MAX_MEDIA_BYTE_COUNT,
       schema: {
-        summary: 'Stores a photo, whose JPEG is the body. A stored photo never changes. Author or owner.',
+        summary:
+          'Stores a photo, whose JPEG is the body. A stored photo never changes. Author or owner; any member for the photo of a reported problem.',
         params: mediaKeySchema,
         response: { 200: emptyResponseSchema, default: apiErrorSchema },
       },
       // Refuses a user without the permission before their body is held in memory.
       async onRequest({ params, userId }) {
-        await requireMember(context.database, params.workspaceId, userId, 'editDrafts');
+        await requireUploadAccess(context.database, userId, params);
       },
     },
     async ({ params, userId, body }) => {
@@ -55,7 +63,8 @@ function registerDownloadRoute(app: FastifyInstance, { config, database }: Serve
     {
       compress: false,
       schema: {
-        summary: 'Returns a photo as a JPEG. A reader gets only the photos of approved revisions.',
+        summary:
+          'Returns a photo as a JPEG. A reader gets only the photos of approved revisions and reported problems.',
         params: mediaKeySchema,
       },
     },
@@ -63,7 +72,8 @@ function registerDownloadRoute(app: FastifyInstance, { config, database }: Serve
       const member = await requireMember(database, params.workspaceId, userId);
       const media = await findMedia(database, params);
       // A reader gets the same answer for a draft's photo as for one that does not exist.
-      const isVisible = media && (media.isApproved || hasPermission(member, 'readDrafts'));
+      const isVisible =
+        media && (media.isApproved || isProblemMediaId(media.id) || hasPermission(member, 'readDrafts'));
       const file =
         isVisible && (await ignoreMissingFile(open(getMediaFilePath(config.mediaDirectory, params))));
       if (!file) throw new ApiError('not_found', `SOP ${params.sopId} has no media ${params.mediaId}`);
@@ -86,6 +96,7 @@ export async function registerMediaRoutes(app: FastifyInstance, context: ServerC
     intervalMs: 60 * MS_PER_MINUTE,
     async run() {
       await deletePurgedMedia(context);
+      await deleteUnclaimedProblemMedia(context);
       await deleteStaleStagedFiles(context.config.mediaDirectory, context.clock.getTimeMs() - MS_PER_DAY);
     },
   });

@@ -13,9 +13,11 @@ import {
 } from '@sop/domain';
 
 import { isTimestampAcceptable } from './accept-fields';
+import { isProblemStored, prepareRunEvent } from './accept-record';
 import { isCodeTaken, updateCodes } from './codes';
 import { claimPhotos } from './photo-claims';
 import { enqueueReviewMail } from './review-mail';
+import { enqueueFailedRunMail } from './run-mail';
 import {
   findEventRow,
   findSopRow,
@@ -124,11 +126,17 @@ export async function acceptEvent(
   }
   if (event.kind === 'reviewApproved' && !(await approvePhotos(write, sopId, event.submissionId)))
     return 'media_missing';
+  if (event.kind === 'problemResolved' && !(await isProblemStored(write, event))) return 'target_not_current';
+  const preparedEvent =
+    event.kind === 'checklistRunEnded' ? await prepareRunEvent(write, workflow.state, event) : event;
+  if (typeof preparedEvent === 'string') return preparedEvent;
 
   if (!sop) await insertSopRow(write, sopId);
-  const storedEvent = await insertEvent(write, event);
+  const storedEvent = await insertEvent(write, preparedEvent);
   if (!isWorkflowEvent(storedEvent)) {
     await publishToReaders(write, sopId, workflow.state, [storedEvent]);
+    if (isPush && storedEvent.kind === 'checklistRunEnded')
+      await enqueueFailedRunMail(write, workflow.state, storedEvent);
     return null;
   }
 

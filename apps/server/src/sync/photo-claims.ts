@@ -1,4 +1,4 @@
-import { photoSchema, type FieldMap, type Photo } from '@sop/domain';
+import { isProblemMediaId, photoSchema, type FieldMap, type Photo } from '@sop/domain';
 
 import type { WorkspaceWrite } from './sop-store';
 
@@ -14,7 +14,7 @@ export function listFieldPhotos(fields: FieldMap): Photo[] {
  * so a second meaning would put other bytes into an approved revision. Returns false, and changes
  * nothing, when an id already has another.
  */
-export async function claimPhotos(
+async function storeClaims(
   { transaction, workspaceId }: WorkspaceWrite,
   sopId: string,
   photos: Photo[],
@@ -38,4 +38,18 @@ export async function claimPhotos(
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return true;
+}
+
+/** Claims the photos of a draft or a submission. A problem's id is refused, because any member may upload to it. */
+export async function claimPhotos(write: WorkspaceWrite, sopId: string, photos: Photo[]): Promise<boolean> {
+  return !photos.some(({ mediaId }) => isProblemMediaId(mediaId)) && storeClaims(write, sopId, photos);
+}
+
+/** Claims the photos of a run's problems. Any other id is refused, because it may be that of a draft's photo. */
+export async function claimProblemPhotos(
+  write: WorkspaceWrite,
+  sopId: string,
+  photos: Photo[],
+): Promise<boolean> {
+  return photos.every(({ mediaId }) => isProblemMediaId(mediaId)) && storeClaims(write, sopId, photos);
 }

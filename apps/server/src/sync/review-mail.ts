@@ -1,6 +1,6 @@
 import { findReview, listAskedApprovers, parseContentJson, type SopEvent, type SopState } from '@sop/domain';
 
-import { enqueueMail } from '../mail/outbox';
+import { enqueueMemberMail, formatRevisionName, listMemberAddresses } from './member-mail';
 import { findEventRow, type WorkspaceWrite } from './sop-store';
 
 /** Tells the asked approvers of a submission, and the submitter of a decision. `state` includes `event`. */
@@ -11,30 +11,14 @@ export async function enqueueReviewMail(
 ): Promise<void> {
   if (event.kind !== 'reviewSubmitted' && event.kind !== 'reviewApproved' && event.kind !== 'reviewReturned')
     return;
-  const { transaction, workspaceId } = write;
   const submissionId = event.kind === 'reviewSubmitted' ? event.id : event.submissionId;
   const target = findReview(state, submissionId);
   const contentJson = (await findEventRow(write, submissionId))?.contentJson;
   if (!target || !contentJson) throw new Error(`submissionId ${submissionId} is not stored`);
 
   const { submission } = target.review;
-  const { code, title } = parseContentJson(contentJson);
-  const name = `${code} rev ${target.revision.number}, ${title}`.replace(/\s+/g, ' ');
-  const members = await transaction
-    .selectFrom('members')
-    .innerJoin('users', 'users.id', 'members.userId')
-    .select(['members.id', 'roles', 'email'])
-    .where('workspaceId', '=', workspaceId)
-    .where('removedAtMs', 'is', null)
-    .execute();
-  const send = async (
-    recipients: { email: string }[],
-    subject: string,
-    paragraphs: string[],
-  ): Promise<void> => {
-    for (const { email } of recipients)
-      await enqueueMail(transaction, { to: email, subject, text: paragraphs.filter(Boolean).join('\n\n') });
-  };
+  const name = formatRevisionName(parseContentJson(contentJson), target.revision.number);
+  const members = await listMemberAddresses(write);
 
   if (event.kind === 'reviewSubmitted') {
     const approvers = listAskedApprovers(
@@ -42,7 +26,7 @@ export async function enqueueReviewMail(
       [submission.actor.memberId, target.revision.start.actor.memberId],
       submission.approverId,
     );
-    return send(approvers, `Review needed: ${name}`, [
+    return enqueueMemberMail(write, approvers, `Review needed: ${name}`, [
       `${event.actor.name} submitted ${name} for review.`,
       submission.changeSummary && `What changed: ${submission.changeSummary}`,
       'Open Reviews in SOP Builder to approve or return it.',
@@ -50,10 +34,10 @@ export async function enqueueReviewMail(
   }
   const submitters = members.filter(({ id }) => id === submission.actor.memberId);
   if (event.kind === 'reviewApproved')
-    return send(submitters, `Approved: ${name}`, [
+    return enqueueMemberMail(write, submitters, `Approved: ${name}`, [
       `${event.actor.name} approved ${name}. It is now the revision in use.`,
     ]);
-  return send(submitters, `Returned: ${name}`, [
+  return enqueueMemberMail(write, submitters, `Returned: ${name}`, [
     `${event.actor.name} returned ${name}.`,
     `Reason: ${event.reason}`,
     'Open it in SOP Builder to edit it and submit it again.',
