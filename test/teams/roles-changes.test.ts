@@ -27,6 +27,7 @@ const { founder, reviewer } = team;
 
 const AUTHORS = ['author', 'owner'];
 const APPROVERS = ['approver', 'owner'];
+const MEMBERS = ['reader', 'author', ...APPROVERS];
 
 /** Returns `sop` with the id of the event that `member` adds to it. */
 const addEvent = async (member, sop, payload) => ({
@@ -60,12 +61,17 @@ const STATES = {
       reason: 'Wrong breaker.',
     });
   },
+  async 'run with a problem'() {
+    const sop = await STATES.approved();
+    const problem = { id: 'leak', stepId: null, note: 'The seal leaks.', photo: null, reportedAtMs: 1 };
+    return addEvent(founder, sop, { kind: 'checklistRunEnded', ...buildRun(sop, [problem]) });
+  },
   archived: async () => addEvent(founder, await STATES.approved(), { kind: 'sopArchived' }),
   'deleted draft': async () => addEvent(founder, await STATES.draft(), { kind: 'sopDeleted' }),
   'deleted approved': async () => addEvent(founder, await STATES.approved(), { kind: 'sopDeleted' }),
 };
 
-function buildRun({ revisionId }) {
+function buildRun({ revisionId }, problems = []) {
   const id = randomUUID();
   return {
     id,
@@ -75,6 +81,7 @@ function buildRun({ revisionId }) {
       startedAtMs: 1,
       answers: {},
       stepCompletionTimesMs: {},
+      problems,
       outcome: 'stopped',
       stopReason: '',
     },
@@ -122,7 +129,35 @@ const EVENTS = [
     [],
     ({ revisionId }) => ({ revisionId, fieldPath: 'title', losingValue: 'Forged', cause: 'concurrent_edit' }),
   ],
-  ['checklistRunEnded', 'approved', ['reader', 'author', ...APPROVERS], buildRun],
+  ['checklistRunEnded', 'approved', MEMBERS, buildRun],
+  [
+    'problemResolved',
+    'run with a problem',
+    ['author', ...APPROVERS],
+    (sop) => ({ runId: sop.eventId, problemId: 'leak', note: 'Seal replaced.' }),
+  ],
+  [
+    'revisionAcknowledged',
+    'approved',
+    MEMBERS,
+    ({ revisionId, contentHash }) => ({ revisionId, contentHash, meaning: 'read_and_understood' }),
+  ],
+  [
+    'periodicReviewRecorded',
+    'approved',
+    APPROVERS,
+    ({ revisionId }) => ({
+      revisionId,
+      outcome: 'no_change',
+      findings: '',
+      inspection: {
+        machine: 'Pump P-3',
+        date: '2020-01-06',
+        employeeNames: ['Operator'],
+        inspectorName: 'Safety Lead',
+      },
+    }),
+  ],
 ];
 
 const FIELD_CHANGES = [

@@ -8,14 +8,20 @@ import {
 import type { z } from 'zod';
 
 import type { ServerContext } from '../context';
+import type { DatabaseTransaction } from '../database/database';
 import { requireMember } from '../teams/require-member';
-import { advanceWorkspaceVersion, lockWorkspace } from '../teams/workspace-version';
+import { lockAndAdvanceWorkspace } from '../teams/workspace-version';
 import { acceptEvent } from './accept-event';
 import { acceptDraftFields, acceptSettingsFields } from './accept-fields';
 import { parseCursor } from './cursor';
 import { isJsonTooDeep } from './json-depth';
 import type { MemberWrite } from './sop-store';
 import { readSyncHead } from './sync-head';
+
+interface Sender {
+  workspaceId: string;
+  memberId: string;
+}
 
 async function acceptChange(write: MemberWrite, unparsedChange: unknown): Promise<ChangeRejection | null> {
   if (isJsonTooDeep(unparsedChange)) return 'change_invalid';
@@ -28,6 +34,54 @@ async function acceptChange(write: MemberWrite, unparsedChange: unknown): Promis
 }
 
 /**
+ * Records `changeIds` as accepted, and returns those that the member has not sent before. A repeat that
+ * arrives while the first request is running waits here until that one has ended.
+ */
+async function claimChangeIds(
+  transaction: DatabaseTransaction,
+  sender: Sender,
+  changeIds: string[],
+): Promise<Set<string>> {
+  const rows = await transaction
+    .insertInto('changeResults')
+    // Sorted, so that two requests with the same ids cannot each wait for the other.
+    .values([...changeIds].sort().map((id) => ({ ...sender, id, rejection: null })))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
+async function storeRejection(
+  transaction: DatabaseTransaction,
+  { workspaceId, memberId }: Sender,
+  { id, rejection }: ChangeResult,
+): Promise<void> {
+  await transaction
+    .updateTable('changeResults')
+    .set({ rejection })
+    .where('workspaceId', '=', workspaceId)
+    .where('memberId', '=', memberId)
+    .where('id', '=', id)
+    .execute();
+}
+
+async function loadResults(
+  transaction: DatabaseTransaction,
+  { workspaceId, memberId }: Sender,
+  changeIds: string[],
+): Promise<ChangeResult[]> {
+  if (changeIds.length === 0) return [];
+  return transaction
+    .selectFrom('changeResults')
+    .select(['id', 'rejection'])
+    .where('workspaceId', '=', workspaceId)
+    .where('memberId', '=', memberId)
+    .where('id', 'in', changeIds)
+    .execute();
+}
+
+/**
  * Answers each change, in order, under the workspace lock. A change that the member has sent before gets
  * the same answer. With a cursor that is no longer valid, none is answered: the device must reconcile first.
  */
@@ -36,46 +90,33 @@ export async function pushChanges(
   userId: string,
   { workspaceId, since, changes }: z.infer<typeof SYNC_ENDPOINTS.push.body>,
 ): Promise<ChangeResult[]> {
-  // These checks come before the lock, so that an outsider cannot hold it and a member holds it briefly.
+  // All that can be done before the lock is, so that an outsider cannot hold it and a member holds it briefly.
   const head = await readSyncHead(database, { workspaceId, userId, cursor: parseCursor(since ?? '') });
   if (head.reset || changes.length === 0) return [];
+  const sender = { workspaceId, memberId: head.member.id };
+  const changeIds = changes.map(({ id }) => id);
 
   return database.transaction().execute(async (transaction) => {
-    const { rosterVersion } = await lockWorkspace(transaction, workspaceId);
-    // Every change to a member advances `rosterVersion` under this lock.
-    const member =
-      rosterVersion === head.rosterVersion
-        ? head.member
-        : await requireMember(transaction, workspaceId, userId);
-    const answeredRows = await transaction
-      .selectFrom('changeResults')
-      .select(['id', 'rejection'])
-      .where('workspaceId', '=', workspaceId)
-      .where('memberId', '=', member.id)
-      .where(
-        'id',
-        'in',
-        changes.map(({ id }) => id),
-      )
-      .execute();
-    const rejectionsById = new Map(answeredRows.map(({ id, rejection }) => [id, rejection]));
+    const newIds = await claimChangeIds(transaction, sender, changeIds);
+    const repeatedIds = changeIds.filter((id) => !newIds.has(id));
+    const earlierResults = await loadResults(transaction, sender, repeatedIds);
+    const rejectionsById = new Map(earlierResults.map(({ id, rejection }) => [id, rejection]));
 
-    const newRows = [];
-    let write: MemberWrite | undefined;
-    for (const change of changes) {
-      if (rejectionsById.has(change.id)) continue;
-      write ??= {
-        transaction,
-        workspaceId,
-        member,
-        timeMs: clock.getTimeMs(),
-        version: await advanceWorkspaceVersion(transaction, workspaceId),
-      };
-      const rejection = await acceptChange(write, change);
-      rejectionsById.set(change.id, rejection);
-      newRows.push({ workspaceId, memberId: member.id, id: change.id, rejection });
+    if (newIds.size > 0) {
+      const { version, rosterVersion } = await lockAndAdvanceWorkspace(transaction, workspaceId);
+      // Every change to a member advances `rosterVersion` under this lock.
+      const member =
+        rosterVersion === head.rosterVersion
+          ? head.member
+          : await requireMember(transaction, workspaceId, userId);
+      const write = { transaction, workspaceId, member, version, timeMs: clock.getTimeMs() };
+      for (const change of changes) {
+        if (rejectionsById.has(change.id)) continue;
+        const rejection = await acceptChange(write, change);
+        rejectionsById.set(change.id, rejection);
+        if (rejection) await storeRejection(transaction, sender, { id: change.id, rejection });
+      }
     }
-    if (newRows.length > 0) await transaction.insertInto('changeResults').values(newRows).execute();
-    return changes.map(({ id }) => ({ id, rejection: rejectionsById.get(id) ?? null }));
+    return changeIds.map((id) => ({ id, rejection: rejectionsById.get(id) ?? null }));
   });
 }

@@ -26,7 +26,8 @@ export async function lockWorkspace(
     .selectFrom('workspaces')
     .selectAll()
     .where('id', '=', workspaceId)
-    .forUpdate()
+    // A full lock would also wait for each transaction that has inserted a row which refers to this one.
+    .forNoKeyUpdate()
     .executeTakeFirst();
   if (!workspace) throw createWorkspaceUnknownError(workspaceId);
   return workspace;
@@ -37,28 +38,38 @@ export function createWorkspaceUnknownError(workspaceId: string): ApiError {
   return new ApiError('workspace_unknown', `the user has no workspace ${workspaceId}`);
 }
 
-/** Returns the next version, and notifies every instance when `transaction` commits. */
-export async function advanceWorkspaceVersion(
+/** Locks the workspace row and gives it the next version, in one statement. Every instance is notified at the commit. */
+export function lockAndAdvanceWorkspace(
   transaction: DatabaseTransaction,
   workspaceId: string,
-): Promise<number> {
-  // One statement, because every push runs it while it holds the workspace lock.
-  const { version } = await transaction
+): Promise<Pick<WorkspaceRow, 'version' | 'rosterVersion'>> {
+  return transaction
     .with('advanced', (query) =>
       query
         .updateTable('workspaces')
         .set((eb) => ({ version: eb('version', '+', 1) }))
         .where('id', '=', workspaceId)
-        .returning(['id', 'version']),
+        .returning(['id', 'version', 'rosterVersion']),
     )
-    .insertInto('workspaceVersions')
-    .columns(['workspaceId', 'version', 'versionId'])
-    .expression((eb) =>
-      eb.selectFrom('advanced').select(['id', 'version', eb.val(createVersionId()).as('versionId')]),
+    .with('recorded', (query) =>
+      query
+        .insertInto('workspaceVersions')
+        .columns(['workspaceId', 'version', 'versionId'])
+        .expression((eb) =>
+          eb.selectFrom('advanced').select(['id', 'version', eb.val(createVersionId()).as('versionId')]),
+        ),
     )
-    .returning(['version', sql`pg_notify(${WORKSPACE_CHANGED_CHANNEL}, workspace_id)`.as('notification')])
+    .selectFrom('advanced')
+    .select(['version', 'rosterVersion', sql`pg_notify(${WORKSPACE_CHANGED_CHANNEL}, id)`.as('notification')])
     .executeTakeFirstOrThrow();
-  return version;
+}
+
+/** Returns the next version. */
+export async function advanceWorkspaceVersion(
+  transaction: DatabaseTransaction,
+  workspaceId: string,
+): Promise<number> {
+  return (await lockAndAdvanceWorkspace(transaction, workspaceId)).version;
 }
 
 /** Advances the version for a change to a member, a role or a member's name. */
