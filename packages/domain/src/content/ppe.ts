@@ -78,9 +78,14 @@ const KEYWORD_RULES: [pattern: RegExp, name: StandardPpeName][] = [
 /** The PPE that the Builder offers as chips, most common first. */
 export const STANDARD_PPE_NAMES = Object.keys(STANDARD_PICTOGRAM_PATHS);
 
+/** Returns the standard item that `name` is a kind of, or null. */
+export function findStandardPpeName(name: string): StandardPpeName | null {
+  const normalizedName = name.trim().toLowerCase();
+  return KEYWORD_RULES.find(([pattern]) => pattern.test(normalizedName))?.[1] ?? null;
+}
+
 /** Returns SVG path data in a 24 by 24 view box, to be filled white on a disc of PPE_DISC_COLOR. */
 export function getPpePictogramPath(name: string): string {
-  const normalizedName = name.trim().toLowerCase();
-  const rule = KEYWORD_RULES.find(([pattern]) => pattern.test(normalizedName));
-  return rule ? STANDARD_PICTOGRAM_PATHS[rule[1]] : MDI_SHIELD_ACCOUNT;
+  const standardName = findStandardPpeName(name);
+  return standardName ? STANDARD_PICTOGRAM_PATHS[standardName] : MDI_SHIELD_ACCOUNT;
 }

@@ -1,0 +1,124 @@
+import type { SafetyLevel } from '@sop/domain';
+
+import { CELL_SEPARATOR, formatParagraph, type Paragraph } from '../blocks';
+import type { Section } from '../structure/create-outline';
+import { listDescendants, nestParagraphs, type ListNode } from '../structure/nesting';
+import { parseSignalWord } from '../structure/signal-words';
+import { isCommand, isProhibition } from '../structure/wording';
+import type { Assignment } from './assignment';
+
+const COMMON_WORD_PATTERN =
+  /^(?:the|and|for|not|are|with|that|this|from|before|after|when|will|must|all|any|may|can|you|off)$/;
+/** Compares "reenergize" with "reenergization". */
+const STEM_LENGTH = 5;
+
+function listStems(text: string): Set<string> {
+  const words = (text.toLowerCase().match(/\p{L}{3,}/gu) ?? []).filter(
+    (word) => !COMMON_WORD_PATTERN.test(word),
+  );
+  return new Set(words.map((word) => word.replace(/s$/, '').slice(0, STEM_LENGTH)));
+}
+
+function countSharedWords(noteText: string, stepText = ''): number {
+  const stepStems = listStems(stepText);
+  return [...listStems(noteText)].filter((stem) => stepStems.has(stem)).length;
+}
+
+/**
+ * A note precedes its step, as ANSI Z535.6 asks, unless it shares more words with the step before it. A
+ * note after the last step that shares none applies to the whole SOP.
+ */
+function findStepIndex(
+  note: Paragraph,
+  section: Section,
+  { content, stepIndexes }: Assignment,
+): number | undefined {
+  const noteIndex = section.paragraphs.indexOf(note);
+  const previous = section.paragraphs
+    .slice(0, noteIndex)
+    .findLast((paragraph) => paragraph.text !== '' && stepIndexes.has(paragraph));
+  const next = section.paragraphs
+    .slice(noteIndex)
+    .find((paragraph) => paragraph.role !== 'note' && paragraph.role !== 'aside');
+  const previousIndex = previous && stepIndexes.get(previous);
+  const nextIndex = next && stepIndexes.get(next);
+  if (next?.isStep && next.role === 'data') return nextIndex;
+  if (previousIndex === undefined) return section.heading || section.parent ? nextIndex : undefined;
+
+  const previousCount = countSharedWords(note.text, content.steps[previousIndex]?.text);
+  if (nextIndex !== undefined)
+    return previousCount > countSharedWords(note.text, content.steps[nextIndex]?.text)
+      ? previousIndex
+      : nextIndex;
+  const hasLaterStep = section.paragraphs.slice(noteIndex).some((paragraph) => stepIndexes.has(paragraph));
+  return hasLaterStep || previousCount > 0 ? previousIndex : undefined;
+}
+
+/** Returns the level that a heading such as "Cautions" names. A hazard without a level is a warning. */
+function getSectionLevel({ heading }: Section): SafetyLevel {
+  return parseSignalWord(heading?.text.replace(/s:?$/i, '') ?? '')?.safetyLevel ?? 'warning';
+}
+
+function isHazardStatement({ paragraph }: ListNode, section: Section): boolean {
+  const { role, marker, text } = paragraph;
+  if (section.kind === 'ppe') return !role && isProhibition(text) && !text.endsWith(':');
+  if (section.kind !== 'safety' || text === '') return false;
+  if (role === 'data') return !text.includes(CELL_SEPARATOR);
+  return (
+    !role &&
+    (marker !== '' ||
+      (!text.endsWith(':') &&
+        (isCommand(text) || /^(?:warnings|cautions|dangers)/i.test(section.heading?.text ?? ''))))
+  );
+}
+
+/** Returns each statement of a safety section that has no signal word, with the paragraphs it consists of. */
+function listStatements(section: Section, { assigned }: Assignment): Map<Paragraph, Paragraph[]> {
+  const statements = new Map<Paragraph, Paragraph[]>();
+  if (section.kind !== 'safety' && section.kind !== 'ppe') return statements;
+  let leadInList: Paragraph[] | undefined;
+  for (const node of nestParagraphs(section.paragraphs.filter((paragraph) => !assigned.has(paragraph)))) {
+    const { paragraph } = node;
+    const paragraphs = [
+      paragraph,
+      ...listDescendants(node)
+        .map((child) => child.paragraph)
+        .filter(({ role }) => !role),
+    ];
+    if (leadInList && paragraph.marker !== '') {
+      leadInList.push(...paragraphs);
+      continue;
+    }
+    // The items under "Never do this:" would say the opposite without that line.
+    const isNegativeLeadIn =
+      !paragraph.role &&
+      paragraph.text.endsWith(':') &&
+      /\b(?:not|never|no|avoid|prohibited|forbidden)\b|n['’]t\b/i.test(paragraph.text);
+    leadInList = isNegativeLeadIn && paragraph.marker === '' ? paragraphs : undefined;
+    if (isNegativeLeadIn || isHazardStatement(node, section)) statements.set(paragraph, paragraphs);
+  }
+  return statements;
+}
+
+export function assignSafetyNotes(sections: Section[], assignment: Assignment): void {
+  const { content, assigned, stepIndexes } = assignment;
+  for (const section of sections) {
+    const statements = listStatements(section, assignment);
+    const hasSteps = section.paragraphs.some((paragraph) => stepIndexes.has(paragraph));
+    for (const paragraph of section.paragraphs) {
+      const { role, safetyLevel, text } = paragraph;
+      const statement = statements.get(paragraph);
+      if (role === 'note' && safetyLevel) {
+        const stepIndex =
+          stepIndexes.get(paragraph) ??
+          (hasSteps ? findStepIndex(paragraph, section, assignment) : undefined);
+        content.safetyNotes.push({ level: safetyLevel, text, ...(stepIndex !== undefined && { stepIndex }) });
+        assigned.add(paragraph);
+      } else if (statement) {
+        const lines = [text, ...statement.slice(1).map(formatParagraph)];
+        content.safetyNotes.push({ level: getSectionLevel(section), text: lines.join('\n') });
+        for (const part of statement) assigned.add(part);
+      }
+    }
+  }
+}

@@ -1,0 +1,154 @@
+import { BULLET, type Paragraph } from '../blocks';
+import type { Section } from '../structure/create-outline';
+import { isStepLabel } from '../structure/markers';
+import { nestParagraphs, type ListNode } from '../structure/nesting';
+import { isRemark } from '../structure/signal-words';
+import { countWords, isCommand, isInstruction, isMajority } from '../structure/wording';
+import { namesPpe } from './ppe-names';
+
+const SUPPLIES_LEAD_IN_PATTERN = /\b(?:tools?|materials|supplies|parts|items|equipment|ppe|need(?:ed)?)\b/i;
+const MAX_NOUN_PHRASE_WORD_COUNT = 4;
+
+/** Consecutive items of one list level. */
+interface List {
+  items: ListNode[];
+  /** The text of the paragraph before the first item. */
+  leadIn: string;
+}
+
+export interface NestedSection extends Section {
+  roots: ListNode[];
+  lists: List[];
+}
+
+function continuesList(last: ListNode, node: ListNode, isAfterText: boolean): boolean {
+  if (!last.ordinal || !node.ordinal) return !last.ordinal && !node.ordinal && !isAfterText;
+  const isRestart = node.ordinal.value === 1 && (last.ordinal.value > 1 || isAfterText);
+  return last.ordinal.shape === node.ordinal.shape && !isRestart;
+}
+
+export function nestSection(section: Section): NestedSection {
+  const roots = nestParagraphs(section.paragraphs);
+  const lists: List[] = [];
+  let leadIn = '';
+  for (const node of roots) {
+    const { marker, role, text, isStep } = node.paragraph;
+    if (marker === '' && !isStep) {
+      if (role !== 'note' && role !== 'aside' && text !== '') leadIn = text;
+      continue;
+    }
+    const items = lists.at(-1)?.items;
+    const last = items?.at(-1);
+    if (items && last && continuesList(last, node, leadIn !== '')) items.push(node);
+    else lists.push({ items: [node], leadIn });
+    leadIn = '';
+  }
+  return { ...section, roots, lists };
+}
+
+function isNumbered({ items }: List): boolean {
+  return items.some((item) => item.paragraph.marker !== BULLET);
+}
+
+function hasInstructions({ items }: List): boolean {
+  return isMajority(items, (item) => isInstruction(item.paragraph.text));
+}
+
+function isSupplyList(list: List): boolean {
+  return (
+    !hasInstructions(list) &&
+    list.leadIn.endsWith(':') &&
+    SUPPLIES_LEAD_IN_PATTERN.test(list.leadIn) &&
+    !/\b(?:steps?|follows|order)\b/i.test(list.leadIn)
+  );
+}
+
+function hasOnlyNouns({ items }: List): boolean {
+  return items.every(
+    ({ paragraph: { text } }) => !isInstruction(text) && countWords(text) <= MAX_NOUN_PHRASE_WORD_COUNT,
+  );
+}
+
+function isStepList(list: List, section: NestedSection, isBeforeProcedure: boolean): boolean {
+  if (list.items.some(({ paragraph }) => isStepLabel(paragraph.marker))) return true;
+  switch (section.kind) {
+    case 'procedure': {
+      const isBesideInstructions = section.lists.some(
+        (other) => other !== list && isNumbered(other) && hasInstructions(other),
+      );
+      if (isSupplyList(list)) return false;
+      if (!isBesideInstructions) return true;
+      return isNumbered(list) ? !hasOnlyNouns(list) : hasInstructions(list);
+    }
+    case 'unknown':
+      return (
+        hasInstructions(list) &&
+        (isNumbered(list) ||
+          (!isBeforeProcedure && !section.lists.some((other) => isNumbered(other) && hasInstructions(other))))
+      );
+    case 'tools':
+    case 'ppe':
+      // Steps without a heading of their own may follow the list that the section is about.
+      return (
+        isNumbered(list) &&
+        section.roots[0] !== list.items[0] &&
+        isMajority(
+          list.items,
+          ({ paragraph: { text } }) => isCommand(text) && countWords(text) > 2 && !namesPpe(text),
+        )
+      );
+    default:
+      return false;
+  }
+}
+
+function isProse({ paragraph: { role, text, marker } }: ListNode): boolean {
+  return !role && marker === '' && text !== '' && !isRemark(text);
+}
+
+function listProseCommands({ roots }: NestedSection): ListNode[] {
+  return roots.filter((root) => isProse(root) && isCommand(root.paragraph.text));
+}
+
+function listClearSteps(sections: NestedSection[]): ListNode[] {
+  const procedureIndex = sections.findIndex(({ kind, lists }) => kind === 'procedure' && lists.length > 0);
+  return sections.flatMap((section, index) => {
+    const isProseProcedure =
+      section.kind === 'procedure' &&
+      section.lists.length === 0 &&
+      (procedureIndex < 0 || index > procedureIndex);
+    if (isProseProcedure) return listProseCommands(section);
+    return section.lists.flatMap((list) =>
+      isStepList(list, section, index < procedureIndex)
+        ? list.items
+        : list.items.filter((item) => item.paragraph.isStep),
+    );
+  });
+}
+
+function listItems(sections: NestedSection[], isMatch: (list: List) => boolean): ListNode[] {
+  return sections.flatMap(({ lists }) => lists.filter(isMatch).flatMap((list) => list.items));
+}
+
+/** Returns the paragraphs that start a step. Each weaker rule applies only if the ones before it find none. */
+export function findStepParagraphs(sections: NestedSection[]): Set<Paragraph> {
+  const filterSections = (...kinds: string[]): NestedSection[] =>
+    sections.filter(({ kind }) => kinds.includes(kind));
+  const rules = [
+    () => listClearSteps(sections),
+    () => listItems(filterSections('purpose', 'scope'), hasInstructions),
+    () => listItems(filterSections('safety', 'other'), (list) => isNumbered(list) && hasInstructions(list)),
+    () =>
+      listItems(
+        filterSections('unknown'),
+        (list) => !isSupplyList(list) && (isNumbered(list) || !hasOnlyNouns(list)),
+      ),
+    () => filterSections('procedure').flatMap(({ roots }) => roots.filter(isProse)),
+    () => filterSections('unknown').flatMap(listProseCommands),
+  ];
+  for (const listSteps of rules) {
+    const nodes = listSteps();
+    if (nodes.length > 0) return new Set(nodes.map((node) => node.paragraph));
+  }
+  return new Set();
+}

@@ -1,0 +1,100 @@
+import type { Block, Paragraph, SourceDocument } from '../blocks';
+import { flattenTables } from '../tables/flatten-tables';
+import { INFERRED_LEVELS, inferHeadings } from './headings';
+import { joinWrappedLines, splitIntoLines } from './lines';
+import { parseTypedMarkers } from './markers';
+import { getSectionKind, type SectionKind } from './section-names';
+import { markSafetyNotes } from './signal-words';
+import { findTitle } from './title';
+
+export interface Section {
+  /** Null before the first heading, and where a section resumes after a run-in heading. */
+  heading: Paragraph | null;
+  kind: SectionKind;
+  parent: Section | null;
+  /** Without the paragraphs of subsections. */
+  paragraphs: Paragraph[];
+}
+
+export interface Outline {
+  title: string;
+  /** The body in document order, with its headings and without its title. */
+  paragraphs: Paragraph[];
+  sections: Section[];
+  /** The distinct lines of the headers and footers. */
+  margins: Paragraph[];
+}
+
+function getHeadingLevel(section: Section): number {
+  return section.heading?.headingLevel ?? Infinity;
+}
+
+function openSection(heading: Paragraph, previous: Section): Section {
+  let parent: Section | null = previous;
+  while (parent && getHeadingLevel(parent) >= (heading.headingLevel ?? 0)) parent = parent.parent;
+  const ownKind = getSectionKind(heading.text);
+  // An inferred level is a guess, so it only passes on that lists are steps.
+  const isNestingCertain =
+    parent !== null && (getHeadingLevel(parent) < INFERRED_LEVELS.major || parent.kind === 'procedure');
+  const kind = ownKind === 'unknown' && parent && isNestingCertain ? parent.kind : ownKind;
+  return { heading, kind, parent, paragraphs: [] };
+}
+
+/** A run-in section such as "PPE: gloves" ends with its own line, unless that line introduces a list. */
+function isRunInFinished({ heading, kind, paragraphs }: Section): boolean {
+  const [firstParagraph] = paragraphs;
+  return (
+    heading?.headingLevel === INFERRED_LEVELS.runIn &&
+    kind !== 'procedure' &&
+    firstParagraph !== undefined &&
+    !firstParagraph.text.endsWith(':')
+  );
+}
+
+function listSections(paragraphs: Paragraph[]): Section[] {
+  let section: Section = { heading: null, kind: 'unknown', parent: null, paragraphs: [] };
+  const sections = [section];
+  for (const paragraph of paragraphs) {
+    if (paragraph.headingLevel !== null) {
+      section = openSection(paragraph, section);
+      sections.push(section);
+      continue;
+    }
+    if (isRunInFinished(section)) {
+      const { parent } = section;
+      section = {
+        heading: null,
+        kind: parent?.kind === 'procedure' ? 'procedure' : 'unknown',
+        parent,
+        paragraphs: [],
+      };
+      sections.push(section);
+    }
+    section.paragraphs.push(paragraph);
+  }
+  return sections;
+}
+
+function readMargins(blocks: Block[]): Paragraph[] {
+  const lines = splitIntoLines(flattenTables(blocks)).filter(({ text }) => text !== '');
+  // Their images are logos.
+  return [...new Map(lines.map((line) => [line.text, { ...line, images: [] }])).values()];
+}
+
+export function createOutline(source: SourceDocument): Outline {
+  const margins = readMargins(source.margins);
+  const lines = parseTypedMarkers(splitIntoLines(flattenTables(source.body)));
+  const body = markSafetyNotes(joinWrappedLines(lines));
+  const title = findTitle(body, margins);
+  const removeTitle = (paragraph: Paragraph): Paragraph | [] => {
+    if (paragraph !== title?.paragraph) return paragraph;
+    return paragraph.images.length > 0 ? { ...paragraph, text: '', headingLevel: null } : [];
+  };
+  const paragraphs = inferHeadings(body.flatMap(removeTitle));
+  return {
+    title: title?.text ?? '',
+    paragraphs,
+    sections: listSections(paragraphs),
+    margins: margins.flatMap(removeTitle),
+  };
+}

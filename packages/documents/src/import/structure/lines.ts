@@ -1,0 +1,135 @@
+import { NESTING_INDENT, type Paragraph } from '../blocks';
+import { getStandardKind } from './section-names';
+import { isRemark, parseSignalWord } from './signal-words';
+import { isHeadingLike, isUppercase } from './wording';
+
+const TAB_WIDTH = 4;
+const MIN_WRAP_WIDTH = 40;
+const MAX_WRAP_WIDTH = 140;
+/** Copying from a web page can join a heading to the line before it: "…Lockout ProcedureGeneral". */
+const JOINED_HEADING_PATTERN = /(?<=[a-z]{2}[).]?)(?=(?:General|Purpose|Scope|Procedure|Sequence of \w+)$)/;
+/** "*Restoring to service.* When the work is done…" */
+const RUN_IN_HEADING_PATTERN = /^\*(\p{Lu}[^*:]{2,60})\.\* +(.+)$/u;
+const CONTENTS_ENTRY_PATTERN = /(?:\.{4}|…{2}|(?:\. ){3})[. …]{0,200}\d{1,3}$/;
+const LABEL_PATTERN = /^\p{L}[\p{L} /.#()]{1,35}:(?:\s|$)/u;
+const UNFINISHED_PATTERN = /(?:,|\b(?:the|an?|and|or|of|to|with|for|than|from|is|are|be|not|at|by|into))$/;
+
+function splitParagraph(paragraph: Paragraph): Paragraph[] {
+  if (paragraph.role === 'title' || paragraph.headingLevel !== null) {
+    return [{ ...paragraph, text: paragraph.text.replace(/\s*\n\s*/g, ' ').trim() }];
+  }
+  if (paragraph.role) return [{ ...paragraph, text: paragraph.text.trim() }];
+
+  const [firstLine = '', ...otherLines] = paragraph.text
+    .split('\n')
+    .filter((line) => line.trim() !== '')
+    .flatMap((line) => line.trimEnd().split(JOINED_HEADING_PATTERN));
+  const createLine = (line: string, values: Partial<Paragraph>): Paragraph => {
+    const indent = line.slice(0, line.search(/\S|$/)).replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
+    const base = { ...paragraph, ...values };
+    return { ...base, text: line.trim(), indent: base.indent + indent };
+  };
+  const otherLineValues = {
+    marker: '',
+    images: [],
+    isStep: false,
+    indent: paragraph.indent + (paragraph.marker ? NESTING_INDENT : 0),
+    isEmphasized: paragraph.isEmphasized && !paragraph.mayContinueLine,
+  };
+  return [createLine(firstLine, {}), ...otherLines.map((line) => createLine(line, otherLineValues))];
+}
+
+function splitRunInHeading(paragraph: Paragraph): Paragraph[] {
+  const [, heading, text] = (paragraph.role ? null : RUN_IN_HEADING_PATTERN.exec(paragraph.text)) ?? [];
+  if (!heading || !text) return [paragraph];
+  return [
+    { ...paragraph, text: heading, isEmphasized: true },
+    { ...paragraph, text, marker: '', images: [], mayContinueLine: false },
+  ];
+}
+
+/** Returns a trimmed paragraph for each line that has text, a marker or an image. */
+export function splitIntoLines(paragraphs: Paragraph[]): Paragraph[] {
+  return paragraphs
+    .flatMap(splitParagraph)
+    .flatMap(splitRunInHeading)
+    .filter(
+      ({ text, marker, images, isStep, energySource }) =>
+        text !== '' || marker !== '' || images.length > 0 || isStep || energySource,
+    )
+    .map((line) =>
+      !line.role && CONTENTS_ENTRY_PATTERN.test(line.text) ? { ...line, role: 'aside' } : line,
+    );
+}
+
+function getLineWidth({ indent, marker, text }: Paragraph): number {
+  return indent + (marker ? marker.length + 1 : 0) + text.length;
+}
+
+function isBrokenSentence(line: Paragraph, next: Paragraph): boolean {
+  if (/[.!?:]$/.test(line.text)) return false;
+  const isLongLine = getLineWidth(line) >= MIN_WRAP_WIDTH || next.indent > line.indent;
+  return UNFINISHED_PATTERN.test(line.text) || (isLongLine && /^\p{Ll}/u.test(next.text));
+}
+
+function startsNewParagraph(next: Paragraph): boolean {
+  const { text } = next;
+  return (
+    !next.mayContinueLine ||
+    next.marker !== '' ||
+    next.role !== undefined ||
+    next.isEmphasized ||
+    isRemark(text) ||
+    (parseSignalWord(text) !== null && !/^\p{Ll}+\.$/u.test(text)) ||
+    (getStandardKind(text) !== null && !text.endsWith('.')) ||
+    (LABEL_PATTERN.test(text) &&
+      (/^\p{Lu}/u.test(text) || getStandardKind(text.split(':', 1).join('')) !== null))
+  );
+}
+
+function canBeContinued(line: Paragraph): boolean {
+  return (
+    line.mayContinueLine && !line.role && line.headingLevel === null && getStandardKind(line.text) === null
+  );
+}
+
+/** Returns the width of the longest line that ends in the middle of a sentence, or Infinity. */
+function estimateWrapWidth(lines: Paragraph[]): number {
+  const width = lines.reduce((maxWidth, line, index) => {
+    const next = lines[index + 1];
+    const isWrapped =
+      next && canBeContinued(line) && !startsNewParagraph(next) && isBrokenSentence(line, next);
+    return isWrapped && !isHeadingLike(next.text) ? Math.max(maxWidth, getLineWidth(line)) : maxWidth;
+  }, 0);
+  return width >= MIN_WRAP_WIDTH && width <= MAX_WRAP_WIDTH ? width : Infinity;
+}
+
+function isContinuation(line: Paragraph, next: Paragraph, wrapWidth: number): boolean {
+  // The number or the label of a paragraph may be on a line of its own.
+  const isBareLabel =
+    (line.text === '' && line.marker !== '') || (isRemark(line.text) && /^\S+$/.test(line.text));
+  if (isBareLabel) return next.marker === '' && !next.role && next.headingLevel === null;
+  if (!canBeContinued(line) || startsNewParagraph(next)) return false;
+  if (isBrokenSentence(line, next)) return true;
+  const isFull =
+    getLineWidth(line) + 1 + next.text.search(/\s|$/) > wrapWidth && getLineWidth(line) <= MAX_WRAP_WIDTH;
+  const isHeading = isHeadingLike(next.text) && (isUppercase(next.text) || /[.!?]$/.test(line.text));
+  return isFull && !isHeading;
+}
+
+/** Joins the lines of hard-wrapped text. Blank lines play no part, so their number makes no difference. */
+export function joinWrappedLines(lines: Paragraph[]): Paragraph[] {
+  const wrapWidth = estimateWrapWidth(lines);
+  const paragraphs: Paragraph[] = [];
+  for (const [index, line] of lines.entries()) {
+    const paragraph = paragraphs.at(-1);
+    const previousLine = lines[index - 1];
+    if (paragraph && previousLine && isContinuation(previousLine, line, wrapWidth)) {
+      paragraph.text = paragraph.text === '' ? line.text : `${paragraph.text} ${line.text}`;
+      paragraph.images = [...paragraph.images, ...line.images];
+    } else {
+      paragraphs.push({ ...line });
+    }
+  }
+  return paragraphs;
+}

@@ -1,0 +1,103 @@
+import { MAX_TITLE_LENGTH } from '@sop/domain';
+
+import type { Paragraph } from '../blocks';
+import { getControlField, isControlLabel } from './control-labels';
+import { getStandardKind } from './section-names';
+import { isCommand, isHeadingLike } from './wording';
+
+const LABELLED_VALUE_PATTERN = /^([^:\t]{2,30})[:\t]\s*(\S[^]*)$/;
+const GENERIC_TITLE_PATTERN =
+  /^(?:(?:standard|safe) (?:operating|work|working) (?:procedures?|instructions?)(?: \(\w+\))?|work instructions?|sop|(?:un)?controlled (?:copy|document).*|confidential|draft|page \d.*|(?:rev|revision|version)\b.{0,12}|\S*\d\S*)$/i;
+const TITLE_WORD_PATTERN = /\b(?:procedure|sop|protocol|instructions?|lockout|checklist)\b/i;
+const COMPANY_PATTERN = /\b(?:inc|ltd|llc|gmbh|corp|corporation|company|university|department|college)\b/i;
+/** A title is among the first paragraphs. */
+const MAX_CANDIDATE_COUNT = 12;
+
+function getLabelledTitle({ text, marker }: Paragraph): string | undefined {
+  const [, label = '', value] = LABELLED_VALUE_PATTERN.exec(text) ?? [];
+  const isTitleLabel =
+    getControlField(label) === 'title' ||
+    (/^procedure$/i.test(label) && isHeadingLike(value ?? '') && !isCommand(value ?? ''));
+  return isTitleLabel && marker === '' && !/\t| \| /.test(value ?? '') ? value : undefined;
+}
+
+function isCandidate({ text, role, headingLevel }: Paragraph): boolean {
+  const label = LABELLED_VALUE_PATTERN.exec(text)?.[1];
+  if (role || GENERIC_TITLE_PATTERN.test(text) || !/\p{L}{2}/u.test(text)) return false;
+  if (headingLevel !== null) return true;
+  const isLabelled =
+    label !== undefined &&
+    !/^sop$/i.test(label) &&
+    (isControlLabel(label) || getStandardKind(label) !== null);
+  return !isLabelled && text.length <= MAX_TITLE_LENGTH && !/[.,;:]$|\t/.test(text);
+}
+
+/** Returns the paragraphs before the first list item or standard section. */
+function listFrontMatter(paragraphs: Paragraph[]): Paragraph[] {
+  const firstParagraphs = paragraphs
+    .filter(({ text, role }) => text !== '' && role !== 'aside')
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const endIndex = firstParagraphs.findIndex(
+    ({ text, marker, role }) =>
+      marker !== '' ||
+      (!role &&
+        getStandardKind(text.split(':', 1).join('')) !== null &&
+        !GENERIC_TITLE_PATTERN.test(text) &&
+        !isControlLabel(text.split(':', 1).join(''))),
+  );
+  return endIndex < 0 ? firstParagraphs : firstParagraphs.slice(0, endIndex);
+}
+
+function findUnlabelledTitle(paragraphs: Paragraph[]): Paragraph | undefined {
+  const frontMatter = listFrontMatter(paragraphs);
+  const candidates = frontMatter.filter(isCandidate);
+  const heading = candidates.find((candidate) => candidate.headingLevel !== null);
+  const isOnlyOneOfLevel =
+    paragraphs.filter(({ headingLevel }) => headingLevel === heading?.headingLevel).length === 1;
+  if (heading && isOnlyOneOfLevel && (heading === candidates[0] || heading.headingLevel === 1))
+    return heading;
+
+  // Text that follows a sentence heads a section, not the document.
+  const proseIndex = frontMatter.findIndex(
+    ({ text, role }) => !role && text.endsWith('.') && text.length > MAX_TITLE_LENGTH / 2,
+  );
+  const lines = candidates.filter(
+    (candidate) =>
+      (proseIndex < 0 || frontMatter.indexOf(candidate) < proseIndex) &&
+      (candidate.headingLevel === null || candidate === frontMatter[0]),
+  );
+  const getRank = ({ text, fontSize }: Paragraph): number =>
+    COMPANY_PATTERN.test(text) ? -1 : fontSize + (TITLE_WORD_PATTERN.test(text) ? 0.25 : 0);
+  return lines.reduce<Paragraph | undefined>(
+    (best, line) => (!best || getRank(line) > getRank(best) ? line : best),
+    undefined,
+  );
+}
+
+export interface Title {
+  text: string;
+  /** The paragraph that holds the title and at most its label. */
+  paragraph: Paragraph;
+}
+
+function findLabelledTitle(paragraphs: Paragraph[]): Title | undefined {
+  const paragraph = paragraphs.find((item) => getLabelledTitle(item) !== undefined);
+  return paragraph && { text: getLabelledTitle(paragraph) ?? '', paragraph };
+}
+
+export function findTitle(paragraphs: Paragraph[], margins: Paragraph[]): Title | undefined {
+  const createTitle = (paragraph: Paragraph | undefined): Title | undefined =>
+    paragraph && { text: getLabelledTitle(paragraph) ?? paragraph.text, paragraph };
+  const styledTitles = paragraphs.filter(({ role, text }) => role === 'title' && text !== '');
+  const [firstStyledTitle] = styledTitles;
+  const styledTitle = styledTitles.find(({ text }) => !GENERIC_TITLE_PATTERN.test(text));
+  return (
+    (styledTitle && { text: styledTitle.text, paragraph: styledTitle }) ??
+    findLabelledTitle([...listFrontMatter(paragraphs), ...margins]) ??
+    createTitle(
+      findUnlabelledTitle(paragraphs) ??
+        firstStyledTitle ??
+        margins.find((item) => isCandidate(item) && !COMPANY_PATTERN.test(item.text)),
+    )
+  );
+}

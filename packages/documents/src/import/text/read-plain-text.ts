@@ -1,0 +1,39 @@
+import { createParagraph, type Block, type SourceDocument } from '../blocks';
+
+const RULE_PATTERN = /^[-=_*~─━═+|: ]{3,}$/;
+/** A row of a drawn table, or of cells that were copied from Word or a spreadsheet. */
+const CELL_BOUNDARY_PATTERN = /\t|\s\|\s|^\||\|$/;
+/** A tab after a list marker separates no cells. */
+const MARKER_AND_TEXT_PATTERN = /^\S{1,8}\t+[^\t]*$/;
+const TABLE_HEADER_PATTERN = /^(?:step|no\.?|#)\t/i;
+
+function splitCells(line: string): string[] {
+  return line.includes('|') ? line.replace(/^\s*\||\|\s*$/g, '').split('|') : line.trimEnd().split('\t');
+}
+
+function isTableRow(text: string, isInTable: boolean): boolean {
+  if (!CELL_BOUNDARY_PATTERN.test(text)) return false;
+  if (!isInTable && /^(?:[^\p{L}\s]{1,8}|\p{L}\W?)\t/u.test(text) && !TABLE_HEADER_PATTERN.test(text))
+    return false;
+  return isInTable || !MARKER_AND_TEXT_PATTERN.test(text) || TABLE_HEADER_PATTERN.test(text);
+}
+
+/** Returns a block for each line. Blank lines carry no meaning. */
+export function readPlainText(source: string): SourceDocument {
+  const body: Block[] = [];
+  for (const line of source.split('\n')) {
+    const text = line.trim();
+    const lastBlock = body.at(-1);
+    if (text === '') continue;
+    if (RULE_PATTERN.test(text)) {
+      if (lastBlock?.kind === 'paragraph' && !text.includes('_')) lastBlock.isEmphasized = true;
+    } else if (isTableRow(text, lastBlock?.kind === 'table')) {
+      const row = splitCells(line).map((cellText) => [createParagraph(cellText.trim())]);
+      if (lastBlock?.kind === 'table') lastBlock.rows.push(row);
+      else body.push({ kind: 'table', rows: [row] });
+    } else {
+      body.push(createParagraph(line, { mayContinueLine: true }));
+    }
+  }
+  return { body, margins: [] };
+}
