@@ -152,7 +152,7 @@ const EVENTS = [
       findings: '',
       inspection: {
         machine: 'Pump P-3',
-        date: '2020-01-06',
+        date: '1970-01-01',
         employeeNames: ['Operator'],
         inspectorName: 'Safety Lead',
       },

@@ -9,6 +9,8 @@ const SYNCED_TABLES = [
   'sopCodes',
   'reviewRows',
   'runRows',
+  'problemRows',
+  'problemResolutionRows',
 ] as const;
 
 function sortRows(rows: object[]) {

@@ -15,6 +15,7 @@ import type { SimulatedDevice, World } from './world';
 
 /** After a restore, one round returns the changes, the next the photos, and the last delivers them. */
 const SYNC_ROUND_COUNT = 3;
+const PROBLEM_MEDIA_ID_PATTERN = /problem-[\w-]+/g;
 
 async function syncEveryDevice(world: World) {
   for (let round = 0; round < SYNC_ROUND_COUNT; round += 1)
@@ -59,6 +60,8 @@ async function listSharedKeys({ client }: SimulatedDevice) {
 async function assertNothingLost(world: World, newDevice: SimulatedDevice) {
   const { ledger } = world;
   const sharedKeys = await listSharedKeys(newDevice);
+  const events = await newDevice.client.database.selectFrom('events').select('eventJson').execute();
+  await assertPhotosIntact(world, newDevice, JSON.stringify(events).match(PROBLEM_MEDIA_ID_PATTERN) ?? []);
   for (const device of world.devices) {
     const items = await listRecoveredItems(device.client);
     const recoveredKeys = [...listTokens(items), ...items.flatMap((item) => item.changeIds)];

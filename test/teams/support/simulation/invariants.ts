@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { getMediaPath, getRevisionView, loadSopState } from '@sop/client';
-import { getMediaUrlPath } from '@sop/domain';
+import { getMediaUrlPath, isProblemMediaId } from '@sop/domain';
 import { expect } from 'vitest';
 
 import { listTokens } from './ledger';
@@ -127,7 +127,7 @@ export async function assertOnlyApprovedReceived(
     .select(['sopId', 'id'])
     .where('workspaceId', '=', workspaceId)
     .execute();
-  for (const { sopId, id } of mediaRows.filter((row) => isUnapproved(row.id))) {
+  for (const { sopId, id } of mediaRows.filter((row) => isUnapproved(row.id) && !isProblemMediaId(row.id))) {
     const response = await server.app.inject({
       url: getMediaUrlPath({ workspaceId, sopId, mediaId: id }),
       headers: { authorization },

@@ -21,38 +21,22 @@ import {
   returnReview,
   saveDraftChanges,
   startRevision,
-  startRun,
-  stopRun,
   submitForReview,
   suspendRevision,
   unarchiveSop,
   withdrawReview,
   type Client,
 } from '@sop/client';
-import {
-  canEditDraft,
-  computeFieldChanges,
-  hasPermission,
-  isOwnSubmission,
-  type Member,
-  type SopState,
-} from '@sop/domain';
+import { canEditDraft, computeFieldChanges, hasPermission, isOwnSubmission, type Member } from '@sop/domain';
 import { buildSopContent, buildStep } from '@sop/fakes';
 
 import { syncAll } from '../team-devices';
 import { drawContentEdit } from './content-edits';
 import { assertStoredOnDevice } from './invariants';
-import type { SimulatedDevice, World } from './world';
+import { acknowledge, recordReview, resolveFirstProblem, runChecklist } from './record-actions';
+import type { Scene, SimulatedDevice, World } from './world';
 
 const MAX_SOP_COUNT = 3;
-
-interface Scene {
-  world: World;
-  device: SimulatedDevice;
-  client: Client;
-  sopId: string;
-  state: SopState;
-}
 
 interface Action {
   name: string;
@@ -129,11 +113,6 @@ async function restoreConflict({ world, device, client, sopId, state }: Scene) {
   recordDraftEdit(world, device, sopId, before, await getDraftContent(client, sopId));
 }
 
-async function runChecklist({ client, sopId }: Scene) {
-  await startRun(client, sopId);
-  await stopRun(client, sopId, 'Shift ended.');
-}
-
 async function editCategories({ world: { ledger, random }, device, client }: Scene) {
   const before = (await getWorkspace(client)).categories;
   const category = random.drawItem(before);
@@ -171,7 +150,10 @@ function listSopActions(scene: Scene, member: Member): Action[] {
     [isInReview, 'withdraw', 2, () => withdrawReview(client, target)],
     [isInReview, 'comment', 3, () => addComment(client, target, world.ledger.createToken())],
     [canEdit && !openRevision, 'revise', 12, () => revise(scene)],
-    [approvedRevision, 'run', 3, () => runChecklist(scene)],
+    [approvedRevision, 'run', 6, () => runChecklist(scene)],
+    [approvedRevision, 'resolve problem', 4, () => resolveFirstProblem(scene)],
+    [approvedRevision, 'acknowledge', 3, () => acknowledge(scene)],
+    [approvedRevision, 'periodic review', 2, () => recordReview(scene)],
     [approvedRevision, 'suspend', 2, () => suspendRevision(client, sopId, revisionId, 'Wrong breaker.')],
     [suspensionId, 'reinstate', 4, () => reinstateRevision(client, sopId, suspensionId, 'Checked.')],
     [true, 'archive', 1, () => archiveSop(client, sopId)],

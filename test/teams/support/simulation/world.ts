@@ -1,6 +1,6 @@
-import { joinTeam, type HttpRequest } from '@sop/client';
+import { joinTeam, type Client, type HttpRequest } from '@sop/client';
 import { addMember, createTeam, type TestServer } from '@sop/dev-server/testing';
-import { TEAM_ENDPOINTS, type Role } from '@sop/domain';
+import { TEAM_ENDPOINTS, type Role, type SopState } from '@sop/domain';
 
 import type { DatabaseBackup } from '../database-backup';
 import { createDevice, type TeamDevice } from '../team-devices';
@@ -87,4 +87,13 @@ export async function createWorld(server: TestServer, seed: number) {
     world.devices.push(device);
   }
   return world;
+}
+
+/** One user at one SOP. */
+export interface Scene {
+  world: World;
+  device: SimulatedDevice;
+  client: Client;
+  sopId: string;
+  state: SopState;
 }
