@@ -69,7 +69,10 @@ export function buildContent(
         isCritical,
         photo: findPhoto(illustration),
         checklist: checks.map((check, index) =>
-          createChecklistItem({ id: `${id}-check-${index}`, text: check }),
+          createChecklistItem({
+            id: `${id}-check-${index}`,
+            ...(typeof check === 'string' ? { text: check } : check),
+          }),
         ),
       }),
     ),

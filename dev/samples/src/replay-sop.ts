@@ -25,7 +25,7 @@ import {
 import type { Photo } from '@sop/domain';
 
 import { buildContent, listIllustrations } from './build-content';
-import type { IllustrationName } from './illustrations/illustrations';
+import { ANNOTATIONS, type IllustrationName } from './illustrations/illustrations';
 import type { ReplayClock } from './replay-clock';
 import type { SampleAction, SampleContent, SampleMoment, SampleSop } from './sample-sop';
 
@@ -50,8 +50,9 @@ async function enterMoment(client: Replay['client'], moment: SampleMoment): Prom
 async function writeContent(replay: Replay, sample: SampleContent): Promise<void> {
   const { client, sopId, photos } = replay;
   for (const name of listIllustrations(sample)) {
-    if (!photos.has(name))
-      photos.set(name, await storePhoto(client, sopId, await replay.encodeIllustration(name)));
+    if (photos.has(name)) continue;
+    const photo = await storePhoto(client, sopId, await replay.encodeIllustration(name));
+    photos.set(name, { ...photo, annotations: ANNOTATIONS[name] ?? [] });
   }
   const { categories } = await getWorkspace(client);
   await updateDraft(client, sopId, () => buildContent(sample, categories, photos));

@@ -1,4 +1,4 @@
-import type { DocumentType, EnergySource, SafetyLevel } from '@sop/domain';
+import type { ChecklistItem, DocumentType, EnergySource, SafetyLevel } from '@sop/domain';
 
 import type { IllustrationName } from './illustrations/illustrations';
 
@@ -18,7 +18,7 @@ export interface SampleStep {
   sectionTitle?: string;
   illustration?: IllustrationName;
   isCritical?: boolean;
-  checks?: string[];
+  checks?: (string | Omit<ChecklistItem, 'id'>)[];
   note?: SampleNote;
 }
 

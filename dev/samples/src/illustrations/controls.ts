@@ -10,8 +10,7 @@ export function drawDisconnect(equipmentTag: string): Drawing {
     <rect x="128" y="84" width="90" height="90" rx="10" fill="#F6C913"/>
     <circle cx="173" cy="129" r="33" fill="#C4262E"/>
     <rect x="134" y="120" width="78" height="18" rx="8" fill="#E4474E"/>
-    ${drawPadlock(200, 136)}
-    <ellipse cx="186" cy="148" rx="72" ry="70" fill="none" stroke="#FF3B30" stroke-width="4"/>`,
+    ${drawPadlock(200, 136)}`,
   );
 }
 

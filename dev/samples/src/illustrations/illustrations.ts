@@ -1,3 +1,5 @@
+import type { Photo } from '@sop/domain';
+
 import { AIR_VALVE, CHAINED_VALVE, CONTROL_STATION, drawDisconnect, drawGauge, VALVE } from './controls';
 import type { Drawing } from './drawing';
 import { CONVEYOR, drawPump, EXTINGUISHER, HYDRAULIC_FILTER } from './equipment';
@@ -31,6 +33,16 @@ const DRAWINGS: Record<IllustrationName, Drawing> = {
   hydraulicFilter: HYDRAULIC_FILTER,
   gaugeAtPressure: drawGauge(0.55),
   compressorDisconnect: drawDisconnect('DS-4'),
+};
+
+const DISCONNECT_ANNOTATIONS: Photo['annotations'] = [
+  { id: 'handle', shape: 'circle', start: { x: 0.32, y: 0.32 }, end: { x: 0.72, y: 0.9 } },
+  { id: 'position', shape: 'label', start: { x: 0.82, y: 0.54 }, text: 'OFF' },
+];
+
+export const ANNOTATIONS: Partial<Record<IllustrationName, Photo['annotations']>> = {
+  pumpDisconnect: DISCONNECT_ANNOTATIONS,
+  compressorDisconnect: DISCONNECT_ANNOTATIONS,
 };
 
 /** Returns an SVG data URI whose long edge is `longEdgePx`. */

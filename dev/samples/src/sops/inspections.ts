@@ -21,7 +21,7 @@ export const AIR_RECEIVER_CHECK: SampleSop = {
         text: 'Read the pressure gauge on top of the receiver.',
         illustration: 'gaugeAtPressure',
         isCritical: true,
-        checks: ['Pressure is between 100 and 125 psi'],
+        checks: [{ text: 'Receiver pressure', reading: { unit: 'psi', minimum: 100, maximum: 125 } }],
       },
       {
         id: 'inspect-shell',
