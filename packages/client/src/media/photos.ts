@@ -20,7 +20,8 @@ export function getMediaPath(mediaId: string): string {
   return `media/${mediaId}.jpg`;
 }
 
-async function storeLocalPhotoRows(client: Client, sopId: string, photos: Photo[]): Promise<void> {
+/** Call `enqueueUploads` too, once something that the team will receive refers to the photos. */
+export async function storeLocalPhotoRows(client: Client, sopId: string, photos: Photo[]): Promise<void> {
   const rows = photos.map(({ mediaId: id, sha256, width, height }) => ({
     id,
     sopId,
@@ -43,7 +44,7 @@ export async function enqueueUploads(client: Client, photos: Photo[]): Promise<v
 }
 
 /** Runs `write`, and deletes the files of `mediaIds` if it fails: a purge finds a file only by its row. */
-async function deleteFilesOnFailure<Result>(
+export async function deleteFilesOnFailure<Result>(
   client: Client,
   mediaIds: string[],
   write: () => Promise<Result>,
@@ -62,16 +63,23 @@ export interface EncodedJpeg {
   height: number;
 }
 
+export async function createPhoto(
+  client: Client,
+  { bytes, width, height }: EncodedJpeg,
+  mediaId = client.generateId(),
+): Promise<Photo> {
+  return { mediaId, sha256: await client.computeSha256(bytes), width, height, annotations: [] };
+}
+
 /** Writes the file, then commits its row together with whatever `writeReference` writes. */
 export async function writePhoto(
   client: Client,
   { sopId, mediaId, jpeg }: { sopId: string; mediaId: string; jpeg: EncodedJpeg },
   writeReference: (transaction: Client, photo: Photo) => Promise<void>,
 ): Promise<Photo> {
-  const { bytes, width, height } = jpeg;
-  const photo = { mediaId, sha256: await client.computeSha256(bytes), width, height, annotations: [] };
+  const photo = await createPhoto(client, jpeg, mediaId);
   await deleteFilesOnFailure(client, [mediaId], async () => {
-    await client.fileStore.writeFile(getMediaPath(mediaId), bytes);
+    await client.fileStore.writeFile(getMediaPath(mediaId), jpeg.bytes);
     await runTransaction(client, async (transaction) => {
       await storeLocalPhotoRows(transaction, sopId, [photo]);
       await writeReference(transaction, photo);

@@ -24,7 +24,7 @@ function endRun(
 ): Promise<string> {
   return runTransaction(client, async (transaction) => {
     const unfinishedRun = await getUnfinishedRun(transaction, sopId);
-    const { content } = unfinishedRun;
+    const { content, signerName } = unfinishedRun;
     const run: RunResult = {
       ...unfinishedRun.run,
       stopReason: '',
@@ -35,7 +35,7 @@ function endRun(
     const violation = validateRun(run, content);
     if (violation)
       throw new ClientError('step_incomplete', `runId ${run.id} cannot end as ${run.outcome}: ${violation}`);
-    await appendEvent(transaction, sopId, () => ({ kind: 'checklistRunEnded', run }));
+    await appendEvent(transaction, sopId, () => ({ kind: 'checklistRunEnded', run }), { signerName });
     await enqueueUploads(transaction, listProblemPhotos(run));
     await transaction.database.deleteFrom('unfinishedRuns').where('id', '=', run.id).execute();
     return run.id;

@@ -15,15 +15,18 @@ export interface ProblemReport {
   jpeg: EncodedJpeg | null;
 }
 
-function addProblem(
+async function addProblem(
   client: Client,
   sopId: string,
   { stepId, note }: ProblemReport,
   photo: Photo | null,
 ): Promise<void> {
-  return updateRun(client, sopId, ({ run, content }, reportedAtMs) => {
+  await updateRun(client, sopId, ({ run, content }, reportedAtMs) => {
     if (run.problems.length >= MAX_PROBLEM_COUNT)
-      throw new ClientError('step_incomplete', `runId ${run.id} has MAX_PROBLEM_COUNT ${MAX_PROBLEM_COUNT}`);
+      throw new ClientError(
+        'too_many_problems',
+        `runId ${run.id} has MAX_PROBLEM_COUNT ${MAX_PROBLEM_COUNT}`,
+      );
     if (stepId !== null)
       requireFound(
         content.steps.find(({ id }) => id === stepId),

@@ -3,11 +3,13 @@ import {
   findNextStepIndex,
   findStepBlocker,
   findStepHandover,
+  getCheckResult,
   isAnswerValid,
   isReadingInRange,
   isStepCompleted,
   type CheckAnswer,
   type ChecklistItem,
+  type ChecklistRun,
   type CheckResult,
   type RecordedReading,
 } from '@sop/domain';
@@ -21,7 +23,7 @@ function storeAnswer(
   sopId: string,
   itemId: string,
   createAnswer: (item: ChecklistItem, answeredAtMs: number) => CheckAnswer | null,
-): Promise<void> {
+): Promise<ChecklistRun> {
   return updateRun(client, sopId, (unfinishedRun, timeMs) => {
     assertNotSuspended(unfinishedRun);
     const { run, content } = unfinishedRun;
@@ -33,43 +35,44 @@ function storeAnswer(
       `checklist itemId ${itemId}`,
     );
     if (findStepHandover(run, stepIndex))
-      throw new ClientError('step_incomplete', `stepId ${step.id} was completed before the handover`);
+      throw new ClientError('answer_invalid', `stepId ${step.id} was completed before the handover`);
     const answer = createAnswer(item, timeMs);
     if (answer && !isAnswerValid(step, item, answer))
-      throw new ClientError('step_incomplete', `itemId ${itemId} does not allow ${JSON.stringify(answer)}`);
+      throw new ClientError('answer_invalid', `itemId ${itemId} does not allow ${JSON.stringify(answer)}`);
     return applyCheckAnswer(run, step, itemId, answer);
   });
 }
 
 /** A check of a critical step cannot be "not_applicable", and a reading passes only through `answerReading`. */
-export function answerCheck(
+export async function answerCheck(
   client: Client,
   sopId: string,
   itemId: string,
   result: CheckResult,
 ): Promise<void> {
-  return storeAnswer(client, sopId, itemId, (_item, answeredAtMs) =>
+  await storeAnswer(client, sopId, itemId, (_item, answeredAtMs) =>
     result === 'unanswered' ? null : { result, answeredAtMs },
   );
 }
 
-/** `reading.value` must be one of the numbers that `parseDecimalCandidates` finds in `reading.text`. */
-export function answerReading(
+/** Returns the check's result. `value` must be one of `parseDecimalCandidates(text)`. */
+export async function answerReading(
   client: Client,
   sopId: string,
   itemId: string,
-  reading: RecordedReading,
-): Promise<void> {
-  return storeAnswer(client, sopId, itemId, (item, answeredAtMs) => ({
-    result: item.reading && isReadingInRange(item.reading, reading.value) ? 'passed' : 'failed',
+  { text, value }: RecordedReading,
+): Promise<CheckResult> {
+  const run = await storeAnswer(client, sopId, itemId, (item, answeredAtMs) => ({
+    result: item.reading && isReadingInRange(item.reading, value) ? 'passed' : 'failed',
     answeredAtMs,
-    reading: { text: reading.text.trim(), value: reading.value },
+    reading: { text: text.trim(), value },
   }));
+  return getCheckResult(run, itemId);
 }
 
 /** Steps are completed in order. A completed step keeps its first completion time. */
-export function completeStep(client: Client, sopId: string, stepId: string): Promise<void> {
-  return updateRun(client, sopId, (unfinishedRun, timeMs) => {
+export async function completeStep(client: Client, sopId: string, stepId: string): Promise<void> {
+  await updateRun(client, sopId, (unfinishedRun, timeMs) => {
     assertNotSuspended(unfinishedRun);
     const { run, content } = unfinishedRun;
     if (isStepCompleted(run, stepId)) return run;

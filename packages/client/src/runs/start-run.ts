@@ -11,7 +11,6 @@ import { ClientError } from '../client-error';
 import { loadSopState } from '../sops/stored-sop';
 import { getWorkspace } from '../workspace/workspace';
 import { findUnfinishedRun, getRunRecord } from './run-queries';
-import { assertNotSuspended } from './unfinished-run-store';
 
 async function insertRun(
   client: Client,
@@ -47,18 +46,16 @@ export function startRun(client: Client, sopId: string): Promise<void> {
 }
 
 /**
- * Starts a run that continues the handed-over `runId`, on the same revision even if it has been superseded.
+ * Starts a run that continues the handed-over `runId`, on the same revision even if that is no longer in use.
  * `signerName` names the next person on a solo phone, and has no effect in a team.
  */
 export function continueRun(client: Client, runId: string, signerName?: string): Promise<void> {
   return runTransaction(client, async (transaction) => {
-    const record = await getRunRecord(transaction, runId);
-    const { sopId, event, content } = record;
+    const { sopId, event, content } = await getRunRecord(transaction, runId);
     if (event.run.outcome !== 'handed_over')
       throw new ClientError('target_not_current', `runId ${runId} has the outcome ${event.run.outcome}`);
-    assertNotSuspended(record);
     if (await findUnfinishedRun(transaction, sopId))
-      throw new ClientError('step_incomplete', `sopId ${sopId} already has an unfinished run`);
+      throw new ClientError('run_unfinished', `sopId ${sopId} already has an unfinished run`);
     await insertRun(
       transaction,
       sopId,

@@ -19,7 +19,7 @@ export function normalizeNote(note: string): string {
   const trimmedNote = note.trim();
   if (trimmedNote.length > MAX_RUN_NOTE_LENGTH) {
     throw new ClientError(
-      'step_incomplete',
+      'note_too_long',
       `note length ${trimmedNote.length} exceeds MAX_RUN_NOTE_LENGTH ${MAX_RUN_NOTE_LENGTH}`,
     );
   }
@@ -31,11 +31,12 @@ export function requireNote(note: string): string {
   return normalizeNote(note);
 }
 
+/** Stores what `update` returns as the unfinished run of `sopId`, and returns it. */
 export function updateRun(
   client: Client,
   sopId: string,
   update: (unfinishedRun: UnfinishedRun, timeMs: number) => ChecklistRun,
-): Promise<void> {
+): Promise<ChecklistRun> {
   return runTransaction(client, async (transaction) => {
     const run = update(await getUnfinishedRun(transaction, sopId), transaction.clock.getTime().timeMs);
     await transaction.database
@@ -43,5 +44,6 @@ export function updateRun(
       .set({ runJson: JSON.stringify(run) })
       .where('id', '=', run.id)
       .execute();
+    return run;
   });
 }

@@ -1,1 +1,2 @@
-export {};
+export * from './export-run-record';
+export type { RunRecordDocument } from './types';

@@ -125,6 +125,17 @@ export function setChecklistItemText(
   );
 }
 
+export function setChecklistItemReading(
+  content: SopContent,
+  stepId: string,
+  itemId: string,
+  reading: ChecklistItem['reading'],
+): SopContent {
+  return updateChecklist(content, stepId, (checklist) =>
+    checklist.map((item) => (item.id === itemId ? { ...item, reading } : item)),
+  );
+}
+
 export function removeChecklistItem(content: SopContent, stepId: string, itemId: string): SopContent {
   return updateChecklist(content, stepId, (checklist) => checklist.filter((item) => item.id !== itemId));
 }

@@ -4,4 +4,5 @@ export * from './labels';
 export * from './progress';
 export * from './readings';
 export * from './schema';
+export * from './step-speech';
 export * from './validate-run';

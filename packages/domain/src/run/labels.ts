@@ -1,7 +1,7 @@
 import type { ChecklistItem } from '../content/schema';
 import { formatDate, formatDateTime, formatTime, type ZonedTime } from '../time';
 import { formatRecordedReading } from './readings';
-import type { CheckAnswer, CheckResult, RunOutcome } from './schema';
+import type { CheckAnswer, CheckResult, Handover, RunOutcome } from './schema';
 
 export const RUN_OUTCOME_LABELS: Record<RunOutcome, string> = {
   completed: 'Completed',
@@ -28,4 +28,12 @@ export function formatCheckAnswer(item: ChecklistItem, answer: CheckAnswer | und
 export function formatRunTime(timeMs: number, referenceTime: ZonedTime): string {
   const time = { ...referenceTime, timeMs };
   return formatDate(time) === formatDate(referenceTime) ? formatTime(time) : formatDateTime(time);
+}
+
+/** Returns "steps 1 to 3", "step 4" or "no step": what the shift of `handovers[index]` completed. */
+export function formatHandoverSteps(handovers: Handover[], index: number): string {
+  const firstNumber = (handovers[index - 1]?.completedStepCount ?? 0) + 1;
+  const lastNumber = handovers[index]?.completedStepCount ?? 0;
+  if (lastNumber < firstNumber) return 'no step';
+  return firstNumber === lastNumber ? `step ${lastNumber}` : `steps ${firstNumber} to ${lastNumber}`;
 }

@@ -9,16 +9,16 @@ import { useAndroidBack } from '../../ui/use-android-back';
 import { CameraPanel } from './camera-panel';
 import { useStorePhoto } from './use-store-photo';
 
-interface CameraDialogProps {
+interface ImageDialogProps<Result> {
   title: string;
-  sopId: string;
-  controls: DialogControls<Photo>;
+  controls: DialogControls<Result>;
+  /** Receives the image's temporary URI. The dialog stays open when it fails. */
+  createResult(uri: string): Promise<Result>;
 }
 
-/** A full-screen camera that closes with one stored photo. It stays open when storing fails. */
-export function CameraDialog({ title, sopId, controls }: CameraDialogProps): ReactNode {
+/** A full-screen camera, with the gallery, that closes after one image. */
+export function ImageDialog<Result>({ title, controls, createResult }: ImageDialogProps<Result>): ReactNode {
   const { isOpen, close, remove } = controls;
-  const storePhotoFromUri = useStorePhoto(sopId);
   const [isTorchOn, setIsTorchOn] = useState(false);
   useAndroidBack(isOpen, () => close());
   useEffect(() => {
@@ -35,10 +35,21 @@ export function CameraDialog({ title, sopId, controls }: CameraDialogProps): Rea
           onTorchChange={setIsTorchOn}
           getMaxImageCount={() => 1}
           onImages={async ([uri]) => {
-            if (uri) close(await storePhotoFromUri(uri));
+            if (uri) close(await createResult(uri));
           }}
         />
       </Screen>
     </ForcedDarkTheme>
   );
+}
+
+interface CameraDialogProps {
+  title: string;
+  sopId: string;
+  controls: DialogControls<Photo>;
+}
+
+/** Closes with one photo, stored for `sopId`. */
+export function CameraDialog({ title, sopId, controls }: CameraDialogProps): ReactNode {
+  return <ImageDialog title={title} controls={controls} createResult={useStorePhoto(sopId)} />;
 }

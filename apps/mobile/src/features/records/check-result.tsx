@@ -1,4 +1,11 @@
-import type { CheckResult } from '@sop/domain';
+import {
+  CHECK_RESULT_LABELS,
+  formatCheckAnswer,
+  formatReadingLimits,
+  type CheckAnswer,
+  type ChecklistItem,
+  type CheckResult,
+} from '@sop/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
@@ -14,10 +21,10 @@ export const CHECK_APPEARANCES: Record<
   CheckResult,
   { label: string; icon: LucideIcon | null; color: ColorName }
 > = {
-  passed: { label: 'Passed', icon: Check, color: 'primary' },
-  failed: { label: 'Failed', icon: X, color: 'danger' },
-  not_applicable: { label: 'Not applicable', icon: Minus, color: 'textMuted' },
-  unanswered: { label: 'Not answered', icon: null, color: 'textMuted' },
+  passed: { label: CHECK_RESULT_LABELS.passed, icon: Check, color: 'primary' },
+  failed: { label: CHECK_RESULT_LABELS.failed, icon: X, color: 'danger' },
+  not_applicable: { label: CHECK_RESULT_LABELS.not_applicable, icon: Minus, color: 'textMuted' },
+  unanswered: { label: CHECK_RESULT_LABELS.unanswered, icon: null, color: 'textMuted' },
 };
 
 /** A box that is empty until its check is answered. */
@@ -38,19 +45,26 @@ export function CheckMark({ result, size }: { result: CheckResult; size: number 
 }
 
 interface CheckResultLineProps {
-  text: string;
-  result: CheckResult;
+  item: ChecklistItem;
+  answer: CheckAnswer | undefined;
   /** Follows the result, such as its time. */
   detail: string | null;
 }
 
-export function CheckResultLine({ text, result, detail }: CheckResultLineProps): ReactNode {
-  const { label, color } = CHECK_APPEARANCES[result];
+export function CheckResultLine({ item, answer, detail }: CheckResultLineProps): ReactNode {
+  const result = answer?.result ?? 'unanswered';
+  const { color } = CHECK_APPEARANCES[result];
+  const label = formatCheckAnswer(item, answer);
   return (
     <View accessible style={styles.line}>
       <CheckMark result={result} size={28} />
       <View style={styles.texts}>
-        <Text>{text}</Text>
+        <Text>{item.text}</Text>
+        {item.reading && (
+          <Text variant="caption" color="textMuted">
+            {formatReadingLimits(item.reading)}
+          </Text>
+        )}
         <Text variant="captionStrong" color={color}>
           {detail ? `${label} · ${detail}` : label}
         </Text>

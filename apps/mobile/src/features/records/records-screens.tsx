@@ -1,4 +1,4 @@
-import { listRunRows, listUnfinishedRuns, markSuspendedRows } from '@sop/client';
+import { listRunRows, listUnfinishedRuns, listWaitingHandovers, markSuspendedRows } from '@sop/client';
 import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
@@ -22,13 +22,21 @@ interface RunListProps {
 
 function RunList({ sopId, emptyAction }: RunListProps): ReactNode {
   const unfinishedQuery = useClientQuery(['unfinishedRuns'], listUnfinishedRuns);
+  const handoverQuery = useClientQuery(['waitingHandovers', sopId], async (client) =>
+    markSuspendedRows(client, await listWaitingHandovers(client, sopId)),
+  );
   const { query: endedQuery, loadMore } = usePagedQuery(['runRows', sopId], async (client, limit) =>
     markSuspendedRows(client, await listRunRows(client, limit, sopId)),
   );
   if (!unfinishedQuery.isSuccess) return <QueryFallback query={unfinishedQuery} />;
+  if (!handoverQuery.isSuccess) return <QueryFallback query={handoverQuery} />;
   if (!endedQuery.isSuccess) return <QueryFallback query={endedQuery} />;
 
   const unfinishedRuns = unfinishedQuery.data.filter((run) => sopId === undefined || run.sopId === sopId);
+  const hasRunsToFinish = unfinishedRuns.length + handoverQuery.data.length > 0;
+  const pastRows = endedQuery.data.filter(
+    (row) => !handoverQuery.data.some(({ runId }) => runId === row.runId),
+  );
   const header = (
     <View style={styles.header}>
       <Section title="To finish">
@@ -36,9 +44,12 @@ function RunList({ sopId, emptyAction }: RunListProps): ReactNode {
           {unfinishedRuns.map((unfinishedRun) => (
             <UnfinishedRunRow key={unfinishedRun.run.id} unfinishedRun={unfinishedRun} />
           ))}
+          {handoverQuery.data.map((row) => (
+            <EndedRunRow key={row.runId} row={row} />
+          ))}
         </ListGroup>
       </Section>
-      {endedQuery.data.length > 0 && <Section title="Past runs" />}
+      {pastRows.length > 0 && <Section title="Past runs" />}
     </View>
   );
   const empty = (
@@ -51,12 +62,12 @@ function RunList({ sopId, emptyAction }: RunListProps): ReactNode {
   );
   return (
     <GroupedList
-      items={endedQuery.data}
+      items={pastRows}
       getKey={(row) => row.runId}
       renderItem={(row) => <EndedRunRow row={row} />}
       onEndReached={loadMore}
-      header={unfinishedRuns.length > 0 ? header : null}
-      empty={unfinishedRuns.length > 0 ? null : empty}
+      header={hasRunsToFinish ? header : null}
+      empty={hasRunsToFinish ? null : empty}
     />
   );
 }

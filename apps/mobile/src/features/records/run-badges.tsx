@@ -3,6 +3,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import type { ReactNode } from 'react';
@@ -23,15 +24,20 @@ export const RUN_APPEARANCES: Record<RunStatus, BadgeProps> = {
 export function RunBadges({
   status,
   failedCheckCount,
+  problemCount,
 }: {
   status: RunStatus;
   failedCheckCount: number;
+  problemCount: number;
 }): ReactNode {
   return (
     <>
       <Badge {...RUN_APPEARANCES[status]} />
       {failedCheckCount > 0 && (
         <Badge label={formatCount(failedCheckCount, 'failed check')} icon={CircleX} tone="danger" />
+      )}
+      {problemCount > 0 && (
+        <Badge label={formatCount(problemCount, 'problem')} icon={Flag} tone="attention" />
       )}
     </>
   );

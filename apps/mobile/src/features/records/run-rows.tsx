@@ -22,7 +22,11 @@ export function UnfinishedRunRow({ unfinishedRun }: { unfinishedRun: UnfinishedR
       title={content.title}
       badges={
         <>
-          <RunBadges status="unfinished" failedCheckCount={countCheckResults(run, content.steps).failed} />
+          <RunBadges
+            status="unfinished"
+            failedCheckCount={countCheckResults(run, content.steps).failed}
+            problemCount={run.problems.length}
+          />
           {status !== 'approved' && <StatusBadge status={status} />}
         </>
       }
@@ -42,7 +46,11 @@ export function EndedRunRow({ row }: { row: WithSuspension<RunRow> }): ReactNode
       title={row.title}
       badges={
         <>
-          <RunBadges status={row.outcome} failedCheckCount={row.failedCheckCount} />
+          <RunBadges
+            status={row.outcome}
+            failedCheckCount={row.failedCheckCount}
+            problemCount={row.problemCount}
+          />
           {row.isSuspended && <StatusBadge status="suspended" />}
           {isUnsynced && <UnsyncedBadge />}
         </>

@@ -33,14 +33,18 @@ interface RunTotalsProps {
   children: ReactNode;
 }
 
-/** The counts of a run, and each of its failed checks. */
+/** The counts of a run, and each of its failed checks, including those whose answer was changed. */
 export function RunTotals({ run, steps, children }: RunTotalsProps): ReactNode {
   const counts = countCheckResults(run, steps);
   const doneCount = steps.filter((step) => isStepCompleted(run, step.id)).length;
-  const failedChecks = steps.flatMap((step, index) =>
-    step.checklist
-      .filter((item) => run.answers[item.id]?.result === 'failed')
-      .map((item) => ({ item, stepNumber: index + 1 })),
+  const checks = steps.flatMap((step, index) =>
+    step.checklist.map((item) => ({ item, stepNumber: index + 1 })),
+  );
+  const failedChecks = checks.filter(({ item }) => run.answers[item.id]?.result === 'failed');
+  const replacedFailures = checks.flatMap((check) =>
+    run.replacedFailures
+      .filter(({ itemId }) => itemId === check.item.id)
+      .map((answer) => ({ ...check, answer })),
   );
   return (
     <>
@@ -62,7 +66,21 @@ export function RunTotals({ run, steps, children }: RunTotalsProps): ReactNode {
         <Section title="Failed checks">
           <Card>
             {failedChecks.map(({ item, stepNumber }) => (
-              <CheckResultLine key={item.id} text={item.text} result="failed" detail={`Step ${stepNumber}`} />
+              <CheckResultLine
+                key={item.id}
+                item={item}
+                answer={run.answers[item.id]}
+                detail={`Step ${stepNumber}`}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {replacedFailures.length > 0 && (
+        <Section title="Failed, then changed">
+          <Card>
+            {replacedFailures.map(({ item, answer, stepNumber }, index) => (
+              <CheckResultLine key={index} item={item} answer={answer} detail={`Step ${stepNumber}`} />
             ))}
           </Card>
         </Section>

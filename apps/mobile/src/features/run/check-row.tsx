@@ -1,11 +1,17 @@
 import {
+  formatCheckAnswer,
+  formatReadingLimits,
   formatRunTime,
   getCheckResult,
+  isAnswerValid,
   type ChecklistItem,
   type ChecklistRun,
   type CheckResult,
+  type RecordedReading,
+  type Step,
 } from '@sop/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,21 +20,25 @@ import { useAction } from '../../data/use-action';
 import { useCurrentTime } from '../../data/use-current-time';
 import { IconButton } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
+import { IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { CHECK_APPEARANCES, CheckMark } from '../records/check-result';
+import { promptForReading } from './reading-input';
 
 const RESULTS: CheckResult[] = ['passed', 'failed', 'not_applicable', 'unanswered'];
 
 interface CheckRowProps {
   run: ChecklistRun;
+  step: Step;
   item: ChecklistItem;
-  isCritical: boolean;
   onAnswer(result: CheckResult): void;
+  /** Rejects when the reading was not stored. */
+  onReading(reading: RecordedReading): Promise<void>;
 }
 
-export function CheckRow({ run, item, isCritical, onAnswer }: CheckRowProps): ReactNode {
+export function CheckRow({ run, step, item, onAnswer, onReading }: CheckRowProps): ReactNode {
   const styles = useStyles();
   const dialogs = useDialogs();
   const { runAction } = useAction();
@@ -36,15 +46,25 @@ export function CheckRow({ run, item, isCritical, onAnswer }: CheckRowProps): Re
   const result = getCheckResult(run, item.id);
   const answer = run.answers[item.id];
   const { label, color } = CHECK_APPEARANCES[result];
-  const statusText = answer ? `${label} · ${formatRunTime(answer.answeredAtMs, now)}` : label;
+  const statusText = answer
+    ? `${formatCheckAnswer(item, answer)} · ${formatRunTime(answer.answeredAtMs, now)}`
+    : label;
+  const limitsText = item.reading && formatReadingLimits(item.reading);
 
   async function chooseResult(): Promise<void> {
+    const allowedResults = RESULTS.filter(
+      (value) =>
+        value === 'unanswered' || isAnswerValid(step, item, { result: value, answeredAtMs: now.timeMs }),
+    );
     const chosenResult = await dialogs.choose({
       title: item.text,
-      message: isCritical ? 'This is a critical step. You can go on only if this check passes.' : undefined,
-      choices: RESULTS.filter((value) => !(isCritical && value === 'not_applicable')).map((value) => ({
+      message: step.isCritical
+        ? 'This is a critical step. You can go on only if this check passes.'
+        : undefined,
+      choices: allowedResults.map((value) => ({
         value,
         label: CHECK_APPEARANCES[value].label,
+        description: item.reading && value === 'failed' ? 'The reading could not be taken' : undefined,
         icon: CHECK_APPEARANCES[value].icon ?? Square,
         isSelected: value === result,
         isDestructive: value === 'failed',
@@ -54,6 +74,9 @@ export function CheckRow({ run, item, isCritical, onAnswer }: CheckRowProps): Re
   }
 
   function handlePress(): void {
+    const { reading: limits } = item;
+    if (limits)
+      return runAction(() => promptForReading(dialogs, { title: item.text, limits, onSubmit: onReading }));
     if (result === 'unanswered') return onAnswer('passed');
     if (result === 'passed') return onAnswer('unanswered');
     // A stray tap must not turn a failed check into a passed one.
@@ -63,19 +86,33 @@ export function CheckRow({ run, item, isCritical, onAnswer }: CheckRowProps): Re
   return (
     <View style={[styles.row, result === 'failed' && styles.failedRow]}>
       <Touchable
-        role="checkbox"
-        aria-checked={result === 'passed'}
-        aria-label={`${item.text}, ${statusText}`}
+        {...(item.reading ? { role: 'button' } : { role: 'checkbox', 'aria-checked': result === 'passed' })}
+        aria-label={[item.text, limitsText, statusText].filter(Boolean).join(', ')}
         onPress={handlePress}
         style={styles.check}
       >
-        <CheckMark result={result} size={32} />
+        {item.reading && !answer ? (
+          <IconTile icon={Gauge} tone="primary" size={32} />
+        ) : (
+          <CheckMark result={result} size={32} />
+        )}
         <View style={styles.texts}>
           <Text style={styles.text}>{item.text}</Text>
+          {limitsText !== null && (
+            <Text variant="label" color="textMuted">
+              {limitsText}
+            </Text>
+          )}
           {/* This line is there for every result, so that an answer does not move the next check. */}
-          <Text variant={answer ? 'captionStrong' : 'caption'} color={color}>
-            {statusText}
-          </Text>
+          {item.reading && !answer ? (
+            <Text variant="captionStrong" color="primary">
+              Enter the reading
+            </Text>
+          ) : (
+            <Text variant={answer ? 'captionStrong' : 'caption'} color={color}>
+              {statusText}
+            </Text>
+          )}
         </View>
       </Touchable>
       <IconButton

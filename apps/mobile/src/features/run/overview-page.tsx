@@ -11,9 +11,11 @@ interface OverviewPageProps {
   context: RunContext;
   footer: ReactNode;
   scrollProps?: ScrollTrackingProps;
+  /** Notices, shown between the title and the hazards. */
+  children?: ReactNode;
 }
 
-export function OverviewPage({ context, footer, scrollProps }: OverviewPageProps): ReactNode {
+export function OverviewPage({ context, footer, scrollProps, children }: OverviewPageProps): ReactNode {
   const { content } = context.view;
   return (
     <RunFrame context={context} title="Before you start" footer={footer} scrollProps={scrollProps}>
@@ -23,6 +25,7 @@ export function OverviewPage({ context, footer, scrollProps }: OverviewPageProps
         </Text>
         {content.equipment ? <Text color="textMuted">{content.equipment}</Text> : null}
       </View>
+      {children}
       <SafetyOverview content={content} />
       {content.scope ? (
         <Section title="Scope">

@@ -34,7 +34,9 @@ interface RunFrameProps {
 }
 
 /** Returns what has taken the revision out of use since its run began, or null. */
-function getOutOfUseWarning({ state, revision }: RevisionView): string | null {
+export function getOutOfUseWarning({ state, revision }: RevisionView): string | null {
+  // A suspension has a page of its own.
+  if (revision.suspension) return null;
   if (state.deletion) return 'This procedure was moved to Trash';
   if (state.archival) return 'This procedure was archived';
   const { approvedRevision } = state;
@@ -47,7 +49,7 @@ export function RunFrame(props: RunFrameProps): ReactNode {
   const { view, writeError, onClose } = context;
   const { content, revision } = view;
   const maxReferenceWidth = useWindowDimensions().width - RESERVED_HEADER_WIDTH;
-  const warning = revision.suspension ? null : getOutOfUseWarning(view);
+  const warning = getOutOfUseWarning(view);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
@@ -68,19 +70,19 @@ export function RunFrame(props: RunFrameProps): ReactNode {
         {stepNumber !== undefined && (
           <ProgressBar label="Progress" value={stepNumber} total={content.steps.length} />
         )}
-        {writeError !== null && (
-          <Banner tone="danger" icon={CircleAlert} title="That was not saved" message={writeError} />
-        )}
-      </View>
-      <ScrollView contentContainerStyle={styles.content} {...scrollProps}>
         {warning !== null && (
           <Banner
             tone="attention"
             icon={TriangleAlert}
             title={warning}
-            message="Go on only if it is still safe to. Otherwise close this run and stop it."
+            message="Go on only if it is still safe."
           />
         )}
+        {writeError !== null && (
+          <Banner tone="danger" icon={CircleAlert} title="That was not saved" message={writeError} />
+        )}
+      </View>
+      <ScrollView contentContainerStyle={styles.content} {...scrollProps}>
         {children}
       </ScrollView>
     </Screen>

@@ -1,11 +1,13 @@
+import type { UnfinishedRun } from '@sop/client';
 import {
   countCheckResults,
   findStepBlocker,
+  findStepHandover,
   formatRunTime,
   isStepCompleted,
   listStepSafetyNotes,
-  type ChecklistRun,
   type CheckResult,
+  type RecordedReading,
   type Step,
 } from '@sop/domain';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -16,33 +18,46 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
-import type { ReactNode } from 'react';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '../../data/use-current-time';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
-import { IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { ListGroup } from '../../ui/list';
 import { CriticalBadge } from '../../ui/sop/badges';
 import { PhotoView } from '../../ui/sop/photo';
 import { SafetyNoteCard } from '../../ui/sop/safety-note-card';
 import { formatCount, Text } from '../../ui/text';
+import { CheckResultLine } from '../records/check-result';
+import { DoneSteps } from '../records/done-steps';
 import { CheckRow } from './check-row';
 import { GuardedButton } from './guarded-button';
+import { ReportedProblems, ReportProblemButton } from './report-problem';
 import { RunFrame, type RunContext } from './run-frame';
 import { useScrollEnd } from './use-scroll-end';
 
+/** This much stays in view above the warning, for the check that failed. */
+const FAILED_CHECK_HEIGHT = 160;
+
 interface StepPageProps {
   context: RunContext;
-  run: ChecklistRun;
+  unfinishedRun: UnfinishedRun;
   step: Step;
   stepIndex: number;
+  isReadingAloud: boolean;
+  onToggleReadAloud(): void;
+  onReading(itemId: string, reading: RecordedReading): Promise<void>;
   onAnswer(itemId: string, result: CheckResult): void;
   onNext(): void;
   onBack(): void;
   onShowOverview(): void;
-  onStop(): void;
+  /** Ends the run as failed at this step, which is critical. */
+  onFail(): void;
 }
 
 /** Returns the title of the section that the step at `stepIndex` belongs to, or an empty string. */
@@ -51,16 +66,21 @@ function findSectionTitle(steps: Step[], stepIndex: number): string {
   return sectionStarts.at(-1)?.sectionTitle ?? '';
 }
 
-function StepLabels({ context, run, step, stepIndex }: StepPageProps): ReactNode {
+function StepLabels({ context, unfinishedRun: { run }, step, stepIndex }: StepPageProps): ReactNode {
   const now = useCurrentTime();
   const sectionTitle = findSectionTitle(context.view.content.steps, stepIndex);
   const completionTimeMs = run.stepCompletionTimesMs[step.id];
+  const handover = findStepHandover(run, stepIndex);
   if (!sectionTitle && !step.isCritical && completionTimeMs === undefined) return null;
   return (
     <View style={styles.labels}>
       {step.isCritical && <CriticalBadge />}
       {completionTimeMs !== undefined && (
-        <Badge label={`Done ${formatRunTime(completionTimeMs, now)}`} icon={CircleCheck} tone="success" />
+        <Badge
+          label={`Done ${formatRunTime(completionTimeMs, now)}${handover ? ` by ${handover.memberName}` : ''}`}
+          icon={CircleCheck}
+          tone="success"
+        />
       )}
       {sectionTitle ? (
         <Text variant="labelStrong" color="primary" style={styles.sectionTitle}>
@@ -71,18 +91,53 @@ function StepLabels({ context, run, step, stepIndex }: StepPageProps): ReactNode
   );
 }
 
+function StepChecks({
+  unfinishedRun: { run },
+  step,
+  stepIndex,
+  onAnswer,
+  onReading,
+}: StepPageProps): ReactNode {
+  // An earlier shift has signed for these answers.
+  if (findStepHandover(run, stepIndex)) {
+    return (
+      <Card>
+        {step.checklist.map((item) => (
+          <CheckResultLine key={item.id} item={item} answer={run.answers[item.id]} detail={null} />
+        ))}
+      </Card>
+    );
+  }
+  return (
+    <ListGroup>
+      {step.checklist.map((item) => (
+        <CheckRow
+          key={item.id}
+          run={run}
+          step={step}
+          item={item}
+          onAnswer={(result) => onAnswer(item.id, result)}
+          onReading={(reading) => onReading(item.id, reading)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
 /** One step. Give it the step's id as its key, which resets the scroll position and the tap guard. */
 export function StepPage(props: StepPageProps): ReactNode {
-  const { context, run, step, stepIndex, onAnswer, onNext, onBack, onShowOverview, onStop } = props;
-  const { content } = context.view;
-  const { scrollProps, hasReachedEnd, scrollDown, scrollToEnd } = useScrollEnd();
+  const { context, unfinishedRun, step, stepIndex, isReadingAloud } = props;
+  const { onNext, onBack, onShowOverview, onFail, onToggleReadAloud } = props;
+  const { run, content } = unfinishedRun;
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const { scrollProps, hasReachedEnd, scrollDown, scrollToOffset } = useScrollEnd(actionsHeight);
   const stepNumber = stepIndex + 1;
   const blocker = findStepBlocker(run, step);
   const hasChecks = step.checklist.length > 0;
 
   function renderPrimaryButton(): ReactNode {
     if (blocker === 'critical_check_not_passed')
-      return <GuardedButton variant="danger" label="Stop the run" icon={CircleStop} onPress={onStop} />;
+      return <GuardedButton variant="danger" label="Stop the run" icon={CircleStop} onPress={onFail} />;
     if (blocker === 'checks_unanswered') {
       const label = `${formatCount(countCheckResults(run, [step]).unanswered, 'check')} left`;
       return <GuardedButton isDisabled label={label} onPress={onNext} />;
@@ -110,7 +165,14 @@ export function StepPage(props: StepPageProps): ReactNode {
       title={`Step ${stepNumber} of ${content.steps.length}`}
       stepNumber={stepNumber}
       scrollProps={scrollProps}
-      headerButton={<IconButton icon={HardHat} label="PPE and hazards" onPress={onShowOverview} />}
+      headerButton={
+        <IconButton
+          icon={isReadingAloud ? VolumeOff : Volume2}
+          label={isReadingAloud ? 'Stop reading aloud' : 'Read aloud'}
+          color={isReadingAloud ? 'primary' : 'text'}
+          onPress={onToggleReadAloud}
+        />
+      }
       footer={
         <>
           <IconButton
@@ -131,34 +193,39 @@ export function StepPage(props: StepPageProps): ReactNode {
         <StepLabels {...props} />
         <Text variant="title">{step.text}</Text>
       </View>
-      {hasChecks && (
-        <ListGroup>
-          {step.checklist.map((item) => (
-            <CheckRow
-              key={item.id}
-              run={run}
-              item={item}
-              isCritical={step.isCritical}
-              onAnswer={(result) => onAnswer(item.id, result)}
-            />
-          ))}
-        </ListGroup>
-      )}
+      {hasChecks && <StepChecks {...props} />}
       {blocker === 'critical_check_not_passed' && (
-        <View onLayout={scrollToEnd}>
+        <View
+          onLayout={({ nativeEvent }) => scrollToOffset(nativeEvent.layout.y - FAILED_CHECK_HEIGHT)}
+          style={styles.group}
+        >
           <Banner
             tone="danger"
             icon={OctagonX}
             title="Do not go on"
             message="A critical check failed. Keep the equipment safe, stop the run and tell your supervisor."
           />
+          <DoneSteps run={run} steps={content.steps} />
         </View>
       )}
-      {blocker === 'checks_unanswered' && (
+      {blocker === 'checks_unanswered' && step.checklist.some((item) => !item.reading) && (
         <Text variant="caption" color="textMuted" style={styles.hint}>
           {`Tap a check when it passes, or ••• if it ${step.isCritical ? 'fails' : 'fails or does not apply'}.`}
         </Text>
       )}
+      <View onLayout={({ nativeEvent }) => setActionsHeight(nativeEvent.layout.height)} style={styles.group}>
+        <ReportedProblems
+          unfinishedRun={unfinishedRun}
+          problems={run.problems.filter(({ stepId }) => stepId === step.id)}
+        />
+        <View style={styles.actionRow}>
+          <ReportProblemButton unfinishedRun={unfinishedRun} stepId={step.id} />
+          <Button variant="text" icon={HardHat} label="PPE and hazards" onPress={onShowOverview} />
+        </View>
+        {step.isCritical && blocker !== 'critical_check_not_passed' && (
+          <Button variant="danger" icon={OctagonX} label="This step failed" onPress={onFail} />
+        )}
+      </View>
     </RunFrame>
   );
 }
@@ -167,5 +234,7 @@ const styles = StyleSheet.create({
   instruction: { gap: 8 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   sectionTitle: { flexShrink: 1 },
+  group: { gap: 12 },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8 },
   hint: { textAlign: 'center' },
 });

@@ -1,26 +1,30 @@
-import { formatDateTime, type ChecklistRun } from '@sop/domain';
+import type { UnfinishedRun } from '@sop/client';
+import { formatDateTime } from '@sop/domain';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 
-import { useWorkspace } from '../../data/use-client-query';
 import { useCurrentTime } from '../../data/use-current-time';
+import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';
+import { Handovers } from '../records/handovers';
 import { RunTotals, TotalRow } from '../records/run-totals';
 import { GuardedButton } from './guarded-button';
+import { ReportedProblems, ReportProblemButton } from './report-problem';
 import { RunFrame, type RunContext } from './run-frame';
 
 interface SummaryPageProps {
   context: RunContext;
-  run: ChecklistRun;
+  unfinishedRun: UnfinishedRun;
   onBack(): void;
   onFinish(): void;
 }
 
-export function SummaryPage({ context, run, onBack, onFinish }: SummaryPageProps): ReactNode {
+export function SummaryPage({ context, unfinishedRun, onBack, onFinish }: SummaryPageProps): ReactNode {
   const { title, steps } = context.view.content;
-  const { displayName } = useWorkspace().member;
+  const { run, signerName } = unfinishedRun;
   const now = useCurrentTime();
   return (
     <RunFrame
@@ -37,13 +41,18 @@ export function SummaryPage({ context, run, onBack, onFinish }: SummaryPageProps
       <Text role="heading" variant="title">
         {title}
       </Text>
-      <Text color="textMuted">
-        Check your answers. Finishing puts them on record under your name, and they can no longer be changed.
-      </Text>
+      <Banner
+        tone="primary"
+        icon={Signature}
+        title={`Signing as ${signerName}`}
+        message="Check your answers. Finishing puts them on record, and they can no longer be changed."
+      />
       <RunTotals run={run} steps={steps}>
-        <TotalRow label="Run by" value={displayName} />
         <TotalRow label="Started" value={formatDateTime({ ...now, timeMs: run.startedAtMs })} />
       </RunTotals>
+      <Handovers run={run} time={now} />
+      <ReportedProblems unfinishedRun={unfinishedRun} problems={run.problems} />
+      <ReportProblemButton unfinishedRun={unfinishedRun} stepId={null} />
     </RunFrame>
   );
 }

@@ -1,12 +1,20 @@
+import type { ChecklistRun } from '@sop/domain';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
 
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { Text } from '../../ui/text';
+import { DoneSteps } from '../records/done-steps';
 import { GuardedButton } from './guarded-button';
 import { RunFrame, type RunContext } from './run-frame';
 
-export function SuspendedPage({ context, onStop }: { context: RunContext; onStop(): void }): ReactNode {
+interface SuspendedPageProps {
+  context: RunContext;
+  run: ChecklistRun;
+  onStop(): void;
+}
+
+export function SuspendedPage({ context, run, onStop }: SuspendedPageProps): ReactNode {
   const { content, revision } = context.view;
   return (
     <RunFrame
@@ -23,6 +31,7 @@ export function SuspendedPage({ context, onStop }: { context: RunContext; onStop
         tags on, and ask your supervisor how to go on.
       </Text>
       <Text color="textMuted">Your answers so far go on the record.</Text>
+      <DoneSteps run={run} steps={content.steps} />
     </RunFrame>
   );
 }

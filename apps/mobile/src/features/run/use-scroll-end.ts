@@ -15,17 +15,18 @@ interface ScrollEnd {
   /** True once the end of the content has been on screen. */
   hasReachedEnd: boolean;
   scrollDown(): void;
-  scrollToEnd(): void;
+  scrollToOffset(offset: number): void;
 }
 
-export function useScrollEnd(): ScrollEnd {
+/** The last `trailingHeight` of the content, such as a row of buttons, need not be read. */
+export function useScrollEnd(trailingHeight = 0): ScrollEnd {
   const ref = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [hasScrolledToEnd, setHasScrolledToEnd] = useState(false);
   const isEndVisibleAt = (offset: number): boolean =>
-    offset + viewportHeight >= contentHeight - END_TOLERANCE;
+    offset + viewportHeight >= contentHeight - trailingHeight - END_TOLERANCE;
 
   return {
     scrollProps: {
@@ -40,6 +41,6 @@ export function useScrollEnd(): ScrollEnd {
     },
     hasReachedEnd: hasScrolledToEnd || viewportHeight === 0 || isEndVisibleAt(0),
     scrollDown: () => ref.current?.scrollTo({ y: offsetRef.current + viewportHeight * PAGE_FRACTION }),
-    scrollToEnd: () => ref.current?.scrollToEnd(),
+    scrollToOffset: (offset) => ref.current?.scrollTo({ y: Math.max(0, offset) }),
   };
 }

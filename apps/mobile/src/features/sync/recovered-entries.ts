@@ -1,10 +1,12 @@
 import type { RecoveredItem } from '@sop/client';
 import {
+  formatCheckAnswer,
   formatDateTime,
   formatEnergySourceLabel,
   formatEnergyTypeAndMagnitude,
-  getCheckResult,
   isStepCompleted,
+  listPeriodicReviewLines,
+  PERIODIC_REVIEW_OUTCOME_LABELS,
   SAFETY_LEVEL_STYLES,
   type CheckResult,
   type EnergySource,
@@ -97,11 +99,12 @@ function formatRun({ run, time }: RunEvent, content: SopContent | undefined): st
     `Checks ${CHECK_APPEARANCES[result].label.toLowerCase()}: ${results.filter((other) => other === result).length}`;
   const stepLines = content?.steps.flatMap((step, index) => [
     `${index + 1}. ${step.text} (${isStepCompleted(run, step.id) ? 'done' : 'not done'})`,
-    ...step.checklist.map(({ id, text }) => `${CHECK_APPEARANCES[getCheckResult(run, id)].label}: ${text}`),
+    ...step.checklist.map((item) => `${formatCheckAnswer(item, run.answers[item.id])}: ${item.text}`),
   ]);
   return joinLines(
     RUN_APPEARANCES[run.outcome].label,
     run.stopReason,
+    run.handoverNote,
     `Started ${formatDateTime({ ...time, timeMs: run.startedAtMs })}`,
     ...(stepLines ?? [
       `Steps done: ${Object.keys(run.stepCompletionTimesMs).length}`,
@@ -112,10 +115,18 @@ function formatRun({ run, time }: RunEvent, content: SopContent | undefined): st
 
 function formatEventText(event: SopEvent, runContents: Record<string, SopContent>): string {
   if (event.kind === 'checklistRunEnded') return formatRun(event, runContents[event.run.revisionId]);
+  if (event.kind === 'problemResolved') return event.note;
+  if (event.kind === 'periodicReviewRecorded')
+    return joinLines(PERIODIC_REVIEW_OUTCOME_LABELS[event.outcome], ...listPeriodicReviewLines(event));
   if (event.kind === 'commentAdded') return event.text;
   if (event.kind === 'reviewSubmitted') return event.changeSummary;
   if (event.kind === 'conflictLogged') return typeof event.losingValue === 'string' ? event.losingValue : '';
   return 'reason' in event ? event.reason : '';
+}
+
+function listProblemEntries(event: SopEvent): RecoveredEntry[] {
+  if (event.kind !== 'checklistRunEnded') return [];
+  return event.run.problems.map(({ note, photo }) => ({ label: 'Reported problem', text: note, photo }));
 }
 
 function createSection(sectionTitle: string, entries: RecoveredEntry[]): RecoveredEntry[] {
@@ -129,10 +140,13 @@ export function listRecoveredEntries(
 ): RecoveredEntry[] {
   const { events, editedContent, submittedContent, editedSettings } = item;
   const isNewSop = events.some(({ kind }) => kind === 'sopCreated');
-  const eventEntries = events.map((event) => ({
-    label: `${CHANGE_LABELS[event.kind]} · ${event.actor.name} · ${formatDateTime(event.time)}`,
-    text: formatEventText(event, runContents),
-  }));
+  const eventEntries = events.flatMap((event) => [
+    {
+      label: `${CHANGE_LABELS[event.kind]} · ${event.actor.name} · ${formatDateTime(event.time)}`,
+      text: formatEventText(event, runContents),
+    },
+    ...listProblemEntries(event),
+  ]);
   const settingsEntries = [
     { label: 'Team name', text: editedSettings?.name ?? '' },
     { label: 'Categories', text: joinLines(...(editedSettings?.categories.map(({ name }) => name) ?? [])) },

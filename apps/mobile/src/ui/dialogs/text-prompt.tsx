@@ -1,15 +1,11 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View, type TextInputProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, type ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
 
-import { formatError } from '../../data/format-error';
-import { Button } from '../button';
+import { UserFacingError } from '../../data/format-error';
 import { TextField } from '../text-field';
-import { createStyles, FLOATING_SHADOW, SCREEN_MARGIN, SCRIM_COLOR } from '../theme';
-import { useAndroidBack } from '../use-android-back';
 import type { DialogControls } from './dialog-provider';
-import { DialogHeading, type DialogTexts } from './sheet';
+import { PromptCard, usePromptForm } from './prompt-card';
+import type { DialogTexts } from './sheet';
 
 export interface TextPromptOptions extends DialogTexts {
   label: string;
@@ -27,6 +23,7 @@ export interface TextPromptOptions extends DialogTexts {
     | 'autoComplete'
     | 'autoCorrect'
     | 'inputMode'
+    | 'keyboardType'
   >;
   /** Receives the trimmed text. If it throws, the prompt stays open with the text and shows the error. */
   onSubmit(text: string): unknown;
@@ -38,114 +35,37 @@ interface TextPromptProps extends TextPromptOptions {
 }
 
 export function TextPrompt(props: TextPromptProps): ReactNode {
-  const {
-    title,
-    message,
-    label,
-    submitLabel,
-    initialText = '',
-    requiredMessage,
-    isDestructive,
-    inputProps,
-    controls,
-  } = props;
-  const { isOpen, close, remove } = controls;
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { label, initialText = '', requiredMessage, inputProps, controls, confirmDiscard } = props;
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
-  const [isBusy, setIsBusy] = useState(false);
-  // State alone would let a second tap through before the next render.
-  const isSubmittingRef = useRef(false);
-
-  async function submit(): Promise<void> {
-    if (isSubmittingRef.current) return;
-    if (requiredMessage && text.trim() === '') return setError(requiredMessage);
-    isSubmittingRef.current = true;
-    setIsBusy(true);
-    try {
+  const form = usePromptForm({
+    controls,
+    confirmDiscard,
+    hasChanges: text.trim() !== initialText.trim(),
+    async onSubmit() {
+      if (requiredMessage && text.trim() === '') throw new UserFacingError(requiredMessage);
       await props.onSubmit(text.trim());
-      close(true);
-    } catch (submitError) {
-      setError(formatError(submitError));
-      setIsBusy(false);
-      isSubmittingRef.current = false;
-    }
-  }
-
-  async function cancel(): Promise<void> {
-    if (isSubmittingRef.current) return;
-    if (text.trim() === initialText.trim() || (await props.confirmDiscard())) close();
-  }
-
-  useAndroidBack(isOpen, () => void cancel());
-  useEffect(() => {
-    if (!isOpen) remove();
-  }, [isOpen, remove]);
+      return true;
+    },
+    onError: setError,
+  });
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <Pressable
-        role="button"
-        aria-label="Dismiss"
-        onPress={() => void cancel()}
-        style={StyleSheet.absoluteFill}
+    <PromptCard {...props} form={form}>
+      <TextField
+        autoFocus
+        label={label}
+        value={text}
+        error={error}
+        onChangeText={(value) => {
+          setText(value);
+          setError(null);
+        }}
+        {...(inputProps?.multiline
+          ? {}
+          : { returnKeyType: 'done', submitBehavior: 'submit', onSubmitEditing: form.submit })}
+        {...inputProps}
       />
-      <View
-        onAccessibilityEscape={() => void cancel()}
-        style={[styles.card, { marginTop: insets.top + 8, marginBottom: insets.bottom + 8 }]}
-      >
-        <ScrollView
-          keyboardShouldPersistTaps="always"
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
-          <DialogHeading title={title} message={message} />
-          <TextField
-            autoFocus
-            label={label}
-            value={text}
-            error={error}
-            onChangeText={(value) => {
-              setText(value);
-              setError(null);
-            }}
-            {...(inputProps?.multiline
-              ? {}
-              : { returnKeyType: 'done', submitBehavior: 'submit', onSubmitEditing: () => void submit() })}
-            {...inputProps}
-          />
-        </ScrollView>
-        <View style={styles.buttons}>
-          <Button variant="secondary" label="Cancel" onPress={() => void cancel()} />
-          <Button
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={submitLabel}
-            isBusy={isBusy}
-            onPress={() => void submit()}
-            style={styles.submitButton}
-          />
-        </View>
-      </View>
-    </KeyboardAvoidingView>
+    </PromptCard>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  scrim: { flex: 1, justifyContent: 'center', paddingHorizontal: 12, backgroundColor: SCRIM_COLOR },
-  card: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: 480,
-    alignSelf: 'center',
-    borderRadius: 24,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-    boxShadow: FLOATING_SHADOW,
-  },
-  scroll: { flexGrow: 0 },
-  content: { gap: 16, padding: SCREEN_MARGIN, paddingTop: 20 },
-  buttons: { flexDirection: 'row', gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-  submitButton: { flex: 1 },
-}));

@@ -20,6 +20,8 @@ export interface Dialogs {
   ): Promise<Result | undefined>;
   choose<Value>(options: DialogTexts & { choices: Choice<Value>[] }): Promise<Value | undefined>;
   confirm(options: ConfirmOptions): Promise<boolean>;
+  /** Asks before a form loses what was typed. */
+  confirmDiscard(): Promise<boolean>;
   promptText(options: TextPromptOptions): Promise<boolean>;
 }
 
@@ -61,7 +63,7 @@ function createDialogs(showDialog: ShowDialog): Dialogs {
       <TextPrompt {...options} controls={controls} confirmDiscard={confirmDiscard} />
     ))) === true;
 
-  return { showSheet, choose, confirm, promptText };
+  return { showSheet, choose, confirm, confirmDiscard, promptText };
 }
 
 export function useDialogs(): Dialogs {

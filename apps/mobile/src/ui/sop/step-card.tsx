@@ -1,4 +1,5 @@
-import type { SafetyNote, Step } from '@sop/domain';
+import { formatReadingLimits, type SafetyNote, type Step } from '@sop/domain';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,9 +44,16 @@ export function StepCard({ step, stepNumber, safetyNotes, footer }: StepCardProp
         {step.checklist.map((item) => (
           <View key={item.id} style={styles.row}>
             <View style={styles.checkbox}>
-              <Icon icon={Square} size={20} color="textMuted" />
+              <Icon icon={item.reading ? Gauge : Square} size={20} color="textMuted" />
             </View>
-            <Text style={styles.checkText}>{item.text}</Text>
+            <View style={styles.checkText}>
+              <Text>{item.text}</Text>
+              {item.reading && (
+                <Text variant="captionStrong" color="textMuted">
+                  {formatReadingLimits(item.reading)}
+                </Text>
+              )}
+            </View>
           </View>
         ))}
         {footer}
