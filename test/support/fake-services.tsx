@@ -62,6 +62,7 @@ export function createFakeServices() {
     pickedFiles: [] as PickedFile[],
     clipboardText: '',
     sharedFiles: [] as ExportedFile[],
+    sharedZips: [] as PickedFile[],
     printedFiles: [] as ExportedFile[],
     isScreenKeptAwake: false,
     sharedTexts: [] as string[],
@@ -109,6 +110,11 @@ export function createFakeServices() {
     },
     sharing: {
       shareFile: async (file: ExportedFile) => void state.sharedFiles.push(file),
+      async shareZip(fileName, writeContent) {
+        const chunks: Uint8Array[] = [];
+        await writeContent({ write: async (bytes) => void chunks.push(bytes.slice()) });
+        state.sharedZips.push(buildPickedFile(fileName, new Uint8Array(Buffer.concat(chunks))));
+      },
       shareText: async (text: string) => void state.sharedTexts.push(text),
     },
     network: {

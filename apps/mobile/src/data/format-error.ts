@@ -1,4 +1,11 @@
-import { ClientError, ServerError, type ClientErrorReason, type ServerErrorReason } from '@sop/client';
+import {
+  BackupError,
+  type BackupErrorReason,
+  ClientError,
+  ServerError,
+  type ClientErrorReason,
+  type ServerErrorReason,
+} from '@sop/client';
 import { MAX_NAME_LENGTH, MAX_STEP_COUNT } from '@sop/domain';
 
 const REASON_MESSAGES: Record<ClientErrorReason, string> = {
@@ -67,6 +74,32 @@ export function formatServerErrorReason(reason: ServerErrorReason): string {
   return SERVER_REASON_MESSAGES[reason];
 }
 
+const BACKUP_REASON_MESSAGES: Record<BackupErrorReason, string> = {
+  unreachable: 'OneDrive cannot be reached. Check your connection, then try again.',
+  throttled: 'OneDrive is busy. Try again in a few minutes.',
+  conflict: 'Another phone kept changing the backup. Try again in a moment.',
+  storage_full: 'Your OneDrive is full. Free some space there, then try again.',
+  storage_failed:
+    'OneDrive did not accept the request. Try again, and check that this account has a OneDrive.',
+  reconnect_required: 'Your Microsoft sign-in has ended. Reconnect to continue.',
+  forbidden: 'Microsoft did not let SOP Builder open its folder in this OneDrive.',
+  corrupt: 'This backup is damaged, or is not from SOP Builder. Nothing on this phone was changed.',
+  truncated: 'This backup is incomplete: its end is missing. Nothing on this phone was changed.',
+  too_large: 'This backup is larger than SOP Builder can open. Nothing on this phone was changed.',
+  newer_format:
+    'This backup is from a newer version of SOP Builder. Update the app to open it. Nothing on this phone was changed.',
+  became_team: 'This workspace was turned into a team. Sign in to the team to get its procedures.',
+  backup_missing: 'This OneDrive has no SOP Builder backup.',
+  workspace_too_large: 'This workspace is too large to back up. Erase what you no longer need from Trash.',
+  media_damaged: 'A photo or recording is missing or damaged in the backup. Everything else is up to date.',
+  team_not_synced: 'This phone does not have all of the team’s work yet. Try again once it has synced.',
+  device_error: 'This phone could not read or save its data. Check that it has free storage, then try again.',
+};
+
+export function formatBackupErrorReason(reason: BackupErrorReason): string {
+  return BACKUP_REASON_MESSAGES[reason];
+}
+
 /** The wording of SQLite, of POSIX and Android, and of iOS. */
 const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out of space/i;
 
@@ -81,6 +114,7 @@ export function isDiskFullError(error: unknown): boolean {
 export function formatError(error: unknown): string {
   if (error instanceof ClientError) return REASON_MESSAGES[error.reason];
   if (error instanceof ServerError) return formatServerErrorReason(error.reason);
+  if (error instanceof BackupError) return formatBackupErrorReason(error.reason);
   if (error instanceof UserFacingError) return error.message;
   if (isDiskFullError(error)) return 'This phone is out of storage. Free some space, then try again.';
   console.warn(error);

@@ -1,6 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { DocumentPicker, PickedFile } from '../services';
+import { createTemporaryDirectory } from './temporary-files';
+
+/** A cloud provider's content URI can be a pipe, which has no size and cannot seek. */
+async function copyToCache(uri: string): Promise<File> {
+  const copy = new File(createTemporaryDirectory(Paths.cache), 'picked');
+  await new File(uri).copy(copy);
+  return copy;
+}
 
 function createPickedFile(fileName: string, file: File): PickedFile {
   return {
@@ -21,8 +30,14 @@ function createPickedFile(fileName: string, file: File): PickedFile {
 
 export const documentPicker: DocumentPicker = {
   async pickFiles({ mimeTypes, isMultiple }) {
-    const result = await getDocumentAsync({ type: mimeTypes, multiple: isMultiple });
+    // On Android the picker would copy on the main thread, which a large workspace file blocks for too long.
+    const copyToCacheDirectory = Platform.OS === 'ios';
+    const result = await getDocumentAsync({ type: mimeTypes, multiple: isMultiple, copyToCacheDirectory });
     if (result.canceled) return [];
-    return result.assets.map((asset) => createPickedFile(asset.name, new File(asset.uri)));
+    return Promise.all(
+      result.assets.map(async ({ name, uri }) =>
+        createPickedFile(name, copyToCacheDirectory ? new File(uri) : await copyToCache(uri)),
+      ),
+    );
   },
 };

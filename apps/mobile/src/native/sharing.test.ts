@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { sharing } from './sharing';
@@ -36,6 +36,27 @@ it('declares the MIME type of a DOCX file', async () => {
   const { options } = await shareFile({ fileName: 'LOTO-001.docx', format: 'docx' });
 
   expect(options.mimeType).toBe('application/vnd.openxmlformats-officedocument.wordprocessingml.document');
+});
+
+it('shares a zip with its chunks in order', async () => {
+  await sharing.shareZip('North Plant.zip', async (writer) => {
+    await writer.write(Uint8Array.of(1, 2));
+    await writer.write(Uint8Array.of(3));
+  });
+
+  expect(await new File(shareAsync.mock.lastCall[0]).bytes()).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+it('leaves no partial zip after a failed write', async () => {
+  const countTemporaryEntries = () => new Directory(Paths.cache, 'temporary').list().length;
+  await shareFile({});
+  const entryCount = countTemporaryEntries();
+
+  await expect(sharing.shareZip('a.zip', () => Promise.reject(new Error('ENOSPC')))).rejects.toThrow(
+    'ENOSPC',
+  );
+
+  expect(countTemporaryEntries()).toBe(entryCount);
 });
 
 it('shares text as the message', async () => {

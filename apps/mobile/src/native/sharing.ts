@@ -1,7 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { ExportedFile, Sharing } from '../services';
-import { writeExportedFile } from './exported-file';
+import { streamExportedFile, writeExportedFile } from './exported-file';
 
 /** Android chooses the receiving apps by MIME type. iOS reads the file's extension. */
 const MIME_TYPES: Record<ExportedFile['format'], string> = {
@@ -16,6 +16,11 @@ export const sharing: Sharing = {
       mimeType: MIME_TYPES[file.format],
       dialogTitle: file.fileName,
     });
+  },
+
+  async shareZip(fileName, writeContent) {
+    const uri = await streamExportedFile(fileName, writeContent);
+    await shareAsync(uri, { mimeType: 'application/zip', dialogTitle: fileName });
   },
 
   async shareText(text) {

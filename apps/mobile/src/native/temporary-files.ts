@@ -24,13 +24,19 @@ export function deleteTemporaryEntry(entry: File | Directory): void {
   }
 }
 
+/** Creates an empty directory under `root`, which `deleteExpiredTemporaryFiles` deletes after a day. */
+export function createTemporaryDirectory(root: Directory): Directory {
+  const directory = new Directory(root, TEMPORARY_DIRECTORY_NAME, randomUUID());
+  directory.create({ intermediates: true });
+  return directory;
+}
+
 /**
  * Writes `bytes` to `fileName` in a new directory under `root`, which is `Paths.cache` or `Paths.document`.
  * The file is either complete or absent.
  */
 export function writeTemporaryFile(root: Directory, fileName: string, bytes: Uint8Array): File {
-  const directory = new Directory(root, TEMPORARY_DIRECTORY_NAME, randomUUID());
-  directory.create({ intermediates: true });
+  const directory = createTemporaryDirectory(root);
   try {
     const file = new File(directory, fileName);
     writeAllBytes(file, bytes);

@@ -1,4 +1,4 @@
-import type { SessionDependencies } from '@sop/client';
+import type { ChunkWriter, SessionDependencies } from '@sop/client';
 import type { ExportFonts, PageLayout } from '@sop/documents/export';
 import type { PaperSize } from '@sop/domain';
 import type { ComponentType, Ref } from 'react';
@@ -105,6 +105,8 @@ export interface Printer {
 export interface Sharing {
   /** Opens the system share sheet. Resolves when the user cancels, too. */
   shareFile(file: ExportedFile): Promise<void>;
+  /** Shares a zip that may be larger than memory, once `writeContent` has written it. If that rejects, no file remains. */
+  shareZip(fileName: string, writeContent: (writer: ChunkWriter) => Promise<void>): Promise<void>;
   /** Opens the system share sheet with `text`, such as a link. Resolves when the user cancels, too. */
   shareText(text: string): Promise<void>;
 }

@@ -13,14 +13,19 @@ export function createFileUrl(file: ExportedFile): string {
   return URL.createObjectURL(createBlob(file.bytes, MIME_TYPES[file.format]));
 }
 
-async function downloadFile(file: ExportedFile): Promise<void> {
+function downloadUrl(url: string, fileName: string): void {
   const link = document.createElement('a');
-  link.href = createFileUrl(file);
-  link.download = file.fileName;
+  link.href = url;
+  link.download = fileName;
   link.click();
 }
 
 export const sharing: Sharing = {
-  shareFile: downloadFile,
+  shareFile: async (file) => downloadUrl(createFileUrl(file), file.fileName),
+  async shareZip(fileName, writeContent) {
+    const chunks: Blob[] = [];
+    await writeContent({ write: async (bytes) => void chunks.push(createBlob(bytes)) });
+    downloadUrl(URL.createObjectURL(new Blob(chunks, { type: 'application/zip' })), fileName);
+  },
   shareText: async (sharedText) => updateSettings({ sharedText }),
 };

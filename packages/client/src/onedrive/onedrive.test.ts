@@ -64,8 +64,8 @@ describe('connect', () => {
     expect(scope).toBe('Files.ReadWrite.AppFolder offline_access openid profile');
   });
 
-  it('returns false when the user declines', async () => {
-    expect(await startApp(microsoft.createConfig(null)).connect('app_folder')).toBe(false);
+  it('is cancelled when the user declines', async () => {
+    expect(await startApp(microsoft.createConfig(null)).connect('app_folder')).toBe('cancelled');
   });
 
   it('keeps the earlier account when the user closes the browser', async () => {
@@ -75,6 +75,14 @@ describe('connect', () => {
     await oneDrive.connect('all_files');
 
     expect(await oneDrive.loadAccount()).toMatchObject({ access: 'app_folder' });
+  });
+
+  it('keeps the earlier account when a reconnect signs in to another', async () => {
+    await startConnectedApp();
+    const oneDrive = startApp(microsoft.createConfig('other@example.com'));
+
+    expect(await oneDrive.connect('app_folder', MICROSOFT_EMAIL)).toBe('other_account');
+    expect(await oneDrive.loadAccount()).toMatchObject({ name: MICROSOFT_EMAIL });
   });
 
   it('refuses a redirect with another state', async () => {

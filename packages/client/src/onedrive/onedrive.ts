@@ -10,8 +10,14 @@ export interface OneDrive {
   /** Without an account, each of its methods rejects with "reconnect_required". */
   storage: BackupStorage;
   loadAccount(): Promise<OneDriveAccount | null>;
-  /** Signs in through the system browser. Returns false, and keeps any earlier account, when the user cancels. */
-  connect(access: OneDriveAccess, accountName?: string): Promise<boolean>;
+  /**
+   * Signs in through the system browser. With `expectedName`, it refuses any other account, so that a reconnect
+   * never sends a workspace to someone else's OneDrive. Only "connected" changes the stored account.
+   */
+  connect(
+    access: OneDriveAccess,
+    expectedName?: string,
+  ): Promise<'connected' | 'cancelled' | 'other_account'>;
   /** Deletes the tokens. The files stay in OneDrive. */
   disconnect(): Promise<void>;
 }
@@ -23,12 +29,14 @@ export function createOneDrive(dependencies: SessionDependencies, config: OneDri
   return {
     storage: createGraphStorage(dependencies.fetch, graph),
     loadAccount: tokenStore.loadAccount,
-    async connect(access, accountName) {
-      const tokens = await authorizeUser(context, access, accountName);
-      if (!tokens) return false;
-      await tokenStore.storeSignIn({ name: readAccountName(tokens), access }, tokens);
+    async connect(access, expectedName) {
+      const tokens = await authorizeUser(context, access, expectedName);
+      if (!tokens) return 'cancelled';
+      const name = readAccountName(tokens);
+      if (expectedName && name !== expectedName) return 'other_account';
+      await tokenStore.storeSignIn({ name, access }, tokens);
       graph.invalidateAppFolder();
-      return true;
+      return 'connected';
     },
     disconnect: tokenStore.clear,
   };

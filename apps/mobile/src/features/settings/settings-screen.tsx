@@ -5,6 +5,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import FileText from 'lucide-react-native/icons/file-text';
 import Layers from 'lucide-react-native/icons/layers';
 import Shapes from 'lucide-react-native/icons/shapes';
+import Sheet from 'lucide-react-native/icons/sheet';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -93,6 +94,12 @@ function ProcedureSettings(): ReactNode {
           title="Paper size"
           description={PAPER_SIZE_LABELS[paperSize]}
           onPress={() => runAction(choosePaperSize)}
+        />
+        <ListRow
+          icon={Sheet}
+          title="Master list"
+          description="Every procedure, as a spreadsheet"
+          onPress={() => router.navigate('/master-list')}
         />
         <ListRow
           icon={Archive}

@@ -1,9 +1,9 @@
 import { refreshAccount, ServerError, startBackgroundSync } from '@sop/client';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useSession } from '../../data/client-provider';
 import { useServices } from '../../services/services-context';
+import { subscribeToResume } from './subscribe-to-resume';
 
 /** Syncs while the app runs, and retries at once on a reconnect or a return to the foreground. */
 export function useBackgroundSync(): void {
@@ -25,17 +25,9 @@ export function useBackgroundSync(): void {
     }
 
     refreshTeams();
-    let wasOnline = true;
-    const unsubscribe = network.subscribe((isOnline) => {
-      if (isOnline && !wasOnline) restart();
-      wasOnline = isOnline;
-    });
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') restart();
-    });
+    const unsubscribe = subscribeToResume(network, restart);
     return () => {
       unsubscribe();
-      subscription.remove();
       sync.stop();
     };
   }, [session, network]);
