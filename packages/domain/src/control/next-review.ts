@@ -19,7 +19,7 @@ type PeriodicReviewEvent = WorkflowEventOf<'periodicReviewRecorded'>;
 
 export interface NextReview {
   dueDate: CalendarDate;
-  /** The date of the approval, review or inspection from which the interval counts. */
+  /** The date of the last approval, review or inspection from which an interval counts. */
   startDate: CalendarDate;
   /** True when a lockout's annual inspection comes before the review of its text. */
   isInspectionOnly: boolean;
@@ -96,12 +96,12 @@ export function computeNextReview(state: SopState, content: ReviewedContent): Ne
   const inspectionStartDate = content.documentType === 'lockout_tagout' && findInspectionStartDate(state);
   if (!inspectionStartDate) return textReview;
   const inspectionDueDate = addMonths(inspectionStartDate, MAX_INSPECTION_INTERVAL_MONTHS);
-  if (inspectionDueDate >= textReview.dueDate) return textReview;
+  const isInspectionOnly = inspectionDueDate < textReview.dueDate;
   return {
     ...textReview,
-    dueDate: inspectionDueDate,
-    startDate: inspectionStartDate,
-    isInspectionOnly: true,
+    dueDate: isInspectionOnly ? inspectionDueDate : textReview.dueDate,
+    startDate: inspectionStartDate > startDate ? inspectionStartDate : startDate,
+    isInspectionOnly,
   };
 }
 
