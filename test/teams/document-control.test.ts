@@ -13,7 +13,13 @@ import {
 } from '@sop/client';
 import { startTestServer } from '@sop/dev-server/testing';
 import { MS_PER_DAY } from '@sop/domain';
-import { acknowledgeApprovedRevision, createDraftSop, createSubmittedSop, reviewApprovedRevision, reviseSop } from '@sop/fakes';
+import {
+  acknowledgeApprovedRevision,
+  createDraftSop,
+  createSubmittedSop,
+  reviewApprovedRevision,
+  reviseSop,
+} from '@sop/fakes';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 
 import { createMemberDevice, createOwnerDevice, syncAll } from './support/team-devices';
@@ -42,7 +48,11 @@ async function submitSecondRevision() {
 
 async function listSignatures() {
   const rows = await listMemberAcknowledgements(approver.client, sopId);
-  return rows.map(({ member, hasSigned, latest }) => [member.displayName, hasSigned, latest?.revision.number]);
+  return rows.map(({ member, hasSigned, latest }) => [
+    member.displayName,
+    hasSigned,
+    latest?.revision.number,
+  ]);
 }
 
 async function getReviewDueDate({ client }) {
@@ -54,7 +64,11 @@ it('shows an approver who has signed and who has not', async () => {
 
   await syncAll(reader, approver);
 
-  expect(await listSignatures()).toEqual([['Operator', true, 1], ['Plant Manager', false, undefined], ['Shift Supervisor', false, undefined]]);
+  expect(await listSignatures()).toEqual([
+    ['Operator', true, 1],
+    ['Plant Manager', false, undefined],
+    ['Shift Supervisor', false, undefined],
+  ]);
 });
 
 it('accepts an offline signature of a revision that was superseded meanwhile', async () => {
@@ -75,7 +89,9 @@ it('does not take the signature of another member for the own', async () => {
 });
 
 it('refuses a reader the list of who has signed', async () => {
-  await expect(listMemberAcknowledgements(reader.client, sopId)).rejects.toMatchObject({ reason: 'role_missing' });
+  await expect(listMemberAcknowledgements(reader.client, sopId)).rejects.toMatchObject({
+    reason: 'role_missing',
+  });
 });
 
 it('shows a reader only their own acknowledgement in the trail', async () => {
@@ -85,7 +101,9 @@ it('shows a reader only their own acknowledgement in the trail', async () => {
 
   const events = (await listTrailEntries(reader.client, sopId)).map(({ event }) => event);
 
-  expect(events.filter(({ kind }) => kind === 'revisionAcknowledged')).toMatchObject([{ actor: { name: 'Operator' } }]);
+  expect(events.filter(({ kind }) => kind === 'revisionAcknowledged')).toMatchObject([
+    { actor: { name: 'Operator' } },
+  ]);
 });
 
 it('gives a reader no unapproved text in the audit trail or the master list', async () => {
@@ -103,7 +121,9 @@ it('gives a reader an accepted periodic review', async () => {
 
   await syncAll(approver, reader);
 
-  expect((await loadSopState(reader.client, sopId)).approvedRevision.periodicReviews).toMatchObject([{ findings: 'Tag replaced.' }]);
+  expect((await loadSopState(reader.client, sopId)).approvedRevision.periodicReviews).toMatchObject([
+    { findings: 'Tag replaced.' },
+  ]);
 });
 
 it('keeps the review date until the server accepts a review', async () => {
@@ -131,5 +151,7 @@ it('keeps a rejected review under Recovered', async () => {
 
   await syncAll(owner, approver);
 
-  expect(await listRecoveredItems(approver.client)).toMatchObject([{ reason: 'sop_inactive', events: [{ findings: 'Tag replaced.' }] }]);
+  expect(await listRecoveredItems(approver.client)).toMatchObject([
+    { reason: 'sop_inactive', events: [{ findings: 'Tag replaced.' }] },
+  ]);
 });

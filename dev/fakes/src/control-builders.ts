@@ -19,7 +19,12 @@ export async function reviewApprovedRevision(
 ): Promise<void> {
   const { revision } = await getRevisionView(client, sopId);
   const inspection = buildInspection({ date: getCalendarDate(client.clock.getTime()) });
-  await recordPeriodicReview(client, sopId, revision.id, { outcome: 'no_change', findings: '', inspection, ...overrides });
+  await recordPeriodicReview(client, sopId, revision.id, {
+    outcome: 'no_change',
+    findings: '',
+    inspection,
+    ...overrides,
+  });
 }
 
 export async function acknowledgeApprovedRevision(client: Client, sopId: string): Promise<void> {

@@ -1,5 +1,6 @@
 export * from './client-builders';
 export * from './content-builders';
+export * from './control-builders';
 export * from './fake-dependencies';
 export * from './event-builders';
 export * from './microsoft';

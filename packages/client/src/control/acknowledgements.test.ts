@@ -1,4 +1,11 @@
-import { acknowledgeApprovedRevision, approveNextRevision, createApprovedSop, createDraftSop, createTestClient, suspendApprovedRevision } from '@sop/fakes';
+import {
+  acknowledgeApprovedRevision,
+  approveNextRevision,
+  createApprovedSop,
+  createDraftSop,
+  createTestClient,
+  suspendApprovedRevision,
+} from '@sop/fakes';
 import { beforeEach, expect, it } from 'vitest';
 
 import { listLibraryRows } from '../library/library-query';
@@ -11,7 +18,8 @@ beforeEach(async () => {
   sopId = await createApprovedSop(client, { scope: 'Seal work' });
 });
 
-const listUnsignedIds = async () => (await listLibraryRows(client, { task: 'unsigned' })).map((row) => row.sopId);
+const listUnsignedIds = async () =>
+  (await listLibraryRows(client, { task: 'unsigned' })).map((row) => row.sopId);
 
 it('binds the name, time and meaning to the approved content hash', async () => {
   await acknowledgeApprovedRevision(client, sopId);
@@ -39,7 +47,10 @@ it('compares with the revision last signed, across a skipped one', async () => {
 
   const { sinceSigned } = await getAcknowledgementView(client, sopId);
 
-  expect(sinceSigned).toMatchObject({ revisionNumber: 1, changes: [{ subject: 'Purpose' }, { subject: 'Scope' }] });
+  expect(sinceSigned).toMatchObject({
+    revisionNumber: 1,
+    changes: [{ subject: 'Purpose' }, { subject: 'Scope' }],
+  });
 });
 
 it('offers no comparison to a member who has never signed', async () => {

@@ -1,5 +1,12 @@
 import { MS_PER_DAY } from '@sop/domain';
-import { createApprovedSop, createDraftSop, createFakeDependencies, createTestClient, reviseSop, suspendApprovedRevision } from '@sop/fakes';
+import {
+  createApprovedSop,
+  createDraftSop,
+  createFakeDependencies,
+  createTestClient,
+  reviseSop,
+  suspendApprovedRevision,
+} from '@sop/fakes';
 import { beforeEach, expect, it } from 'vitest';
 
 import { archiveSop, deleteSop, purgeExpiredSops } from '../sops/lifecycle';
@@ -22,13 +29,27 @@ it('lists every SOP by code, then the purged ones', async () => {
 
   const entries = await listMasterListEntries(client);
 
-  expect(entries.map(({ code, status }) => `${code} ${status}`)).toEqual(['A-2 draft', 'A-3 suspended', 'A-9 archived', 'A-10 deleted', 'A-1 purged']);
+  expect(entries.map(({ code, status }) => `${code} ${status}`)).toEqual([
+    'A-2 draft',
+    'A-3 suspended',
+    'A-9 archived',
+    'A-10 deleted',
+    'A-1 purged',
+  ]);
 });
 
 it('describes the approved revision while another is a draft', async () => {
-  await reviseSop(client, await createApprovedSop(client, { title: 'Approved title' }), { title: 'Draft title' });
+  await reviseSop(client, await createApprovedSop(client, { title: 'Approved title' }), {
+    title: 'Draft title',
+  });
 
   expect(await listMasterListEntries(client)).toMatchObject([
-    { title: 'Approved title', status: 'approved', revisionNumber: 1, openRevisionNumber: 2, reviewDueDate: '2028-01-10' },
+    {
+      title: 'Approved title',
+      status: 'approved',
+      revisionNumber: 1,
+      openRevisionNumber: 2,
+      reviewDueDate: '2028-01-10',
+    },
   ]);
 });

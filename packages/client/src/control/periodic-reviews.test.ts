@@ -1,5 +1,11 @@
 import { MS_PER_DAY } from '@sop/domain';
-import { createApprovedSop, createFakeDependencies, createTestClient, reviewApprovedRevision, reviseSop } from '@sop/fakes';
+import {
+  createApprovedSop,
+  createFakeDependencies,
+  createTestClient,
+  reviewApprovedRevision,
+  reviseSop,
+} from '@sop/fakes';
 import { beforeEach, expect, it } from 'vitest';
 
 import { listLibraryRows } from '../library/library-query';
@@ -14,7 +20,8 @@ beforeEach(async () => {
 });
 
 const advanceDays = (dayCount) => dependencies.clock.advance(dayCount * MS_PER_DAY);
-const listStatuses = async (query = {}) => (await listLibraryRows(client, query)).map((row) => row.reviewStatus);
+const listStatuses = async (query = {}) =>
+  (await listLibraryRows(client, query)).map((row) => row.reviewStatus);
 
 it.each([
   [334, [], []],
@@ -23,12 +30,15 @@ it.each([
   [366, ['overdue'], ['overdue']],
   [-2, [], []],
   [-3650, ['due'], []],
-])('%i days after the approval, lists %j as due and %j as overdue', async (dayCount, expectedDue, expectedOverdue) => {
-  advanceDays(dayCount);
+])(
+  '%i days after the approval, lists %j as due and %j as overdue',
+  async (dayCount, expectedDue, expectedOverdue) => {
+    advanceDays(dayCount);
 
-  expect(await listStatuses({ task: 'review_due' })).toEqual(expectedDue);
-  expect(await listStatuses({ task: 'review_overdue' })).toEqual(expectedOverdue);
-});
+    expect(await listStatuses({ task: 'review_due' })).toEqual(expectedDue);
+    expect(await listStatuses({ task: 'review_overdue' })).toEqual(expectedOverdue);
+  },
+);
 
 it('counts the rows of each filter', async () => {
   advanceDays(20);
@@ -70,5 +80,7 @@ it('has no review for an archived SOP', async () => {
 });
 
 it('refuses the review of a lockout without an inspection', async () => {
-  await expect(reviewApprovedRevision(client, sopId, { inspection: null })).rejects.toMatchObject({ reason: 'content_invalid' });
+  await expect(reviewApprovedRevision(client, sopId, { inspection: null })).rejects.toMatchObject({
+    reason: 'content_invalid',
+  });
 });

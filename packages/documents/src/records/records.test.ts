@@ -1,5 +1,18 @@
-import { computeContentHash, createChecklistItem, createChecklistRun, deriveSopState, isWorkflowEvent } from '@sop/domain';
-import { buildApprovalEvent, buildEvent, buildInspection, buildSopContent, buildStep, buildSubmissionEvent } from '@sop/fakes';
+import {
+  computeContentHash,
+  createChecklistItem,
+  createChecklistRun,
+  deriveSopState,
+  isWorkflowEvent,
+} from '@sop/domain';
+import {
+  buildApprovalEvent,
+  buildEvent,
+  buildInspection,
+  buildSopContent,
+  buildStep,
+  buildSubmissionEvent,
+} from '@sop/fakes';
 import { buildExportOptions } from '@sop/fakes/export-builders';
 import { extractPdfPageTexts } from '@sop/fakes/pdf-text';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -10,7 +23,11 @@ import { exportInspectionCertificate } from './inspection-certificate';
 const CHROMIUM_TIMEOUT_MS = 60_000;
 const TIME = { timeMs: Date.UTC(2027, 0, 10, 14), utcOffsetMinutes: 330 };
 
-const gauge = createChecklistItem({ id: 'gauge', text: 'Line pressure', reading: { unit: 'bar', minimum: 4, maximum: 6 } });
+const gauge = createChecklistItem({
+  id: 'gauge',
+  text: 'Line pressure',
+  reading: { unit: 'bar', minimum: 4, maximum: 6 },
+});
 const content = buildSopContent({ steps: [buildStep({ id: 'drain', checklist: [gauge] })] });
 const contentHash = computeContentHash(JSON.stringify(content));
 const creation = buildEvent({ kind: 'sopCreated' });
@@ -22,22 +39,35 @@ const review = buildEvent(
   { kind: 'periodicReviewRecorded', revisionId, outcome: 'no_change', findings: 'Tag replaced.', inspection },
   'approver',
 );
-const acknowledgement = buildEvent({ kind: 'revisionAcknowledged', revisionId, contentHash, meaning: 'read_and_understood' }, 'Operator');
+const acknowledgement = buildEvent(
+  { kind: 'revisionAcknowledged', revisionId, contentHash, meaning: 'read_and_understood' },
+  'Operator',
+);
 
 function buildRunEvent(progress, result) {
   const run = createChecklistRun({ id: 'run', revisionId, startedAtMs: TIME.timeMs, ...progress });
-  return buildEvent({ kind: 'checklistRunEnded', run: { ...run, stopReason: '', failedStepId: null, handoverNote: '', ...result } });
+  return buildEvent({
+    kind: 'checklistRunEnded',
+    run: { ...run, stopReason: '', failedStepId: null, handoverNote: '', ...result },
+  });
 }
 
 const failedRun = buildRunEvent(
   {
     answers: { gauge: { result: 'failed', answeredAtMs: 0, reading: { text: '7,2', value: 7.2 } } },
-    replacedFailures: [{ itemId: 'gauge', result: 'failed', answeredAtMs: 0, reading: { text: '9', value: 9 } }],
+    replacedFailures: [
+      { itemId: 'gauge', result: 'failed', answeredAtMs: 0, reading: { text: '9', value: 9 } },
+    ],
     problems: [{ id: 'leak', stepId: 'drain', note: 'Valve leaks.', photo: null, reportedAtMs: 0 }],
   },
   { outcome: 'handed_over', handoverNote: 'Locks are on.' },
 );
-const resolution = buildEvent({ kind: 'problemResolved', runId: 'run', problemId: 'leak', note: 'New seal.' });
+const resolution = buildEvent({
+  kind: 'problemResolved',
+  runId: 'run',
+  problemId: 'leak',
+  note: 'New seal.',
+});
 
 describe('the audit report', () => {
   let text;
@@ -82,8 +112,18 @@ describe('the audit report', () => {
 describe('the inspection certificate', () => {
   let pageTexts;
   beforeAll(async () => {
-    const certificate = { event: review, inspection, content, contentHash, revisionNumber: 1, workspaceName: 'North Plant', exportTime: TIME };
-    pageTexts = await extractPdfPageTexts(await exportInspectionCertificate(certificate, buildExportOptions()));
+    const certificate = {
+      event: review,
+      inspection,
+      content,
+      contentHash,
+      revisionNumber: 1,
+      workspaceName: 'North Plant',
+      exportTime: TIME,
+    };
+    pageTexts = await extractPdfPageTexts(
+      await exportInspectionCertificate(certificate, buildExportOptions()),
+    );
   }, CHROMIUM_TIMEOUT_MS);
 
   it('identifies the machine, the date, the inspector and the employees on one page', () => {

@@ -11,41 +11,65 @@ const APPROVED = [creation, submission, buildApprovalEvent(submission)];
 const nextStart = buildEvent({ kind: 'revisionStarted', previousRevisionId: creation.id });
 const nextSubmission = buildSubmissionEvent(nextStart.id);
 const SUPERSEDED = [...APPROVED, nextStart, nextSubmission, buildApprovalEvent(nextSubmission)];
-const SUSPENDED = [...APPROVED, buildEvent({ kind: 'revisionSuspended', revisionId: creation.id, reason: 'Wrong breaker.' })];
+const SUSPENDED = [
+  ...APPROVED,
+  buildEvent({ kind: 'revisionSuspended', revisionId: creation.id, reason: 'Wrong breaker.' }),
+];
 const ARCHIVED = [...APPROVED, buildEvent({ kind: 'sopArchived' })];
 
 function validateAs(role, events, payload) {
-  return validateEvent(deriveSopState(events), buildEvent(payload, role), { id: role, roles: [role], workspaceMode: 'team' });
+  return validateEvent(deriveSopState(events), buildEvent(payload, role), {
+    id: role,
+    roles: [role],
+    workspaceMode: 'team',
+  });
 }
 
 describe('revisionAcknowledged', () => {
-  const payload = { kind: 'revisionAcknowledged', revisionId: creation.id, contentHash: submission.contentHash, meaning: 'read_and_understood' };
+  const payload = {
+    kind: 'revisionAcknowledged',
+    revisionId: creation.id,
+    contentHash: submission.contentHash,
+    meaning: 'read_and_understood',
+  };
 
-  it.each([['approved', APPROVED], ['superseded', SUPERSEDED], ['suspended', SUSPENDED], ['archived', ARCHIVED]])(
-    'is accepted from a reader for a revision that is %s',
-    (_status, events) => {
-      expect(validateAs('reader', events, payload)).toBeNull();
-    },
-  );
+  it.each([
+    ['approved', APPROVED],
+    ['superseded', SUPERSEDED],
+    ['suspended', SUSPENDED],
+    ['archived', ARCHIVED],
+  ])('is accepted from a reader for a revision that is %s', (_status, events) => {
+    expect(validateAs('reader', events, payload)).toBeNull();
+  });
 
   it('is rejected for a revision that was never approved', () => {
     expect(validateAs('reader', [creation, submission], payload)).toBe('target_not_current');
   });
 
   it('is rejected with another content hash', () => {
-    expect(validateAs('reader', APPROVED, { ...payload, contentHash: 'other' })).toBe('content_hash_mismatch');
+    expect(validateAs('reader', APPROVED, { ...payload, contentHash: 'other' })).toBe(
+      'content_hash_mismatch',
+    );
   });
 });
 
 describe('periodicReviewRecorded', () => {
-  const payload = { kind: 'periodicReviewRecorded', revisionId: creation.id, outcome: 'no_change', findings: '', inspection: null };
+  const payload = {
+    kind: 'periodicReviewRecorded',
+    revisionId: creation.id,
+    outcome: 'no_change',
+    findings: '',
+    inspection: null,
+  };
 
-  it.each([['reader', 'role_missing'], ['author', 'role_missing'], ['approver', null], ['owner', null]])(
-    'from the %s gives %s',
-    (role, expectedRejection) => {
-      expect(validateAs(role, APPROVED, payload)).toBe(expectedRejection);
-    },
-  );
+  it.each([
+    ['reader', 'role_missing'],
+    ['author', 'role_missing'],
+    ['approver', null],
+    ['owner', null],
+  ])('from the %s gives %s', (role, expectedRejection) => {
+    expect(validateAs(role, APPROVED, payload)).toBe(expectedRejection);
+  });
 
   it.each([
     ['superseded', SUPERSEDED, 'target_not_current'],

@@ -13,17 +13,26 @@ function setDate(event, date: string) {
 
 /** Returns the start, the submission and the approval of a revision. */
 function buildRevision(approvalDate: string, previousRevisionId?: string) {
-  const start = buildEvent(previousRevisionId ? { kind: 'revisionStarted', previousRevisionId } : { kind: 'sopCreated' });
+  const start = buildEvent(
+    previousRevisionId ? { kind: 'revisionStarted', previousRevisionId } : { kind: 'sopCreated' },
+  );
   const submission = buildSubmissionEvent(start.id);
   return [start, submission, setDate(buildApprovalEvent(submission), approvalDate)];
 }
 
 function buildReview([start], date: string, overrides = {}) {
-  const payload = { revisionId: start.id, outcome: 'no_change', findings: '', inspection: null, ...overrides };
+  const payload = {
+    revisionId: start.id,
+    outcome: 'no_change',
+    findings: '',
+    inspection: null,
+    ...overrides,
+  };
   return setDate(buildEvent({ kind: 'periodicReviewRecorded', ...payload }), date);
 }
 
-const computeFromEvents = (events, content = MAINTENANCE) => computeNextReview(deriveSopState(events), content);
+const computeFromEvents = (events, content = MAINTENANCE) =>
+  computeNextReview(deriveSopState(events), content);
 
 it('has no date before an approval', () => {
   expect(computeFromEvents([buildEvent({ kind: 'sopCreated' })])).toBeNull();
@@ -49,7 +58,9 @@ it('counts from a review that found no change', () => {
 it('counts from the approval of a new revision', () => {
   const first = buildRevision('2027-01-08');
 
-  expect(computeFromEvents([...first, ...buildRevision('2027-06-01', first[0].id)]).dueDate).toBe('2028-06-01');
+  expect(computeFromEvents([...first, ...buildRevision('2027-06-01', first[0].id)]).dueDate).toBe(
+    '2028-06-01',
+  );
 });
 
 it('is due after a review that asks for a revision', () => {
@@ -72,7 +83,9 @@ it.each([
   ['2028-01-08', 'due'],
   ['2028-01-09', 'overdue'],
 ])('on %s, a review of Jan 8, 2028 is %s', (currentDate, expectedStatus) => {
-  expect(getReviewDueStatus(computeFromEvents(buildRevision('2027-01-08')), currentDate)).toBe(expectedStatus);
+  expect(getReviewDueStatus(computeFromEvents(buildRevision('2027-01-08')), currentDate)).toBe(
+    expectedStatus,
+  );
 });
 
 describe('for a lockout', () => {
@@ -86,7 +99,10 @@ describe('for a lockout', () => {
     const first = buildRevision('2027-01-08');
     const events = [...first, ...buildRevision('2027-06-01', first[0].id)];
 
-    expect(computeFromEvents(events, LOCKOUT)).toMatchObject({ dueDate: '2028-01-08', isInspectionOnly: true });
+    expect(computeFromEvents(events, LOCKOUT)).toMatchObject({
+      dueDate: '2028-01-08',
+      isInspectionOnly: true,
+    });
   });
 
   it('counts the inspection that led to a new revision', () => {
@@ -95,12 +111,17 @@ describe('for a lockout', () => {
     const review = buildReview(first, '2027-12-01', { outcome: 'revision_needed', inspection });
     const events = [...first, review, ...buildRevision('2027-12-15', first[0].id)];
 
-    expect(computeFromEvents(events, LOCKOUT)).toMatchObject({ dueDate: '2028-12-01', isRevisionNeeded: false });
+    expect(computeFromEvents(events, LOCKOUT)).toMatchObject({
+      dueDate: '2028-12-01',
+      isRevisionNeeded: false,
+    });
   });
 
   it('counts from the day of the inspection, not of its record', () => {
     const revision = buildRevision('2027-01-08');
-    const review = buildReview(revision, '2027-12-20', { inspection: buildInspection({ date: '2027-12-01' }) });
+    const review = buildReview(revision, '2027-12-20', {
+      inspection: buildInspection({ date: '2027-12-01' }),
+    });
 
     expect(computeFromEvents([...revision, review], LOCKOUT).dueDate).toBe('2028-12-01');
   });

@@ -109,7 +109,7 @@ function hasUniqueItemIds({ steps, ppeItems, safetyNotes, energySources, referen
 }
 
 /** A submission is shown as it is stored, so it must already be normalized. */
-function isSubmittableJson(contentJson: string): boolean {
+export function isSubmittableJson(contentJson: string): boolean {
   try {
     const content = parseContentJson(contentJson);
     return (

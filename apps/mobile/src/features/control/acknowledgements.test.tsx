@@ -1,5 +1,11 @@
 import { approveReview, findOwnAcknowledgement, submitForReview } from '@sop/client';
-import { acknowledgeApprovedRevision, createApprovedSop, reviseSop, suspendApprovedRevision } from '@sop/fakes';
+import {
+  acknowledgeApprovedRevision,
+  createApprovedSop,
+  reviseSop,
+  suspendApprovedRevision,
+} from '@sop/fakes';
+import { waitFor } from 'expo-router/testing-library';
 
 import { createTestDevice, press, renderApp, screen } from '../../../../../test/support/render-app';
 import { createTestTeam, openApp } from '../../../../../test/support/team';
@@ -53,9 +59,11 @@ describe('in a team', () => {
     await openApp(team.reader);
 
     await press('To do');
-    await press(/^To read and sign/, 'radio');
+    await press(/^To sign/, 'radio');
 
-    expect(screen.getAllByText(/ lockout$/).map((text) => text.props.children)).toEqual(['Mixer lockout']);
+    await waitFor(() =>
+      expect(screen.getAllByText(/ lockout$/).map((text) => text.props.children)).toEqual(['Mixer lockout']),
+    );
   });
 
   it('shows an offline approver who has signed', async () => {

@@ -3,7 +3,10 @@ import { acknowledgeApprovedRevision, createApprovedSop, reviewApprovedRevision 
 import { strFromU8 } from 'fflate';
 
 import { waitForFile } from '../../../../../test/support/exported-files';
-import { extractPageTextsInChildProcess, renderPdfInChildProcess } from '../../../../../test/support/pdf-process';
+import {
+  extractPageTextsInChildProcess,
+  renderPdfInChildProcess,
+} from '../../../../../test/support/pdf-process';
 import { createTestDevice, press, renderApp, screen } from '../../../../../test/support/render-app';
 
 let device, sopId;

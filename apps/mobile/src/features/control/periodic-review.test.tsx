@@ -1,11 +1,21 @@
 import { getDraftContent, loadSopState } from '@sop/client';
 import { MS_PER_DAY } from '@sop/domain';
 import { createApprovedSop, reviewApprovedRevision } from '@sop/fakes';
+import { waitFor } from 'expo-router/testing-library';
 
 import { openDraft, waitForAutosave } from '../../../../../test/support/authoring';
 import { waitForFile } from '../../../../../test/support/exported-files';
-import { extractPageTextsInChildProcess, renderPdfInChildProcess } from '../../../../../test/support/pdf-process';
-import { createTestDevice, enterText, press, renderApp, screen } from '../../../../../test/support/render-app';
+import {
+  extractPageTextsInChildProcess,
+  renderPdfInChildProcess,
+} from '../../../../../test/support/pdf-process';
+import {
+  createTestDevice,
+  enterText,
+  press,
+  renderApp,
+  screen,
+} from '../../../../../test/support/render-app';
 import { createTestTeam, openApp } from '../../../../../test/support/team';
 
 /** Returns a device on Feb 14, 2028, with an SOP whose review was due on Jan 10. */
@@ -37,7 +47,9 @@ it('filters the Library to overdue SOPs', async () => {
   await press('To do');
   await press(/^Review overdue/, 'radio');
 
-  expect(screen.getAllByText(/ lockout$/).map((text) => text.props.children)).toEqual(['Pump P-3 lockout']);
+  await waitFor(() =>
+    expect(screen.getAllByText(/ lockout$/).map((text) => text.props.children)).toEqual(['Pump P-3 lockout']),
+  );
 });
 
 it('moves the date after "Reviewed, no change"', async () => {
@@ -78,7 +90,9 @@ it('refuses an inspector who is one of the employees', async () => {
 
   await press('Sign and record');
 
-  expect(screen.getByText('The inspector cannot be one of the employees using the procedure.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('The inspector cannot be one of the employees using the procedure.'),
+  ).toBeOnTheScreen();
 });
 
 it('asks before discarding what was typed', async () => {

@@ -4,7 +4,6 @@ import {
   formatCalendarDate,
   formatZonedDateTime,
   getReviewIntervalMonths,
-  listPeriodicReviewLines,
   listPeriodicReviews,
   PERIODIC_REVIEW_OUTCOME_LABELS,
   type WorkflowEventOf,
@@ -22,6 +21,7 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
 import { Screen, ScreenHeader } from '../../ui/screen';
+import { LabelledValue } from '../../ui/sop/energy-source-card';
 import { formatCount, Text } from '../../ui/text';
 import { useExport } from '../export/use-export';
 import { routes } from '../navigation/routes';
@@ -65,6 +65,7 @@ interface ReviewCardProps {
 }
 
 function ReviewCard({ view: { state }, event, onExportCertificate }: ReviewCardProps): ReactNode {
+  const { inspection } = event;
   const isUnsynced = state.unsyncedPeriodicReviews.includes(event);
   const revision = findRevision(state, event.revisionId);
   return (
@@ -73,9 +74,17 @@ function ReviewCard({ view: { state }, event, onExportCertificate }: ReviewCardP
         <Text variant="heading">{PERIODIC_REVIEW_OUTCOME_LABELS[event.outcome]}</Text>
         {revision && <Text variant="code" color="textMuted">{`Rev ${revision.number}`}</Text>}
       </View>
-      {listPeriodicReviewLines(event).map((line) => (
-        <Text key={line}>{line}</Text>
-      ))}
+      {inspection && (
+        <>
+          <LabelledValue label="Machine or equipment" value={inspection.machine} />
+          <LabelledValue
+            label="Inspected"
+            value={`${formatCalendarDate(inspection.date)} by ${inspection.inspectorName}`}
+          />
+          <LabelledValue label="Employees included" value={inspection.employeeNames.join('\n')} />
+        </>
+      )}
+      <LabelledValue label="Findings" value={event.findings} />
       <Text variant="caption" color="textMuted">
         {`Signed by ${event.actor.name}\n${formatZonedDateTime(event.time)}`}
       </Text>
@@ -83,16 +92,16 @@ function ReviewCard({ view: { state }, event, onExportCertificate }: ReviewCardP
         <>
           <UnsyncedBadge />
           <Text variant="caption" color="textMuted">
-            {`It counts${event.inspection ? ', and has a certificate,' : ''} once the team server accepts it.`}
+            {`It counts${inspection ? ', and has a certificate,' : ''} once the team server accepts it.`}
           </Text>
         </>
       )}
-      {event.inspection && !isUnsynced && (
+      {inspection && !isUnsynced && (
         <Button
           variant="secondary"
           icon={FileBadge}
           label="Share certificate"
-          accessibilityLabel={`Share certificate of ${formatCalendarDate(event.inspection.date)}`}
+          accessibilityLabel={`Share certificate of ${formatCalendarDate(inspection.date)}`}
           onPress={onExportCertificate}
           style={styles.certificateButton}
         />

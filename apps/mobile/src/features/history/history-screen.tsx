@@ -36,11 +36,12 @@ interface TimelineEntryProps {
 function TimelineEntry({ state, summary, isLast }: TimelineEntryProps): ReactNode {
   const styles = useStyles();
   const { revision, status } = summary;
+  const isDiscarded = revision.state === 'discarded';
   const isInUse = status === 'approved';
   return (
     <View style={styles.entry}>
       <View aria-hidden style={styles.rail}>
-        {revision.discard ? (
+        {isDiscarded ? (
           <View style={styles.discardedMarker} />
         ) : (
           <View style={[styles.marker, isInUse && styles.markerInUse]}>
@@ -52,8 +53,8 @@ function TimelineEntry({ state, summary, isLast }: TimelineEntryProps): ReactNod
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={styles.content}>
-        {revision.discard ? (
-          <DiscardedRevisionNote revision={revision} discard={revision.discard} />
+        {isDiscarded ? (
+          <DiscardedRevisionNote revision={revision} />
         ) : (
           <RevisionCard state={state} summary={summary} />
         )}

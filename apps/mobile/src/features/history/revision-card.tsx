@@ -116,19 +116,16 @@ export function RevisionCard({ state, summary }: { state: SopState; summary: Rev
   );
 }
 
-export function DiscardedRevisionNote({
-  revision,
-  discard,
-}: {
-  revision: Revision;
-  discard: NonNullable<Revision['discard']>;
-}): ReactNode {
+export function DiscardedRevisionNote({ revision }: { revision: Revision }): ReactNode {
+  const { discard } = revision;
   return (
     <View style={useStyles().discarded}>
       <View>
         <Text variant="label" color="textMuted">{`Draft rev ${revision.number} discarded`}</Text>
         <Text variant="caption" color="textMuted">
-          {[discard.actor.name, formatDateTime(discard.time)].filter(Boolean).join(' · ')}
+          {discard
+            ? [discard.actor.name, formatDateTime(discard.time)].filter(Boolean).join(' · ')
+            : `A rev ${revision.number} from another phone replaced this draft.`}
         </Text>
       </View>
       <IncidentList revision={revision} />

@@ -90,7 +90,7 @@ function TrailRow({
             {formatCount(failedCount, 'failed check')}
           </Text>
         )}
-        {lines.length > 0 && <Text variant="label">{lines.join('\n')}</Text>}
+        {lines.length > 0 && <Text>{lines.join('\n')}</Text>}
         <Text variant="caption" color="textMuted">
           {[revision && `Rev ${revision.number}`, event.actor.name].filter(Boolean).join(' · ')}
         </Text>

@@ -1,5 +1,5 @@
 import { countLibraryTasks, listTags, type Client, type LibraryTask, type StatusFilter } from '@sop/client';
-import { hasPermission, REVIEW_DUE_LABELS, STATUS_LABELS } from '@sop/domain';
+import { hasPermission, REVIEW_DUE_LABELS, REVIEW_NOTICE_DAYS, STATUS_LABELS } from '@sop/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -34,8 +34,8 @@ const READER_STATUS_FILTERS: StatusFilter[] = ['approved', 'suspended', 'archive
 const STATUS_FILTERS: StatusFilter[] = ['draft', 'in_review', 'returned', ...READER_STATUS_FILTERS];
 
 const TASK_CHOICES: Choice<LibraryTask>[] = [
-  { value: 'unsigned', icon: UNSIGNED_APPEARANCE.icon, label: 'To read and sign' },
-  { value: 'review_due', icon: REVIEW_DUE_APPEARANCES.due.icon, label: 'Review due or overdue' },
+  { value: 'unsigned', icon: UNSIGNED_APPEARANCE.icon, label: UNSIGNED_APPEARANCE.label },
+  { value: 'review_due', icon: REVIEW_DUE_APPEARANCES.due.icon, label: REVIEW_DUE_LABELS.due },
   { value: 'review_overdue', icon: REVIEW_DUE_APPEARANCES.overdue.icon, label: REVIEW_DUE_LABELS.overdue },
 ];
 
@@ -43,7 +43,9 @@ async function listTaskChoices(client: Client): Promise<Choice<LibraryTask>[]> {
   const counts = await countLibraryTasks(client);
   return TASK_CHOICES.map((choice) => ({
     ...choice,
-    description: formatCount(counts[choice.value], 'procedure'),
+    description:
+      formatCount(counts[choice.value], 'procedure') +
+      (choice.value === 'review_due' ? `, overdue or due within ${REVIEW_NOTICE_DAYS} days` : ''),
   }));
 }
 

@@ -41,7 +41,9 @@ async function chooseFromMenu(label: string) {
 it('says that a solo approval is a self-approval', async () => {
   await openDetail();
 
-  expect(await screen.findByText('Jan 10, 2027, 09:00 · Self-approved')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Jan 10, 2027, 09:00 · Self-approved\nNext review Jan 10, 2028'),
+  ).toBeOnTheScreen();
 });
 
 it('shows the energy sources with their labels', async () => {
