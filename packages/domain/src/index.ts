@@ -37,6 +37,7 @@ export * from './paper-size';
 export type { ChangeAction, ChangeDetail, ContentChange } from './review/content-change';
 export * from './review/describe-conflict';
 export * from './review/diff-content';
+export * from './review/format-checklist-item';
 export type { TextSegment } from './review/diff-words';
 export * from './run';
 export * from './time';

@@ -1,7 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
 import type { ExportDocument } from '@sop/documents/export';
-import { findRevision, getRevisionStatus, parseContentJson, type Photo } from '@sop/domain';
+import {
+  computeNextReview,
+  findRevision,
+  getRevisionStatus,
+  parseContentJson,
+  type Photo,
+} from '@sop/domain';
 
 import type { ServerContext } from '../context';
 import { resizeJpeg } from '../media/jpeg';
@@ -59,15 +65,19 @@ export async function loadSharedRevision(
   if (!submissionRow?.contentJson) throw new ShareError('deleted');
 
   const { actor, time, isSelfApproval, contentHash } = revision.approval;
+  const content = parseContentJson(submissionRow.contentJson);
+  const status = getRevisionStatus(state, revision);
   const document: ExportDocument = {
-    content: parseContentJson(submissionRow.contentJson),
+    sopId,
+    content,
     workspaceName: getWorkspaceName(link),
     revisionNumber: revision.number,
-    status: getRevisionStatus(state, revision),
+    status,
     authorName: submission.actor.name,
     changeSummary: submission.changeSummary,
     approval: { approverName: actor.name, time, isSelfApproval, contentHash },
     suspensionReason: revision.suspension?.reason ?? null,
+    nextReviewDate: (status === 'approved' && computeNextReview(state, content)?.dueDate) || null,
     // The approver's zone is the nearest that the server has to the plant's.
     exportTime: { timeMs, utcOffsetMinutes: time.utcOffsetMinutes },
   };

@@ -36,6 +36,7 @@ export function buildExportDocument(
   overrides: Partial<ExportDocument> = {},
 ): ExportDocument {
   return {
+    sopId: '5f0c2a9e-7b31-4d68-9c44-e1a8b6d30f72',
     content: createSopContent({
       title: 'Pump P-3 lockout',
       code: 'LOTO-003',
@@ -55,6 +56,7 @@ export function buildExportDocument(
       contentHash: '0123456789abcdef'.repeat(4),
     },
     suspensionReason: null,
+    nextReviewDate: '2028-01-08',
     exportTime: { timeMs: Date.UTC(2027, 0, 10, 17), utcOffsetMinutes: UTC_OFFSET_MINUTES },
     ...overrides,
   };

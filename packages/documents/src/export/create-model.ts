@@ -1,5 +1,7 @@
 import {
   DOCUMENT_TYPE_LABELS,
+  formatAnnotations,
+  formatChecklistItem,
   formatEnergySourceLabel,
   formatEnergyTypeAndMagnitude,
   formatTitle,
@@ -30,21 +32,22 @@ function formatDocumentType(documentType: DocumentType): string {
 
 export function createPrintedPhoto(source: Photo, box: Size, subject: string, caption: string): PrintedPhoto {
   const scale = Math.min(box.width / source.width, box.height / source.height);
+  const markupText = cleanLine(formatAnnotations(source.annotations));
   return {
     source,
     width: source.width * scale,
     height: source.height * scale,
-    altText: `Photo for ${subject}`,
+    altText: `Photo for ${subject}${markupText && `, marked with: ${markupText}`}`,
     caption,
   };
 }
 
-function createPpeBlock({ ppeItems, isPpeNotRequired }: SopContent): Block {
+export function createPpeBlock({ ppeItems, isPpeNotRequired }: SopContent): Block {
   if (ppeItems.length > 0) return { kind: 'ppe', names: ppeItems.map((item) => cleanLine(item.name)) };
   return { kind: 'paragraph', text: isPpeNotRequired ? 'No PPE required' : 'Not specified' };
 }
 
-function createNoteBlock({ level, text }: SafetyNote): NoteBlock {
+export function createNoteBlock({ level, text }: SafetyNote): NoteBlock {
   const signalWord = SAFETY_LEVEL_STYLES[level].label.toUpperCase();
   return { kind: 'note', level, signalWord, text: cleanText(text) };
 }
@@ -89,7 +92,7 @@ function listEnergyBlocks(sources: EnergySource[]): Block[] {
   return [createEnergyTable(sources), ...photoRows];
 }
 
-function listStepBlocks(content: SopContent): StepBlock[] {
+export function listStepBlocks(content: SopContent, photoBox: Size): StepBlock[] {
   return content.steps.map((step, index) => ({
     kind: 'step',
     number: index + 1,
@@ -97,8 +100,8 @@ function listStepBlocks(content: SopContent): StepBlock[] {
     notes: listStepSafetyNotes(content, step.id).map(createNoteBlock),
     text: cleanText(step.text),
     criticalLabel: step.isCritical ? 'Critical' : null,
-    checklist: step.checklist.map((item) => cleanText(item.text)).filter(Boolean),
-    photo: step.photo && createPrintedPhoto(step.photo, SMALL_PHOTO_BOX, `step ${index + 1}`, ''),
+    checklist: step.checklist.map((item) => cleanText(formatChecklistItem(item))).filter(Boolean),
+    photo: step.photo && createPrintedPhoto(step.photo, photoBox, `step ${index + 1}`, ''),
   }));
 }
 
@@ -124,7 +127,7 @@ export function createPrintModel(document: ExportDocument): PrintModel {
     { heading: 'Required PPE', blocks: [createPpeBlock(content)] },
     { heading: 'Safety notes', blocks: listGeneralSafetyNotes(content).map(createNoteBlock) },
     { heading: 'Energy sources', blocks: listEnergyBlocks(content.energySources) },
-    { heading: 'Procedure', blocks: listStepBlocks(content) },
+    { heading: 'Procedure', blocks: listStepBlocks(content, SMALL_PHOTO_BOX) },
     { heading: 'References', blocks: content.references.flatMap(listReferenceBlocks) },
     createTextSection('Other imported text', cleanText(content.unassignedText)),
   ];

@@ -42,9 +42,13 @@ export function createFileName(
 }
 
 /** Returns a name such as "LOTO-003 Pump P-3 lockout - Rev 3 - Draft.pdf". */
-export function createExportFileName(document: ExportDocument, format: 'pdf' | 'docx'): string {
+export function createExportFileName(
+  document: ExportDocument,
+  format: 'pdf' | 'docx',
+  kindLabel: '' | 'Placard' = '',
+): string {
   const { content, revisionNumber } = document;
   const status = getPrintedStatus(document);
-  const suffixes = [`Rev ${revisionNumber}`, status === 'approved' ? '' : STATUS_LABELS[status]];
+  const suffixes = [kindLabel, `Rev ${revisionNumber}`, status === 'approved' ? '' : STATUS_LABELS[status]];
   return createFileName({ code: content.code, title: formatTitle(content) }, suffixes, format);
 }

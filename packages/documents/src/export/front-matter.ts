@@ -1,4 +1,4 @@
-import { formatDateTime, formatUtcOffset, type SopContent } from '@sop/domain';
+import { formatCalendarDate, formatZonedDateTime, type SopContent } from '@sop/domain';
 
 import type { Block, Section, TableBlock } from './model';
 import { cleanLine, cleanText } from './text';
@@ -15,23 +15,37 @@ function formatApproval({ approval }: ExportDocument): [approver: string, time: 
   const approverName = cleanLine(approval.approverName);
   return [
     approval.isSelfApproval ? `${approverName}\n(self-approved)` : approverName,
-    `${formatDateTime(approval.time)} ${formatUtcOffset(approval.time)}`,
+    formatZonedDateTime(approval.time),
   ];
 }
 
-function createControlTable(document: ExportDocument): TableBlock {
+function formatNextReview({ approval, nextReviewDate }: ExportDocument): string {
+  if (approval === null) return 'Set on approval';
+  return nextReviewDate === null ? EMPTY_CELL : formatCalendarDate(nextReviewDate);
+}
+
+export function createControlTable(document: ExportDocument): TableBlock {
   const code = cleanLine(document.content.code) || EMPTY_CELL;
   const authorName = cleanLine(document.authorName) || EMPTY_CELL;
   return {
     kind: 'table',
     columns: [
-      { heading: 'Code', widthFraction: 0.15 },
+      { heading: 'Code', widthFraction: 0.13 },
       { heading: 'Revision', widthFraction: 0.1 },
-      { heading: 'Author', widthFraction: 0.2 },
-      { heading: 'Approved by', widthFraction: 0.28 },
-      { heading: 'Approved on', widthFraction: 0.27 },
+      { heading: 'Author', widthFraction: 0.18 },
+      { heading: 'Approved by', widthFraction: 0.19 },
+      { heading: 'Approved on', widthFraction: 0.25 },
+      { heading: 'Next review', widthFraction: 0.15 },
     ],
-    rows: [[code, String(document.revisionNumber), authorName, ...formatApproval(document)]],
+    rows: [
+      [
+        code,
+        String(document.revisionNumber),
+        authorName,
+        ...formatApproval(document),
+        formatNextReview(document),
+      ],
+    ],
     hasRowHeadings: false,
   };
 }

@@ -4,4 +4,5 @@ export type { PrintModel } from './model';
 export { escapeHtml } from './pdf/html';
 export { renderBody } from './pdf/render-body';
 export { CONTENT_RULES } from './pdf/style-sheet';
+export { renderQrCode, traceQrCode } from './qr-code';
 export { COLORS, WATERMARK_OPACITY } from './theme';

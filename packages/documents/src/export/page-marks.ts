@@ -1,8 +1,9 @@
 import {
+  createPrintedCopy,
   formatDate,
-  formatDateTime,
+  formatSopLink,
   formatTitle,
-  formatUtcOffset,
+  formatZonedDateTime,
   STATUS_LABELS,
   type RevisionStatus,
   type ZonedTime,
@@ -11,8 +12,8 @@ import {
 import { cleanLine, cleanText, joinParts, truncateLine } from './text';
 import type { ExportDocument } from './types';
 
-/** Fits beside the longest status at the header's monospaced size on A4. */
-const MAX_IDENTIFIER_LENGTH = 76;
+/** Fits beside the longest status and the QR code at the header's monospaced size on A4. */
+const MAX_IDENTIFIER_LENGTH = 66;
 
 /** The text that every page carries. Only `identifier` contains user text. */
 export interface PageMarks {
@@ -23,6 +24,8 @@ export interface PageMarks {
   isWithdrawn: boolean;
   footer: string;
   watermark: string | null;
+  /** The text of the QR code. */
+  link: string | null;
 }
 
 export interface StatusBanner {
@@ -59,20 +62,21 @@ export function createRecordMarks(record: {
     identifier: formatIdentifier(record.code, record.title),
     statusAndRevision: record.label,
     isWithdrawn: false,
-    footer: `Exported ${formatDateTime(record.exportTime)} ${formatUtcOffset(record.exportTime)}.`,
+    footer: `Exported ${formatZonedDateTime(record.exportTime)}.`,
     watermark: null,
+    link: null,
   };
 }
 
 export function createPageMarks(document: ExportDocument): PageMarks {
-  const { content, approval, revisionNumber, exportTime } = document;
+  const { sopId, content, approval, revisionNumber, exportTime } = document;
   const status = getPrintedStatus(document);
   const withdrawalWarning = WITHDRAWAL_WARNINGS[status];
   const warning = approval === null ? DRAFT_WARNING : withdrawalWarning;
   const statusLabel = status === 'suspended' ? STATUS_LABELS[status].toUpperCase() : STATUS_LABELS[status];
   const advice = warning
     ? `${warning.heading}. ${warning.text}`
-    : 'Check that this copy is current before use.';
+    : 'Scan the code to check that this copy is current.';
 
   return {
     identifier: formatIdentifier(content.code, formatTitle(content)),
@@ -80,6 +84,7 @@ export function createPageMarks(document: ExportDocument): PageMarks {
     isWithdrawn: withdrawalWarning !== undefined,
     footer: `Exported ${formatDate(exportTime)}. ${advice}`,
     watermark: warning?.heading ?? null,
+    link: formatSopLink({ sopId, copy: createPrintedCopy(revisionNumber, approval) }),
   };
 }
 

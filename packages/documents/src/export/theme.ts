@@ -1,5 +1,6 @@
-import type { PaperSize } from '@sop/domain';
+import type { PaperSize, Size } from '@sop/domain';
 
+import type { PageMarks } from './page-marks';
 import type { PageLayout } from './types';
 
 /** The app's light theme, with a darker table border that survives a photocopier. */
@@ -26,15 +27,21 @@ export const PHOTO_GAP = 12;
 const MARGINS = { top: 58, right: 36, bottom: 54, left: 36 };
 
 /** Whole numbers, because expo-print's Android module declares the page size as Int. */
-export const PAGE_LAYOUTS: Record<PaperSize, PageLayout> = {
+const PAGE_LAYOUTS: Record<PaperSize, PageLayout> = {
   letter: { width: 612, height: 792, margins: MARGINS },
   a4: { width: 595, height: 842, margins: MARGINS },
 };
 
-export interface Size {
-  width: number;
-  height: number;
+/** The QR code stands at the right end of the header. `gap` exceeds its quiet zone of four modules. */
+export const HEADER_QR_CODE = { size: 48, top: 20, gap: 7 };
+const QR_CODE_TOP_MARGIN = 85;
+
+export function getPageLayout(paperSize: PaperSize, { link }: Pick<PageMarks, 'link'>): PageLayout {
+  const layout = PAGE_LAYOUTS[paperSize];
+  return link === null ? layout : { ...layout, margins: { ...layout.margins, top: QR_CODE_TOP_MARGIN } };
 }
+
+export type { Size };
 
 /** A photo is scaled to fit its box. Three small boxes, or one large one, fit across both paper sizes. */
 export const SMALL_PHOTO_BOX: Size = { width: 166, height: 166 };

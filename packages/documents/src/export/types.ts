@@ -1,7 +1,8 @@
-import type { PaperSize, Photo, RevisionStatus, SopContent, ZonedTime } from '@sop/domain';
+import type { CalendarDate, PaperSize, Photo, RevisionStatus, SopContent, ZonedTime } from '@sop/domain';
 
 /** One revision of an SOP, with everything that its export prints. */
 export interface ExportDocument {
+  sopId: string;
   content: SopContent;
   workspaceName: string;
   revisionNumber: number;
@@ -12,6 +13,8 @@ export interface ExportDocument {
   approval: { approverName: string; time: ZonedTime; isSelfApproval: boolean; contentHash: string } | null;
   /** Not null exactly when `status` is "suspended". */
   suspensionReason: string | null;
+  /** Null unless this is the revision in use. */
+  nextReviewDate: CalendarDate | null;
   exportTime: ZonedTime;
 }
 

@@ -10,6 +10,7 @@ import {
   type ContentChange,
 } from './content-change';
 import { diffWords } from './diff-words';
+import { formatChecklistItem } from './format-checklist-item';
 import { matchItems, type ItemMatch } from './match-items';
 
 const NO_PPE_LABEL = 'No PPE required';
@@ -21,6 +22,10 @@ function createChange(
   details: ChangeDetail[],
 ): ContentChange {
   return { key, subject, action, movedFromNumber: null, isCritical: false, details };
+}
+
+function formatMonthCount(monthCount: number): string {
+  return monthCount === 1 ? '1 month' : `${monthCount} months`;
 }
 
 function diffHeader(before: SopContent, after: SopContent): ContentChange[] {
@@ -40,9 +45,11 @@ function diffHeader(before: SopContent, after: SopContent): ContentChange[] {
     Scope: compareText('', before.scope, after.scope),
     'Review interval': compareValue(
       '',
-      `${before.reviewIntervalMonths} months`,
-      `${after.reviewIntervalMonths} months`,
+      formatMonthCount(before.reviewIntervalMonths),
+      formatMonthCount(after.reviewIntervalMonths),
     ),
+    'Imported from': compareValue('', before.importedRevisionLabel, after.importedRevisionLabel),
+    'Other imported text': compareText('', before.unassignedText, after.unassignedText),
   };
   return Object.entries(detailsBySubject)
     .filter(([, details]) => details.length > 0)
@@ -152,19 +159,14 @@ function describeEnergySource({ item, before, after }: ItemMatch<EnergySource>):
   };
 }
 
-function formatCheck({ text, reading }: ChecklistItem): string {
-  if (!reading) return text;
-  return `${text} (minimum ${reading.minimum ?? 'none'}, maximum ${reading.maximum ?? 'none'}, in ${reading.unit})`;
-}
-
 function compareChecklists(
   beforeItems: ChecklistItem[] = [],
   afterItems: ChecklistItem[] = [],
 ): ChangeDetail[] {
   return matchItems(beforeItems, afterItems).flatMap(
     ({ before, after, beforeNumber, afterNumber, isMoved }) => {
-      const beforeText = before ? formatCheck(before) : '';
-      const afterText = after ? formatCheck(after) : '';
+      const beforeText = before ? formatChecklistItem(before) : '';
+      const afterText = after ? formatChecklistItem(after) : '';
       if (!isMoved) return compareText('Check', beforeText, afterText);
       return [
         {

@@ -1,6 +1,12 @@
 import { assertPhotosOnDevice, getRevisionView, getWorkspace, type Client } from '@sop/client';
 import type { ExportDocument } from '@sop/documents/export';
-import { formatEnergySourceLabel, type PaperSize, type Photo, type SopContent } from '@sop/domain';
+import {
+  computeNextReview,
+  formatEnergySourceLabel,
+  type PaperSize,
+  type Photo,
+  type SopContent,
+} from '@sop/domain';
 
 import type { ExportedFile } from '../../services/services';
 import { createPdfOptions, type ExportContext } from './export-options';
@@ -18,6 +24,7 @@ async function createExportDocument(client: Client, request: ExportRequest): Pro
   const view = await getRevisionView(client, request.sopId, request.revisionId);
   const { number, approval, suspension } = view.revision;
   return {
+    sopId: view.sopId,
     content: view.content,
     workspaceName: (await getWorkspace(client)).name,
     revisionNumber: number,
@@ -31,6 +38,8 @@ async function createExportDocument(client: Client, request: ExportRequest): Pro
       contentHash: approval.contentHash,
     },
     suspensionReason: suspension?.reason ?? null,
+    nextReviewDate:
+      (view.status === 'approved' && computeNextReview(view.state, view.content)?.dueDate) || null,
     exportTime: client.clock.getTime(),
   };
 }

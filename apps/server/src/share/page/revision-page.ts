@@ -1,5 +1,5 @@
-import { createPrintModel, escapeHtml, renderBody, type PrintModel } from '@sop/documents/html';
-import { formatDateTime, formatUtcOffset } from '@sop/domain';
+import { createPrintModel, escapeHtml, renderBody, renderQrCode, type PrintModel } from '@sop/documents/html';
+import { formatZonedDateTime } from '@sop/domain';
 
 import type { SharedRevision } from '../shared-revision';
 import { renderFrame, renderIcon } from './frame';
@@ -16,17 +16,17 @@ function renderToolbar({ marks }: PrintModel, token: string): string {
 /** URLs are relative to `/share/<token>`, so the server may be published under a path. */
 export function renderRevisionPage({ token, expiresAtMs, document }: SharedRevision): string {
   const model = createPrintModel(document);
-  const { identifier, statusAndRevision, footer, watermark } = model.marks;
+  const { identifier, statusAndRevision, footer, watermark, link } = model.marks;
   const expiry = { ...document.exportTime, timeMs: expiresAtMs };
   return renderFrame(
     `${identifier} · ${statusAndRevision}`,
     `${renderToolbar(model, token)}
 <main class="sheet">
-<div class="print-header"><p>${escapeHtml(identifier)}<strong>${statusAndRevision}</strong></p></div>
+<div class="print-header"><p>${escapeHtml(identifier)}<strong>${statusAndRevision}</strong>${link === null ? '' : renderQrCode(link)}</p></div>
 <article>${renderBody(model, ({ source }) => `${token}/photos/${source.mediaId}.jpg`)}</article>
 <div class="print-footer"><p>${footer}</p></div>
 </main>
 ${watermark ? `<p class="watermark">${watermark}</p>` : ''}
-<footer class="link-note">Shared from SOP Builder, read-only. This link works until ${formatDateTime(expiry)} ${formatUtcOffset(expiry)}. Reload the page before you start work, to check that this revision is still current.</footer>`,
+<footer class="link-note">Shared from SOP Builder, read-only. This link works until ${formatZonedDateTime(expiry)}. Reload the page before you start work, to check that this revision is still current.</footer>`,
   );
 }

@@ -33,7 +33,7 @@ h1 { margin: 2px 0 20px; font-size: 1.875rem; }
 h2 { padding: 28px 0 10px; font-size: 1.1875rem; }
 h3 { margin: 12px 0; padding: 8px 12px; border-radius: 7px; background: var(--surface-muted); font-size: 1rem; }
 a { color: var(--primary); }
-img { height: auto !important; border-radius: 12px; background: var(--surface-muted); color: var(--text-muted); }
+img { border-radius: 12px; background: var(--surface-muted); color: var(--text-muted); }
 .overline, .approval-record, .detail span { color: var(--text-muted); }
 .overline, figcaption, .critical, thead th { font-size: 0.875rem; }
 .symbol { width: 1em; height: 1em; vertical-align: -0.13em; }
@@ -55,13 +55,13 @@ table + .detail { padding-top: 16px; }
 .note .signal-word { padding: 6px 14px; border-radius: 0; }
 .step { padding-top: 16px; }
 .step-row { display: flex; flex-direction: row-reverse; gap: 12px 24px; align-items: flex-start; padding-bottom: 16px; border-color: var(--border); }
-.step-row img { flex: none; width: 300px !important; }
-.step-body, img + .step-body { flex: 1; min-width: 0; margin: 0 0 0 2.75rem; }
+.step-row .photo { flex: none; width: 300px !important; }
+.step-body, .photo + .step-body { flex: 1; min-width: 0; margin: 0 0 0 2.75rem; }
 .step-number { width: 2rem; height: 2rem; margin: -0.3rem 0.75rem -0.3rem -2.75rem; border-radius: 50%; background: var(--text); color: var(--surface); font-size: 0.9375rem; line-height: 2rem; }
 .critical { margin-top: 8px; padding: 3px 8px; border-radius: 7px; background: var(--danger-subtle); color: var(--danger); }
 .check { margin-top: 8px; padding-left: 26px; }
 .check::before { width: 14px; height: 14px; margin: 3px 0 0 -26px; }
-figure img { width: 100% !important; }
+figure .photo { width: 100% !important; }
 .reference { margin: 0 0 8px 20px; }
 .approval-record { padding-top: 28px; font-size: 0.8125rem; }`;
 
@@ -81,7 +81,7 @@ td::before { flex: 0 0 36%; color: var(--text-muted); content: attr(data-heading
 .column { display: block; width: auto; padding: 0; }
 .ppe-item { width: 50%; min-width: 9rem; padding-right: 8px; }
 .step-row { flex-direction: column-reverse; align-items: stretch; }
-.step-row img, figure { width: 100% !important; }
+.step-row .photo, figure { width: 100% !important; }
 figure { padding-right: 0; }`;
 
 /** A table's header and footer groups repeat on every page. */
@@ -91,8 +91,9 @@ const PRINT_RULES = `
 .print-header { display: table-header-group; break-inside: avoid; }
 .print-footer { display: table-footer-group; break-inside: avoid; }
 .print-header p, .print-footer p { display: flex; gap: 12pt; justify-content: space-between; color: ${COLORS.textMuted}; font-size: 8.5pt; }
-.print-header p { margin-bottom: 10pt; padding-bottom: 5pt; border-bottom: 0.75pt solid ${COLORS.border}; }
-.print-header strong { flex: none; color: ${COLORS.text}; }
+.print-header .qr-code { flex: none; width: 48pt; height: 48pt; }
+.print-header p { align-items: flex-end; margin-bottom: 10pt; padding-bottom: 7pt; border-bottom: 0.75pt solid ${COLORS.border}; }
+.print-header strong { flex: none; margin-left: auto; color: ${COLORS.text}; }
 .print-footer p { padding-top: 10pt; }
 .watermark { position: fixed; top: 45%; width: 100%; transform: rotate(-45deg); color: ${COLORS.danger}; font-size: 72pt; font-weight: 700; text-align: center; white-space: nowrap; opacity: ${WATERMARK_OPACITY}; }`;
 

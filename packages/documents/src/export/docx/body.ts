@@ -69,7 +69,7 @@ function createColumns(columns: Paragraph[][], contentWidth: number, isUnsplit: 
 
 function createPhotoRow({ photos, columnCount }: PhotoRowBlock, context: BodyContext): FileChild[] {
   const figures = photos.map((photo) => [
-    createParagraph('SOP Photo', [context.createPhotoRun(photo)], {
+    context.createPhotoParagraph(photo, {
       keepNext: columnCount === 1 && photo.caption !== '',
       spacing: { before: toTwips(8) },
     }),

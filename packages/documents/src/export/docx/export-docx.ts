@@ -1,18 +1,18 @@
-import { Document, ImageRun, Packer, type ISectionPropertiesOptions } from 'docx';
+import { Document, Packer, type ISectionPropertiesOptions } from 'docx';
 
 import { createPrintModel } from '../create-model';
 import { listSectionPhotos, loadPhotos } from '../load-photos';
-import type { PrintedPhoto } from '../model';
 import { reportCompletion, startStage } from '../progress';
-import { getContentWidth, PAGE_LAYOUTS } from '../theme';
+import { getContentWidth, getPageLayout, HEADER_QR_CODE } from '../theme';
 import type { ExportDocument, ExportOptions, PageLayout } from '../types';
 import { createBody } from './body';
 import { createFooter, createHeader } from './header-and-footer';
 import { PhotoParts } from './photo-parts';
+import { createPhotoParagraph } from './photo-paragraph';
 import { NUMBERING, STYLES } from './styles';
-import { toImageSize, toTwips } from './units';
+import { toTwips } from './units';
 
-const HEADER_AND_FOOTER_DISTANCE = 30;
+const FOOTER_DISTANCE = 30;
 
 function createPageProperties({ width, height, margins }: PageLayout): ISectionPropertiesOptions {
   return {
@@ -23,8 +23,8 @@ function createPageProperties({ width, height, margins }: PageLayout): ISectionP
         right: toTwips(margins.right),
         bottom: toTwips(margins.bottom),
         left: toTwips(margins.left),
-        header: toTwips(HEADER_AND_FOOTER_DISTANCE),
-        footer: toTwips(HEADER_AND_FOOTER_DISTANCE),
+        header: toTwips(HEADER_QR_CODE.top),
+        footer: toTwips(FOOTER_DISTANCE),
       },
     },
   };
@@ -32,19 +32,12 @@ function createPageProperties({ width, height, margins }: PageLayout): ISectionP
 
 export async function exportDocx(document: ExportDocument, options: ExportOptions): Promise<Uint8Array> {
   const model = createPrintModel(document);
-  const layout = PAGE_LAYOUTS[options.paperSize];
+  const layout = getPageLayout(options.paperSize, model.marks);
   const contentWidth = getContentWidth(layout);
   const photoParts = new PhotoParts();
   const getPhotoToken = await loadPhotos(listSectionPhotos(model.sections), options, (jpeg) =>
     photoParts.createToken(jpeg),
   );
-  const createPhotoRun = (photo: PrintedPhoto): ImageRun =>
-    new ImageRun({
-      type: 'jpg',
-      data: getPhotoToken(photo),
-      transformation: toImageSize(photo),
-      altText: { name: 'Photo', description: photo.altText },
-    });
 
   await startStage(options, 'layout');
   const wordDocument = new Document({
@@ -58,7 +51,10 @@ export async function exportDocx(document: ExportDocument, options: ExportOption
         properties: createPageProperties(layout),
         headers: { default: createHeader(model.marks, contentWidth) },
         footers: { default: createFooter(model.marks, contentWidth) },
-        children: createBody(model, { contentWidth, createPhotoRun }),
+        children: createBody(model, {
+          contentWidth,
+          createPhotoParagraph: (photo, format) => createPhotoParagraph(photo, getPhotoToken(photo), format),
+        }),
       },
     ],
   });

@@ -1,4 +1,5 @@
 import {
+  AlignmentType,
   Footer,
   Header,
   PageNumber,
@@ -8,17 +9,20 @@ import {
   TableRow,
   TabStopType,
   TextRun,
+  VerticalAlignTable,
 } from 'docx';
 import { TextWatermark } from 'docx/watermarks';
 
 import { listPageLabelParts, type PageMarks } from '../page-marks';
-import { COLORS, WATERMARK_OPACITY } from '../theme';
+import { COLORS, HEADER_QR_CODE, WATERMARK_OPACITY } from '../theme';
 import { createParagraph, createRuns } from './paragraphs';
 import { BODY_FONT, RULE_BORDER } from './styles';
+import { createQrCodeRun } from './symbol-images';
 import { createTable } from './tables';
 import { toTwips } from './units';
 
-const STATUS_COLUMN_WIDTH = 110;
+const STATUS_COLUMN_WIDTH = 100;
+const QR_CODE_COLUMN_WIDTH = HEADER_QR_CODE.size + 12;
 const MAX_WATERMARK_WIDTH = 680;
 const WATERMARK_LETTER_SIZE = 56;
 
@@ -36,15 +40,22 @@ function createWatermark(text: string): TextWatermark {
 
 export function createHeader(marks: PageMarks, contentWidth: number): Header {
   const statusRuns = createRuns(marks.statusAndRevision, marks.isWithdrawn ? { color: COLORS.danger } : {});
+  const paragraphs = [
+    createParagraph('SOP Header', marks.identifier),
+    createParagraph('SOP Status', statusRuns),
+    createParagraph('SOP Pictogram', marks.link === null ? [] : [createQrCodeRun(marks.link)], {
+      alignment: AlignmentType.RIGHT,
+    }),
+  ];
   const row = new TableRow({
-    children: [
-      new TableCell({ children: [createParagraph('SOP Header', marks.identifier)] }),
-      new TableCell({ children: [createParagraph('SOP Status', statusRuns)] }),
-    ],
+    children: paragraphs.map(
+      (paragraph) => new TableCell({ verticalAlign: VerticalAlignTable.BOTTOM, children: [paragraph] }),
+    ),
   });
-  const table = createTable([contentWidth - STATUS_COLUMN_WIDTH, STATUS_COLUMN_WIDTH], [row], {
+  const identifierWidth = contentWidth - STATUS_COLUMN_WIDTH - QR_CODE_COLUMN_WIDTH;
+  const table = createTable([identifierWidth, STATUS_COLUMN_WIDTH, QR_CODE_COLUMN_WIDTH], [row], {
     borders: { ...TableBorders.NONE, bottom: RULE_BORDER },
-    margins: { bottom: toTwips(5), left: 0, right: 0 },
+    margins: { bottom: toTwips(HEADER_QR_CODE.gap), left: 0, right: 0 },
   });
   const anchor = createParagraph('SOP Anchor', marks.watermark ? [createWatermark(marks.watermark)] : [], {
     spacing: { after: toTwips(8) },

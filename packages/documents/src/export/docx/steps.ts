@@ -7,7 +7,7 @@ import {
   TableRow,
   TextRun,
   type FileChild,
-  type ImageRun,
+  type IParagraphOptions,
   type Table,
 } from 'docx';
 
@@ -26,7 +26,7 @@ const PHOTO_COLUMN_WIDTH = SMALL_PHOTO_BOX.width + PHOTO_GAP;
 
 export interface BodyContext {
   contentWidth: number;
-  createPhotoRun(photo: PrintedPhoto): ImageRun;
+  createPhotoParagraph(photo: PrintedPhoto, format: IParagraphOptions): Paragraph;
 }
 
 export function createNote({ level, signalWord, text }: NoteBlock, isKeptWithNext: boolean): Paragraph[] {
@@ -45,7 +45,7 @@ function createCriticalBadge(label: string): Paragraph {
   return createParagraph('SOP Critical', [symbol, new TextRun(` ${label}`)]);
 }
 
-function createStepTable(step: StepBlock, { contentWidth, createPhotoRun }: BodyContext): Table {
+function createStepTable(step: StepBlock, { contentWidth, createPhotoParagraph }: BodyContext): Table {
   const textWidth = contentWidth - PHOTO_COLUMN_WIDTH;
   const textCell = new TableCell({
     borders: STEP_BORDERS,
@@ -61,7 +61,7 @@ function createStepTable(step: StepBlock, { contentWidth, createPhotoRun }: Body
     (photo) =>
       new TableCell({
         borders: STEP_BORDERS,
-        children: [createParagraph('SOP Photo', [createPhotoRun(photo)], { alignment: AlignmentType.RIGHT })],
+        children: [createPhotoParagraph(photo, { alignment: AlignmentType.RIGHT })],
       }),
   );
   const row = new TableRow({

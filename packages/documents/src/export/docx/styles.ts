@@ -91,6 +91,7 @@ const STYLE_FORMATS = {
   },
   'SOP Check': { paragraph: { spacing: createSpacing(4, 0), numbering: { reference: 'checks', level: 0 } } },
   'SOP Photo': {},
+  'SOP Photo Label': {},
   'SOP Caption': { run: TABLE_RUN, paragraph: { spacing: createSpacing(3, 0) } },
   'SOP Reference': {
     paragraph: { spacing: createSpacing(0, 4), numbering: { reference: 'references', level: 0 } },

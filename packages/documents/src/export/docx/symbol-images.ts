@@ -3,14 +3,16 @@ import UPNG from '@cantoo/pdf-lib/upng';
 import { getPpePictogramPath, PPE_DISC_COLOR } from '@sop/domain';
 import { ImageRun } from 'docx';
 
+import { createQrModules } from '../qr-code';
 import { PICTOGRAM_PADDING } from '../symbols';
-import { PICTOGRAM_SIZE } from '../theme';
+import { HEADER_QR_CODE, PICTOGRAM_SIZE } from '../theme';
 import { rasterizePath } from './rasterize-path';
 import { toImageSize } from './units';
 
 const IMAGE_SIZE_PX = 96;
 const INLINE_SYMBOL_SIZE = 8.25;
 const DISC_PATH = 'M12 0A12 12 0 0 1 12 24A12 12 0 0 1 12 0Z';
+const QR_MODULE_SIZE_PX = 6;
 const MAX_CHANNEL_VALUE = 255;
 
 const pngCache = new Map<string, ArrayBuffer>();
@@ -55,6 +57,21 @@ export function createPictogramRun(ppeName: string): ImageRun {
     ),
   );
   return createImageRun(png, PICTOGRAM_SIZE, `Pictogram for ${ppeName}`);
+}
+
+export function createQrCodeRun(link: string): ImageRun {
+  const modules = createQrModules(link);
+  const sizePx = modules.length * QR_MODULE_SIZE_PX;
+  const pixels = new Uint8Array(sizePx * sizePx * 4).fill(MAX_CHANNEL_VALUE);
+  for (let index = 0; index < sizePx * sizePx; index++) {
+    const row = modules[Math.floor(index / sizePx / QR_MODULE_SIZE_PX)];
+    if (row?.[Math.floor((index % sizePx) / QR_MODULE_SIZE_PX)]) pixels.fill(0, index * 4, index * 4 + 3);
+  }
+  return createImageRun(
+    UPNG.encode([pixels.buffer], sizePx, sizePx),
+    HEADER_QR_CODE.size,
+    'QR code of this revision',
+  );
 }
 
 export function createSymbolRun(path: string, color: string, description: string): ImageRun {

@@ -1,13 +1,18 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+
 import { loadPhotos } from '../load-photos';
 import type { GetPhotoUrl, PrintedPhoto } from '../model';
 import type { PageMarks } from '../page-marks';
 import { reportCompletion, startStage } from '../progress';
-import { PAGE_LAYOUTS } from '../theme';
+import { getPageLayout } from '../theme';
 import type { PageLayout, PdfExportOptions } from '../types';
 import { createDataUrl } from './data-url';
 import { renderHtmlPage } from './html';
 import { stampPages } from './stamp-pages';
 import { renderStyleSheet } from './style-sheet';
+
+/** Prints `bodyHtml` as a trial, and returns the number of its pages. */
+export type CountPages = (bodyHtml: string) => Promise<number>;
 
 /** An HTML body to print with `CONTENT_RULES`, and the marks to stamp on each of its pages. */
 export interface PrintJob {
@@ -19,20 +24,25 @@ export interface PrintJob {
   photos: PrintedPhoto[];
   /** CSS that follows `CONTENT_RULES`. */
   extraRules?: string;
-  renderBody(getPhotoUrl: GetPhotoUrl): string;
+  renderBody(getPhotoUrl: GetPhotoUrl, countPages: CountPages): string | Promise<string>;
 }
 
 /** The photos and the HTML are local to this function, so they can be freed before the stamp. */
 async function printBody(job: PrintJob, layout: PageLayout, options: PdfExportOptions): Promise<Uint8Array> {
   const getPhotoUrl = await loadPhotos(job.photos, options, (jpeg) => createDataUrl('image/jpeg', jpeg));
-  await startStage(options, 'layout');
   const styleSheet = renderStyleSheet(layout, options.fonts) + (job.extraRules ?? '');
-  return options.renderPdf(renderHtmlPage(styleSheet, job.renderBody(getPhotoUrl)), layout);
+  const printHtml = async (bodyHtml: string): Promise<Uint8Array> => {
+    await startStage(options, 'layout');
+    return options.renderPdf(renderHtmlPage(styleSheet, bodyHtml), layout);
+  };
+  const countPages: CountPages = async (bodyHtml) =>
+    (await PDFDocument.load(await printHtml(bodyHtml))).getPageCount();
+  return printHtml(await job.renderBody(getPhotoUrl, countPages));
 }
 
 /** Prints `job`, then stamps each page with its header, its footer and "Page x of y". */
 export async function printPdf(job: PrintJob, options: PdfExportOptions): Promise<Uint8Array> {
-  const layout = PAGE_LAYOUTS[options.paperSize];
+  const layout = getPageLayout(options.paperSize, job.marks);
   const printedPdf = await printBody(job, layout, options);
   await startStage(options, 'stamp');
   const pdf = await stampPages(printedPdf, job, layout, options);

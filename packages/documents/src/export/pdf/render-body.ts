@@ -20,6 +20,7 @@ import {
   SYMBOL_SIZE,
 } from '../symbols';
 import { escapeHtml } from './html';
+import { renderMarkup } from './render-markup';
 
 /** These may cross a page. Any other block stays whole unless it is taller than a page. */
 const FLOWING_BLOCK_KINDS: Block['kind'][] = ['paragraph', 'detail', 'table', 'reference'];
@@ -44,8 +45,9 @@ function renderPpeItem(name: string): string {
 }
 
 export function renderPhoto(photo: PrintedPhoto, getPhotoUrl: GetPhotoUrl): string {
-  const style = `width: ${photo.width.toFixed(2)}pt; height: ${photo.height.toFixed(2)}pt`;
-  return `<img style="${style}" alt="${escapeHtml(photo.altText)}" src="${getPhotoUrl(photo)}">`;
+  const { source, width, altText } = photo;
+  const image = `<img style="aspect-ratio: ${source.width} / ${source.height}" alt="${escapeHtml(altText)}" src="${getPhotoUrl(photo)}">`;
+  return `<div class="photo" style="width: ${width.toFixed(2)}pt">${image}${renderMarkup(photo)}</div>`;
 }
 
 function renderPhotoRow({ photos, columnCount }: PhotoRowBlock, getPhotoUrl: GetPhotoUrl): string {
@@ -99,7 +101,7 @@ function renderReference({ title, address, href }: ReferenceBlock): string {
   return `<p class="reference">${[escapeHtml(title), link].filter(Boolean).join('<br>')}</p>`;
 }
 
-function renderBlock(block: Block, getPhotoUrl: GetPhotoUrl): string {
+export function renderBlock(block: Block, getPhotoUrl: GetPhotoUrl): string {
   switch (block.kind) {
     case 'paragraph':
       return renderText('p', block.text);
@@ -136,12 +138,17 @@ export function renderSection({ heading, blocks }: Section, getPhotoUrl: GetPhot
   return blockHtmls.join('\n');
 }
 
+export function renderBanner(banner: PrintModel['banner']): string {
+  return banner
+    ? `<p class="banner">${renderText('strong', banner.heading)}${escapeHtml(banner.text)}</p>`
+    : '';
+}
+
 export function renderBody(model: PrintModel, getPhotoUrl: GetPhotoUrl): string {
-  const { banner } = model;
   return [
     renderText('p', model.overline, 'overline'),
     renderText('h1', model.title),
-    banner ? `<p class="banner">${renderText('strong', banner.heading)}${escapeHtml(banner.text)}</p>` : '',
+    renderBanner(model.banner),
     ...model.sections.map((section) => renderSection(section, getPhotoUrl)),
     renderText('p', model.approvalRecord, 'approval-record'),
   ].join('\n');

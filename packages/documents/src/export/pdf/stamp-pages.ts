@@ -1,15 +1,24 @@
-import { colorString, ParseSpeeds, PDFDocument, radians, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
+import {
+  colorString,
+  grayscale,
+  ParseSpeeds,
+  PDFDocument,
+  radians,
+  type PDFFont,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
 
 import type { PrintModel } from '../model';
 import { listPageLabelParts, type PageMarks } from '../page-marks';
 import { reportProgress, STAGE_START_FRACTIONS } from '../progress';
-import { COLORS, getContentWidth, WATERMARK_OPACITY } from '../theme';
+import { traceQrCode } from '../qr-code';
+import { COLORS, getContentWidth, HEADER_QR_CODE, WATERMARK_OPACITY } from '../theme';
 import type { PageLayout, PdfExportOptions } from '../types';
 import { embedIdentifier } from './identifier';
 import { drawStampText, embedStampFont, measureStampText } from './stamp-text';
 
-const HEADER_BASELINE_FROM_TOP = 39;
-const HEADER_RULE_FROM_TOP = 48;
+const HEADER_BASELINE_ABOVE_BODY = 19;
+const HEADER_RULE_ABOVE_BODY = 10;
 const HEADER_GAP = 12;
 const FOOTER_BASELINE = 30;
 const RULE_THICKNESS = 0.75;
@@ -39,6 +48,17 @@ function drawWatermark(page: PDFPage, text: string, font: PDFFont): void {
   });
 }
 
+/** Returns the function that draws the code of `link`. The PDF holds the code once, whatever its page count. */
+async function embedQrCode(pdf: PDFDocument, link: string): Promise<(page: PDFPage, right: number) => void> {
+  const { path, size: moduleCount } = traceQrCode(link);
+  const codePage = (await PDFDocument.create()).addPage([moduleCount, moduleCount]);
+  codePage.drawSvgPath(path, { x: 0, y: moduleCount, color: grayscale(0) });
+  const qrCode = await pdf.embedPage(codePage);
+  const { size, top } = HEADER_QR_CODE;
+  return (page, right) =>
+    page.drawPage(qrCode, { x: right - size, y: page.getHeight() - top - size, width: size, height: size });
+}
+
 type StampPage = (page: PDFPage, pageLabel: string) => void;
 
 async function createPageStamper(
@@ -50,26 +70,29 @@ async function createPageStamper(
   const regularFont = await embedStampFont(pdf, options.fonts.regular);
   const boldFont = await embedStampFont(pdf, options.fonts.bold);
   const statusWidth = measureStampText(marks.statusAndRevision, boldFont);
+  const drawQrCode = marks.link === null ? null : await embedQrCode(pdf, marks.link);
+  const qrCodeWidth = drawQrCode ? HEADER_QR_CODE.size + HEADER_GAP : 0;
   const identifierLine = {
     text: marks.identifier,
-    maxWidth: getContentWidth(layout) - statusWidth - HEADER_GAP,
+    maxWidth: getContentWidth(layout) - qrCodeWidth - statusWidth - HEADER_GAP,
   };
   const drawIdentifier = await embedIdentifier(pdf, identifierLine, layout, options);
 
   return (page, pageLabel) => {
     const left = layout.margins.left;
     const right = page.getWidth() - layout.margins.right;
-    const headerY = page.getHeight() - HEADER_BASELINE_FROM_TOP;
-    const ruleY = page.getHeight() - HEADER_RULE_FROM_TOP;
+    const headerY = page.getHeight() - layout.margins.top + HEADER_BASELINE_ABOVE_BODY;
+    const ruleY = page.getHeight() - layout.margins.top + HEADER_RULE_ABOVE_BODY;
     const footerStyle = { font: regularFont, y: FOOTER_BASELINE, color: COLORS.textMuted };
 
     drawIdentifier(page, left, headerY);
     drawStampText(page, marks.statusAndRevision, {
       font: boldFont,
-      x: right - statusWidth,
+      x: right - qrCodeWidth - statusWidth,
       y: headerY,
       color: marks.isWithdrawn ? COLORS.danger : COLORS.text,
     });
+    drawQrCode?.(page, right);
     page.drawLine({
       start: { x: left, y: ruleY },
       end: { x: right, y: ruleY },

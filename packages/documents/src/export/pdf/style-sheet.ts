@@ -32,7 +32,10 @@ h1 { font-size: ${FONT_SIZES.title}pt; line-height: 1.2; margin-bottom: 12pt; }
 h2 { font-size: ${FONT_SIZES.heading}pt; padding: 12pt 0 5pt; break-after: avoid; }
 h3 { font-size: ${FONT_SIZES.subheading}pt; margin: 6pt 0; padding: 3pt 8pt; border-radius: 3pt; background: ${COLORS.surfaceMuted}; }
 a { color: ${COLORS.link}; }
-img { display: block; max-width: 100%; border-radius: 3pt; object-fit: contain; }
+img { display: block; width: 100%; border-radius: 3pt; }
+.photo { position: relative; max-width: 100%; }
+.markup { position: absolute; top: 0; left: 0; width: 100%; height: 100%; font-weight: 700; text-anchor: middle; text-rendering: geometricPrecision; }
+.qr-code { display: block; }
 .unbroken, tr { break-inside: avoid; page-break-inside: avoid; }
 .row { display: flow-root; }
 .overline { color: ${COLORS.textMuted}; font-size: ${FONT_SIZES.table}pt; }
@@ -63,9 +66,9 @@ ${NOTE_LEVEL_RULES}
 h2 + .step { padding-top: 0; }
 .step-row { padding-bottom: 7pt; border-bottom: 0.75pt solid ${COLORS.divider}; }
 .step-number { display: inline-block; margin: -4pt ${STEP_NUMBER_WIDTH - 22}pt -4pt -${STEP_NUMBER_WIDTH}pt; vertical-align: top; width: 22pt; height: 22pt; border-radius: 11pt; background: ${COLORS.text}; color: #FFFFFF; font-size: ${FONT_SIZES.table}pt; font-weight: 700; line-height: 22pt; text-align: center; white-space: nowrap; }
-.step-row img { float: right; }
+.step-row .photo { float: right; }
 .step-body { margin-left: ${STEP_NUMBER_WIDTH}pt; padding: 4pt 0; }
-img + .step-body { margin-right: ${SMALL_PHOTO_BOX.width + PHOTO_GAP}pt; }
+.photo + .step-body { margin-right: ${SMALL_PHOTO_BOX.width + PHOTO_GAP}pt; }
 .critical { display: inline-block; margin-top: 5pt; padding: 1.5pt 6pt; border-radius: 4pt; background: ${COLORS.dangerSubtle}; color: ${COLORS.danger}; font-size: ${FONT_SIZES.table}pt; font-weight: 700; }
 .check { margin-top: 5pt; padding-left: 17pt; }
 .check::before { content: ''; float: left; width: 8pt; height: 8pt; margin: 2pt 0 0 -16pt; border: 1pt solid; border-radius: 2pt; }
