@@ -45,14 +45,16 @@ export function createPrintedCopy(
   return { revisionNumber, hashPrefix: approval?.contentHash.slice(0, HASH_PREFIX_LENGTH) ?? null };
 }
 
-/** Returns the part of the link that follows "scan/", such as "<sopId>?rev=3&hash=0123abcd". */
-export function formatSopLinkPath({ sopId, copy }: SopLink): string {
-  if (!copy) return sopId;
-  return `${sopId}?rev=${copy.revisionNumber}${copy.hashPrefix === null ? '' : `&hash=${copy.hashPrefix}`}`;
+/** Returns the link's query parameters. */
+export function createSopLinkParams({ copy }: SopLink): Record<string, string> {
+  if (!copy) return {};
+  return { rev: String(copy.revisionNumber), ...(copy.hashPrefix !== null && { hash: copy.hashPrefix }) };
 }
 
+/** Returns text such as "sopbuilder://scan/<sopId>?rev=3&hash=0123abcd". */
 export function formatSopLink(link: SopLink): string {
-  return LINK_PREFIX + formatSopLinkPath(link);
+  const query = new URLSearchParams(createSopLinkParams(link)).toString();
+  return `${LINK_PREFIX}${link.sopId}${query && `?${query}`}`;
 }
 
 export function parseSopLinkParams(params: unknown): SopLink | null {

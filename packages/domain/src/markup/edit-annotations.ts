@@ -55,6 +55,10 @@ export function createAnnotation(
   };
 }
 
+export function replaceAnnotation(annotations: Annotation[], annotation: Annotation): Annotation[] {
+  return annotations.map((other) => (other.id === annotation.id ? annotation : other));
+}
+
 export function computeAnnotationBounds(annotation: Annotation, size: Size): Bounds {
   if (annotation.shape === 'label') return computeLabel(annotation, size).bounds;
   return computeBounds([scalePoint(annotation.start, size), scalePoint(annotation.end, size)]);

@@ -1,4 +1,4 @@
 export * from './annotation';
 export * from './edit-annotations';
 export * from './geometry';
-export { fitInFrame, scalePoint, type Bounds, type Point, type Size } from './plane';
+export { fitInFrame, type Bounds, type Point, type Size } from './plane';

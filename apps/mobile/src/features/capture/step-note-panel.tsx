@@ -46,7 +46,7 @@ export function StepNotePanel({
       keyboardVerticalOffset={-bottomInset}
       style={styles.panel}
     >
-      {step.photo && <MediaImage mediaId={step.photo.mediaId} fit="contain" style={styles.photo} />}
+      {step.photo && <MediaImage photo={step.photo} fit="contain" style={styles.photo} />}
       <View style={[styles.form, !step.photo && styles.panel, { marginBottom: bottomInset }]}>
         <View style={styles.fields}>
           {isMicrophoneOff && <MicrophoneOffBanner />}

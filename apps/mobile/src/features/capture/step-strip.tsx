@@ -33,7 +33,7 @@ export function StepStrip({ steps, onOpen }: { steps: Step[]; onOpen(stepId: str
       renderItem={({ item, index }) => (
         <Touchable aria-label={`Edit step ${index + 1}`} onPress={() => onOpen(item.id)} style={styles.item}>
           {item.photo ? (
-            <PhotoThumbnail mediaId={item.photo.mediaId} size={THUMBNAIL_SIZE} />
+            <PhotoThumbnail photo={item.photo} size={THUMBNAIL_SIZE} />
           ) : (
             <View style={styles.textTile}>
               <Icon icon={Type} size={20} color="textMuted" />

@@ -48,9 +48,7 @@ export function VoiceNotePanel({
   return (
     <>
       <Viewfinder>
-        {step.photo && (
-          <MediaImage mediaId={step.photo.mediaId} fit="cover" style={StyleSheet.absoluteFill} />
-        )}
+        {step.photo && <MediaImage photo={step.photo} fit="cover" style={StyleSheet.absoluteFill} />}
         <View style={styles.note}>
           <LiveNoteCard {...recording} />
         </View>

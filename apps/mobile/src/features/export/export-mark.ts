@@ -14,7 +14,7 @@ const DRAFT_MARK: ExportMark = {
 
 const APPROVED_MARK: ExportMark = {
   watermark: null,
-  explanation: 'Every page shows the code, status, revision and page number.',
+  explanation: 'Every page shows the status, the revision and a QR code that checks the copy.',
 };
 
 const WITHDRAWN_MARKS: Partial<Record<RevisionStatus, ExportMark>> = {

@@ -11,11 +11,13 @@ import {
 import type { ExportedFile } from '../../services/services';
 import { createPdfOptions, type ExportContext } from './export-options';
 
+export type ExportKind = 'procedure' | 'placard';
 export type ExportFormat = 'pdf' | 'docx' | 'print';
 
 interface ExportRequest {
   sopId: string;
   revisionId: string;
+  kind: ExportKind;
   format: ExportFormat;
   paperSize: PaperSize;
 }
@@ -57,13 +59,18 @@ export async function createRevisionFile(
   context: ExportContext,
   request: ExportRequest,
 ): Promise<ExportedFile> {
-  const { createExportFileName, exportDocx, exportPdf } = await import('@sop/documents/export');
+  const { createExportFileName, exportDocx, exportPdf, exportPlacard } =
+    await import('@sop/documents/export');
   const document = await createExportDocument(context.client, request);
   await assertPhotosOnDevice(context.client, document.content);
   const options = await createPdfOptions(context, request.paperSize, (photo) =>
     describePhoto(document.content, photo),
   );
 
+  if (request.kind === 'placard') {
+    const fileName = createExportFileName(document, 'pdf', 'Placard');
+    return { fileName, format: 'pdf', bytes: await exportPlacard(document, options) };
+  }
   const format = request.format === 'docx' ? 'docx' : 'pdf';
   const bytes = await (format === 'docx' ? exportDocx : exportPdf)(document, options);
   return { fileName: createExportFileName(document, format), format, bytes };

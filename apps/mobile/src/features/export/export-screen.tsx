@@ -1,34 +1,34 @@
-import { getRevisionView, setPreference, type RevisionView } from '@sop/client';
-import { findContentReview, formatTitle, PAPER_SIZE_LABELS, PAPER_SIZES, type PaperSize } from '@sop/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { getRevisionView, type RevisionView } from '@sop/client';
+import { findContentReview, formatTitle, isSopActive, type PaperSize } from '@sop/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import Printer from 'lucide-react-native/icons/printer';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useClient } from '../../data/client-provider';
-import { formatError } from '../../data/format-error';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
 import { useClientQuery } from '../../data/use-client-query';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { ChoiceList, type Choice } from '../../ui/dialogs/choice-list';
+import { ListGroup, ListRow } from '../../ui/list';
 import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { StatusBadge } from '../../ui/sop/badges';
 import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
-import { showErrorToast } from '../../ui/toast';
 import { useRequireName } from '../identity/use-require-name';
-import { usePaperSize } from '../settings/use-paper-size';
+import { routes } from '../navigation/routes';
 import { ShareLinkSection } from '../share/share-link-section';
 import { UnsyncedBanner } from '../sync/unsynced-events';
 import { ExportFailureBanner } from './export-failure-banner';
+import { canExportPlacard, ExportKindSection } from './export-kind-section';
 import { getExportMark } from './export-mark';
 import { ExportProgressView } from './export-progress';
-import { createRevisionFile, type ExportFormat } from './export-revision';
+import { createRevisionFile, type ExportFormat, type ExportKind } from './export-revision';
+import { PaperSizeControl, usePaperSizeChoice } from './paper-size-choice';
 import { RevisionSummaryCard } from './revision-summary-card';
 import { useExport } from './use-export';
 
@@ -42,37 +42,34 @@ const FORMAT_CHOICES: Choice<ExportFormat>[] = [
 
 const ACTION_LABELS: Record<ExportFormat, string> = { pdf: 'Share PDF', docx: 'Share DOCX', print: 'Print' };
 
-const PAPER_SIZE_OPTIONS = PAPER_SIZES.map((value) => ({ value, label: PAPER_SIZE_LABELS[value] }));
-
-/** The choice applies at once, even when it cannot be remembered. */
-function usePaperSizeChoice(): [PaperSize, (paperSize: PaperSize) => void] {
-  const client = useClient();
-  const storedSize = usePaperSize();
-  const [chosenSize, setChosenSize] = useState<PaperSize | null>(null);
-  function choosePaperSize(paperSize: PaperSize): void {
-    setChosenSize(paperSize);
-    setPreference(client, 'paperSize', paperSize).catch((error: unknown) =>
-      showErrorToast(formatError(error)),
-    );
-  }
-  return [chosenSize ?? storedSize, choosePaperSize];
+interface ExportChoice {
+  kind: ExportKind;
+  format: ExportFormat;
 }
 
 interface ExportFormProps {
   view: RevisionView;
-  format: ExportFormat;
-  onChangeFormat(format: ExportFormat): void;
+  choice: ExportChoice;
+  onChangeChoice(choice: ExportChoice): void;
   paperSize: PaperSize;
   onChangePaperSize(paperSize: PaperSize): void;
 }
 
+/** Only a revision with energy sources has a placard, and a placard has no DOCX form. */
+function resolveChoice({ kind, format }: ExportChoice, { content }: RevisionView): ExportChoice {
+  if (kind === 'procedure' || !canExportPlacard(content)) return { kind: 'procedure', format };
+  return { kind, format: format === 'docx' ? 'pdf' : format };
+}
+
 function ExportForm({
   view,
-  format,
-  onChangeFormat,
+  choice,
+  onChangeChoice,
   paperSize,
   onChangePaperSize,
 }: ExportFormProps): ReactNode {
+  const { kind, format } = resolveChoice(choice, view);
+  const formatChoices = FORMAT_CHOICES.filter(({ value }) => kind === 'procedure' || value !== 'docx');
   const { sopId, revision, status, content } = view;
   const requireName = useRequireName();
   const { runAction } = useAction();
@@ -84,7 +81,7 @@ function ExportForm({
     startExport({
       destination: format === 'print' ? 'print' : 'share',
       createFile: (context) =>
-        createRevisionFile(context, { sopId, revisionId: revision.id, format, paperSize }),
+        createRevisionFile(context, { sopId, revisionId: revision.id, kind, format, paperSize }),
     });
   }
 
@@ -118,27 +115,45 @@ function ExportForm({
           />
           <UnsyncedBanner state={view.state} revision={revision} />
           <RevisionSummaryCard view={view} />
+          <ExportKindSection
+            content={content}
+            kind={kind}
+            onChange={(nextKind) => onChangeChoice({ kind: nextKind, format })}
+          />
           <Section title="Format">
             <ChoiceList
-              choices={FORMAT_CHOICES.map((choice) => ({ ...choice, isSelected: choice.value === format }))}
-              onChoose={onChangeFormat}
+              choices={formatChoices.map((option) => ({ ...option, isSelected: option.value === format }))}
+              onChoose={(nextFormat) => onChangeChoice({ kind, format: nextFormat })}
             />
           </Section>
           <Section title="Paper size">
-            <SegmentedControl options={PAPER_SIZE_OPTIONS} value={paperSize} onChange={onChangePaperSize} />
+            <PaperSizeControl value={paperSize} onChange={onChangePaperSize} />
           </Section>
           <ShareLinkSection view={view} />
+          {isSopActive(view.state) && (
+            <ListGroup>
+              <ListRow
+                icon={QrCode}
+                title="QR label"
+                description="Opens the current revision at the machine"
+                onPress={() => router.navigate(routes.labels(sopId))}
+              />
+            </ListGroup>
+          )}
         </ScreenScroll>
       )}
     </Screen>
   );
 }
 
-export function ExportScreen(): ReactNode {
+function RevisionExport({ initialKind }: { initialKind: ExportKind }): ReactNode {
   const params = useLocalSearchParams<{ sopId: string; revisionId?: string; format?: string }>();
   const { sopId, revisionId } = params;
   // These choices outlive the form, which starts afresh for each revision.
-  const [format, setFormat] = useState<ExportFormat>(params.format === 'print' ? 'print' : 'pdf');
+  const [choice, setChoice] = useState<ExportChoice>({
+    kind: initialKind,
+    format: params.format === 'print' || initialKind === 'placard' ? 'print' : 'pdf',
+  });
   const [paperSize, choosePaperSize] = usePaperSizeChoice();
   const query = useClientQuery(['exportedRevision', sopId, revisionId], (client) =>
     getRevisionView(client, sopId, revisionId),
@@ -148,12 +163,20 @@ export function ExportScreen(): ReactNode {
     <ExportForm
       key={query.data.revision.id}
       view={query.data}
-      format={format}
-      onChangeFormat={setFormat}
+      choice={choice}
+      onChangeChoice={setChoice}
       paperSize={paperSize}
       onChangePaperSize={choosePaperSize}
     />
   );
+}
+
+export function ExportScreen(): ReactNode {
+  return <RevisionExport initialKind="procedure" />;
+}
+
+export function PlacardScreen(): ReactNode {
+  return <RevisionExport initialKind="placard" />;
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen, TabHeader } from '../../ui/screen';
 import { BUTTON_HEIGHT, FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '../../ui/theme';
 import { useCreateSop } from '../create/use-create-sop';
+import { PrintLabelsButton, ScanButton } from '../labels/library-buttons';
 import { SyncBanner } from '../sync/sync-banner';
 import { EmptyLibrary } from './empty-library';
 import { FilterChips, NO_FILTERS } from './filter-chips';
@@ -75,6 +76,8 @@ export function LibraryScreen(): ReactNode {
     <Screen>
       <TabHeader title="Library" caption={useWorkspaceCaption()}>
         {hasSops && <SortButton sort={query.data.sort} />}
+        {hasSops && <PrintLabelsButton />}
+        <ScanButton />
       </TabHeader>
       {!query.isSuccess && <QueryFallback query={query} />}
       {query.isSuccess &&

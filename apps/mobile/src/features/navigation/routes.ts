@@ -1,5 +1,6 @@
 import type { ReviewTarget } from '@sop/client';
 import type { DocumentType } from '@sop/domain';
+import { createSopLinkParams, type SopLink } from '@sop/domain';
 import type { Href } from 'expo-router';
 
 function getSopRoute(screen: string, sopId: string, params: Record<string, string | undefined> = {}): Href {
@@ -23,6 +24,11 @@ export const routes = {
     getSopRoute('/export', sopId, { revisionId, format }),
   share: (sopId: string, revisionId: string): Href => getSopRoute('/share', sopId, { revisionId }),
   placard: (sopId: string, revisionId: string): Href => getSopRoute('/placard', sopId, { revisionId }),
+  labels: (sopId?: string): Href => ({ pathname: '/labels', params: sopId ? { sopId } : {} }),
+  scan: (link: SopLink): Href => ({
+    pathname: '/scan/[sopId]',
+    params: { sopId: link.sopId, ...createSopLinkParams(link) },
+  }),
   acknowledge: (sopId: string): Href => getSopRoute('/acknowledge', sopId),
   acknowledgements: (sopId: string): Href => getSopRoute('/acknowledgements', sopId),
   periodicReview: (sopId: string): Href => getSopRoute('/periodic-review', sopId),
@@ -36,4 +42,6 @@ export const routes = {
     params: { documentType },
   }),
   record: (runId: string): Href => ({ pathname: '/record/[runId]', params: { runId } }),
+  unassignedText: (sopId: string): Href => getSopRoute('/unassigned-text', sopId),
+  importPreview: (entryId: string): Href => ({ pathname: '/import/[entryId]', params: { entryId } }),
 };

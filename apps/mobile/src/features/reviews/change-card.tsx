@@ -54,13 +54,14 @@ function Detail({ detail, change }: { detail: ChangeDetail; change: ContentChang
     case 'photo': {
       const { before, after } = detail;
       const { subject } = change;
+      const noun = before?.sha256 === after?.sha256 ? 'markup' : 'photo';
       return (
         <View style={styles.photos}>
           {before && (
             <ChangedPhoto
               photo={before}
               kind="removed"
-              caption={after ? 'Old photo' : 'Photo removed'}
+              caption={after ? `Old ${noun}` : 'Photo removed'}
               subject={subject}
             />
           )}
@@ -68,7 +69,7 @@ function Detail({ detail, change }: { detail: ChangeDetail; change: ContentChang
             <ChangedPhoto
               photo={after}
               kind="added"
-              caption={before ? 'New photo' : 'Photo added'}
+              caption={before ? `New ${noun}` : 'Photo added'}
               subject={subject}
             />
           )}

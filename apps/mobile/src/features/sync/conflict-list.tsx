@@ -69,7 +69,7 @@ function ConflictCard({
           label={isRestored ? 'Set aside at first' : 'Set aside'}
           text={losingText || (losingPhoto ? 'This photo' : '(empty)')}
         />
-        {losingPhoto && <MediaImage mediaId={losingPhoto.mediaId} fit="contain" style={styles.photo} />}
+        {losingPhoto && <MediaImage photo={losingPhoto} fit="contain" style={styles.photo} />}
         {isRestored && <Badge tone="neutral" icon={Check} label="Back in the draft" />}
         {isRestorable && event.cause !== 'code_taken' && (
           <Button

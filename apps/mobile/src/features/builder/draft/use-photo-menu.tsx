@@ -2,6 +2,7 @@ import type { ContentUpdate } from '@sop/client';
 import type { Photo } from '@sop/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
@@ -11,15 +12,22 @@ import { useShowDialog } from '../../../ui/dialogs/dialog-provider';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
 import { CameraDialog } from '../../capture/camera-dialog';
 import { useStorePhoto } from '../../capture/use-store-photo';
+import { MarkupDialog } from '../../markup/markup-dialog';
 import { useDraftSession } from './draft-session';
 import { editWithUndoToast } from './edit-toasts';
 
-type PhotoAction = 'camera' | 'gallery' | 'remove';
+type PhotoAction = 'camera' | 'gallery' | 'markup' | 'remove';
 
 const SOURCE_CHOICES: Choice<PhotoAction>[] = [
   { value: 'camera', icon: Camera, label: 'Take a photo' },
   { value: 'gallery', icon: Images, label: 'Choose from gallery' },
 ];
+const MARKUP_CHOICE: Choice<PhotoAction> = {
+  value: 'markup',
+  icon: PenLine,
+  label: 'Mark up',
+  description: 'Arrows, circles, boxes and labels',
+};
 const REMOVE_CHOICE: Choice<PhotoAction> = {
   value: 'remove',
   icon: Trash2,
@@ -35,7 +43,7 @@ interface PhotoTarget {
 }
 
 interface PhotoMenu {
-  /** Offers to add, replace or remove the target's photo. */
+  /** Offers to add, mark up, replace or remove the target's photo. */
   openPhotoMenu(target: PhotoTarget): void;
   isStoringPhoto: boolean;
 }
@@ -61,14 +69,34 @@ export function usePhotoMenu(): PhotoMenu {
     ));
   }
 
-  async function showMenu({ title, photo, createUpdate }: PhotoTarget): Promise<void> {
-    const choices = photo ? [...SOURCE_CHOICES, REMOVE_CHOICE] : SOURCE_CHOICES;
+  async function editMarkup({ title, photo, createUpdate }: PhotoTarget): Promise<void> {
+    if (!photo) return;
+    await showDialog<void>((controls) => (
+      <MarkupDialog
+        title={title}
+        photo={photo}
+        editor={editor}
+        createUpdate={createUpdate}
+        controls={controls}
+      />
+    ));
+  }
+
+  async function showMenu(target: PhotoTarget): Promise<void> {
+    const { title, photo, createUpdate } = target;
+    const choices = photo ? [MARKUP_CHOICE, ...SOURCE_CHOICES, REMOVE_CHOICE] : SOURCE_CHOICES;
     const action = await dialogs.choose({ title, choices });
     if (!action) return;
+    if (action === 'markup') return editMarkup(target);
     if (action === 'remove') return editWithUndoToast(editor, 'Photo removed', createUpdate(null));
     const newPhoto = await (action === 'camera' ? takePhoto(title) : pickPhoto());
     if (!newPhoto) return;
-    if (photo) editWithUndoToast(editor, 'Photo replaced', createUpdate(newPhoto));
+    if (photo)
+      editWithUndoToast(
+        editor,
+        photo.annotations.length > 0 ? 'Photo and its markup replaced' : 'Photo replaced',
+        createUpdate(newPhoto),
+      );
     else editor.edit(createUpdate(newPhoto));
   }
 

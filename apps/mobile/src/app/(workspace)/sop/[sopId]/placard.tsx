@@ -1,0 +1,1 @@
+export { PlacardScreen as default } from '../../../../features/export/export-screen';
