@@ -19,6 +19,7 @@ import { StatusBadge } from '../../ui/sop/badges';
 import { ContentList } from '../../ui/sop/content-list';
 import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
 import { routes } from '../navigation/routes';
+import { OpenProblems } from '../records/open-problems';
 import { getPrimaryAction } from './primary-action';
 import { RevisionBanners } from './revision-banners';
 import { showSopMenu } from './sop-menu';
@@ -85,6 +86,7 @@ function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinish
               badge={status === 'approved' && <StatusBadge status={status} />}
             />
             <RevisionBanners view={view} />
+            <OpenProblems sopId={sopId} />
           </View>
         }
       />
