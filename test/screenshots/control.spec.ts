@@ -10,11 +10,12 @@ import {
   openPendingReview,
   openSop,
   returnToLibrary,
+  SOP_TITLE,
   submitDraft,
   waitUntilSaved,
   writeDraft,
 } from '../browser/support/review-actions';
-import { pressButton } from '../browser/support/team-actions';
+import { openTab, pressButton } from '../browser/support/team-actions';
 
 async function scrollToEnd(page: Page) {
   await page.mouse.move(160, 300);
@@ -42,6 +43,10 @@ test('a lockout that is due, and its inspection', async ({ page, device, capture
   await pressButton(page, 'Sign and record');
   await expectText(phone, 'Choose a result.');
   await capture('control-review-form-errors');
+  await pressButton(page, 'Date of inspection:');
+  await expectText(phone, 'Yesterday');
+  await capture('control-review-date');
+  await page.getByRole('radio', { name: /Yesterday/ }).click();
   await fillInspection(phone, ['Line Operator', 'Electrician'], 'One tag was faded, and was replaced.');
   await pressButton(page, 'Sign and record');
   await expect(page.getByRole('button', { name: /^Share certificate/ })).toBeVisible();
@@ -96,7 +101,8 @@ test('read and sign in a team', async ({ createDevice }) => {
   await author.page.getByLabel('What changed, and why?').fill('The new drive holds its charge.');
   await author.page.getByRole('button', { name: 'Submit', exact: true }).click();
   await returnToLibrary(approver);
-  await openPendingReview(approver);
+  await openTab(approver.page, 'Reviews');
+  await approver.page.getByRole('button', { name: new RegExp(`Rev 2 ${SOP_TITLE}`) }).click();
   await approver.page.getByRole('button', { name: 'Approve', exact: true }).click();
   await pressButton(approver.page, 'Approve rev 2');
   await expectText(approver, 'Changed since you signed rev 1');
@@ -116,4 +122,7 @@ test('read and sign in a team', async ({ createDevice }) => {
   await pressButton(approver.page, 'Sign and record');
   await expectText(approver, /once the team server accepts it/);
   await approver.capture('control-review-unsynced');
+  await pressButton(approver.page, 'Back');
+  await expectText(approver, 'Periodic review waiting to sync');
+  await approver.capture('control-detail-review-unsynced');
 });

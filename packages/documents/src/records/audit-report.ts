@@ -98,10 +98,10 @@ function createEntryBlock(report: AuditReport, isIncluded: (kind: TrailEvent['ki
   if (rows.length === 0) return createParagraph('None.');
   return createTable(
     [
-      ['When', 0.31],
+      ['When', 0.29],
       ['Rev', 0.06],
-      ['Who', 0.17],
-      ['What', 0.46],
+      ['Who', 0.16],
+      ['What', 0.49],
     ],
     rows,
   );
@@ -184,8 +184,8 @@ function createAuditModel(report: AuditReport): PrintModel {
     [
       ['Rev', 0.06],
       ['Status', 0.17],
-      ['Written by', 0.31],
-      ['What changed', 0.46],
+      ['Written by', 0.28],
+      ['What changed', 0.49],
     ],
     state.revisions.map((revision) => createRevisionRow(report, revision)),
   );

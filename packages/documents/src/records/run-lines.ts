@@ -55,7 +55,8 @@ export function listRunLines({ run, time }: RunEvent, content: SopContent | unde
     return stepNumber ? ` at step ${stepNumber}` : '';
   };
   return [
-    `${RUN_OUTCOME_LABELS[run.outcome]}${formatStep(run.failedStepId)}. ${content ? formatCounts(run, content) : ''}`,
+    `${RUN_OUTCOME_LABELS[run.outcome]}${formatStep(run.failedStepId)}`,
+    content ? formatCounts(run, content) : '',
     `Started ${formatRunTime(run.startedAtMs)}`,
     ...run.handovers.map(
       ({ memberName, handedOverAtMs }) =>
