@@ -47,4 +47,5 @@ export * from './workflow/reader-events';
 export * from './workflow/revision-status';
 export * from './workflow/sop-state';
 export * from './workflow/validate-event';
+export * from './workflow/validate-imported-event';
 export * from './workspace';

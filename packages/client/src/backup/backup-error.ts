@@ -48,3 +48,7 @@ export function isBackupError(error: unknown, reason: BackupErrorReason): error 
 export function isRefusalReason(reason: BackupErrorReason | null): boolean {
   return REFUSAL_REASONS.some((refusalReason) => refusalReason === reason);
 }
+
+export function assertIntact(isIntact: boolean, failureDescription: string): void {
+  if (!isIntact) throw new BackupError('corrupt', failureDescription);
+}

@@ -1,5 +1,5 @@
 import { subscribeToCommits, type Client } from '../client';
-import type { JobKind } from '../database/tables';
+import type { JobFailureReason, JobKind } from '../database/tables';
 import { ServerError } from '../server/server-error';
 import {
   computeRetryDelay,
@@ -10,17 +10,19 @@ import {
   type JobOutcome,
 } from './job-queue';
 
-/** It resolves with a delay to run again after, or with nothing when the job is done. It rejects to be retried. */
+/** It resolves with a delay to run again after, or with nothing when the job is done. To be retried, it rejects or names its failure. */
 export type JobHandler = (
   subjectId: string,
   signal: AbortSignal,
-) => Promise<{ repeatAfterMs: number } | void>;
+) => Promise<{ repeatAfterMs: number } | { failureReason: JobFailureReason } | void>;
 
 async function runJob(client: Client, job: Job, handler: JobHandler, signal: AbortSignal): Promise<void> {
   let outcome: JobOutcome;
   try {
     const result = await handler(job.subjectId, signal);
-    outcome = result ? { status: 'repeat', delayMs: result.repeatAfterMs } : { status: 'done' };
+    if (!result) outcome = { status: 'done' };
+    else if ('failureReason' in result) outcome = { status: 'failed', reason: result.failureReason };
+    else outcome = { status: 'repeat', delayMs: result.repeatAfterMs };
   } catch (error) {
     if (signal.aborted) return;
     if (!(error instanceof ServerError)) console.warn(error);

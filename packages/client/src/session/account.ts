@@ -7,7 +7,7 @@ import { clearWorkspace } from '../sync/clear-workspace';
 import { getSyncState, initializeSync } from '../sync/sync-state';
 import { findWorkspace, insertWorkspace, parseName } from '../workspace/workspace';
 import { claimInstallation } from './installation';
-import { getAccountKey, type Registry } from './registry';
+import { getAccountKey, type Registry, type WorkspaceEntry } from './registry';
 import { getServerApi, getStorageClient, REFRESH_TOKEN_KEY, updateRegistry, type Session } from './session';
 import { markAsTeamWorkspace } from './solo-import';
 
@@ -60,9 +60,22 @@ async function prepareTeamStorage(client: Client, membership: Membership, user: 
   });
 }
 
+/** Returns the device-only workspace or backup copy that the team of `membership` was made from. */
+async function findSourceEntry(
+  session: Session,
+  entries: WorkspaceEntry[],
+  { workspaceId, memberId }: Membership,
+): Promise<WorkspaceEntry | undefined> {
+  for (const entry of entries.filter(({ team }) => team === null)) {
+    const workspace = await findWorkspace(await getStorageClient(session, entry.storageId));
+    if (workspace?.id === workspaceId && workspace.member.id === memberId) return entry;
+  }
+  return undefined;
+}
+
 /**
- * Gives each of `memberships` its storage. A team with the id of the device-only workspace was made from
- * it, and takes that storage over. Returns the registry with their entries.
+ * Gives each of `memberships` its storage. A team takes over the storage of the workspace that it was made
+ * from. Returns the registry with their entries.
  */
 export async function addTeamEntries(
   session: Session,
@@ -72,17 +85,13 @@ export async function addTeamEntries(
   const { account } = registry;
   if (!account) return registry;
   const accountKey = getAccountKey(account);
-  const soloEntry = registry.entries.find((entry) => entry.team === null);
-  const soloWorkspace =
-    soloEntry && (await findWorkspace(await getStorageClient(session, soloEntry.storageId)));
   let { entries } = registry;
 
   for (const membership of memberships) {
     const { workspaceId } = membership;
-    const isFormerSolo = soloWorkspace?.id === workspaceId && soloWorkspace.member.id === membership.memberId;
     const knownEntry =
       entries.find(({ team }) => team?.accountKey === accountKey && team.workspaceId === workspaceId) ??
-      (isFormerSolo ? soloEntry : undefined);
+      (await findSourceEntry(session, entries, membership));
     const entry = {
       storageId: knownEntry?.storageId ?? session.dependencies.generateId(),
       team: { workspaceId, accountKey },

@@ -16,10 +16,17 @@ export type Account = z.infer<typeof accountSchema>;
 const workspaceEntrySchema = z.object({
   /** The name of the workspace's database and of its directory of files. */
   storageId: idSchema,
-  /** Null for the device-only workspace. */
+  /** Null for the device-only workspace, and for a backup copy. */
   team: z.object({ workspaceId: idSchema, accountKey: z.string() }).nullable(),
+  /** Set for the read-only copy that a team's backup opens as. */
+  isBackupCopy: z.boolean().optional(),
 });
 export type WorkspaceEntry = z.infer<typeof workspaceEntrySchema>;
+
+/** Returns the entry of the device-only workspace. */
+export function findSoloEntry<Entry extends WorkspaceEntry>(entries: Entry[]): Entry | undefined {
+  return entries.find(({ team, isBackupCopy }) => team === null && !isBackupCopy);
+}
 
 const registrySchema = z.object({
   account: accountSchema.nullable().default(null),

@@ -6,6 +6,7 @@ import type { FileStore, SessionDependencies } from '../dependencies';
 import { createServerApi, type ServerApi } from '../server/server-api';
 import { createSoloWorkspace } from '../workspace/workspace';
 import {
+  findSoloEntry,
   getAccountKey,
   loadRegistry,
   openRegistryDatabase,
@@ -26,7 +27,7 @@ export interface SessionState {
   account: Account | null;
   /** The account's server. It is a new object after each sign-in. */
   api: ServerApi | null;
-  /** The device-only workspace, if there is one, and the teams of `account`. */
+  /** The device-only workspace, if there is one, the backup copies and the teams of `account`. */
   workspaces: OpenWorkspace[];
   /** The workspace on screen. Null before onboarding, and when signing out leaves none. */
   client: Client | null;
@@ -156,7 +157,7 @@ export function selectWorkspace(session: Session, storageId: string): Promise<vo
 export async function getSoloWorkspace(session: Session): Promise<OpenWorkspace> {
   let storageId = session.dependencies.generateId();
   await updateRegistry(session, async (registry) => {
-    const existingEntry = registry.entries.find((entry) => entry.team === null);
+    const existingEntry = findSoloEntry(registry.entries);
     storageId = existingEntry?.storageId ?? storageId;
     await createSoloWorkspace(await getStorageClient(session, storageId));
     return existingEntry

@@ -1,5 +1,6 @@
 import { MAX_IMPORT_BYTE_COUNT, MS_PER_MINUTE, SYNC_ENDPOINTS, type SopChanges } from '@sop/domain';
 
+import { moveBackupToTeam } from '../backup/backup-state';
 import { runSnapshot, type Client } from '../client';
 import { enqueueJobs } from '../jobs/job-queue';
 import { uploadMedia } from '../media/media-transfer';
@@ -62,6 +63,7 @@ export async function importSoloWorkspace(
 export async function markAsTeamWorkspace(client: Client): Promise<void> {
   await client.database.updateTable('workspace').set({ mode: 'team' }).execute();
   await initializeSync(client);
+  await moveBackupToTeam(client);
   const mediaRows = await client.database
     .selectFrom('media')
     .select('id')

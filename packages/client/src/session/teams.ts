@@ -4,7 +4,7 @@ import type { Client } from '../client';
 import { requireFound } from '../client-error';
 import { clearWorkspace } from '../sync/clear-workspace';
 import { getSyncStatus } from '../sync/sync-status';
-import { getWorkspace, parseName, renameWorkspace } from '../workspace/workspace';
+import { getWorkspace, parseName, writeWorkspaceSettings } from '../workspace/workspace';
 import { addTeamEntries, forgetTeam, refreshAccount } from './account';
 import { getAccountKey } from './registry';
 import { getServerApi, listTeams, updateRegistry, type OpenWorkspace, type Session } from './session';
@@ -43,7 +43,7 @@ export async function joinTeam(session: Session, inviteCode: string): Promise<Cl
   );
 }
 
-/** Turns `soloClient`, the device-only workspace, into a team named `name`. After a failure it can be called again. */
+/** Turns `soloClient`, the device-only workspace or a backup copy, into a team named `name`. After a failure it can be called again. */
 export async function convertToTeam(
   session: Session,
   soloClient: Client,
@@ -61,7 +61,7 @@ export async function convertToTeam(
   const membership = await api.call(TEAM_ENDPOINTS.createTeam, {
     body: { workspaceId, memberId: member.id, name: parseName(name), isAwaitingImport: true },
   });
-  await renameWorkspace(soloClient, name);
+  await writeWorkspaceSettings(soloClient, (settings) => ({ ...settings, name: parseName(name) }));
   await importSoloWorkspace(soloClient, api, onProgress);
   return openTeam(session, membership);
 }

@@ -1,9 +1,11 @@
 import { MS_PER_DAY, TRASH_RETENTION_DAYS } from '@sop/domain';
 
-import type { Client } from '../client';
+import { recordPurgeCoverage } from '../backup/coverage';
+import { runTransaction, type Client } from '../client';
 import { deleteOrphanedMedia } from '../media/photos';
 import { findWorkspace } from '../workspace/workspace';
 import { appendEvent } from './append-event';
+import { loadSopState } from './stored-sop';
 
 const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;
 
@@ -30,14 +32,21 @@ export function computeDaysUntilPurge(deletedAtMs: number, timeMs: number): numb
 
 /** Purges the SOPs that have been in Trash for TRASH_RETENTION_DAYS, with their photos. In a team, the server does. */
 export async function purgeExpiredSops(client: Client): Promise<void> {
-  if ((await findWorkspace(client))?.mode !== 'solo') return;
+  const workspace = await findWorkspace(client);
+  if (workspace?.mode !== 'solo' || workspace.member.isReadOnly) return;
   const expiredSops = await client.database
     .selectFrom('libraryRows')
     .select(['sopId', 'code', 'title'])
     .where('location', '=', 'trash')
     .where('deletedAtMs', '<=', client.clock.getTime().timeMs - TRASH_RETENTION_MS)
     .execute();
-  for (const { sopId, code, title } of expiredSops)
-    await appendEvent(client, sopId, () => ({ kind: 'sopPurged', code, title }));
+  for (const { sopId, code, title } of expiredSops) {
+    await runTransaction(client, async (transaction) => {
+      // A backup sync may have restored or purged it since the query.
+      if (!(await loadSopState(transaction, sopId)).deletion) return;
+      await recordPurgeCoverage(transaction, sopId);
+      await appendEvent(transaction, sopId, () => ({ kind: 'sopPurged', code, title }));
+    });
+  }
   await deleteOrphanedMedia(client);
 }

@@ -69,7 +69,7 @@ function isEcho({ fields, events, missingMediaIds }: SopChanges, localFields: Fi
 }
 
 /** A device with a wrong clock must not keep its SOP at the top of the Library. */
-function computeEditTimeMs(fields: FieldMap, timeMs: number): number {
+export function computeEditTimeMs(fields: FieldMap, timeMs: number): number {
   return Math.min(
     timeMs,
     Object.values(fields).reduce((latestMs, field) => Math.max(latestMs, field.timestampMs), 0),

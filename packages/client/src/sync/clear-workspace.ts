@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { deleteCache } from '../backup/snapshot';
 import { runTransaction, type Client } from '../client';
 import { flushDraftEditors } from '../editor/editor-registry';
 import { deleteOrphanedMedia } from '../media/photos';
@@ -26,7 +27,7 @@ export async function clearWorkspace(
       .deleteFrom('recoveredChanges')
       .where('isOwn', 'in', keepOwnWork ? [0] : [0, 1])
       .execute();
-    for (const table of [...SOP_TABLES, 'outbox', 'jobs', 'unreconciledSops', 'members'] as const)
+    for (const table of [...SOP_TABLES, 'outbox', 'jobs', 'unreconciledSops', 'members', 'personalFields', 'backupState'] as const)
       await database.deleteFrom(table).execute();
     await sql`insert into search_index (search_index) values ('delete-all')`.execute(database);
     await database
@@ -40,6 +41,7 @@ export async function clearWorkspace(
     await updateSyncState(transaction, { isMemberRemoved: 1, cursor: null });
   });
   await deleteOrphanedMedia(client);
+  await deleteCache(client);
   // Deleted rows stay readable in the file's free pages until it is rewritten.
   await sql`vacuum`.execute(client.database);
   await sql`pragma wal_checkpoint(truncate)`.execute(client.database);

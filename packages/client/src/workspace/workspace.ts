@@ -30,8 +30,11 @@ export interface Workspace extends WorkspaceSettings {
   fields: FieldMap;
 }
 
-const SOLO_ROLES: Role[] = ['owner', 'author', 'approver'];
-const INITIAL_CATEGORY_NAMES = ['Production', 'Utilities', 'Warehouse'];
+export const SOLO_ROLES: Role[] = ['owner', 'author', 'approver'];
+
+/** Every solo workspace starts with the same writes, so two that merge do not get these categories twice. */
+const INITIAL_CATEGORIES = ['Production', 'Utilities', 'Warehouse'].map((name) => ({ id: name.toLowerCase(), name }));
+const INITIAL_WRITER = { deviceId: 'initial', timeMs: 0 };
 
 /** A device's id is in every field that it writes, so it is short. 48 random bits suffice within a workspace. */
 const DEVICE_ID_LENGTH = 12;
@@ -40,12 +43,12 @@ function generateDeviceId(client: Client): string {
   return client.generateId().slice(-DEVICE_ID_LENGTH);
 }
 
-/** A solo workspace keeps its id: its import into a team tells its own fields by it, and it has no other writer. */
-export async function replaceDeviceId(client: Client): Promise<void> {
+/** Call it when this device may have a copy of another's id. */
+export async function replaceDeviceId(client: Client, mode: WorkspaceMode): Promise<void> {
   await client.database
     .updateTable('workspace')
     .set({ deviceId: generateDeviceId(client) })
-    .where('mode', '=', 'team')
+    .where('mode', '=', mode)
     .execute();
 }
 
@@ -85,6 +88,7 @@ export async function findWorkspace(client: Client): Promise<Workspace | null> {
   const row = await client.database
     .selectFrom('workspace')
     .innerJoin('members', 'members.id', 'workspace.memberId')
+    .leftJoin('backupCopy', (join) => join.onTrue())
     .select([
       'workspace.id',
       'mode',
@@ -94,6 +98,7 @@ export async function findWorkspace(client: Client): Promise<Workspace | null> {
       'displayName',
       'rolesJson',
       'joinedAtMs',
+      'sourceWorkspaceId',
     ])
     .executeTakeFirst();
   if (!row) return null;
@@ -104,7 +109,7 @@ export async function findWorkspace(client: Client): Promise<Workspace | null> {
     id: row.id,
     mode: row.mode,
     deviceId: row.deviceId,
-    member,
+    member: row.sourceWorkspaceId === null ? member : { ...member, isReadOnly: true },
     fields,
     ...workspaceSettingsSchema.parse(assembleFields(fields)),
   };
@@ -124,19 +129,17 @@ export function createSoloWorkspace(client: Client): Promise<void> {
       displayName: '',
       roles: SOLO_ROLES,
     });
-    const categories = INITIAL_CATEGORY_NAMES.map((name) => ({ id: generateId(), name }));
-    await updateWorkspaceSettings(transaction, (settings) => ({ ...settings, categories }));
+    const fields = createChangedFields({}, computeFieldChanges({}, { categories: INITIAL_CATEGORIES }), INITIAL_WRITER);
+    await transaction.database.updateTable('workspace').set({ fieldsJson: JSON.stringify(fields) }).execute();
   });
 }
 
-export function updateWorkspaceSettings(
-  client: Client,
-  update: (settings: WorkspaceSettings) => WorkspaceSettings,
-): Promise<void> {
+type SettingsUpdate = (settings: WorkspaceSettings) => WorkspaceSettings;
+
+/** Checks no permission. */
+export function writeWorkspaceSettings(client: Client, update: SettingsUpdate): Promise<void> {
   return runTransaction(client, async (transaction) => {
-    const workspace = await getWorkspace(transaction);
-    assertPermission(workspace, 'manageWorkspace');
-    const { name, categories, fields, deviceId, mode } = workspace;
+    const { name, categories, fields, deviceId, mode } = await getWorkspace(transaction);
     const changes = computeFieldChanges({ name, categories }, update({ name, categories }));
     const changedFields = createChangedFields(fields, changes, {
       deviceId,
@@ -153,6 +156,13 @@ export function updateWorkspaceSettings(
         kind: 'settings',
         fields: changedFields,
       });
+  });
+}
+
+export function updateWorkspaceSettings(client: Client, update: SettingsUpdate): Promise<void> {
+  return runTransaction(client, async (transaction) => {
+    assertPermission(await getWorkspace(transaction), 'manageWorkspace');
+    await writeWorkspaceSettings(transaction, update);
   });
 }
 

@@ -1,4 +1,4 @@
-import { compareEvents, type WorkflowEvent, type WorkflowEventOf } from './events';
+import { compareEvents, type SopEvent, type WorkflowEvent, type WorkflowEventOf } from './events';
 import {
   findReview,
   findRevision,
@@ -78,13 +78,13 @@ function applyReturnOrWithdrawal(
     revision.state = decision.kind === 'reviewReturned' ? 'returned' : 'draft';
 }
 
-/** Revisions that solo devices started from the same approved one share the draft, so they are discarded together. */
+/** Revisions that solo devices started under one number share the draft, so they are discarded together. */
 function applyDiscard(state: SopState, discard: WorkflowEventOf<'revisionDiscarded'>): void {
   const target = findRevision(state, discard.revisionId);
   if (!target || !isOpen(target)) return;
   target.discard = discard;
   for (const revision of state.revisions) {
-    if (isOpen(revision) && revision.previousRevisionId === target.previousRevisionId)
+    if (isOpen(revision) && revision.number === target.number)
       revision.state = 'discarded';
   }
 }
@@ -162,7 +162,7 @@ function applyEvent(state: SopState, event: WorkflowEvent): void {
   }
 }
 
-function isDecision(event: WorkflowEvent): event is UnsyncedDecision {
+export function isDecision(event: SopEvent | WorkflowEvent): event is UnsyncedDecision {
   return (
     event.kind === 'reviewApproved' || event.kind === 'reviewReturned' || event.kind === 'revisionReinstated'
   );
