@@ -1,5 +1,6 @@
 import {
   compareEvents,
+  isFormerMemberId,
   type ChangeRejection,
   type Member,
   type SopChanges,
@@ -29,12 +30,12 @@ function assertAccepted(rejection: ChangeRejection | null, subject: string): voi
   if (rejection) throw new ApiError('import_invalid', `${subject} was rejected: ${rejection}`);
 }
 
-/** Replays the SOP's history under the rules of a solo workspace. */
+/** Replays the SOP's history. Its actors are the importer or former members, so no current member's name is forged. */
 async function importSop(write: MemberWrite, { sopId, fields, events }: SopChanges): Promise<void> {
   const isConsistent = events.every(
     (event) =>
       event.sopId === sopId &&
-      event.actor.memberId === write.member.id &&
+      (event.actor.memberId === write.member.id || isFormerMemberId(event.actor.memberId)) &&
       isTimestampAcceptable(event.timestampMs, write.timeMs),
   );
   if (!isConsistent || (await findSopRow(write, sopId))) assertAccepted('change_invalid', `sopId ${sopId}`);

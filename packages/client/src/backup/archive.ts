@@ -135,7 +135,8 @@ function parseSop(sopId: string, bytes: Uint8Array): BackupSop {
   const sop = backupSopSchema.parse(JSON.parse(strFromU8(bytes)));
   assertIntact(sop.sopId === idSchema.parse(sopId), `the entry of sopId ${sopId} holds sopId ${sop.sopId}`);
   assertIntact(
-    areFieldsValid(sop.fields, sopContentSchema) && [sop.fields, sop.personalFields].every(hasValidTimestamps),
+    areFieldsValid(sop.fields, sopContentSchema) &&
+      [sop.fields, sop.personalFields].every(hasValidTimestamps),
     `the fields of sopId ${sopId} are invalid`,
   );
   parsePersonalData(sop.personalFields);
@@ -191,7 +192,9 @@ export async function listUnknownSopIds(
 export async function readSops(hasher: Hasher, archive: Archive, sopIds: string[]): Promise<BackupSop[]> {
   const sops: BackupSop[] = [];
   for (const sopId of sopIds)
-    sops.push(await parseSopEntry(hasher, archive.manifest, sopId, await archive.readEntry(getSopEntryName(sopId))));
+    sops.push(
+      await parseSopEntry(hasher, archive.manifest, sopId, await archive.readEntry(getSopEntryName(sopId))),
+    );
   return sops;
 }
 

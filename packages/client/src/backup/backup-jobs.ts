@@ -36,14 +36,22 @@ function isTransient(error: BackupError | null): error is BackupError {
   return error !== null && TRANSIENT_REASONS.includes(error.reason);
 }
 
-async function syncAndGetStatus(client: Client, storage: BackupStorage, options: SyncOptions): Promise<BackupStatus> {
+async function syncAndGetStatus(
+  client: Client,
+  storage: BackupStorage,
+  options: SyncOptions,
+): Promise<BackupStatus> {
   const error = await syncBackup(client, storage, options);
   if (isTransient(error) && (await listJobs(client, 'backup')).length === 0) await enqueueBackup(client);
   return getBackupStatus(client);
 }
 
 /** "Sync now". In a team, it syncs with the server first. A failure is in the status. */
-export async function syncBackupNow(session: Session, client: Client, storage: BackupStorage): Promise<BackupStatus> {
+export async function syncBackupNow(
+  session: Session,
+  client: Client,
+  storage: BackupStorage,
+): Promise<BackupStatus> {
   const { api } = session.store.getState();
   if (api && (await getWorkspace(client)).mode === 'team') await runSyncJobsOnce(client, api);
   return syncAndGetStatus(client, storage, { isThorough: true });
@@ -97,7 +105,8 @@ function watchChanges(client: Client, signal: AbortSignal): void {
 
   async function enqueueIfChanged(): Promise<void> {
     const state = await findBackupState(client);
-    if (!state || state.changeCount === state.syncedChangeCount || state.changeCount === queuedChangeCount) return;
+    if (!state || state.changeCount === state.syncedChangeCount || state.changeCount === queuedChangeCount)
+      return;
     // The job's outcome is a commit too, so this is checked again when the job ends.
     if ((await listJobs(client, 'backup')).length > 0) return;
     queuedChangeCount = state.changeCount;
@@ -121,7 +130,10 @@ async function enqueueIfEnabled(client: Client): Promise<void> {
 }
 
 /** Syncs each open workspace that has backup on: now, after its changes, and at each `restart`. */
-export function startBackgroundBackup(session: Session, getStorage: () => BackupStorage | null): BackgroundSync {
+export function startBackgroundBackup(
+  session: Session,
+  getStorage: () => BackupStorage | null,
+): BackgroundSync {
   const controllers = new Map<Client, AbortController>();
   // This fails only on a full disk, and is repeated at the next restart.
   const requestSync = (client: Client): void => void enqueueIfEnabled(client).catch(console.warn);
@@ -142,7 +154,8 @@ export function startBackgroundBackup(session: Session, getStorage: () => Backup
     }
   }
 
-  const followSession = (): void => updateRuns(session.store.getState().workspaces.map(({ client }) => client));
+  const followSession = (): void =>
+    updateRuns(session.store.getState().workspaces.map(({ client }) => client));
   const unsubscribe = session.store.subscribe(followSession);
   followSession();
   return {

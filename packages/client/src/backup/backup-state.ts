@@ -15,10 +15,16 @@ export type BackupState = Selectable<BackupTables['backupState']>;
 
 /** Returns null while backup is off. */
 export async function findBackupState({ database }: Client): Promise<BackupState | null> {
-  return (await database.selectFrom('backupState').selectAll().where('isEnabled', '=', 1).executeTakeFirst()) ?? null;
+  return (
+    (await database.selectFrom('backupState').selectAll().where('isEnabled', '=', 1).executeTakeFirst()) ??
+    null
+  );
 }
 
-export function updateBackupState(client: Client, values: Updateable<BackupTables['backupState']>): Promise<void> {
+export function updateBackupState(
+  client: Client,
+  values: Updateable<BackupTables['backupState']>,
+): Promise<void> {
   return runTransaction(client, async ({ database }) => {
     await database.updateTable('backupState').set(values).execute();
   });
@@ -51,7 +57,10 @@ export function getBackupProgressStore(client: Client): StoreApi<BackupProgress 
 }
 
 /** Runs the syncs, imports and switches of one workspace one at a time. `abortBackupTask` aborts `signal`. */
-export function runExclusively<Result>(client: Client, task: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+export function runExclusively<Result>(
+  client: Client,
+  task: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
   const runtime = getRuntime(client);
   const result = runtime.lastTask.then(() => {
     runtime.controller = new AbortController();

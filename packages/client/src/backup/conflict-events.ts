@@ -44,7 +44,11 @@ export function createConflictEvents(
 }
 
 /** Keeps the merged values that a save in a solo workspace replaced unseen. In a team, the server does. */
-export async function logSoloConflicts(client: Client, sopId: string, conflicts: FieldConflict[]): Promise<void> {
+export async function logSoloConflicts(
+  client: Client,
+  sopId: string,
+  conflicts: FieldConflict[],
+): Promise<void> {
   if (conflicts.length === 0) return;
   const history = { sopId, events: await loadEvents(client, sopId) };
   const events = createConflictEvents(client, await getWorkspace(client), history, conflicts);

@@ -38,7 +38,11 @@ export function mergeCoverages(coverages: Coverage[]): Coverage {
   );
 }
 
-export async function storePurgeCoverage({ database }: Client, sopId: string, coverage: Coverage): Promise<void> {
+export async function storePurgeCoverage(
+  { database }: Client,
+  sopId: string,
+  coverage: Coverage,
+): Promise<void> {
   await database
     .replaceInto('purgeCoverage')
     .values({ sopId, coverageJson: JSON.stringify(coverage) })

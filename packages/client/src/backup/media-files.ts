@@ -18,7 +18,9 @@ export function getLocalPath({ id, format }: Pick<MediaFile, 'id' | 'format'>): 
 
 export function listRecordings(sopId: string, { captures }: PersonalData): MediaFile[] {
   return Object.entries(captures).flatMap(([id, capture]) =>
-    capture?.audioFormat ? [{ id, format: capture.audioFormat, sopId, sha256: capture.audioSha256 ?? '' }] : [],
+    capture?.audioFormat
+      ? [{ id, format: capture.audioFormat, sopId, sha256: capture.audioSha256 ?? '' }]
+      : [],
   );
 }
 
@@ -34,7 +36,9 @@ export function listMediaFiles(sop: BackupSop): MediaFile[] {
 
 /** Notes that the backup needs `files`. */
 export function registerMediaFiles({ database }: Client, files: MediaFile[]): Promise<void> {
-  return writeInChunks(files, (chunk) => database.insertInto('backupMedia').orIgnore().values(chunk).execute());
+  return writeInChunks(files, (chunk) =>
+    database.insertInto('backupMedia').orIgnore().values(chunk).execute(),
+  );
 }
 
 export function registerPendingFiles({ database }: Client, files: MediaFile[]): Promise<void> {
@@ -111,7 +115,9 @@ export function listPendingFiles(client: Client): Promise<MediaFile[]> {
 /** Also returns the photos that a team's server has yet to send. */
 export function listMissingFiles(client: Client): Promise<MediaFile[]> {
   return selectFiles(client)
-    .where((builder) => builder.or([hasPhotoRow('='), builder.and([builder('isPending', '=', 1), HAS_RECORDING_ROW])]))
+    .where((builder) =>
+      builder.or([hasPhotoRow('='), builder.and([builder('isPending', '=', 1), HAS_RECORDING_ROW])]),
+    )
     .execute();
 }
 
@@ -157,9 +163,17 @@ export async function storePendingFile(client: Client, file: MediaFile, bytes: U
   if ((await client.computeSha256(bytes)) !== file.sha256) return false;
   await client.fileStore.writeFile(getLocalPath(file), bytes);
   await runTransaction(client, async (transaction) => {
-    await transaction.database.updateTable('backupMedia').set({ isPending: 0 }).where('id', '=', file.id).execute();
+    await transaction.database
+      .updateTable('backupMedia')
+      .set({ isPending: 0 })
+      .where('id', '=', file.id)
+      .execute();
     if (file.format !== 'jpg') return resumeTranscription(transaction, file.id);
-    await transaction.database.updateTable('media').set({ state: 'local' }).where('id', '=', file.id).execute();
+    await transaction.database
+      .updateTable('media')
+      .set({ state: 'local' })
+      .where('id', '=', file.id)
+      .execute();
   });
   return true;
 }

@@ -15,7 +15,8 @@ function offerLosingAnswers(sopId: string, fields: FieldMap, incoming: FieldMap)
   for (const conflict of listFieldConflicts(fields, incoming)) {
     const answerKey = ANSWER_KEYS.find((key) => conflict.path === `answers.${key}`);
     if (!answerKey) continue;
-    const getText = (fieldMap: FieldMap): string => parsePersonalData(fieldMap).answers[answerKey]?.typedText ?? '';
+    const getText = (fieldMap: FieldMap): string =>
+      parsePersonalData(fieldMap).answers[answerKey]?.typedText ?? '';
     const text = getText({ [conflict.path]: conflict.losingField });
     const id = computeConflictId(sopId, conflict);
     const isOffered = [fields, incoming].some((fieldMap) => `offers.${id}` in fieldMap);

@@ -47,7 +47,10 @@ interface SopUpdate {
 }
 
 /** Stores `updates` and rewrites their projections. */
-export async function writeSopUpdates({ client, workspace }: MergeContext, updates: SopUpdate[]): Promise<void> {
+export async function writeSopUpdates(
+  { client, workspace }: MergeContext,
+  updates: SopUpdate[],
+): Promise<void> {
   await storeEvents(
     client,
     updates.flatMap((update) => update.changedEvents),
@@ -117,7 +120,9 @@ function mergeHistory(
   if (!local) return { ...incoming, changedEvents: incoming.events };
   const { sopId } = incoming;
   const incomingEvents = selectChangedEvents(local.events, incoming.events);
-  const events = [...new Map([...local.events, ...incomingEvents].map((event) => [event.id, event])).values()];
+  const events = [
+    ...new Map([...local.events, ...incomingEvents].map((event) => [event.id, event])).values(),
+  ];
   const conflicts = listFieldConflicts(local.fields, incoming.fields);
   const conflictEvents = createConflictEvents(client, workspace, { sopId, events }, conflicts);
   const changedEvents = [...incomingEvents, ...conflictEvents];
@@ -136,8 +141,15 @@ function assertEventIdsFree({ database }: Client, events: SopEvent[]): Promise<v
   const sopIdsByEventId = new Map(events.map(({ id, sopId }) => [id, sopId]));
   assertIntact(sopIdsByEventId.size === events.length, 'two SOPs have an event with the same id');
   return writeInChunks([...sopIdsByEventId.keys()], async (ids) => {
-    for (const row of await database.selectFrom('events').select(['id', 'sopId']).where('id', 'in', ids).execute())
-      assertIntact(sopIdsByEventId.get(row.id) === row.sopId, `event ${row.id} belongs to sopId ${row.sopId}`);
+    for (const row of await database
+      .selectFrom('events')
+      .select(['id', 'sopId'])
+      .where('id', 'in', ids)
+      .execute())
+      assertIntact(
+        sopIdsByEventId.get(row.id) === row.sopId,
+        `event ${row.id} belongs to sopId ${row.sopId}`,
+      );
   });
 }
 

@@ -21,7 +21,7 @@ export async function recoverUnsyncedWork(client: Client, archive: Archive): Pro
       const storedSops = await readSops(client, archive, storedIds);
       for (const sop of (await loadLocalSops(transaction, workspace, sopIds)).values()) {
         const coverage = getCoverage(storedSops.find(({ sopId }) => sopId === sop.sopId));
-        await recoverUncoveredWork(transaction, sop, coverage, 'became_team');
+        await recoverUncoveredWork(transaction, sop, coverage, 'concurrent_edit');
       }
     });
     await updateBackupState(transaction, { isMovedToTeam: 1 });
@@ -35,7 +35,7 @@ function recoverStoredWork(client: Client, archive: Archive): Promise<void> {
     await processInBatches(Object.keys(archive.manifest.sopHashes), async (sopIds) => {
       const localSops = await loadLocalSops(transaction, workspace, sopIds);
       for (const sop of await readSops(client, archive, sopIds))
-        await recoverUncoveredWork(transaction, sop, getCoverage(localSops.get(sop.sopId)), 'became_team');
+        await recoverUncoveredWork(transaction, sop, getCoverage(localSops.get(sop.sopId)), 'concurrent_edit');
     });
   });
 }

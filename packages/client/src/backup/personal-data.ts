@@ -24,7 +24,12 @@ const captureSchema = z.object({
 export const personalDataSchema = z.object({
   isFavourite: z.boolean().optional(),
   interview: z
-    .object({ answerKey: answerKeySchema, isFinished: flagSchema, batchId: idSchema, isRawTranscript: flagSchema })
+    .object({
+      answerKey: answerKeySchema,
+      isFinished: flagSchema,
+      batchId: idSchema,
+      isRawTranscript: flagSchema,
+    })
     .nullish(),
   answers: z
     .partialRecord(answerKeySchema, z.object({ typedText: z.string(), isDrafted: flagSchema }).nullable())
@@ -73,7 +78,9 @@ export function listPersonalChanges(fields: FieldMap, data: PersonalData): Field
     isFavourite: data.isFavourite ?? false,
     interview: data.interview ?? null,
     ...Object.fromEntries(
-      COLLECTION_NAMES.flatMap((name) => Object.entries(data[name]).map(([id, row]) => [`${name}.${id}`, row])),
+      COLLECTION_NAMES.flatMap((name) =>
+        Object.entries(data[name]).map(([id, row]) => [`${name}.${id}`, row]),
+      ),
     ),
   };
 }

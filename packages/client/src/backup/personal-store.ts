@@ -11,7 +11,12 @@ import type { Client } from '../client';
 import { getAudioPath } from '../voice/audio-files';
 import type { VoiceTables } from '../voice/voice-tables';
 import type { Workspace } from '../workspace/workspace';
-import { listPersonalChanges, parsePersonalData, personalDataSchema, type PersonalData } from './personal-data';
+import {
+  listPersonalChanges,
+  parsePersonalData,
+  personalDataSchema,
+  type PersonalData,
+} from './personal-data';
 
 /** No SOP has this id, because an id contains no dot. */
 export const WORKSPACE_DOCUMENT_ID = '.workspace';
@@ -44,7 +49,10 @@ async function recordChanges(
   fields: FieldMap,
   changes: FieldChanges,
 ): Promise<FieldMap> {
-  const changedFields = createChangedFields(fields, changes, { deviceId, timeMs: client.clock.getTime().timeMs });
+  const changedFields = createChangedFields(fields, changes, {
+    deviceId,
+    timeMs: client.clock.getTime().timeMs,
+  });
   if (Object.keys(changedFields).length === 0) return fields;
   await storePersonalFields(client, documentId, { ...fields, ...changedFields });
   return { ...fields, ...changedFields };
@@ -75,7 +83,8 @@ async function describeCaptures(
       state: state === 'transcribing' ? 'recorded' : state,
       audioSha256:
         audioFormat &&
-        (known?.audioSha256 ?? (await computeSha256(await fileStore.readFile(getAudioPath(id, audioFormat))))),
+        (known?.audioSha256 ??
+          (await computeSha256(await fileStore.readFile(getAudioPath(id, audioFormat))))),
     };
   }
   return captures;
@@ -89,10 +98,26 @@ export async function loadPersonalFields(
 ): Promise<Map<string, FieldMap>> {
   const { database } = client;
   const fieldMaps = await loadStoredFields(client, sopIds);
-  const favourites = await database.selectFrom('favourites').selectAll().where('sopId', 'in', sopIds).execute();
-  const interviews = await database.selectFrom('interviews').selectAll().where('sopId', 'in', sopIds).execute();
-  const answers = await database.selectFrom('interviewAnswers').selectAll().where('sopId', 'in', sopIds).execute();
-  const offers = await database.selectFrom('transcriptOffers').selectAll().where('sopId', 'in', sopIds).execute();
+  const favourites = await database
+    .selectFrom('favourites')
+    .selectAll()
+    .where('sopId', 'in', sopIds)
+    .execute();
+  const interviews = await database
+    .selectFrom('interviews')
+    .selectAll()
+    .where('sopId', 'in', sopIds)
+    .execute();
+  const answers = await database
+    .selectFrom('interviewAnswers')
+    .selectAll()
+    .where('sopId', 'in', sopIds)
+    .execute();
+  const offers = await database
+    .selectFrom('transcriptOffers')
+    .selectAll()
+    .where('sopId', 'in', sopIds)
+    .execute();
   const captures = await database
     .selectFrom('voiceCaptures')
     .selectAll()
@@ -111,7 +136,10 @@ export async function loadPersonalFields(
       offers: Object.fromEntries(offers.filter(isOfSop).map((row) => [row.id, row])),
       captures: await describeCaptures(client, captures.filter(isOfSop), parsePersonalData(fields).captures),
     });
-    fieldMaps.set(sopId, await recordChanges(client, workspace, sopId, fields, listPersonalChanges(fields, data)));
+    fieldMaps.set(
+      sopId,
+      await recordChanges(client, workspace, sopId, fields, listPersonalChanges(fields, data)),
+    );
   }
   return fieldMaps;
 }
@@ -144,11 +172,19 @@ export async function writePersonalData(client: Client, sopId: string, data: Per
   const { isFavourite, interview } = data;
   if (isFavourite) await database.replaceInto('favourites').values({ sopId }).execute();
   if (isFavourite === false) await database.deleteFrom('favourites').where('sopId', '=', sopId).execute();
-  if (interview) await database.replaceInto('interviews').values({ sopId, ...interview }).execute();
+  if (interview)
+    await database
+      .replaceInto('interviews')
+      .values({ sopId, ...interview })
+      .execute();
   if (interview === null) await database.deleteFrom('interviews').where('sopId', '=', sopId).execute();
   for (const answerKey of ANSWER_KEYS) {
     const answer = data.answers[answerKey];
-    if (answer) await database.replaceInto('interviewAnswers').values({ sopId, answerKey, ...answer }).execute();
+    if (answer)
+      await database
+        .replaceInto('interviewAnswers')
+        .values({ sopId, answerKey, ...answer })
+        .execute();
     if (answer === null)
       await database
         .deleteFrom('interviewAnswers')
@@ -157,7 +193,11 @@ export async function writePersonalData(client: Client, sopId: string, data: Per
         .execute();
   }
   for (const [id, offer] of Object.entries(data.offers)) {
-    if (offer) await database.replaceInto('transcriptOffers').values({ id, sopId, ...offer }).execute();
+    if (offer)
+      await database
+        .replaceInto('transcriptOffers')
+        .values({ id, sopId, ...offer })
+        .execute();
     else await database.deleteFrom('transcriptOffers').where('id', '=', id).execute();
   }
   await writeCaptures(client, sopId, data.captures);

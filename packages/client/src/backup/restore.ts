@@ -25,7 +25,10 @@ async function createBackupCopy(client: Client, { manifest }: Archive): Promise<
       displayName: '',
       roles: SOLO_ROLES,
     });
-    await transaction.database.insertInto('backupCopy').values({ sourceWorkspaceId: manifest.workspace.id }).execute();
+    await transaction.database
+      .insertInto('backupCopy')
+      .values({ sourceWorkspaceId: manifest.workspace.id })
+      .execute();
   });
 }
 
@@ -53,7 +56,11 @@ export async function loadArchive(
   return client;
 }
 
-async function downloadBackup(storage: BackupStorage, prefix: string, onProgress: ProgressListener): Promise<Archive> {
+async function downloadBackup(
+  storage: BackupStorage,
+  prefix: string,
+  onProgress: ProgressListener,
+): Promise<Archive> {
   onProgress({ phase: 'downloading', completedCount: 0, totalCount: 0 });
   const file = await storage.findFile(prefix + BACKUP_FILE_NAME);
   if (!file) throw new BackupError('backup_missing', `${prefix}${BACKUP_FILE_NAME} does not exist`);
@@ -70,7 +77,11 @@ export async function restoreBackup(
   const { workspace, isMovedToTeam } = archive.manifest;
   assertIntact(workspace.mode === 'solo', `${BACKUP_FILE_NAME} holds a team`);
   if (isMovedToTeam) throw new BackupError('became_team', `workspaceId ${workspace.id} has become a team`);
-  return loadArchive(session, archive, async () => ({ isAdopted: true, onProgress, beforeCommit: initializeBackup }));
+  return loadArchive(session, archive, async () => ({
+    isAdopted: true,
+    onProgress,
+    beforeCommit: initializeBackup,
+  }));
 }
 
 /** Opens a team's backup as a read-only copy. Its photos and recordings arrive with the sync that this queues. */
@@ -83,7 +94,11 @@ export async function openTeamBackup(
   const archive = await downloadBackup(storage, getTeamPrefix(idSchema.parse(workspaceId)), onProgress);
   const { id, mode } = archive.manifest.workspace;
   assertIntact(mode === 'team' && id === workspaceId, `the backup of workspaceId ${workspaceId} holds ${id}`);
-  return loadArchive(session, archive, async () => ({ isAdopted: false, onProgress, beforeCommit: initializeBackup }));
+  return loadArchive(session, archive, async () => ({
+    isAdopted: false,
+    onProgress,
+    beforeCommit: initializeBackup,
+  }));
 }
 
 export interface StoredBackups {
@@ -131,7 +146,9 @@ export async function startTeamFromBackup(
 
 /** Erases a read-only copy from this device. */
 export async function closeTeamBackup(session: Session, storageId: string): Promise<void> {
-  const copy = session.store.getState().workspaces.find((entry) => entry.storageId === storageId && entry.isBackupCopy);
+  const copy = session.store
+    .getState()
+    .workspaces.find((entry) => entry.storageId === storageId && entry.isBackupCopy);
   await disableBackup(requireFound(copy, `backup copy with storageId ${storageId}`).client);
   await forgetTeam(session, storageId);
 }

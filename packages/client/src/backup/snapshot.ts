@@ -21,7 +21,13 @@ import { listLocalSopIds, loadLocalSops, processInBatches } from './local-sops';
 import { listMediaFiles, registerMediaFiles } from './media-files';
 import { loadWorkspacePersonalFields } from './personal-store';
 import { createMemoryReader } from './zip-reader';
-import { concatenateChunks, createDeflatedEntry, createZipWriter, type PackedEntry, type ZipWriter } from './zip-writer';
+import {
+  concatenateChunks,
+  createDeflatedEntry,
+  createZipWriter,
+  type PackedEntry,
+  type ZipWriter,
+} from './zip-writer';
 
 /** The last snapshot as a zip. Its entries are reused, so that an edit compresses only its own SOP again. */
 const CACHE_PATH = 'backup/cache.zip';
@@ -41,7 +47,10 @@ export function computeManifestSha256(client: Client, manifest: Manifest): Promi
 /** An app must never write what it would refuse to read. */
 function assertWithinLimit(byteCount: number, maxByteCount: number): void {
   if (byteCount > maxByteCount)
-    throw new BackupError('workspace_too_large', `byteCount ${byteCount} exceeds maxByteCount ${maxByteCount}`);
+    throw new BackupError(
+      'workspace_too_large',
+      `byteCount ${byteCount} exceeds maxByteCount ${maxByteCount}`,
+    );
 }
 
 /** Packs `sopIds` into `entries`, and returns their hashes by id. */

@@ -84,7 +84,11 @@ async function mergeStoredBackup(
 }
 
 /** A team's backup is never merged. It is validated, so that only a sound one is replaced without consent. */
-async function validateStoredBackup({ client }: SyncRun, file: StorageFile, { entries }: Snapshot): Promise<void> {
+async function validateStoredBackup(
+  { client }: SyncRun,
+  file: StorageFile,
+  { entries }: Snapshot,
+): Promise<void> {
   const archive = await downloadArchive(file);
   await processInBatches(await listUnknownSopIds(archive, entries), async (sopIds) => {
     await readSops(client, archive, sopIds);
@@ -129,7 +133,8 @@ async function exchangeBackup(run: SyncRun, options: SyncOptions): Promise<void>
   if (!file) await forgetStoredBackup(client);
   const previousState = await getState(client);
   const isFileKnown = !file || file.tag === previousState.remoteTag;
-  if (isFileKnown && previousState.changeCount === previousState.syncedChangeCount) return uploadMediaFiles(run);
+  if (isFileKnown && previousState.changeCount === previousState.syncedChangeCount)
+    return uploadMediaFiles(run);
 
   let entries = await loadCachedEntries(client);
   if (!isFileKnown) {
@@ -171,7 +176,11 @@ function getBackupPrefix({ id, mode }: Pick<Workspace, 'id' | 'mode'>): string {
 /** A part of a team must never replace a backup of all of it. */
 async function assertTeamComplete(client: Client): Promise<void> {
   const { cursor, lastSyncedAtMs } = await getSyncState(client);
-  const unreconciled = await client.database.selectFrom('unreconciledSops').select('sopId').limit(1).execute();
+  const unreconciled = await client.database
+    .selectFrom('unreconciledSops')
+    .select('sopId')
+    .limit(1)
+    .execute();
   if (cursor === null || lastSyncedAtMs === null || unreconciled.length > 0)
     throw new BackupError('team_not_synced', 'the pull from the start has not ended');
 }
@@ -183,7 +192,8 @@ async function downloadMedia(run: SyncRun): Promise<void> {
   // Another device may have deleted the files of a purged SOP.
   const drafts = await run.client.database.selectFrom('drafts').select('sopId').execute();
   const damagedFile = damagedFiles.find((file) => drafts.some(({ sopId }) => sopId === file.sopId));
-  if (damagedFile) throw new BackupError('media_damaged', `mediaId ${damagedFile.id} is missing or has another hash`);
+  if (damagedFile)
+    throw new BackupError('media_damaged', `mediaId ${damagedFile.id} is missing or has another hash`);
 }
 
 async function syncWorkspace(run: Omit<SyncRun, 'prefix'>, options: SyncOptions): Promise<void> {
@@ -245,7 +255,8 @@ export function syncBackup(
       if (signal.aborted) return null;
       const backupError = toBackupError(error);
       const { reason: errorReason, retryAfterMs } = backupError;
-      const retryAtMs = retryAfterMs && client.clock.getTime().timeMs + Math.min(retryAfterMs, MAX_RETRY_AFTER_MS);
+      const retryAtMs =
+        retryAfterMs && client.clock.getTime().timeMs + Math.min(retryAfterMs, MAX_RETRY_AFTER_MS);
       await updateBackupState(client, { errorReason, retryAtMs });
       return backupError;
     } finally {

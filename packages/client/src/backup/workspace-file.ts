@@ -7,7 +7,13 @@ import { assertIntact } from './backup-error';
 import type { ProgressListener } from './backup-progress';
 import type { ChunkReader, ChunkWriter } from './backup-storage';
 import { getMediaName } from './format';
-import { getLocalPath, listHeldFiles, listMissingFiles, listPendingFiles, storePendingFile } from './media-files';
+import {
+  getLocalPath,
+  listHeldFiles,
+  listMissingFiles,
+  listPendingFiles,
+  storePendingFile,
+} from './media-files';
 import { loadArchive } from './restore';
 import { createSnapshot, loadCachedEntries, writeSnapshot } from './snapshot';
 import { unpackEntry } from './zip-reader';
@@ -31,14 +37,21 @@ export async function exportWorkspace(
   await writeSnapshot(zip, { manifest: { ...manifest, mediaNames: files.map(getMediaName) }, entries });
   for (const [index, file] of files.entries()) {
     onProgress({ phase: 'uploading_media', completedCount: index, totalCount: files.length });
-    await zip.addEntry(getMediaName(file), createStoredEntry(await client.fileStore.readFile(getLocalPath(file))));
+    await zip.addEntry(
+      getMediaName(file),
+      createStoredEntry(await client.fileStore.readFile(getLocalPath(file))),
+    );
   }
   await zip.finish();
   return { missingMediaCount: (await listMissingFiles(client)).filter(isExported).length };
 }
 
 /** Stores the files of `archive` that the merged SOPs need. After a failure, it deletes them again. */
-async function extractMediaFiles(client: Client, archive: Archive, onProgress: ProgressListener): Promise<void> {
+async function extractMediaFiles(
+  client: Client,
+  archive: Archive,
+  onProgress: ProgressListener,
+): Promise<void> {
   const mediaNames = new Set(archive.manifest.mediaNames);
   const files = (await listPendingFiles(client)).filter((file) => mediaNames.has(getMediaName(file)));
   try {

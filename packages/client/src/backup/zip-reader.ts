@@ -86,7 +86,7 @@ function parseDirectory(bytes: Uint8Array): Map<string, ZipEntry> {
   const view = createView(bytes);
   const decoder = new TextDecoder();
   const entries = new Map<string, ZipEntry>();
-  for (let offset = 0; offset < bytes.length; ) {
+  for (let offset = 0; offset < bytes.length;) {
     if (view.getUint32(offset, true) !== DIRECTORY_HEADER.signature)
       throw new BackupError('corrupt', `the central directory has no header at offset ${offset}`);
     const nameOffset = offset + DIRECTORY_HEADER.length;
@@ -140,7 +140,7 @@ function inflateEntry({ bytes, byteCount }: PackedEntry): Uint8Array {
     inflatedByteCount += chunk.length;
   });
   try {
-    for (let start = 0; start < bytes.length && inflatedByteCount <= byteCount; ) {
+    for (let start = 0; start < bytes.length && inflatedByteCount <= byteCount;) {
       const end = start + INFLATE_CHUNK_BYTE_COUNT;
       inflate.push(bytes.subarray(start, end), end >= bytes.length);
       start = end;

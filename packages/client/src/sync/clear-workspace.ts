@@ -27,7 +27,15 @@ export async function clearWorkspace(
       .deleteFrom('recoveredChanges')
       .where('isOwn', 'in', keepOwnWork ? [0] : [0, 1])
       .execute();
-    for (const table of [...SOP_TABLES, 'outbox', 'jobs', 'unreconciledSops', 'members', 'personalFields', 'backupState'] as const)
+    for (const table of [
+      ...SOP_TABLES,
+      'outbox',
+      'jobs',
+      'unreconciledSops',
+      'members',
+      'personalFields',
+      'backupState',
+    ] as const)
       await database.deleteFrom(table).execute();
     await sql`insert into search_index (search_index) values ('delete-all')`.execute(database);
     await database

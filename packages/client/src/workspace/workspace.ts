@@ -33,7 +33,10 @@ export interface Workspace extends WorkspaceSettings {
 export const SOLO_ROLES: Role[] = ['owner', 'author', 'approver'];
 
 /** Every solo workspace starts with the same writes, so two that merge do not get these categories twice. */
-const INITIAL_CATEGORIES = ['Production', 'Utilities', 'Warehouse'].map((name) => ({ id: name.toLowerCase(), name }));
+const INITIAL_CATEGORIES = ['Production', 'Utilities', 'Warehouse'].map((name) => ({
+  id: name.toLowerCase(),
+  name,
+}));
 const INITIAL_WRITER = { deviceId: 'initial', timeMs: 0 };
 
 /** A device's id is in every field that it writes, so it is short. 48 random bits suffice within a workspace. */
@@ -129,8 +132,15 @@ export function createSoloWorkspace(client: Client): Promise<void> {
       displayName: '',
       roles: SOLO_ROLES,
     });
-    const fields = createChangedFields({}, computeFieldChanges({}, { categories: INITIAL_CATEGORIES }), INITIAL_WRITER);
-    await transaction.database.updateTable('workspace').set({ fieldsJson: JSON.stringify(fields) }).execute();
+    const fields = createChangedFields(
+      {},
+      computeFieldChanges({}, { categories: INITIAL_CATEGORIES }),
+      INITIAL_WRITER,
+    );
+    await transaction.database
+      .updateTable('workspace')
+      .set({ fieldsJson: JSON.stringify(fields) })
+      .execute();
   });
 }
 

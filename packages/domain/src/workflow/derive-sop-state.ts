@@ -84,8 +84,7 @@ function applyDiscard(state: SopState, discard: WorkflowEventOf<'revisionDiscard
   if (!target || !isOpen(target)) return;
   target.discard = discard;
   for (const revision of state.revisions) {
-    if (isOpen(revision) && revision.number === target.number)
-      revision.state = 'discarded';
+    if (isOpen(revision) && revision.number === target.number) revision.state = 'discarded';
   }
 }
 

@@ -35,7 +35,10 @@ export const BACKUP_STATEMENTS: string[] = [
   `create table personal_fields (document_id text primary key, fields_json text not null)`,
   `create table purge_coverage (sop_id text primary key, coverage_json text not null)`,
   ...SOP_TABLE_NAMES.flatMap((tableName) =>
-    createTriggers(tableName, (row) => `delete from backup_entries where sop_id = ${row}.sop_id; ${COUNT_CHANGE}`),
+    createTriggers(
+      tableName,
+      (row) => `delete from backup_entries where sop_id = ${row}.sop_id; ${COUNT_CHANGE}`,
+    ),
   ),
   ...WORKSPACE_TABLE_NAMES.flatMap((tableName) => createTriggers(tableName, () => COUNT_CHANGE)),
 ];
