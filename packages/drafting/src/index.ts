@@ -3,3 +3,8 @@ export { findFactDifferences } from './facts/fact-differences';
 export { listEquipmentTags, listFactRanges } from './facts/recognize-facts';
 export { createRawDraft } from './raw-draft';
 export { parseVoiceCommand, type VoiceCommand } from './voice-commands';
+export { listWritingHints } from './checks/list-writing-hints';
+export { MAX_STEP_WORD_COUNT } from './checks/step-analysis';
+export type { WritingHint } from './checks/writing-hint';
+export { createTemplateContent, type Template } from './templates/template';
+export { TEMPLATES } from './templates/templates';

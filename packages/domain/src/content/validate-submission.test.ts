@@ -1,10 +1,15 @@
 import { buildSopContent, buildSteps } from '@sop/fakes';
 import { expect, it } from 'vitest';
 
-import { createEnergySource } from './schema';
+import { createChecklistItem, createEnergySource, createStep } from './schema';
 import { validateSubmission } from './validate-submission';
 
 const buildStepList = (stepCount: number) => buildSteps(...Array(stepCount).fill('Check the guard.'));
+
+function buildReadingSteps(text, minimum, maximum) {
+  const item = createChecklistItem({ id: 'check', text, reading: { unit: 'bar', minimum, maximum } });
+  return [createStep({ id: 'step', text: 'Read the gauge.', checklist: [item] })];
+}
 
 it.each([
   ['title_missing', { title: '' }],
@@ -15,6 +20,8 @@ it.each([
   ['steps_missing', { steps: [] }],
   ['too_many_steps', { steps: buildStepList(201) }],
   ['step_text_missing', { steps: buildSteps('', 'Close V-31.') }],
+  ['reading_text_missing', { steps: buildReadingSteps('', 4, 6) }],
+  ['reading_limits_inverted', { steps: buildReadingSteps('Pressure', 6, 4) }],
   ['ppe_missing', { ppeItems: [] }],
   ['ppe_contradictory', { isPpeNotRequired: true }],
   [

@@ -24,7 +24,7 @@ export interface PpeResult {
 }
 
 /** The words that end the name of an item. */
-const ITEM_NOUNS = createWordSet(`
+export const ITEM_NOUNS = createWordSet(`
   glasses goggles gloves glove gauntlets hat hats hardhat helmet cap shield faceshield visor hood balaclava boots shoes
   toes toecaps plugs earplugs muffs earmuffs defenders protection respirator mask scba papr harness lanyard vest apron
   coveralls overalls suit coat smock gown jacket shirt pants sleeves clothing clothes hairnet net nets pads covers
@@ -66,7 +66,7 @@ export function isNoPpeAnswer(tokens: Token[]): boolean {
   return NOT_REQUIRED_PATTERN.test(joinKeys(words)) || /^(no|nope|no none)$/.test(joinKeys(words));
 }
 
-function hasNegativeWord(tokens: Token[]): boolean {
+export function hasNegativeWord(tokens: Token[]): boolean {
   return tokens.some((token, index) => {
     const isReminder = [0, 1, 2].some((offset) => matchPhrase(tokens, index - offset, REMINDERS) > offset);
     return !isReminder && (isNegation(token.key) || hasPhraseAt(tokens, index, REMOVALS));

@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '../../ui/button';
 import { ScreenHeader } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { PlaceholderText } from '../../ui/sop/placeholder-text';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -41,7 +42,9 @@ function UndoButton(): ReactNode {
 function TitleAndCode(): ReactNode {
   const session = useDraftSession();
   const viewStore = useBuilderViewStore();
-  const { title, code } = useDraftContent((content) => ({ title: content.title, code: content.code }));
+  const title = useDraftContent((content) => content.title);
+  const code = useDraftContent((content) => content.code);
+  const importedRevisionLabel = useDraftContent((content) => content.importedRevisionLabel);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { height } = useWindowDimensions();
   const hasSaveFailed = useEditorState((state) => state.saveStatus === 'failed');
@@ -61,10 +64,11 @@ function TitleAndCode(): ReactNode {
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
       >
-        {formatTitle({ title })}
+        <PlaceholderText text={formatTitle({ title })} />
       </Text>
-      <Text variant="code" color="textMuted" maxFontSizeMultiplier={1.3}>
+      <Text variant="code" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {code.trim() || 'No code'}
+        {importedRevisionLabel && ` · Imported from ${importedRevisionLabel}`}
       </Text>
     </Touchable>
   );

@@ -1,21 +1,21 @@
 import type { Revision } from '@sop/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen, ScreenScroll } from '../../ui/screen';
 import { VoiceBanners } from '../voice/voice-banners';
 import { BuilderHeader } from './builder-header';
+import { useBuilderNotices } from './builder-notices';
 import { BuilderViewContext, createBuilderViewStore, useBuilderViewStore } from './builder-view';
 import { DetailsForm } from './details/details-form';
-import { DraftCommentsProvider, DraftGeneralComments } from './draft-comments';
+import { DraftCommentsProvider } from './draft-comments';
 import { DraftConflictBanner } from './draft-conflict-banner';
 import { DraftGate } from './draft/draft-gate';
 import { useDraftSession } from './draft/draft-session';
+import { useHintUpdates } from './hints/use-hint-updates';
 import { SafetyForm } from './safety/safety-form';
 import { StepList } from './steps/step-list';
 import { useStepActions } from './steps/use-step-actions';
@@ -49,26 +49,9 @@ function Footer({ revision }: { revision: Revision }): ReactNode {
   );
 }
 
-/** The reason and the comments stay while the author works through them, until the next submission. */
-function renderReturnNotice({ reviews }: Revision): ReactElement | null {
-  const decision = reviews.at(-1)?.decision;
-  if (decision?.kind !== 'reviewReturned') return null;
-  return (
-    <View style={styles.notice}>
-      <Banner
-        tone="attention"
-        icon={Undo2}
-        title={`Returned by ${decision.actor.name}`}
-        message={decision.reason}
-      />
-      <DraftGeneralComments />
-    </View>
-  );
-}
-
 function TabContent({ revision }: { revision: Revision }): ReactNode {
   const tab = useStore(useBuilderViewStore(), (view) => view.tab);
-  const notice = renderReturnNotice(revision);
+  const notice = useBuilderNotices(revision);
   if (tab === 'steps') return <StepList notice={notice} />;
   return (
     <ScreenScroll key={tab}>
@@ -81,6 +64,7 @@ function TabContent({ revision }: { revision: Revision }): ReactNode {
 function Builder({ revision }: { revision: Revision }): ReactNode {
   const { editor } = useDraftSession();
   const [viewStore] = useState(() => createBuilderViewStore(editor.getContent()));
+  useHintUpdates(viewStore);
   return (
     <BuilderViewContext value={viewStore}>
       <Screen footer={<Footer revision={revision} />}>
@@ -99,4 +83,4 @@ export function BuilderScreen(): ReactNode {
   return <DraftGate>{(revision) => <Builder key={revision.id} revision={revision} />}</DraftGate>;
 }
 
-const styles = StyleSheet.create({ submit: { flex: 1 }, notice: { gap: 12 } });
+const styles = StyleSheet.create({ submit: { flex: 1 } });

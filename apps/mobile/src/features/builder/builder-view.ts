@@ -1,4 +1,5 @@
 import { computeFieldChanges, findStep, type SopContent } from '@sop/domain';
+import type { WritingHint } from '@sop/drafting';
 import { createContext, useContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -17,6 +18,8 @@ interface BuilderView {
   scrollRequest: { stepId: string } | null;
   /** After a blocked submission, an empty required field shows its error too. */
   isSubmitAttempted: boolean;
+  /** As of the last pause in editing. */
+  hints: WritingHint[];
 }
 
 export type BuilderViewStore = StoreApi<BuilderView>;
@@ -29,6 +32,7 @@ export function createBuilderViewStore(content: SopContent): BuilderViewStore {
     activeStepId: null,
     scrollRequest: null,
     isSubmitAttempted: false,
+    hints: [],
   }));
 }
 

@@ -1,4 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
+import FileUp from 'lucide-react-native/icons/file-up';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Type from 'lucide-react-native/icons/type';
@@ -35,6 +37,18 @@ export function CreateOptions({ onChoose }: { onChoose(method: CreateMethod): vo
       <ListRow {...methods.interview} onPress={() => onChoose('interview')} />
       <ListRow {...methods.capture} onPress={() => onChoose('capture')} />
       <ListRow {...methods.builder} onPress={() => onChoose('builder')} />
+    </ListGroup>
+  );
+}
+
+/** The screen that creates a draft from existing content. */
+export type SourcePath = '/templates' | '/import';
+
+export function SourceOptions({ onChoose }: { onChoose(path: SourcePath): void }): ReactNode {
+  return (
+    <ListGroup>
+      <ListRow icon={LayoutTemplate} title="From a template" description="Start with the required sections" onPress={() => onChoose('/templates')} />
+      <ListRow icon={FileUp} title="Import a document" description="Word, Markdown or pasted text" onPress={() => onChoose('/import')} />
     </ListGroup>
   );
 }

@@ -5,22 +5,19 @@ import { useState, type ReactNode } from 'react';
 
 import { useClient } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
-import { Chip, ChipGroup } from '../../ui/chip';
+import { Chip, ChipScroller } from '../../ui/chip';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { DOCUMENT_TYPE_ICONS } from '../../ui/sop/badges';
 import { routes } from '../navigation/routes';
-import { CreateOptions, type CreateMethod } from './create-options';
+import { CreateOptions, SourceOptions, type CreateMethod, type SourcePath } from './create-options';
 
-interface CreateChoice {
-  method: CreateMethod;
-  documentType: DocumentType;
-}
+type CreateChoice = { method: CreateMethod; documentType: DocumentType } | { path: SourcePath };
 
 function CreateChooser({ onChoose }: { onChoose(choice: CreateChoice): void }): ReactNode {
   const [documentType, setDocumentType] = useState<DocumentType>('lockout_tagout');
   return (
     <>
-      <ChipGroup>
+      <ChipScroller>
         {DOCUMENT_TYPES.map((type) => (
           <Chip
             key={type}
@@ -30,8 +27,9 @@ function CreateChooser({ onChoose }: { onChoose(choice: CreateChoice): void }): 
             onPress={() => setDocumentType(type)}
           />
         ))}
-      </ChipGroup>
+      </ChipScroller>
       <CreateOptions onChoose={(method) => onChoose({ method, documentType })} />
+      <SourceOptions onChoose={(path) => onChoose({ path })} />
     </>
   );
 }
@@ -59,6 +57,7 @@ export function useCreateSop(): (method?: CreateMethod) => void {
     runAction(async () => {
       const choice = await askForChoice(method);
       if (!choice) return;
+      if ('path' in choice) return router.push(choice.path);
       const sopId = await createSop(client, { documentType: choice.documentType });
       router.push(routes[choice.method](sopId));
     });

@@ -13,7 +13,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ScreenScroll } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
-import { CreateOptions } from '../create/create-options';
+import { CreateOptions, SourceOptions } from '../create/create-options';
 import { useCreateSop } from '../create/use-create-sop';
 import { SyncBanner } from '../sync/sync-banner';
 import { useSyncPhase } from '../sync/sync-phase';
@@ -45,6 +45,7 @@ function NoProcedures({ sopCounts }: EmptyLibraryProps): ReactNode {
         }
       />
       {canEditDrafts && <CreateOptions onChoose={createSop} />}
+      {canEditDrafts && <SourceOptions onChoose={(path) => router.navigate(path)} />}
       {sopCounts.archive > 0 && (
         <Button
           variant="text"

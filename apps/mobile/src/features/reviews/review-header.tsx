@@ -17,6 +17,7 @@ import { ReviewBadge } from './review-badge';
 import { formatChangeSummary, formatComparisonReference } from './revision-texts';
 import { SignedText } from './signed-text';
 import { TeamReviewNotices } from './team-review-notices';
+import { WritingSummary } from './writing-summary';
 
 function DecisionBanner({ decision, isInUse }: { decision: ReviewDecision; isInUse: boolean }): ReactNode {
   const { name } = decision.actor;
@@ -92,6 +93,7 @@ export function ReviewHeader({ view }: { view: ReviewView }): ReactNode {
           message={earlierDecision.reason}
         />
       )}
+      {review.state === 'pending' && <WritingSummary content={content} />}
     </>
   );
 }

@@ -1,7 +1,9 @@
 import type { ContentUpdate } from '@sop/client';
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '../../../ui/text-field';
+import { PlaceholderChips } from '../placeholders/placeholder-chips';
 import { useDraftContent, useDraftSession, useFocusTarget } from './draft-session';
 
 type FieldProps = Omit<ComponentProps<typeof TextField>, 'ref' | 'onChangeText'>;
@@ -27,11 +29,13 @@ interface DraftFieldProps extends FieldProps {
 export function DraftField({ inputKey, createUpdate, ...props }: DraftFieldProps): ReactNode {
   const { editor } = useDraftSession();
   return (
-    <TextField
+    <View>
+<TextField
       ref={useFocusTarget(inputKey)}
       onChangeText={(text) => editor.edit(createUpdate(text), inputKey)}
       {...props}
     />
+<PlaceholderChips texts={[props.value ?? '']} style={styles.chips} /></View>
   );
 }
 
@@ -47,3 +51,5 @@ export function ContentField({ name, ...props }: FieldProps & { name: TextFieldN
     />
   );
 }
+
+const styles = StyleSheet.create({ chips: { marginTop: -4, marginBottom: -12 } });

@@ -33,6 +33,7 @@ import { requestFocus, useDraftContent, useDraftSession } from '../draft/draft-s
 import { editWithUndoToast } from '../draft/edit-toasts';
 import { PhotoSlot } from '../draft/photo-slot';
 import { usePhotoMenu } from '../draft/use-photo-menu';
+import { HintBadges } from '../hints/hint-badges';
 
 // No placeholder is an example value, which could be mistaken for this machine's.
 const TEXT_FIELDS = [
@@ -112,6 +113,7 @@ const EnergySourceEditor = memo(function EnergySourceEditor({ source }: { source
           }
         />
       </View>
+      <HintBadges isShown={({ kind, subject }) => kind === 'source_not_isolated' && subject === sourceLabel} style={styles.hints} />
       {TEXT_FIELDS.map(({ name, ...fieldProps }) => (
         <DraftField
           key={name}
@@ -162,5 +164,6 @@ export function EnergySourcesEditor(): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginTop: -6, marginBottom: -4, marginRight: -10 },
   typeButton: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  hints: { marginVertical: -10 },
   typeName: { flexShrink: 1, marginLeft: 2 },
 });

@@ -11,6 +11,7 @@ import { MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { DictationNotes } from '../../voice/dictation-notes';
 import { useDraftSession, useFocusTarget } from '../draft/draft-session';
+import { PlaceholderChips } from '../placeholders/placeholder-chips';
 import { showSafetyNoteMenu } from './safety-note-actions';
 
 interface SafetyNoteEditorProps {
@@ -55,6 +56,7 @@ export const SafetyNoteEditor = memo(function SafetyNoteEditor({
         }
         style={styles.input}
       />
+      <PlaceholderChips texts={[note.text]} style={styles.chips} />
       <DictationNotes itemPath={getItemPath('safetyNotes', note.id)} style={styles.dictation} />
     </SafetyNoteFrame>
   );
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 13,
   },
+  chips: { marginBottom: -10 },
   dictation: { marginTop: 8 },
   input: { minHeight: MIN_TOUCH_SIZE, marginVertical: -10, paddingTop: 12, paddingBottom: 12 },
 });

@@ -12,21 +12,22 @@ import { Icon } from '../../../ui/icon';
 import { PhotoThumbnail } from '../../../ui/sop/photo';
 import { StepNumber } from '../../../ui/sop/step-number';
 import { Text } from '../../../ui/text';
-import { TextInput } from '../../../ui/text-field';
 import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { DictationNotes } from '../../voice/dictation-notes';
 import { useBuilderViewStore } from '../builder-view';
 import { DraftStepComments } from '../draft-comments';
-import { useDraftContent, useFocusTarget } from '../draft/draft-session';
+import { useDraftContent } from '../draft/draft-session';
 import { PhotoUploadBadge } from '../draft/photo-upload-badge';
+import { HintBadges } from '../hints/hint-badges';
+import { PlaceholderChips } from '../placeholders/placeholder-chips';
 import { StepDetails } from './step-details';
 import { StepSummary } from './step-summary';
+import { STEP_ROW_HEIGHT, StepText } from './step-text';
 import { useStepActions } from './use-step-actions';
 
 /** A scroll that starts on the handle moves sooner than this, so it does not reorder by accident. */
 const DRAG_DELAY_MS = 200;
-const ROW_HEIGHT = 52;
 
 interface DragHandleProps {
   stepNumber: number;
@@ -66,7 +67,6 @@ export const StepEditor = memo(function StepEditor({
   const viewStore = useBuilderViewStore();
   const step = useDraftContent((content) => findStep(content, stepId));
   const isActive = useStore(viewStore, (view) => view.activeStepId === stepId);
-  const inputRef = useFocusTarget(stepId);
   const actions = useStepActions();
   if (!step) return null;
 
@@ -100,26 +100,14 @@ export const StepEditor = memo(function StepEditor({
           >
             <StepNumber value={stepNumber} />
           </Touchable>
-          <TextInput
-            ref={inputRef}
-            multiline
-            aria-label={`Step ${stepNumber}`}
-            placeholder={stepNumber === 1 ? 'Type a step, or paste a list' : 'What to do next'}
-            value={step.text}
-            submitBehavior="submit"
-            returnKeyType="next"
-            onSubmitEditing={() => actions.insertStepBelow(stepId)}
-            onChangeText={(text) => actions.changeStepText(stepId, text)}
-            onFocus={() => viewStore.setState({ activeStepId: stepId })}
-            style={styles.input}
-          />
+          <StepText step={step} stepNumber={stepNumber} isActive={isActive} />
           {step.photo && !isActive && (
             <Touchable
               aria-label={`Show photo of step ${stepNumber}`}
               onPress={toggleDetails}
               style={styles.thumbnail}
             >
-              <PhotoThumbnail mediaId={step.photo.mediaId} size={MIN_TOUCH_SIZE} />
+              <PhotoThumbnail photo={step.photo} size={MIN_TOUCH_SIZE} />
             </Touchable>
           )}
           <DragHandle
@@ -128,6 +116,10 @@ export const StepEditor = memo(function StepEditor({
             onPress={() => actions.openStepMenu(stepId)}
           />
         </View>
+        {isActive && (
+          <PlaceholderChips texts={[step.text, ...step.checklist.map((item) => item.text)]} style={styles.badges} />
+        )}
+        <HintBadges isShown={(hint) => hint.stepId === stepId} style={styles.badges} />
         <DictationNotes itemPath={getItemPath('steps', stepId)} style={styles.dictation} />
         {isActive ? (
           <StepDetails step={step} stepNumber={stepNumber} />
@@ -157,10 +149,11 @@ const useStyles = createStyles((colors) => ({
   },
   activeCard: { padding: 0, borderWidth: 2, borderColor: colors.primary },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  number: { minWidth: ROW_HEIGHT, minHeight: ROW_HEIGHT, padding: 12 },
-  input: { flex: 1, minHeight: ROW_HEIGHT, paddingTop: 15, paddingBottom: 13 },
+  number: { minWidth: STEP_ROW_HEIGHT, minHeight: STEP_ROW_HEIGHT, padding: 12 },
+  // The badges' touch targets take in the space around them.
+  badges: { marginTop: -14, paddingLeft: STEP_ROW_HEIGHT, paddingRight: 12 },
   dictation: { paddingHorizontal: 12, paddingBottom: 12 },
   thumbnail: { marginLeft: 8, paddingVertical: 10 },
-  uploadBadge: { marginTop: -4, paddingLeft: ROW_HEIGHT, paddingRight: 12, paddingBottom: 12 },
-  handle: { width: MIN_TOUCH_SIZE, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  uploadBadge: { marginTop: -4, paddingLeft: STEP_ROW_HEIGHT, paddingRight: 12, paddingBottom: 12 },
+  handle: { width: MIN_TOUCH_SIZE, height: STEP_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -7,6 +7,7 @@ import ReorderableList, { type ReorderableListRenderItemInfo } from 'react-nativ
 import { EmptyState } from '../../../ui/empty-state';
 import { SCREEN_MARGIN } from '../../../ui/theme';
 import { useDraftContent, useDraftSession } from '../draft/draft-session';
+import { HintBadges } from '../hints/hint-badges';
 import { reorderStep } from './step-actions';
 import { StepEditor } from './step-editor';
 import { StepScrollView } from './step-scroll-view';
@@ -52,6 +53,7 @@ export function StepList({ notice }: { notice: ReactElement | null }): ReactNode
       contentContainerStyle={styles.content}
       ListHeaderComponent={notice}
       ListHeaderComponentStyle={styles.notice}
+      ListFooterComponent={<HintBadges isShown={(hint) => hint.stepId === null} />}
       ListEmptyComponent={
         <EmptyState
           icon={ListOrdered}

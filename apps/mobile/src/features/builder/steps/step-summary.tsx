@@ -1,5 +1,6 @@
-import { listStepSafetyNotes, SAFETY_LEVEL_STYLES, type Step } from '@sop/domain';
+import { hasPlaceholderBracket, listStepSafetyNotes, SAFETY_LEVEL_STYLES, type Step } from '@sop/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +15,9 @@ import { useDraftContent } from '../draft/draft-session';
 export function StepSummary({ step, onPress }: { step: Step; onPress(): void }): ReactNode {
   const levels = useDraftContent((content) =>
     listStepSafetyNotes(content, step.id).map((note) => note.level),
+  );
+  const hasHiddenPlaceholder = useDraftContent((content) =>
+    [...step.checklist, ...listStepSafetyNotes(content, step.id)].some(({ text }) => hasPlaceholderBracket(text)),
   );
   if (!step.isCritical && levels.length === 0 && step.checklist.length === 0) return null;
   return (
@@ -32,6 +36,7 @@ export function StepSummary({ step, onPress }: { step: Step; onPress(): void }):
       {step.checklist.length > 0 && (
         <Badge tone="neutral" icon={ListChecks} label={formatCount(step.checklist.length, 'check')} />
       )}
+      {hasHiddenPlaceholder && <Badge tone="info" icon={PencilLine} label="Blank to fill in" />}
     </Touchable>
   );
 }

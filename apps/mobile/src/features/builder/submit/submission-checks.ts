@@ -1,12 +1,17 @@
 import type { CodeHolder } from '@sop/client';
 import {
   formatEnergySourceLabel,
+  isReadingInverted,
+  isReadingUnnamed,
   listDictatedItems,
+  listPlaceholderFields,
+  listUnfilledNames,
   MAX_CODE_LENGTH,
   MAX_STEP_COUNT,
   MAX_TITLE_LENGTH,
   MIN_TITLE_LENGTH,
   validateSubmission,
+  type ChecklistItem,
   type SopContent,
   type SubmissionProblem,
 } from '@sop/domain';
@@ -21,6 +26,7 @@ export interface SubmissionFix extends BuilderLocation {
   inputKey?: string;
   shouldAddStep?: boolean;
   shouldConfirmDictation?: boolean;
+  shouldFillPlaceholders?: boolean;
 }
 
 export interface SubmissionChecks {
@@ -59,6 +65,37 @@ function describeMissingIsolationPoints({ energySources }: SopContent): Submissi
   };
 }
 
+function describeReading({ steps }: SopContent, isInvalid: (item: ChecklistItem) => boolean, problemText: string): SubmissionFix {
+  const index = steps.findIndex((step) => step.checklist.some(isInvalid));
+  return {
+    message: `Step ${index + 1} has a reading ${problemText}.`,
+    buttonLabel: `Go to step ${index + 1}`,
+    tab: 'steps',
+    stepId: steps[index]?.id,
+    inputKey: steps[index]?.checklist.find(isInvalid)?.id,
+  };
+}
+
+function describePlaceholders(content: SopContent): SubmissionFix {
+  const [field] = listPlaceholderFields(content);
+  const location = { tab: field?.group ?? 'details', stepId: field?.stepId };
+  const nameCount = listUnfilledNames(content).length;
+  if (nameCount > 0) {
+    return {
+      ...location,
+      message: `Fill in ${formatCount(nameCount, 'blank')} from the template.`,
+      buttonLabel: nameCount === 1 ? 'Fill in the blank' : 'Fill in the blanks',
+      shouldFillPlaceholders: true,
+    };
+  }
+  return {
+    ...location,
+    message: `${field?.label} still has a bracket from a blank. Finish the text and delete the bracket.`,
+    buttonLabel: 'Go to the text',
+    inputKey: field?.key,
+  };
+}
+
 const FIX_DESCRIPTIONS: Record<SubmissionProblem, (content: SopContent) => SubmissionFix> = {
   title_missing: () => ({
     ...TITLE_TARGET,
@@ -87,9 +124,12 @@ const FIX_DESCRIPTIONS: Record<SubmissionProblem, (content: SopContent) => Submi
     tab: 'steps',
   }),
   step_text_missing: describeBlankSteps,
+  reading_text_missing: (content) => describeReading(content, isReadingUnnamed, 'that does not say what to read'),
+  reading_limits_inverted: (content) => describeReading(content, isReadingInverted, 'whose minimum is above its maximum'),
   ppe_missing: () => ({ ...PPE_TARGET, message: 'Add the PPE for this job, or choose “No PPE required”.' }),
   ppe_contradictory: () => ({ ...PPE_TARGET, message: 'Choose either PPE or “No PPE required”, not both.' }),
   isolation_point_missing: describeMissingIsolationPoints,
+  placeholder_unfilled: describePlaceholders,
   dictation_unconfirmed: (content) => ({
     message: `Confirm ${formatCount(listDictatedItems(content).length, 'item')} that came from speech.`,
     buttonLabel: 'Check what was heard',

@@ -13,6 +13,7 @@ import { useCanTranscribe } from '../../voice/use-can-transcribe';
 import { showLocation, useBuilderViewStore } from '../builder-view';
 import { requestFocus, useDraftSession } from '../draft/draft-session';
 import { requireSaved } from '../draft/save-status';
+import { useFillPlaceholders } from '../placeholders/use-fill-placeholders';
 import { useStepActions } from '../steps/use-step-actions';
 import { showBlockedSheet } from './blocked-sheet';
 import { chooseApprover } from './choose-approver';
@@ -29,15 +30,17 @@ export function useSubmit(): (revision: Revision) => void {
   const session = useDraftSession();
   const viewStore = useBuilderViewStore();
   const { appendStep } = useStepActions();
+  const fillPlaceholders = useFillPlaceholders();
   const { editor } = session;
 
-  function showFix(fix: SubmissionFix): void {
+  async function showFix(fix: SubmissionFix): Promise<void> {
     if (fix.shouldConfirmDictation) return router.push(routes.confirm(editor.sopId));
     const firstStep = editor.getContent().steps[0];
     if (fix.shouldAddStep && !firstStep) return appendStep();
     const target = fix.shouldAddStep ? { ...fix, stepId: firstStep?.id, inputKey: firstStep?.id } : fix;
     showLocation(viewStore, target);
     if (target.inputKey) requestFocus(session, target.inputKey);
+    if (fix.shouldFillPlaceholders) await fillPlaceholders();
   }
 
   async function submitAndLeave(approverId: string | null, changeSummary?: string): Promise<void> {
