@@ -63,7 +63,8 @@ async function writeDraftFields(
   return { draft, changedFields };
 }
 
-function insertSop(client: Client, sopId: string, content: SopContent): Promise<string> {
+/** Without a code, `content` gets the next one of its type. */
+export function insertSop(client: Client, sopId: string, content: SopContent): Promise<string> {
   return runTransaction(client, async (transaction) => {
     if (await findCodeHolder(transaction, content.code, sopId))
       throw new ClientError('code_taken', `code "${content.code}" is in use`);

@@ -7,6 +7,7 @@ import {
   updateItem,
   type SafetyLevel,
   type SafetyNote,
+  type Step,
 } from '@sop/domain';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -16,9 +17,25 @@ import type { Dialogs } from '../../../ui/dialogs/use-dialogs';
 import { requestFocus, type DraftSession } from '../draft/draft-session';
 import { editWithUndoToast } from '../draft/edit-toasts';
 
-const MAX_STEP_EXCERPT_LENGTH = 80;
+const MAX_EXCERPT_LENGTH = 80;
 
-function chooseLevel(dialogs: Dialogs, currentLevel?: SafetyLevel): Promise<SafetyLevel | undefined> {
+export function formatExcerpt(text: string): string {
+  return text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text;
+}
+
+/** Resolves with a step's id, with null for the whole SOP, or with undefined when the author backs out. */
+export function chooseNoteStep(dialogs: Dialogs, steps: Step[], currentStepId?: string | null): Promise<string | null | undefined> {
+  const isSelected = (stepId: string | null): boolean | undefined => (currentStepId === undefined ? undefined : stepId === currentStepId);
+  return dialogs.choose<string | null>({
+    title: 'Where does it apply?',
+    choices: [
+      { value: null, label: 'The whole procedure', isSelected: isSelected(null) },
+      ...steps.map(({ id, text }, index) => ({ value: id, label: `Step ${index + 1}`, description: formatExcerpt(text), isSelected: isSelected(id) })),
+    ],
+  });
+}
+
+export function chooseLevel(dialogs: Dialogs, currentLevel?: SafetyLevel): Promise<SafetyLevel | undefined> {
   return dialogs.choose({
     title: 'How serious is it?',
     choices: SAFETY_LEVELS.map((level) => ({
@@ -49,19 +66,7 @@ async function changeLevel({ editor }: DraftSession, dialogs: Dialogs, note: Saf
 }
 
 async function changeStep({ editor }: DraftSession, dialogs: Dialogs, note: SafetyNote): Promise<void> {
-  const stepId = await dialogs.choose<string | null>({
-    title: 'Where does it apply?',
-    choices: [
-      { value: null, label: 'The whole procedure', isSelected: note.stepId === null },
-      ...editor.getContent().steps.map(({ id, text }, index) => ({
-        value: id,
-        label: `Step ${index + 1}`,
-        description:
-          text.length > MAX_STEP_EXCERPT_LENGTH ? `${text.slice(0, MAX_STEP_EXCERPT_LENGTH)}…` : text,
-        isSelected: id === note.stepId,
-      })),
-    ],
-  });
+  const stepId = await chooseNoteStep(dialogs, editor.getContent().steps, note.stepId);
   if (stepId === undefined) return;
   editWithUndoToast(editor, 'Safety note moved', (content) =>
     updateItem(content, 'safetyNotes', note.id, { stepId }),

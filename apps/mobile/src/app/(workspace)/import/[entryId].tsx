@@ -1,0 +1,1 @@
+export { ImportPreviewScreen as default } from '../../../features/import/import-preview-screen';

@@ -1,0 +1,1 @@
+export { ImportLayout as default } from '../../../features/import/import-layout';

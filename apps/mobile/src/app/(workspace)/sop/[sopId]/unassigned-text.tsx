@@ -1,0 +1,1 @@
+export { UnassignedTextScreen as default } from '../../../../features/import/unassigned-text-screen';
