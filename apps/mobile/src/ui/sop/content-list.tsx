@@ -106,11 +106,19 @@ export function ContentList({ content, header, footer, renderStepFooter }: Conte
               ))}
             </Section>
           )}
+          {content.unassignedText !== '' && (
+            <Section title="Other imported text">
+              <Card>
+                <Text>{content.unassignedText}</Text>
+              </Card>
+            </Section>
+          )}
           <Section title="Filed under">
             <Card>
               <LabelledValue label="Document type" value={DOCUMENT_TYPE_LABELS[content.documentType]} />
               <LabelledValue label="Category" value={content.category?.name ?? ''} />
               <LabelledValue label="Tags" value={content.tags.join(', ')} />
+              <LabelledValue label="Imported from" value={content.importedRevisionLabel} />
             </Card>
           </Section>
           {footer}
