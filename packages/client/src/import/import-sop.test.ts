@@ -23,7 +23,12 @@ function buildImport(overrides = {}, jpegs = []) {
       { text: 'Open the lid.', critical: false },
     ],
     references: [],
-    images: jpegs.map((_, stepIndex) => ({ bytes: new Uint8Array(), extension: 'emf', caption: '', stepIndex })),
+    images: jpegs.map((_, stepIndex) => ({
+      bytes: new Uint8Array(),
+      extension: 'emf',
+      caption: '',
+      stepIndex,
+    })),
     unassignedText: '',
     ...overrides,
   };

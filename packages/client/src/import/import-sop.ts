@@ -1,4 +1,10 @@
-import { createImportedContent, normalizeName, type ImportedContent, type Photo, type SopContent } from '@sop/domain';
+import {
+  createImportedContent,
+  normalizeName,
+  type ImportedContent,
+  type Photo,
+  type SopContent,
+} from '@sop/domain';
 import { strFromU8 } from 'fflate';
 
 import { runSnapshot, runTransaction, type Client } from '../client';
@@ -34,7 +40,9 @@ async function planImport(
   const codeHolder = documentNumber ? await findCodeHolder(client, documentNumber, sopId) : null;
   const rows = await client.database.selectFrom('sopCodes').select('normalizedCode').execute();
   // A purged SOP's code is skipped in a sequence, and still free for the document that carries it.
-  const otherCodes = rows.map((row) => row.normalizedCode).filter((code) => code !== normalizeName(documentNumber));
+  const otherCodes = rows
+    .map((row) => row.normalizedCode)
+    .filter((code) => code !== normalizeName(documentNumber));
   const usedCodes = codeHolder ? [...otherCodes, documentNumber] : otherCodes;
   return { content: createImportedContent(imported, { photos, usedCodes, idPrefix: 'import' }), codeHolder };
 }
@@ -42,7 +50,9 @@ async function planImport(
 /** Returns what `importSop` would create now, without its photos. It writes nothing. */
 export function previewImport(client: Client, { imported, jpegs }: PreparedImport): Promise<ImportPlan> {
   const undecodedImages = imported.images.filter((_, index) => jpegs[index] === null);
-  return runSnapshot(client, (snapshot) => planImport(snapshot, '', { ...imported, images: undecodedImages }, []));
+  return runSnapshot(client, (snapshot) =>
+    planImport(snapshot, '', { ...imported, images: undecodedImages }, []),
+  );
 }
 
 /** Creates a draft together with its photos. After a failure, no row and no file of it remains. */

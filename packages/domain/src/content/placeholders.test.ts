@@ -2,7 +2,13 @@ import { buildSopContent, buildSteps } from '@sop/fakes';
 import { expect, it } from 'vitest';
 
 import { fillPlaceholder, listUnfilledNames } from './placeholders';
-import { createChecklistItem, createEnergySource, createReference, createSafetyNote, createStep } from './schema';
+import {
+  createChecklistItem,
+  createEnergySource,
+  createReference,
+  createSafetyNote,
+  createStep,
+} from './schema';
 import { validateSubmission } from './validate-submission';
 
 it.each([
@@ -12,24 +18,35 @@ it.each([
   ['note', { safetyNotes: [createSafetyNote({ id: 'n', level: 'danger', text: '⟦pump⟧ is hot.' })] }],
   [
     'energy source',
-    { energySources: [createEnergySource({ id: 'e', type: 'water', labelNumber: 1, isolationPoint: '⟦pump⟧' })] },
+    {
+      energySources: [
+        createEnergySource({ id: 'e', type: 'water', labelNumber: 1, isolationPoint: '⟦pump⟧' }),
+      ],
+    },
   ],
   ['section title', { steps: [createStep({ id: 's', sectionTitle: '⟦pump⟧', text: 'Stop.' })] }],
   [
     'check',
-    { steps: [createStep({ id: 's', text: 'Stop.', checklist: [createChecklistItem({ id: 'c', text: '⟦pump⟧' })] })] },
+    {
+      steps: [
+        createStep({ id: 's', text: 'Stop.', checklist: [createChecklistItem({ id: 'c', text: '⟦pump⟧' })] }),
+      ],
+    },
   ],
   ['step that has lost one of its brackets', { steps: buildSteps('Stop ⟦pum') }],
 ])('blocks submission for a placeholder in a %s', (_, overrides) => {
   expect(validateSubmission(buildSopContent(overrides))).toEqual(['placeholder_unfilled']);
 });
 
-it.each(['Press [START].', 'Enter {{ batch }}.', 'Sign as <name>.', 'See [[Pumps]].', 'Appuyez sur «Marche».'])(
-  'does not take "%s" for a placeholder',
-  (text) => {
-    expect(validateSubmission(buildSopContent({ steps: buildSteps(text) }))).toEqual([]);
-  },
-);
+it.each([
+  'Press [START].',
+  'Enter {{ batch }}.',
+  'Sign as <name>.',
+  'See [[Pumps]].',
+  'Appuyez sur «Marche».',
+])('does not take "%s" for a placeholder', (text) => {
+  expect(validateSubmission(buildSopContent({ steps: buildSteps(text) }))).toEqual([]);
+});
 
 it('lists each name once, in order of appearance', () => {
   const content = buildSopContent({ title: '⟦pump⟧', steps: buildSteps('Close ⟦valve⟧ at ⟦pump⟧.') });

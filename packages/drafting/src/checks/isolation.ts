@@ -6,7 +6,9 @@ import type { Token } from '../text/tokens';
 import { isContentWord, PROHIBITIONS } from '../text/vocabulary';
 import { hasAnyWord, parseSentences, type Sentence } from './sentences';
 
-const LOCKING_WORDS = createWordSet('lock locks locked lockout lock-out loto padlock isolate isolated de-energize deenergize');
+const LOCKING_WORDS = createWordSet(
+  'lock locks locked lockout lock-out loto padlock isolate isolated de-energize deenergize',
+);
 const ISOLATING_WORDS = createWordSet(`
   off shut unplug disconnect rack block blocks blank blind chain chock pin prop props secure restrain bleed vent
   drain relieve release discharge depressurize lower cool`);
@@ -14,7 +16,9 @@ const ALL_SOURCES_PHRASES = createPhraseSet(`
   each energy source, every energy source, all energy sources, all sources, each source, every source, all energy,
   each isolation point, every isolation point, all isolation points`);
 /** Too many isolation points share these words for them to name one. */
-const GENERAL_WORDS = createWordSet('valve valves switch supply main line wall side left right north south east west _');
+const GENERAL_WORDS = createWordSet(
+  'valve valves switch supply main line wall side left right north south east west _',
+);
 const METHOD_WORDS = createWordSet('apply tag open close turn chain handle');
 const LOCKOUT_PHRASES = createPhraseSet('lock out, locked out, lock it out, lockout, lock-out, loto');
 const RESTORING_SECTION_PATTERN = /restor|return.* to service|re-?energi[sz]|back in(to)? service/i;
@@ -38,11 +42,16 @@ function listTags(tokens: Token[]): string[] {
 function hasIsolatingVerb(tokens: Token[], source: EnergySource, method: Token[]): boolean {
   // Opening isolates a circuit, and closing a pipe.
   const verbs = new Set([source.type === 'electrical' ? 'open' : 'close', method[0]?.key ?? '']);
-  return hasAnyWord(tokens, LOCKING_WORDS) || hasAnyWord(tokens, ISOLATING_WORDS) || hasAnyWord(tokens, verbs);
+  return (
+    hasAnyWord(tokens, LOCKING_WORDS) || hasAnyWord(tokens, ISOLATING_WORDS) || hasAnyWord(tokens, verbs)
+  );
 }
 
 /** Returns a test of whether the tokens of a step isolate `source`, one of `sources`. */
-export function createIsolationTest(source: EnergySource, sources: EnergySource[]): (tokens: Token[]) => boolean {
+export function createIsolationTest(
+  source: EnergySource,
+  sources: EnergySource[],
+): (tokens: Token[]) => boolean {
   const point = parseSentences(source.isolationPoint).flat();
   const method = parseSentences(source.method).flat();
   const label = formatEnergySourceLabel(source);
@@ -50,7 +59,9 @@ export function createIsolationTest(source: EnergySource, sources: EnergySource[
   const ownTags = new Set([...pointTags, ...listTags(parseSentences(label).flat())]);
   const nameWords = new Set(
     [...point, ...method.slice(1)]
-      .filter((token) => isContentWord(token) && !GENERAL_WORDS.has(token.key) && !LOCKING_WORDS.has(token.key))
+      .filter(
+        (token) => isContentWord(token) && !GENERAL_WORDS.has(token.key) && !LOCKING_WORDS.has(token.key),
+      )
       .map((token) => token.key)
       .filter((key) => !METHOD_WORDS.has(key)),
   );
@@ -64,7 +75,8 @@ export function createIsolationTest(source: EnergySource, sources: EnergySource[
     if (namesSibling) return false;
     const namesType = tokens.some(
       (token) =>
-        getEnergyType(token) === source.type || (source.type === 'electrical' && ELECTRICAL_DEVICES.has(token.key)),
+        getEnergyType(token) === source.type ||
+        (source.type === 'electrical' && ELECTRICAL_DEVICES.has(token.key)),
     );
     return (isOnlyOfType && namesType) || hasAnyWord(tokens, nameWords);
   }

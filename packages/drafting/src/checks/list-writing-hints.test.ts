@@ -41,7 +41,9 @@ describe('step length', () => {
     [50, []],
     [51, ['51']],
   ])('reads %i words as %j', (wordCount, expectedSubjects) => {
-    expect(listSubjects('step_too_long', { steps: buildSteps('turn '.repeat(wordCount)) })).toEqual(expectedSubjects);
+    expect(listSubjects('step_too_long', { steps: buildSteps('turn '.repeat(wordCount)) })).toEqual(
+      expectedSubjects,
+    );
   });
 });
 
@@ -124,7 +126,9 @@ describe('isolation', () => {
     [['Open DS-12.', 'Open V-31.'], ['W-1']],
     [['Open DS-12.', 'Remove your lock from V-31.'], ['W-1']],
   ])('reads %j as %j', (texts, expectedLabels) => {
-    expect(listSubjects('source_not_isolated', { energySources, steps: buildSteps(...texts) })).toEqual(expectedLabels);
+    expect(listSubjects('source_not_isolated', { energySources, steps: buildSteps(...texts) })).toEqual(
+      expectedLabels,
+    );
   });
 
   it('ignores the section that restores to service', () => {
@@ -139,7 +143,9 @@ describe('isolation', () => {
   it('lets a maintenance procedure leave isolation to a lockout procedure', () => {
     const steps = buildSteps('Lock out the pump by LOTO-003.');
 
-    expect(listSubjects('source_not_isolated', { documentType: 'maintenance', energySources, steps })).toEqual([]);
+    expect(
+      listSubjects('source_not_isolated', { documentType: 'maintenance', energySources, steps }),
+    ).toEqual([]);
   });
 });
 
@@ -170,7 +176,9 @@ describe('verification', () => {
 });
 
 it('has no hints before a step is written', () => {
-  expect(listWritingHints(buildSopContent({ documentType: 'lockout_tagout', steps: buildSteps('') }))).toEqual([]);
+  expect(
+    listWritingHints(buildSopContent({ documentType: 'lockout_tagout', steps: buildSteps('') })),
+  ).toEqual([]);
 });
 
 it('keeps the identity of a step’s hint when another step changes', () => {

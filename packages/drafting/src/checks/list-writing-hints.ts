@@ -23,16 +23,24 @@ function listStepsOutsideRestoration(steps: Step[]): Step[] {
   });
 }
 
-function listIsolationHints({ documentType, energySources }: SopContent, analyses: StepAnalysis[]): WritingHint[] {
+function listIsolationHints(
+  { documentType, energySources }: SopContent,
+  analyses: StepAnalysis[],
+): WritingHint[] {
   const tokenLists = analyses.map((analysis) => analysis.isolatingTokens);
   if (documentType !== 'lockout_tagout' && tokenLists.some(callsForLockout)) return [];
   return energySources
     .filter((source) => !tokenLists.some(createIsolationTest(source, energySources)))
-    .map((source) => ({ kind: 'source_not_isolated', stepId: null, subject: formatEnergySourceLabel(source) }));
+    .map((source) => ({
+      kind: 'source_not_isolated',
+      stepId: null,
+      subject: formatEnergySourceLabel(source),
+    }));
 }
 
 function listVerificationHints({ documentType }: SopContent, analyses: StepAnalysis[]): WritingHint[] {
-  const isMissing = documentType === 'lockout_tagout' && !analyses.some((analysis) => analysis.isVerification);
+  const isMissing =
+    documentType === 'lockout_tagout' && !analyses.some((analysis) => analysis.isVerification);
   return isMissing ? [{ kind: 'verification_missing', stepId: null, subject: '' }] : [];
 }
 

@@ -57,7 +57,9 @@ function isMeasurement(sentence: Sentence, index: number): boolean {
   const wordsBefore = sentence.slice(0, start);
   if (hasAnyWord(wordsBefore, UNITLESS_WORDS) || getKey(sentence, 0) === 'repeat') return false;
   const followsValueWord = WORDS_BEFORE_VALUE.has(previous) || previous === 'between' || previous === ':';
-  return WORDS_BEFORE_MEASUREMENT.has(previous) || (followsValueWord && hasAnyWord(sentence, MEASUREMENT_WORDS));
+  return (
+    WORDS_BEFORE_MEASUREMENT.has(previous) || (followsValueWord && hasAnyWord(sentence, MEASUREMENT_WORDS))
+  );
 }
 
 /** Returns each number of `sentence` that measures something and has no unit. */

@@ -9,6 +9,8 @@ import { isContentWord } from '../text/vocabulary';
 import { hasAnyWord, type Sentence } from './sentences';
 
 const MAX_MODIFIER_COUNT = 2;
+/** In words before the verb, as in "no need to wear". */
+const MAX_NEGATION_DISTANCE = 3;
 const WEARING_PHRASES = createPhraseSet('wear, wears, wearing, put on, putting on, don, donning');
 /** "Inspect the belt for wear" asks for no clothing. */
 const WORDS_BEFORE_WEAR_AS_NOUN = createWordSet('for of no any excessive');
@@ -17,7 +19,9 @@ const PUTTING_WORDS = createWordSet('put keep have');
 const STOCKING_WORDS = createWordSet('stock restock stocked refill replenish');
 const REQUIRING_PHRASES = createPhraseSet('required, mandatory, be worn, are worn, is worn');
 /** Machines have parts of these names too: a wiring harness, a brake shoe, a conveyor apron. */
-const MACHINE_PART_NOUNS = createWordSet('harness lanyard apron boots shoes toes glasses mask coat visor suit');
+const MACHINE_PART_NOUNS = createWordSet(
+  'harness lanyard apron boots shoes toes glasses mask coat visor suit',
+);
 const PROTECTIVE_MODIFIERS = createWordSet('safety fall dust lab');
 /** After an item noun, these make it part of another name. */
 const COMPOUND_HEADS = createWordSet('box boxes bag dispenser station cabinet port ports');
@@ -41,7 +45,8 @@ function readName(clause: Token[], nounIndex: number): Token[] {
 function hasWearingVerb(tokens: Token[]): boolean {
   return tokens.some(
     (_, index) =>
-      matchPhrase(tokens, index, WEARING_PHRASES) > 0 && !WORDS_BEFORE_WEAR_AS_NOUN.has(getKey(tokens, index - 1)),
+      matchPhrase(tokens, index, WEARING_PHRASES) > 0 &&
+      !WORDS_BEFORE_WEAR_AS_NOUN.has(getKey(tokens, index - 1)),
   );
 }
 
@@ -49,14 +54,18 @@ function hasWearingVerb(tokens: Token[]): boolean {
 function isRequired(clause: Token[], nounIndex: number, name: Token[]): boolean {
   const wordsBefore = clause.slice(0, nounIndex);
   const wordsAfter = clause.slice(nounIndex + 1);
-  const cueIndex = wordsBefore.findLastIndex((token) => /^(wear|wearing|put|don|use|using|with)$/.test(token.key));
-  // The words from "do not" in "do not wear", and not the "remove" of "remove the lid with gloves".
-  const cueWords = wordsBefore.slice(Math.max(0, cueIndex - 2)).filter((token) => token.key !== 'remove');
+  const cueIndex = wordsBefore.findLastIndex((token) =>
+    /^(wear|wearing|put|don|use|using|with)$/.test(token.key),
+  );
+  // In "remove it with gloves", what is removed is not the item.
+  const cueWords = wordsBefore.slice(Math.max(0, cueIndex - MAX_NEGATION_DISTANCE)).filter((token) => token.key !== 'remove');
   if (hasNegativeWord(cueWords)) return false;
   if (hasWearingVerb(wordsBefore)) return true;
-  if (MACHINE_PART_NOUNS.has(getKey(clause, nounIndex)) && !hasAnyWord(name, PROTECTIVE_MODIFIERS)) return false;
+  if (MACHINE_PART_NOUNS.has(getKey(clause, nounIndex)) && !hasAnyWord(name, PROTECTIVE_MODIFIERS))
+    return false;
   if (containsPhrase(wordsAfter, REQUIRING_PHRASES)) return !hasNegativeWord(wordsAfter);
-  const isPutOn = hasAnyWord(wordsBefore, PUTTING_WORDS) && getKey(wordsAfter, 0) === 'on' && wordsAfter.length <= 2;
+  const isPutOn =
+    hasAnyWord(wordsBefore, PUTTING_WORDS) && getKey(wordsAfter, 0) === 'on' && wordsAfter.length <= 2;
   return isPutOn || (hasAnyWord(wordsBefore, USING_WORDS) && !hasAnyWord(wordsBefore, STOCKING_WORDS));
 }
 
@@ -88,7 +97,9 @@ export function listRequiredPpe(sentence: Sentence): string[] {
 export function isPpeListed(name: string, ppeItems: PpeItem[]): boolean {
   const kind = findStandardPpeName(name);
   // One item may name several: "Goggles or face shield".
-  const listedKinds = ppeItems.flatMap((item) => [item.name, ...item.name.split(/,|\/| and | or | with /)]).map(findStandardPpeName);
+  const listedKinds = ppeItems
+    .flatMap((item) => [item.name, ...item.name.split(/,|\/| and | or | with /)])
+    .map(findStandardPpeName);
   if (kind === GENERIC_GLOVES) return listedKinds.some((listedKind) => listedKind?.endsWith('gloves'));
   return listedKinds.includes(kind);
 }

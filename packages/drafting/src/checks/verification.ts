@@ -4,7 +4,8 @@ const DIRECT_TEST_PATTERNS = [
   /\b(try|tries|attempt)\w*( \S+){0,2} (start|restart|operate|run|cycle)\b/,
   /\btry[- ]?(start|out)\b|\btest[- ]start\b|\blive-dead-live\b|\babsence of voltage\b|\btest for (dead|voltage)\b/,
 ];
-const CHECKING_PATTERN = /\b(verif\w+|confirm\w*|prove|test\w*|check\w*|ensure|make (sure|certain)|measure|press|push)\b/;
+const CHECKING_PATTERN =
+  /\b(verif\w+|confirm\w*|prove|test\w*|check\w*|ensure|make (sure|certain)|measure|press|push)\b/;
 /** The result that shows zero energy. */
 const ZERO_ENERGY_PATTERNS = [
   /(\bnot|n['’]t|\bcannot) (re)?(start|run|move|operate|cycle|turn)\b/,
@@ -18,5 +19,7 @@ const ZERO_ENERGY_PATTERNS = [
 export function verifiesIsolation(text: string): boolean {
   const lowercaseText = text.toLowerCase();
   const matches = (pattern: RegExp): boolean => pattern.test(lowercaseText);
-  return DIRECT_TEST_PATTERNS.some(matches) || (matches(CHECKING_PATTERN) && ZERO_ENERGY_PATTERNS.some(matches));
+  return (
+    DIRECT_TEST_PATTERNS.some(matches) || (matches(CHECKING_PATTERN) && ZERO_ENERGY_PATTERNS.some(matches))
+  );
 }

@@ -21,7 +21,10 @@ export const INSPECTION_TEMPLATE: Template = {
       sectionTitle: 'Prepare',
       text: 'Check that the nameplate or tag identifies ⟦equipment name⟧.',
     },
-    { text: 'Read the last inspection record.', checks: ['Each earlier defect is repaired or has a work order'] },
+    {
+      text: 'Read the last inspection record.',
+      checks: ['Each earlier defect is repaired or has a work order'],
+    },
     { text: 'Tell the operator that you are starting, and have them stop the equipment.' },
     {
       sectionTitle: 'With the equipment stopped',

@@ -6,7 +6,8 @@ export const MAINTENANCE_TEMPLATE: Template = {
   title: '⟦equipment name⟧: replacing ⟦part⟧',
   equipment: '⟦equipment name⟧, ⟦location⟧',
   purpose: 'Replace ⟦part⟧ before wear causes a breakdown or an injury.',
-  scope: 'For maintenance staff who are authorized to lock out ⟦equipment name⟧. Due every ⟦service interval⟧.',
+  scope:
+    'For maintenance staff who are authorized to lock out ⟦equipment name⟧. Due every ⟦service interval⟧.',
   ppe: ['Safety glasses', 'Work gloves', 'Safety boots'],
   notes: [
     {

@@ -6,7 +6,8 @@ export const SAFETY_TEMPLATE: Template = {
   title: 'Safe work: ⟦task⟧',
   equipment: '⟦equipment or materials⟧, ⟦location⟧',
   purpose: 'Protect people from ⟦main hazard⟧ during ⟦task⟧.',
-  scope: 'For employees and contractors who have completed ⟦required training⟧. Anyone may stop the work if it seems unsafe.',
+  scope:
+    'For employees and contractors who have completed ⟦required training⟧. Anyone may stop the work if it seems unsafe.',
   ppe: ['Safety glasses', 'Work gloves', 'Safety boots'],
   notes: [
     { level: 'warning', text: 'Hazard: ⟦main hazard⟧. It can cause ⟦possible injury⟧.' },

@@ -14,7 +14,10 @@ export const STARTUP_SHUTDOWN_TEMPLATE: Template = {
       level: 'warning',
       text: 'Emergency shutdown: if anyone is in danger, or there is fire or a major leak, press ⟦emergency stop⟧, leave the area and call ⟦emergency number⟧. Do not restart until ⟦responsible supervisor⟧ allows it.',
     },
-    { level: 'warning', text: 'Moving parts can kill or maim. Never run with a guard off or an interlock bypassed.' },
+    {
+      level: 'warning',
+      text: 'Moving parts can kill or maim. Never run with a guard off or an interlock bypassed.',
+    },
   ],
   referenceTitles: ['Lockout procedure ⟦lockout procedure code⟧'],
   steps: [
@@ -26,10 +29,17 @@ export const STARTUP_SHUTDOWN_TEMPLATE: Template = {
     },
     {
       text: 'Walk around the equipment.',
-      checks: ['Every guard is in place', 'No tools, leaks or obstructions', 'Emergency stops can be reached'],
+      checks: [
+        'Every guard is in place',
+        'No tools, leaks or obstructions',
+        'Emergency stops can be reached',
+      ],
     },
     { text: 'Set the valves and switches for startup: ⟦startup positions⟧.' },
-    { text: 'Tell ⟦affected employees⟧ that you are starting, and check that everyone is clear.', isCritical: true },
+    {
+      text: 'Tell ⟦affected employees⟧ that you are starting, and check that everyone is clear.',
+      isCritical: true,
+    },
     { sectionTitle: 'Start up', text: 'Turn on ⟦supplies, such as air or cooling water⟧.' },
     {
       text: 'Start the equipment with ⟦start control⟧.',
@@ -40,7 +50,10 @@ export const STARTUP_SHUTDOWN_TEMPLATE: Template = {
       sectionTitle: 'Run',
       text: 'Read ⟦gauge or display⟧ every ⟦reading interval⟧.',
       checks: ['The reading is within ⟦operating limits, with unit⟧'],
-      note: { level: 'warning', text: 'Running outside the limits can cause ⟦result of exceeding the limits⟧.' },
+      note: {
+        level: 'warning',
+        text: 'Running outside the limits can cause ⟦result of exceeding the limits⟧.',
+      },
     },
     {
       text: 'If the reading leaves its limits, shut down and call ⟦responsible supervisor⟧.',

@@ -12,7 +12,10 @@ function buildContent(template) {
 }
 
 function fillEveryPlaceholder(content) {
-  return listUnfilledNames(content).reduce((filled, name) => fillPlaceholder(filled, name, 'the unit'), content);
+  return listUnfilledNames(content).reduce(
+    (filled, name) => fillPlaceholder(filled, name, 'the unit'),
+    content,
+  );
 }
 
 describe.each(TEMPLATES)('the $documentType template', (template) => {

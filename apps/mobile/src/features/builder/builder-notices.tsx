@@ -26,7 +26,12 @@ export function useBuilderNotices({ reviews }: Revision): ReactElement | null {
     <View style={styles.notices}>
       {isReturned && (
         <>
-          <Banner tone="attention" icon={Undo2} title={`Returned by ${decision.actor.name}`} message={decision.reason} />
+          <Banner
+            tone="attention"
+            icon={Undo2}
+            title={`Returned by ${decision.actor.name}`}
+            message={decision.reason}
+          />
           <DraftGeneralComments />
         </>
       )}

@@ -47,8 +47,18 @@ export type SourcePath = '/templates' | '/import';
 export function SourceOptions({ onChoose }: { onChoose(path: SourcePath): void }): ReactNode {
   return (
     <ListGroup>
-      <ListRow icon={LayoutTemplate} title="From a template" description="Start with the required sections" onPress={() => onChoose('/templates')} />
-      <ListRow icon={FileUp} title="Import a document" description="Word, Markdown or pasted text" onPress={() => onChoose('/import')} />
+      <ListRow
+        icon={LayoutTemplate}
+        title="From a template"
+        description="Start with the required sections"
+        onPress={() => onChoose('/templates')}
+      />
+      <ListRow
+        icon={FileUp}
+        title="Import a document"
+        description="Word, Markdown or pasted text"
+        onPress={() => onChoose('/import')}
+      />
     </ListGroup>
   );
 }

@@ -78,7 +78,13 @@ export function EntryCard({ entry }: { entry: ImportEntry }): ReactNode {
   if (entry.status === 'created') {
     const { sopId, content } = entry.result;
     return (
-      <EntryFrame icon={Check} tone="success" caption={sourceName} title={formatTitle(content)} onPress={() => router.navigate(routes.builder(sopId))}>
+      <EntryFrame
+        icon={Check}
+        tone="success"
+        caption={sourceName}
+        title={formatTitle(content)}
+        onPress={() => router.navigate(routes.builder(sopId))}
+      >
         <Text variant="label" color="success">{`Draft ${content.code} created`}</Text>
         {entry.result.codeHolder && (
           <Text variant="caption" color="attention">
@@ -91,12 +97,22 @@ export function EntryCard({ entry }: { entry: ImportEntry }): ReactNode {
   const { prepared, message } = entry;
   const undecodedCount = countUndecodedImages(prepared);
   return (
-    <EntryFrame icon={FileText} tone="primary" caption={sourceName} title={formatTitle(prepared.imported)} onPress={() => router.navigate(routes.importPreview(entry.id))}>
+    <EntryFrame
+      icon={FileText}
+      tone="primary"
+      caption={sourceName}
+      title={formatTitle(prepared.imported)}
+      onPress={() => router.navigate(routes.importPreview(entry.id))}
+    >
       <Text variant="caption" color="textMuted">
         {formatFoundCounts(prepared)}
       </Text>
-      {prepared.imported.unassignedText !== '' && <Badge tone="neutral" icon={TextQuote} label="Some text not placed" />}
-      {undecodedCount > 0 && <Badge tone="attention" icon={ImageOff} label={formatUndecodedImages(undecodedCount)} />}
+      {prepared.imported.unassignedText !== '' && (
+        <Badge tone="neutral" icon={TextQuote} label="Some text not placed" />
+      )}
+      {undecodedCount > 0 && (
+        <Badge tone="attention" icon={ImageOff} label={formatUndecodedImages(undecodedCount)} />
+      )}
       {message && <FailureText message={message} />}
     </EntryFrame>
   );

@@ -7,7 +7,8 @@ import { readDocument, type DocumentSource } from './read-document';
 
 /** The photos of documents that are read and not yet created stay in memory. */
 const MAX_PENDING_PHOTO_BYTES = 150 * 1024 * 1024;
-const MEMORY_FULL_MESSAGE = 'Too many pictures are waiting. Create the drafts above, then choose this file again.';
+const MEMORY_FULL_MESSAGE =
+  'Too many pictures are waiting. Create the drafts above, then choose this file again.';
 
 type EntryState =
   | { status: 'refused'; message: string }
@@ -84,7 +85,8 @@ export class ImportBatch {
   /** After a failure the entry stays ready, with the reason as its `message`. */
   async createDraft(entryId: string): Promise<ImportResult> {
     const entry = this.store.getState().entries.find(({ id }) => id === entryId);
-    if (entry?.status !== 'ready') throw new Error(`entryId ${entryId} has status ${entry?.status}, not ready`);
+    if (entry?.status !== 'ready')
+      throw new Error(`entryId ${entryId} has status ${entry?.status}, not ready`);
     try {
       const result = await importSop(this.client, entry.prepared);
       this.replaceEntry({ id: entryId, fileName: entry.fileName, status: 'created', result });
@@ -104,7 +106,9 @@ export class ImportBatch {
   }
 
   private replaceEntry(entry: ImportEntry): void {
-    this.store.setState(({ entries }) => ({ entries: entries.map((other) => (other.id === entry.id ? entry : other)) }));
+    this.store.setState(({ entries }) => ({
+      entries: entries.map((other) => (other.id === entry.id ? entry : other)),
+    }));
   }
 
   private async readSource(
@@ -116,7 +120,10 @@ export class ImportBatch {
       return { status: 'refused', message: MEMORY_FULL_MESSAGE };
     const { client, imageEncoder } = this;
     try {
-      return { status: 'ready', prepared: await readDocument(source, { client, imageEncoder, onProgress, isCancelled }) };
+      return {
+        status: 'ready',
+        prepared: await readDocument(source, { client, imageEncoder, onProgress, isCancelled }),
+      };
     } catch (error) {
       return { status: 'refused', message: formatError(error) };
     }

@@ -22,7 +22,12 @@ import { SopHeading } from '../../ui/sop/sop-heading';
 import { Text } from '../../ui/text';
 import { openNewDraft } from '../create/open-new-draft';
 import { useImportBatch } from './import-layout';
-import { countUndecodedImages, formatCodeChange, formatFoundCounts, formatUndecodedImages } from './import-texts';
+import {
+  countUndecodedImages,
+  formatCodeChange,
+  formatFoundCounts,
+  formatUndecodedImages,
+} from './import-texts';
 import { ParagraphList } from './paragraph-list';
 import { PendingPhoto } from './pending-photo';
 import { listParagraphs } from './paragraphs';
@@ -38,14 +43,28 @@ function PreviewBanners({ prepared, plan }: PreviewProps): ReactNode {
   return (
     <>
       {plan.content.steps.length === 0 && (
-        <Banner tone="attention" icon={ListX} title="No steps were found" message="All the text is kept. You can turn it into steps in the draft." />
+        <Banner
+          tone="attention"
+          icon={ListX}
+          title="No steps were found"
+          message="All the text is kept. You can turn it into steps in the draft."
+        />
       )}
       {codeChange && <Banner tone="attention" icon={Hash} title={codeChange} />}
       {prepared.imported.documentNumber.length > MAX_CODE_LENGTH && (
-        <Banner tone="attention" icon={Hash} title={`The document’s number is longer than ${MAX_CODE_LENGTH} characters, so the draft’s code is ${plan.content.code}.`} />
+        <Banner
+          tone="attention"
+          icon={Hash}
+          title={`The document’s number is longer than ${MAX_CODE_LENGTH} characters, so the draft’s code is ${plan.content.code}.`}
+        />
       )}
       {undecodedCount > 0 && (
-        <Banner tone="attention" icon={ImageOff} title={formatUndecodedImages(undecodedCount)} message="The draft notes where. Take a photo or a screenshot to replace each one." />
+        <Banner
+          tone="attention"
+          icon={ImageOff}
+          title={formatUndecodedImages(undecodedCount)}
+          message="The draft notes where. Take a photo or a screenshot to replace each one."
+        />
       )}
     </>
   );
@@ -62,7 +81,10 @@ function PreviewBody({ prepared, plan }: PreviewProps): ReactNode {
   const otherPhotos = photos.filter(({ stepIndex }) => stepIndex === undefined);
   const header = (
     <>
-      <SopHeading reference={[content.code, content.importedRevisionLabel].filter(Boolean).join(' · ')} title={formatTitle(content)} />
+      <SopHeading
+        reference={[content.code, content.importedRevisionLabel].filter(Boolean).join(' · ')}
+        title={formatTitle(content)}
+      />
       <Text variant="label" color="textMuted">
         {formatFoundCounts(prepared)}
       </Text>
@@ -93,7 +115,9 @@ function PreviewBody({ prepared, plan }: PreviewProps): ReactNode {
         header={
           <>
             {header}
-            <Text color="textMuted">This text stays with the draft, where you can turn it into steps or notes.</Text>
+            <Text color="textMuted">
+              This text stays with the draft, where you can turn it into steps or notes.
+            </Text>
           </>
         }
       />
@@ -141,12 +165,21 @@ function Preview({ entryId, prepared }: { entryId: string; prepared: PreparedImp
       footer={
         <>
           <Button variant="secondary" label="Skip" isDisabled={isBusy} onPress={skipEntry} />
-          <Button label="Create draft" isBusy={isBusy} onPress={() => runAction(createDraft)} style={styles.button} />
+          <Button
+            label="Create draft"
+            isBusy={isBusy}
+            onPress={() => runAction(createDraft)}
+            style={styles.button}
+          />
         </>
       }
     >
       <ScreenHeader title="Import preview" />
-      {query.isSuccess ? <PreviewBody prepared={prepared} plan={query.data} /> : <QueryFallback query={query} />}
+      {query.isSuccess ? (
+        <PreviewBody prepared={prepared} plan={query.data} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
     </Screen>
   );
 }

@@ -31,7 +31,11 @@ function ProgressCard(): ReactNode {
       <Text variant="caption" color="textMuted" numberOfLines={1}>
         {formatSourceName(fileName)}
       </Text>
-      <ProgressBar label="Import progress" value={Math.round((100 * (fileIndex + fraction)) / fileCount)} total={100} />
+      <ProgressBar
+        label="Import progress"
+        value={Math.round((100 * (fileIndex + fraction)) / fileCount)}
+        total={100}
+      />
     </Card>
   );
 }
@@ -41,8 +45,18 @@ function SourceChoices({ hasEntries }: { hasEntries: boolean }): ReactNode {
   const { runAction } = useAction();
   return (
     <ListGroup>
-      <ListRow icon={FolderOpen} title={hasEntries ? 'Choose more files' : 'Choose files'} description="Word (.docx), Markdown or plain text" onPress={() => runAction(chooseFiles)} />
-      <ListRow icon={ClipboardPaste} title="Paste text" description="Copied from a PDF, an email or a page" onPress={() => runAction(pasteText)} />
+      <ListRow
+        icon={FolderOpen}
+        title={hasEntries ? 'Choose more files' : 'Choose files'}
+        description="Word (.docx), Markdown or plain text"
+        onPress={() => runAction(chooseFiles)}
+      />
+      <ListRow
+        icon={ClipboardPaste}
+        title="Paste text"
+        description="Copied from a PDF, an email or a page"
+        onPress={() => runAction(pasteText)}
+      />
     </ListGroup>
   );
 }
@@ -62,9 +76,23 @@ export function ImportScreen(): ReactNode {
 
   function renderFooter(): ReactNode {
     if (isReading)
-      return <Button variant="secondary" label="Cancel" onPress={() => batch.cancelReading()} style={styles.button} />;
+      return (
+        <Button
+          variant="secondary"
+          label="Cancel"
+          onPress={() => batch.cancelReading()}
+          style={styles.button}
+        />
+      );
     if (readyCount > 0)
-      return <Button label={`Create ${formatCount(readyCount, 'draft')}`} isBusy={isBusy} onPress={() => runAction(createDrafts)} style={styles.button} />;
+      return (
+        <Button
+          label={`Create ${formatCount(readyCount, 'draft')}`}
+          isBusy={isBusy}
+          onPress={() => runAction(createDrafts)}
+          style={styles.button}
+        />
+      );
     if (entries.some(({ status }) => status === 'created'))
       return <Button label="Go to the Library" onPress={() => router.dismissTo('/')} style={styles.button} />;
     return null;
@@ -95,4 +123,8 @@ export function ImportScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 }, entries: { gap: 10 }, inert: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  entries: { gap: 10 },
+  inert: { pointerEvents: 'none' },
+});

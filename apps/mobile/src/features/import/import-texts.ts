@@ -29,5 +29,8 @@ export function formatUndecodedImages(count: number): string {
 }
 
 export function formatCodeChange({ content, codeHolder }: ImportPlan): string | null {
-  return codeHolder && `“${codeHolder.title}” already has this document’s number, so the draft’s code is ${content.code}.`;
+  return (
+    codeHolder &&
+    `“${codeHolder.title}” already has this document’s number, so the draft’s code is ${content.code}.`
+  );
 }

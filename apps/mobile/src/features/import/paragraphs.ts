@@ -9,5 +9,8 @@ export function listParagraphs(unassignedText: string): string[] {
 export function removeParagraph(content: SopContent, index: number, text: string): SopContent {
   const paragraphs = listParagraphs(content.unassignedText);
   if (paragraphs[index] !== text) return content;
-  return { ...content, unassignedText: paragraphs.filter((_, otherIndex) => otherIndex !== index).join('\n') };
+  return {
+    ...content,
+    unassignedText: paragraphs.filter((_, otherIndex) => otherIndex !== index).join('\n'),
+  };
 }

@@ -8,7 +8,17 @@ import { createStyles, RADII } from '../../ui/theme';
 /** A photo of a document that is not stored yet. */
 export function PendingPhoto({ jpeg, label }: { jpeg: JpegImage; label: string }): ReactNode {
   const uri = useMemo(() => createJpegDataUri(jpeg), [jpeg]);
-  return <Image accessible alt={label} accessibilityLabel={label} source={{ uri }} contentFit="contain" cachePolicy="none" style={useStyles().photo} />;
+  return (
+    <Image
+      accessible
+      alt={label}
+      accessibilityLabel={label}
+      source={{ uri }}
+      contentFit="contain"
+      cachePolicy="none"
+      style={useStyles().photo}
+    />
+  );
 }
 
 const useStyles = createStyles((colors) => ({

@@ -18,7 +18,10 @@ export interface ReadContext {
 }
 
 /** Returns null for an image that the phone cannot decode, such as a Word drawing in EMF format. */
-async function encodeImage({ client, imageEncoder }: ReadContext, image: ImportedImage): Promise<JpegImage | null> {
+async function encodeImage(
+  { client, imageEncoder }: ReadContext,
+  image: ImportedImage,
+): Promise<JpegImage | null> {
   // The encoder reads a file, and finds the formats that can be transparent by their extension.
   const extension = image.extension.replace(/[^a-z\d]/g, '');
   const path = `import/${client.generateId()}.${extension}`;
@@ -35,7 +38,9 @@ async function encodeImage({ client, imageEncoder }: ReadContext, image: Importe
 
 function readBytes(source: DocumentSource): Promise<Uint8Array> {
   return source.readAll().catch((cause: unknown) => {
-    throw new UserFacingError('This file could not be opened. Save it on this phone, then choose it again.', { cause });
+    throw new UserFacingError('This file could not be opened. Save it on this phone, then choose it again.', {
+      cause,
+    });
   });
 }
 

@@ -38,7 +38,8 @@ function UnassignedText(): ReactNode {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) editWithUndoToast(editor, 'Text deleted', (content) => ({ ...content, unassignedText: '' }));
+    if (isConfirmed)
+      editWithUndoToast(editor, 'Text deleted', (content) => ({ ...content, unassignedText: '' }));
   }
 
   return (
@@ -53,14 +54,21 @@ function UnassignedText(): ReactNode {
       </ScreenHeader>
       <SaveFailureBanner />
       {paragraphs.length === 0 ? (
-        <EmptyState icon={CircleCheck} tone="success" title="Nothing left to place" message="The draft has no other imported text." action={{ label: 'Back to the draft', onPress: navigateBack }} />
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          title="Nothing left to place"
+          message="The draft has no other imported text."
+          action={{ label: 'Back to the draft', onPress: navigateBack }}
+        />
       ) : (
         <ParagraphList
           paragraphs={paragraphs}
           onPressParagraph={(index) => runAction(() => showParagraphMenu(index, paragraphs[index] ?? ''))}
           header={
             <Text color="textMuted">
-              Tap a paragraph to place it. What you leave here appears at the end of the procedure, as “Other imported text”.
+              Tap a paragraph to place it. What you leave here appears at the end of the procedure, as “Other
+              imported text”.
             </Text>
           }
         />

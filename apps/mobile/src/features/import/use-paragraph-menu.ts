@@ -1,4 +1,11 @@
-import { appendItem, countFreeSteps, createSafetyNote, createStep, insertStepAbove, type SopContent } from '@sop/domain';
+import {
+  appendItem,
+  countFreeSteps,
+  createSafetyNote,
+  createStep,
+  insertStepAbove,
+  type SopContent,
+} from '@sop/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Target from 'lucide-react-native/icons/target';
@@ -32,7 +39,11 @@ export function useParagraphMenu(): (index: number, text: string) => Promise<voi
         title: 'Where does it go?',
         choices: [
           { value: steps.length, label: 'At the end' },
-          ...steps.map((step, value) => ({ value, label: `Before step ${value + 1}`, description: formatExcerpt(step.text) })),
+          ...steps.map((step, value) => ({
+            value,
+            label: `Before step ${value + 1}`,
+            description: formatExcerpt(step.text),
+          })),
         ],
       });
     }
@@ -55,7 +66,10 @@ export function useParagraphMenu(): (index: number, text: string) => Promise<voi
     }
 
     function appendToField(name: 'purpose' | 'scope'): void {
-      moveParagraph(`Added to the ${name}`, (content) => ({ ...content, [name]: `${content[name]}\n${text}`.trim() }));
+      moveParagraph(`Added to the ${name}`, (content) => ({
+        ...content,
+        [name]: `${content[name]}\n${text}`.trim(),
+      }));
     }
 
     async function copyText(): Promise<void> {
@@ -72,7 +86,12 @@ export function useParagraphMenu(): (index: number, text: string) => Promise<voi
         { icon: Target, label: 'Add to the purpose', value: () => appendToField('purpose') },
         { icon: TextQuote, label: 'Add to the scope', value: () => appendToField('scope') },
         { icon: Copy, label: 'Copy', value: copyText },
-        { icon: Trash2, label: 'Delete', isDestructive: true, value: () => moveParagraph('Text deleted', (content) => content) },
+        {
+          icon: Trash2,
+          label: 'Delete',
+          isDestructive: true,
+          value: () => moveParagraph('Text deleted', (content) => content),
+        },
       ],
     });
     await action?.();

@@ -44,7 +44,11 @@ export function WritingSummary({ content }: { content: SopContent }): ReactNode 
         </View>
       ))}
       {hints.length > COLLAPSED_HINT_COUNT && (
-        <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        >
           <Text variant="labelStrong" color="primary">
             {isExpanded ? 'Show fewer' : `Show all ${hints.length}`}
           </Text>
@@ -60,5 +64,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   location: { minWidth: 60 },
   text: { flex: 1 },
-  toggle: { minHeight: MIN_TOUCH_SIZE, marginVertical: -10, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  toggle: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
 });

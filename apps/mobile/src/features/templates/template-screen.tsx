@@ -22,7 +22,10 @@ function TemplatePreview({ template }: { template: Template }): ReactNode {
   const client = useClient();
   const { runAction, isBusy } = useAction();
   const [content] = useState(() => createTemplateContent(template, client.generateId));
-  const counts = [formatCount(content.steps.length, 'step'), formatCount(listUnfilledNames(content).length, 'blank')];
+  const counts = [
+    formatCount(content.steps.length, 'step'),
+    formatCount(listUnfilledNames(content).length, 'blank'),
+  ];
   return (
     <Screen
       footer={

@@ -35,7 +35,9 @@ export function SafetyNoteFrame({ level, headerControls, children }: SafetyNoteF
 export function SafetyNoteCard({ note }: { note: SafetyNote }): ReactNode {
   return (
     <SafetyNoteFrame level={note.level}>
-      <Text><PlaceholderText text={note.text} /></Text>
+      <Text>
+        <PlaceholderText text={note.text} />
+      </Text>
     </SafetyNoteFrame>
   );
 }

@@ -30,12 +30,13 @@ export function DraftField({ inputKey, createUpdate, ...props }: DraftFieldProps
   const { editor } = useDraftSession();
   return (
     <View>
-<TextField
-      ref={useFocusTarget(inputKey)}
-      onChangeText={(text) => editor.edit(createUpdate(text), inputKey)}
-      {...props}
-    />
-<PlaceholderChips texts={[props.value ?? '']} style={styles.chips} /></View>
+      <TextField
+        ref={useFocusTarget(inputKey)}
+        onChangeText={(text) => editor.edit(createUpdate(text), inputKey)}
+        {...props}
+      />
+      <PlaceholderChips texts={[props.value ?? '']} style={styles.chips} />
+    </View>
   );
 }
 

@@ -29,7 +29,8 @@ const HINT_TEXTS: Record<WritingHint['kind'], (subject: string) => HintTexts> = 
   }),
   verification_missing: () => ({
     title: 'No step verifies the lockout',
-    advice: 'After the locks are on, add a step that proves zero energy, such as trying to start the machine.',
+    advice:
+      'After the locks are on, add a step that proves zero energy, such as trying to start the machine.',
   }),
 };
 

@@ -22,7 +22,13 @@ function PlaceholderChip({ name }: { name: string }): ReactNode {
 }
 
 /** Stands under an input, which cannot highlight a part of its own text: a button for each placeholder. */
-export function PlaceholderChips({ texts, style }: { texts: string[]; style?: StyleProp<ViewStyle> }): ReactNode {
+export function PlaceholderChips({
+  texts,
+  style,
+}: {
+  texts: string[];
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
   const names = listPlaceholderNames(texts);
   if (names.length === 0) return null;
   return (

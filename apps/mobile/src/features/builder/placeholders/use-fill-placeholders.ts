@@ -1,4 +1,11 @@
-import { fillPlaceholder, listPlaceholderFields, listPlaceholderNames, listUnfilledNames, replacePlaceholders, type SopContent } from '@sop/domain';
+import {
+  fillPlaceholder,
+  listPlaceholderFields,
+  listPlaceholderNames,
+  listUnfilledNames,
+  replacePlaceholders,
+  type SopContent,
+} from '@sop/domain';
 
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
 import { formatCount } from '../../../ui/text';
@@ -10,11 +17,16 @@ export function formatPlaceholderName(name: string): string {
 
 /** Quotes a sentence that `name` completes, and says how many other texts the answer goes into. */
 function describeUses(content: SopContent, name: string): string {
-  const fields = listPlaceholderFields(content).filter(({ text }) => listPlaceholderNames([text]).includes(name));
+  const fields = listPlaceholderFields(content).filter(({ text }) =>
+    listPlaceholderNames([text]).includes(name),
+  );
   const field = fields.find(({ group }) => group === 'steps') ?? fields[0];
   if (!field) return '';
-  const quote = replacePlaceholders(field.text, (otherName) => (otherName === name ? '____' : `[${otherName}]`));
-  const otherUses = fields.length > 1 ? `\nIt also goes in ${formatCount(fields.length - 1, 'other place')}.` : '';
+  const quote = replacePlaceholders(field.text, (otherName) =>
+    otherName === name ? '____' : `[${otherName}]`,
+  );
+  const otherUses =
+    fields.length > 1 ? `\nIt also goes in ${formatCount(fields.length - 1, 'other place')}.` : '';
   return `${field.label}: “${quote}”${otherUses}`;
 }
 
@@ -39,7 +51,8 @@ export function useFillPlaceholders(): (names?: string[]) => Promise<void> {
           autoCapitalize: 'none',
           autoCorrect: false,
         },
-        onSubmit: (value) => editor.edit((content) => (value ? fillPlaceholder(content, name, value) : content)),
+        onSubmit: (value) =>
+          editor.edit((content) => (value ? fillPlaceholder(content, name, value) : content)),
       });
       if (!isSubmitted) return;
     }

@@ -113,7 +113,10 @@ const EnergySourceEditor = memo(function EnergySourceEditor({ source }: { source
           }
         />
       </View>
-      <HintBadges isShown={({ kind, subject }) => kind === 'source_not_isolated' && subject === sourceLabel} style={styles.hints} />
+      <HintBadges
+        isShown={({ kind, subject }) => kind === 'source_not_isolated' && subject === sourceLabel}
+        style={styles.hints}
+      />
       {TEXT_FIELDS.map(({ name, ...fieldProps }) => (
         <DraftField
           key={name}

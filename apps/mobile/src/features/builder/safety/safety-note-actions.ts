@@ -24,13 +24,23 @@ export function formatExcerpt(text: string): string {
 }
 
 /** Resolves with a step's id, with null for the whole SOP, or with undefined when the author backs out. */
-export function chooseNoteStep(dialogs: Dialogs, steps: Step[], currentStepId?: string | null): Promise<string | null | undefined> {
-  const isSelected = (stepId: string | null): boolean | undefined => (currentStepId === undefined ? undefined : stepId === currentStepId);
+export function chooseNoteStep(
+  dialogs: Dialogs,
+  steps: Step[],
+  currentStepId?: string | null,
+): Promise<string | null | undefined> {
+  const isSelected = (stepId: string | null): boolean | undefined =>
+    currentStepId === undefined ? undefined : stepId === currentStepId;
   return dialogs.choose<string | null>({
     title: 'Where does it apply?',
     choices: [
       { value: null, label: 'The whole procedure', isSelected: isSelected(null) },
-      ...steps.map(({ id, text }, index) => ({ value: id, label: `Step ${index + 1}`, description: formatExcerpt(text), isSelected: isSelected(id) })),
+      ...steps.map(({ id, text }, index) => ({
+        value: id,
+        label: `Step ${index + 1}`,
+        description: formatExcerpt(text),
+        isSelected: isSelected(id),
+      })),
     ],
   });
 }

@@ -117,7 +117,10 @@ export const StepEditor = memo(function StepEditor({
           />
         </View>
         {isActive && (
-          <PlaceholderChips texts={[step.text, ...step.checklist.map((item) => item.text)]} style={styles.badges} />
+          <PlaceholderChips
+            texts={[step.text, ...step.checklist.map((item) => item.text)]}
+            style={styles.badges}
+          />
         )}
         <HintBadges isShown={(hint) => hint.stepId === stepId} style={styles.badges} />
         <DictationNotes itemPath={getItemPath('steps', stepId)} style={styles.dictation} />

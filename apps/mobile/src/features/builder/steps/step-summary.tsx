@@ -17,7 +17,9 @@ export function StepSummary({ step, onPress }: { step: Step; onPress(): void }):
     listStepSafetyNotes(content, step.id).map((note) => note.level),
   );
   const hasHiddenPlaceholder = useDraftContent((content) =>
-    [...step.checklist, ...listStepSafetyNotes(content, step.id)].some(({ text }) => hasPlaceholderBracket(text)),
+    [...step.checklist, ...listStepSafetyNotes(content, step.id)].some(({ text }) =>
+      hasPlaceholderBracket(text),
+    ),
   );
   if (!step.isCritical && levels.length === 0 && step.checklist.length === 0) return null;
   return (

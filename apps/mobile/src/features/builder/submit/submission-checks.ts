@@ -65,7 +65,11 @@ function describeMissingIsolationPoints({ energySources }: SopContent): Submissi
   };
 }
 
-function describeReading({ steps }: SopContent, isInvalid: (item: ChecklistItem) => boolean, problemText: string): SubmissionFix {
+function describeReading(
+  { steps }: SopContent,
+  isInvalid: (item: ChecklistItem) => boolean,
+  problemText: string,
+): SubmissionFix {
   const index = steps.findIndex((step) => step.checklist.some(isInvalid));
   return {
     message: `Step ${index + 1} has a reading ${problemText}.`,
@@ -124,8 +128,10 @@ const FIX_DESCRIPTIONS: Record<SubmissionProblem, (content: SopContent) => Submi
     tab: 'steps',
   }),
   step_text_missing: describeBlankSteps,
-  reading_text_missing: (content) => describeReading(content, isReadingUnnamed, 'that does not say what to read'),
-  reading_limits_inverted: (content) => describeReading(content, isReadingInverted, 'whose minimum is above its maximum'),
+  reading_text_missing: (content) =>
+    describeReading(content, isReadingUnnamed, 'that does not say what to read'),
+  reading_limits_inverted: (content) =>
+    describeReading(content, isReadingInverted, 'whose minimum is above its maximum'),
   ppe_missing: () => ({ ...PPE_TARGET, message: 'Add the PPE for this job, or choose “No PPE required”.' }),
   ppe_contradictory: () => ({ ...PPE_TARGET, message: 'Choose either PPE or “No PPE required”, not both.' }),
   isolation_point_missing: describeMissingIsolationPoints,
