@@ -4,7 +4,6 @@ export { listEquipmentTags, listFactRanges } from './facts/recognize-facts';
 export { createRawDraft } from './raw-draft';
 export { parseVoiceCommand, type VoiceCommand } from './voice-commands';
 export { listWritingHints } from './checks/list-writing-hints';
-export { MAX_STEP_WORD_COUNT } from './checks/step-analysis';
 export type { WritingHint } from './checks/writing-hint';
 export { createTemplateContent, type Template } from './templates/template';
 export { TEMPLATES } from './templates/templates';

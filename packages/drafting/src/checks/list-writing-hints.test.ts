@@ -20,6 +20,8 @@ describe('vague terms', () => {
     ['Slowly open V-2, then wait a few minutes.', ['slowly', 'a few']],
     ['Open V-2 slowly until the gauge reads 0 psi.', ['slowly']],
     ['Check the belts, hoses, etc.', ['etc']],
+    ['Stop it at its controls (button, switch, etc.).', []],
+    ['Block parts such as rams, arms, etc.', []],
     ['Open V-2 slowly, over 30 seconds.', []],
     ['Test the air as required by the permit.', []],
     ['Insert a bit in the chuck.', []],
@@ -44,6 +46,15 @@ describe('step length', () => {
     expect(listSubjects('step_too_long', { steps: buildSteps('turn '.repeat(wordCount)) })).toEqual(
       expectedSubjects,
     );
+  });
+
+  it.each([
+    [10, []],
+    [11, ['110']],
+  ])('reads %i sub-steps of 10 words as %j', (lineCount, expectedSubjects) => {
+    const text = `${'turn '.repeat(10)}\n`.repeat(lineCount);
+
+    expect(listSubjects('step_too_long', { steps: buildSteps(text) })).toEqual(expectedSubjects);
   });
 });
 

@@ -9,7 +9,9 @@ import { listVagueTerms } from './vague-terms';
 import { verifiesIsolation } from './verification';
 import type { WritingHint } from './writing-hint';
 
-export const MAX_STEP_WORD_COUNT = 50;
+const MAX_LINE_WORD_COUNT = 50;
+/** A step with sub-steps has a line for each, so it may be longer. */
+const MAX_STEP_WORD_COUNT = 100;
 
 /** What can be known of a step without the rest of its SOP. */
 export interface StepAnalysis {
@@ -23,6 +25,14 @@ export interface StepAnalysis {
 /** An edit keeps the identity of every other step, so it costs the analysis of one. */
 const analysesByStep = new WeakMap<Step, StepAnalysis>();
 
+function countWords(text: string): number {
+  return text.match(/\S+/g)?.length ?? 0;
+}
+
+function isTooLong(text: string): boolean {
+  return countWords(text) > MAX_STEP_WORD_COUNT || text.split('\n').some((line) => countWords(line) > MAX_LINE_WORD_COUNT);
+}
+
 function analyzeStep({ id, text, checklist }: Step): StepAnalysis {
   const createHints = (kind: WritingHint['kind'], subjects: string[]): WritingHint[] =>
     [...new Set(subjects)].map((subject) => ({ kind, stepId: id, subject }));
@@ -34,12 +44,11 @@ function analyzeStep({ id, text, checklist }: Step): StepAnalysis {
     ...textSentences,
     ...checklist.filter((item) => !item.reading?.unit).flatMap((item) => parseSentences(item.text)),
   ];
-  const wordCount = text.match(/\S+/g)?.length ?? 0;
   return {
     hints: [
       ...createHints('vague_term', sentences.flatMap(listVagueTerms)),
       ...createHints('unit_missing', sentencesWithoutReading.flatMap(listNumbersWithoutUnit)),
-      ...createHints('step_too_long', wordCount > MAX_STEP_WORD_COUNT ? [String(wordCount)] : []),
+      ...createHints('step_too_long', isTooLong(text) ? [String(countWords(text))] : []),
     ],
     ppeHints: createHints('ppe_unlisted', sentences.flatMap(listRequiredPpe)),
     isolatingTokens: listIsolatingTokens(text, textSentences),

@@ -1,4 +1,4 @@
-import { createPhraseSet, createWordSet, getKey, joinKeys, matchPhrase } from '../text/phrases';
+import { containsPhrase, createPhraseSet, createWordSet, getKey, joinKeys, matchPhrase } from '../text/phrases';
 import type { Sentence } from './sentences';
 
 /** These leave a decision to the reader. */
@@ -14,9 +14,17 @@ const AMOUNT_TERMS = createPhraseSet(`
 const WORDS_BEFORE_SOURCE = createWordSet('by in under per');
 /** After these words, "a bit" is a tool. */
 const WORDS_BEFORE_TOOL = createWordSet('insert fit select choose use with install');
+const EXAMPLE_OPENINGS = createPhraseSet('such as, for example, eg');
 
 function hasMeasuredAmount(sentence: Sentence): boolean {
   return sentence.some((token) => token.quantity?.unit && token.quantity.number.value !== 0);
+}
+
+/** True in brackets and after "such as", where an open list gives examples and no instruction. */
+function isInExamples(sentence: Sentence, index: number): boolean {
+  const wordsBefore = sentence.slice(0, index);
+  const lastBracket = wordsBefore.findLast((token) => token.key === '(' || token.key === ')');
+  return lastBracket?.key === '(' || containsPhrase(wordsBefore, EXAMPLE_OPENINGS);
 }
 
 function findTermAt(sentence: Sentence, index: number): string | null {
@@ -25,6 +33,7 @@ function findTermAt(sentence: Sentence, index: number): string | null {
   if (length === 0) return null;
   const term = joinKeys(sentence.slice(index, index + length));
   if (term.endsWith('required') && WORDS_BEFORE_SOURCE.has(getKey(sentence, index + length))) return null;
+  if ((term === 'etc' || term === 'and so on') && isInExamples(sentence, index)) return null;
   if (term === 'a bit' && WORDS_BEFORE_TOOL.has(getKey(sentence, index - 1))) return null;
   // "Slowly, over 30 seconds" says how slowly.
   return openLength === 0 && hasMeasuredAmount(sentence) ? null : term;

@@ -69,6 +69,8 @@ function isReadingCertain({ form, value }: ParsedNumber, context: Context): bool
   const { previous, words, unit, unitName, next } = context;
   if (value === null || isDigits(previous)) return false;
   if (form === 'implied_hundreds') return isImpliedHundredsCertain(value, context);
+  // "Five thousandths" implies a unit, which a bare "0.005" would lose and "0.005 in" would invent.
+  if (form === 'thousandths' && unit === null) return false;
   if (words[0] === 'point') return !POINT_MODIFIERS.has(previous) && (unit !== null || words.length > 2);
   // "Between two hundred and fifty psi" may lack its second number or its first "hundred".
   if (previous === 'between' && words.includes('and')) return next?.key === 'and' || next?.key === 'to';

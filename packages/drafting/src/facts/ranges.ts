@@ -37,7 +37,8 @@ function resolveRange(lowerToken: Token, upperToken: Token, previous: string): [
 
   if (upper.number.form === 'thousandths' && Number.isInteger(lowerValue) && lowerValue < upperValue * 1000) {
     const number = createThousandths(lowerValue);
-    return [createQuantityToken(lowerToken, number.text, { ...inherited, number }), upperToken];
+    const text = upper.unit ? number.text : lower.spokenNumber;
+    return [createQuantityToken(lowerToken, text, { ...inherited, number }), upperToken];
   }
   if (mayShareScale(lowerValue, upper)) {
     const number = { ...lower.number, value: null };

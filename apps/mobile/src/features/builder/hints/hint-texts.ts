@@ -1,4 +1,4 @@
-import { MAX_STEP_WORD_COUNT, type WritingHint } from '@sop/drafting';
+import type { WritingHint } from '@sop/drafting';
 
 interface HintTexts {
   /** Short enough for a badge. */
@@ -13,7 +13,7 @@ const HINT_TEXTS: Record<WritingHint['kind'], (subject: string) => HintTexts> = 
   }),
   step_too_long: (wordCount) => ({
     title: `Long step: ${wordCount} words`,
-    advice: `It is easy to miss an action in a step of more than ${MAX_STEP_WORD_COUNT} words. Give each action its own step.`,
+    advice: 'It is easy to miss an action in a long step. Give each action its own step.',
   }),
   unit_missing: (number) => ({
     title: `“${number}” has no unit`,
