@@ -22,7 +22,7 @@ const ACRONYMS = createWordSet(
 /** Phases, gases and respirator classes are written without a hyphen. */
 const UNHYPHENATED_NAMES = createWordSet('L1 L2 L3 N95 KN95 CO2 O2 N2 H2 H2S NH3 SO2 SF6 FFP2 FFP3');
 const WORDS_BEFORE_CODE = createWordSet(
-  'press terminal terminals parameter code fault error alarm pin size grade model part',
+  'terminal terminals parameter code fault error alarm pin size grade model part',
 );
 const WORDS_AFTER_CODE = createWordSet(
   'bolt bolts nut nuts screw screws stud studs cartridge cartridges filters respirator',
@@ -94,6 +94,8 @@ function formatTag(tokens: Token[], index: number, end: number, prefix: string, 
     UNHYPHENATED_NAMES.has(name) ||
     NON_TAG_PREFIXES.has(prefix.toLowerCase()) ||
     WORDS_BEFORE_CODE.has(getKey(tokens, index - 1)) ||
+    // A key has one letter, as in "press F2". "Press HP-2" is a machine or a button with a tag.
+    (getKey(tokens, index - 1) === 'press' && prefix.length === 1) ||
     (/^(M\d|P100)/.test(name) && WORDS_AFTER_CODE.has(getKey(tokens, end)));
   return isCode ? name : `${prefix}-${number}`.toUpperCase();
 }
