@@ -22,10 +22,15 @@ test('imports several files offline, and keeps their photos after a restart', as
   await expect(page.getByText('Mixer MX-2 cleaning')).toBeVisible();
   await page.getByText('Filter F-9 change').click();
   const image = page.getByRole('button', { name: 'Photo of step 1' }).locator('img');
-  await expect.poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth)).toBeGreaterThan(0);
+  await expect
+    .poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth))
+    .toBeGreaterThan(0);
 });
 
-test('fills in the lockout template from the keyboard and submits it without a hint', async ({ page, device }) => {
+test('fills in the lockout template from the keyboard and submits it without a hint', async ({
+  page,
+  device,
+}) => {
   await device.launch('empty');
   await press(page, /From a template/);
   await press(page, /Lockout\/tagout/);

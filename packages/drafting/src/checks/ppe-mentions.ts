@@ -58,7 +58,9 @@ function isRequired(clause: Token[], nounIndex: number, name: Token[]): boolean 
     /^(wear|wearing|put|don|use|using|with)$/.test(token.key),
   );
   // In "remove it with gloves", what is removed is not the item.
-  const cueWords = wordsBefore.slice(Math.max(0, cueIndex - MAX_NEGATION_DISTANCE)).filter((token) => token.key !== 'remove');
+  const cueWords = wordsBefore
+    .slice(Math.max(0, cueIndex - MAX_NEGATION_DISTANCE))
+    .filter((token) => token.key !== 'remove');
   if (hasNegativeWord(cueWords)) return false;
   if (hasWearingVerb(wordsBefore)) return true;
   if (MACHINE_PART_NOUNS.has(getKey(clause, nounIndex)) && !hasAnyWord(name, PROTECTIVE_MODIFIERS))

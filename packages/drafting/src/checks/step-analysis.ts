@@ -30,7 +30,10 @@ function countWords(text: string): number {
 }
 
 function isTooLong(text: string): boolean {
-  return countWords(text) > MAX_STEP_WORD_COUNT || text.split('\n').some((line) => countWords(line) > MAX_LINE_WORD_COUNT);
+  return (
+    countWords(text) > MAX_STEP_WORD_COUNT ||
+    text.split('\n').some((line) => countWords(line) > MAX_LINE_WORD_COUNT)
+  );
 }
 
 function analyzeStep({ id, text, checklist }: Step): StepAnalysis {

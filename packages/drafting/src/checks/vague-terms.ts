@@ -1,4 +1,11 @@
-import { containsPhrase, createPhraseSet, createWordSet, getKey, joinKeys, matchPhrase } from '../text/phrases';
+import {
+  containsPhrase,
+  createPhraseSet,
+  createWordSet,
+  getKey,
+  joinKeys,
+  matchPhrase,
+} from '../text/phrases';
 import type { Sentence } from './sentences';
 
 /** These leave a decision to the reader. */

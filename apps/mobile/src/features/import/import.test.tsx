@@ -3,7 +3,14 @@ import { createDraftSop } from '@sop/fakes';
 
 import { buildPickedFile } from '../../../../../test/support/fake-services';
 import { buildDocxWithPhoto, MIXER_MARKDOWN, PDF_TEXT } from '../../../../../test/support/import-files';
-import { advanceTime, createTestDevice, enterText, press, renderApp, screen } from '../../../../../test/support/render-app';
+import {
+  advanceTime,
+  createTestDevice,
+  enterText,
+  press,
+  renderApp,
+  screen,
+} from '../../../../../test/support/render-app';
 
 const READ_TIMEOUT_MS = 1000;
 const MIXER_FILE = buildPickedFile('mixer.md', MIXER_MARKDOWN);
@@ -14,7 +21,10 @@ let filterFile;
 beforeAll(async () => {
   // The first load of the parser takes longer than a query waits.
   await import('@sop/documents/import');
-  filterFile = buildPickedFile('filter.docx', await buildDocxWithPhoto(Uint8Array.of(0x89, 0x50, 0x4e, 0x47)));
+  filterFile = buildPickedFile(
+    'filter.docx',
+    await buildDocxWithPhoto(Uint8Array.of(0x89, 0x50, 0x4e, 0x47)),
+  );
 }, 60_000);
 
 beforeEach(async () => {

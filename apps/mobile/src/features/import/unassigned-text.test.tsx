@@ -3,7 +3,10 @@ import { buildSteps } from '@sop/fakes';
 import { openDraft } from '../../../../../test/support/authoring';
 import { press, screen } from '../../../../../test/support/render-app';
 
-const CONTENT = { steps: buildSteps('Stop.', 'Rinse.'), unassignedText: 'Drain the bowl.\n\nThe lid is heavy.' };
+const CONTENT = {
+  steps: buildSteps('Stop.', 'Rinse.'),
+  unassignedText: 'Drain the bowl.\n\nThe lid is heavy.',
+};
 
 it('opens from the Builder', async () => {
   await openDraft(CONTENT);
@@ -53,7 +56,7 @@ it('brings a deleted paragraph back with Undo', async () => {
   await press('The lid is heavy.');
   await press('Delete');
 
-  await press('Undo');
+  await press('Undo', 'text');
 
   expect((await draft.getSavedDraft()).unassignedText).toBe(CONTENT.unassignedText);
 });

@@ -37,7 +37,10 @@ it('removes a hint after the text is fixed', async () => {
 it('renders no other step for an edit', async () => {
   await openMaintenanceDraft('Stop.', 'Oil it as needed.');
   await screen.findByText('“As needed” is vague');
-  const getOtherStepProps = () => [screen.getByLabelText('Step 2').props, screen.getByLabelText(/^Hint: .*needed/).props];
+  const getOtherStepProps = () => [
+    screen.getByLabelText('Step 2').props,
+    screen.getByLabelText(/^Hint: .*needed/).props,
+  ];
   const [inputProps, hintProps] = getOtherStepProps();
 
   await enterText('Step 1', 'Stop slowly.');
