@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'sonner-native',
   'lucide-react-native',
   'kysely',
+  'marked',
   '@noble',
   'nanoid',
 ];
