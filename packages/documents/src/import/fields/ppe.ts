@@ -63,7 +63,8 @@ function listCheckedNames(paragraphs: Paragraph[]): string[] {
 }
 
 /** Returns the paragraphs of `section` without the lists under a line such as "Do not wear:". */
-function listAffirmativeParagraphs({ paragraphs }: Section): Paragraph[] {
+function listAffirmativeParagraphs({ heading, paragraphs }: Section): Paragraph[] {
+  if (heading && isNegated(heading.text)) return [];
   let negativeLeadIn: Paragraph | null = null;
   return paragraphs.filter((paragraph) => {
     const { text, marker, indent, role } = paragraph;

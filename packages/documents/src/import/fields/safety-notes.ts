@@ -4,8 +4,9 @@ import { CELL_SEPARATOR, formatParagraph, type Paragraph } from '../blocks';
 import type { Section } from '../structure/create-outline';
 import { listDescendants, nestParagraphs, type ListNode } from '../structure/nesting';
 import { parseSignalWord } from '../structure/signal-words';
-import { isCommand, isProhibition } from '../structure/wording';
+import { forbidsList, isCommand, isProhibition } from '../structure/wording';
 import type { Assignment } from './assignment';
+import { isNegated } from './ppe-names';
 
 const COMMON_WORD_PATTERN =
   /^(?:the|and|for|not|are|with|that|this|from|before|after|when|will|must|all|any|may|can|you|off)$/;
@@ -75,8 +76,10 @@ function isHazardStatement({ paragraph }: ListNode, section: Section): boolean {
 /** Returns each statement of a safety section that has no signal word, with the paragraphs it consists of. */
 function listStatements(section: Section, { assigned }: Assignment): Map<Paragraph, Paragraph[]> {
   const statements = new Map<Paragraph, Paragraph[]>();
-  if (section.kind !== 'safety' && section.kind !== 'ppe') return statements;
-  let leadInList: Paragraph[] | undefined;
+  const { heading } = section;
+  // The items under "Never:" would say the opposite without that line, so they form one note with it.
+  let leadInList = heading && forbidsList(heading.text) ? [heading] : undefined;
+  if (heading && leadInList) statements.set(heading, leadInList);
   for (const node of nestParagraphs(section.paragraphs.filter((paragraph) => !assigned.has(paragraph)))) {
     const { paragraph } = node;
     const paragraphs = [
@@ -89,11 +92,10 @@ function listStatements(section: Section, { assigned }: Assignment): Map<Paragra
       leadInList.push(...paragraphs);
       continue;
     }
-    // The items under "Never do this:" would say the opposite without that line.
     const isNegativeLeadIn =
       !paragraph.role &&
-      paragraph.text.endsWith(':') &&
-      /\b(?:not|never|no|avoid|prohibited|forbidden)\b|n['’]t\b/i.test(paragraph.text);
+      (forbidsList(paragraph.text) ||
+        (section.kind === 'safety' && paragraph.text.endsWith(':') && isNegated(paragraph.text)));
     leadInList = isNegativeLeadIn && paragraph.marker === '' ? paragraphs : undefined;
     if (isNegativeLeadIn || isHazardStatement(node, section)) statements.set(paragraph, paragraphs);
   }
@@ -105,7 +107,7 @@ export function assignSafetyNotes(sections: Section[], assignment: Assignment): 
   for (const section of sections) {
     const statements = listStatements(section, assignment);
     const hasSteps = section.paragraphs.some((paragraph) => stepIndexes.has(paragraph));
-    for (const paragraph of section.paragraphs) {
+    for (const paragraph of section.heading ? [section.heading, ...section.paragraphs] : section.paragraphs) {
       const { role, safetyLevel, text } = paragraph;
       const statement = statements.get(paragraph);
       if (role === 'note' && safetyLevel) {

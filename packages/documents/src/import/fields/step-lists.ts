@@ -2,8 +2,16 @@ import { BULLET, type Paragraph } from '../blocks';
 import type { Section } from '../structure/create-outline';
 import { isStepLabel } from '../structure/markers';
 import { nestParagraphs, type ListNode } from '../structure/nesting';
+import { getSectionKind } from '../structure/section-names';
 import { isRemark } from '../structure/signal-words';
-import { countWords, isCommand, isInstruction, isMajority } from '../structure/wording';
+import {
+  countWords,
+  forbidsList,
+  isCommand,
+  isInstruction,
+  isMajority,
+  isProhibition,
+} from '../structure/wording';
 import { namesPpe } from './ppe-names';
 
 const SUPPLIES_LEAD_IN_PATTERN = /\b(?:tools?|materials|supplies|parts|items|equipment|ppe|need(?:ed)?)\b/i;
@@ -43,7 +51,10 @@ export function nestSection(section: Section): NestedSection {
     else lists.push({ items: [node], leadIn });
     leadIn = '';
   }
-  return { ...section, roots, lists };
+  // The items under "Never:" are no instructions.
+  const isForbidden = (list: List): boolean =>
+    forbidsList(list.leadIn) || forbidsList(section.heading?.text ?? '');
+  return { ...section, roots, lists: lists.filter((list) => !isForbidden(list)) };
 }
 
 function isNumbered({ items }: List): boolean {
@@ -90,11 +101,12 @@ function isStepList(list: List, section: NestedSection, isBeforeProcedure: boole
     case 'ppe':
       // Steps without a heading of their own may follow the list that the section is about.
       return (
-        isNumbered(list) &&
-        section.roots[0] !== list.items[0] &&
+        ((isNumbered(list) && section.roots[0] !== list.items[0]) ||
+          getSectionKind(section.heading?.text ?? '') === 'unknown') &&
         isMajority(
           list.items,
-          ({ paragraph: { text } }) => isCommand(text) && countWords(text) > 2 && !namesPpe(text),
+          ({ paragraph: { text } }) =>
+            isCommand(text) && countWords(text) > 2 && !namesPpe(text) && !isProhibition(text),
         )
       );
     default:
@@ -103,7 +115,7 @@ function isStepList(list: List, section: NestedSection, isBeforeProcedure: boole
 }
 
 function isProse({ paragraph: { role, text, marker } }: ListNode): boolean {
-  return !role && marker === '' && text !== '' && !isRemark(text);
+  return !role && marker === '' && text !== '' && !isRemark(text) && !forbidsList(text);
 }
 
 function listProseCommands({ roots }: NestedSection): ListNode[] {

@@ -116,6 +116,8 @@ function addSectionSteps(
       assignment.stepIndexes.set(paragraph, assignment.content.steps.length);
     } else if (paragraph.role === 'note') {
       isStepOpen &&= index < lastIndex;
+    } else if (paragraph.marker === '' && node.children.length === 0 && forbidsList(paragraph.text)) {
+      isStepOpen = false;
     } else if (isStepOpen && lastStep && !FORM_PROMPT_PATTERN.test(paragraph.text)) {
       const introducesNextList = isStep(next) && paragraph.text.endsWith(':');
       isStepOpen = index < lastIndex ? !introducesNextList : isTrailingDetail(node, lastStep);

@@ -33,9 +33,10 @@ function openSection(heading: Paragraph, previous: Section): Section {
   let parent: Section | null = previous;
   while (parent && getHeadingLevel(parent) >= (heading.headingLevel ?? 0)) parent = parent.parent;
   const ownKind = getSectionKind(heading.text);
-  // An inferred level is a guess, so it only passes on that lists are steps.
+  // An inferred level is a guess, so only a kind that still lets a list be steps passes through it.
   const isNestingCertain =
-    parent !== null && (getHeadingLevel(parent) < INFERRED_LEVELS.major || parent.kind === 'procedure');
+    parent !== null &&
+    (getHeadingLevel(parent) < INFERRED_LEVELS.major || ['procedure', 'ppe'].includes(parent.kind));
   const kind = ownKind === 'unknown' && parent && isNestingCertain ? parent.kind : ownKind;
   return { heading, kind, parent, paragraphs: [] };
 }

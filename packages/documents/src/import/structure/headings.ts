@@ -11,12 +11,15 @@ import {
   isMajority,
   isProhibition,
   isUppercase,
+  isClause,
+  startsWithCondition,
 } from './wording';
 
 /** Headings without a heading style rank below those with one, whose levels are 1 to 9. */
 export const INFERRED_LEVELS = { numbered: 10, major: 20, minor: 21, runIn: 22 };
 const RUN_IN_PATTERN = /^([^:\t]{3,60}?)(?::\s+|\t+| [-–—] |\. +)(\S[^]*)$/;
 const RUN_IN_KINDS = ['purpose', 'scope', 'ppe', 'safety', 'references', 'procedure'];
+const LEAD_IN_WORD_PATTERN = /\b(?:following|must|shall)\b/i;
 const MAX_PLAIN_HEADING_WORD_COUNT = 7;
 /** In points, compared with the text below. */
 const MIN_HEADING_SIZE_DIFFERENCE = 3;
@@ -159,20 +162,28 @@ function inferLevel(
     !isHeadingLike(text) ||
     isRemark(text) ||
     isProhibition(text) ||
-    /\bfollowing\b|\b(?:must|shall)\b/i.test(text)
+    LEAD_IN_WORD_PATTERN.test(text)
   )
     return null;
 
   const nextOrdinal = parseOrdinal(next.marker);
   const isShort = countWords(text) <= MAX_PLAIN_HEADING_WORD_COUNT;
-  if (isLeadIn) return nextOrdinal?.value === 1 && isShort ? INFERRED_LEVELS.minor : null;
+  if (isLeadIn) {
+    const namesBullets =
+      isBullet(next.marker) &&
+      !isInsideNumberedList &&
+      !isCommand(text) &&
+      !startsWithCondition(text) &&
+      !isClause(text);
+    return isShort && (nextOrdinal?.value === 1 || namesBullets) ? INFERRED_LEVELS.minor : null;
+  }
   if (next.fontSize > 0 && paragraph.fontSize >= next.fontSize + MIN_HEADING_SIZE_DIFFERENCE)
     return INFERRED_LEVELS.minor;
   if (isProminent(paragraph)) {
     if (isInsideNumberedList && !nextOrdinal) return null;
     return isUppercase(text) ? INFERRED_LEVELS.major : INFERRED_LEVELS.minor;
   }
-  if (!isShort) return null;
+  if (!isShort || next.headingLevel !== null) return null;
   if (isInsideNumberedList)
     return nextOrdinal && !isCommand(text) && !/\d/.test(text) ? INFERRED_LEVELS.minor : null;
   const startsList =

@@ -1,7 +1,7 @@
 import { NESTING_INDENT, type Paragraph } from '../blocks';
 import { getStandardKind } from './section-names';
 import { isRemark, parseSignalWord } from './signal-words';
-import { isHeadingLike, isUppercase } from './wording';
+import { countWords, isHeadingLike, isUppercase } from './wording';
 
 const TAB_WIDTH = 4;
 const MIN_WRAP_WIDTH = 40;
@@ -68,7 +68,11 @@ function getLineWidth({ indent, marker, text }: Paragraph): number {
 
 function isBrokenSentence(line: Paragraph, next: Paragraph): boolean {
   if (/[.!?:]$/.test(line.text)) return false;
-  const isLongLine = getLineWidth(line) >= MIN_WRAP_WIDTH || next.indent > line.indent;
+  // After a short line, lowercase text may be a heading, or the next line of a list without markers.
+  const isLongLine =
+    getLineWidth(line) >= MIN_WRAP_WIDTH ||
+    next.indent > line.indent ||
+    (line.marker !== '' && (!isHeadingLike(next.text) || countWords(next.text) > 3));
   return UNFINISHED_PATTERN.test(line.text) || (isLongLine && /^\p{Ll}/u.test(next.text));
 }
 

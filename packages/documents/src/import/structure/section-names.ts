@@ -1,4 +1,4 @@
-import { isCommand } from './wording';
+import { forbidsList, isCommand } from './wording';
 
 /** "other" holds no steps. An "unknown" section holds steps if its lists read like instructions. */
 export type SectionKind =
@@ -38,7 +38,7 @@ const QUALIFIER_PATTERN =
 const KEYWORD_PATTERNS: [SectionKind, RegExp][] = [
   [
     'other',
-    /\b(?:history|definitions|responsibilities|troubleshooting|faq|related|compliance|prohibited|not (?:allowed|permitted|required))\b/,
+    /\b(?:history|definitions|responsibilities|troubleshooting|faq|related|compliance|prohibited|optional|not (?:allowed|permitted|required))\b/,
   ],
   ['ppe', /^(?!.*\b(?:donning|doffing|removal|removing|putting|inspection|procedure)\b).*\bppe\b/],
   ['safety', /\b(?:precautions|hazards)\b|^safety procedures?$|\bsafety$/],
@@ -72,6 +72,7 @@ export function getStandardKind(text: string): SectionKind | null {
 export function getSectionKind(text: string): SectionKind {
   const standardKind = getStandardKind(text);
   if (standardKind) return standardKind;
+  if (forbidsList(text)) return 'safety';
   const name = normalizeName(text);
   const kind = KEYWORD_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? 'unknown';
   return kind !== 'procedure' && kind !== 'other' && isCommand(text) ? 'unknown' : kind;

@@ -64,6 +64,21 @@ export function startsWithCondition(text: string): boolean {
   return CONDITION_PATTERN.test(text.toLowerCase());
 }
 
+/** Returns true for text that has a subject and a verb, as "This procedure applies to:" has. */
+export function isClause(text: string): boolean {
+  return /\b(?:is|are|will|you|this|these|includes?|applies|needs?|requires?)\b/i.test(text);
+}
+
+/** Returns true for a heading or a line that forbids each item of the list under it, such as "Never:". */
+export function forbidsList(text: string): boolean {
+  return (
+    /^(?:do nots?|don['’]?ts?|never|prohibited(?: \w+)?|what not to do)\W*$/i.test(text) ||
+    /(?:\b(?:do not|must not|shall not|never|avoid|prohibited|forbidden|not allowed|not permitted)|don['’]t)(?: (?:do|use|wear|to|any|of|the|following|these|this|things))*:$/i.test(
+      text,
+    )
+  );
+}
+
 export function isUppercase(text: string): boolean {
   return /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
 }
