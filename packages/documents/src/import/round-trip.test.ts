@@ -1,6 +1,6 @@
 import { createImportedContent, createSafetyNote, createSopContent, createStep } from '@sop/domain';
 import { buildPhoto } from '@sop/fakes';
-import { buildExportDocument, buildExportOptions } from '@sop/fakes/export-builders';
+import { buildExportDocument, buildExportOptions, SAMPLE_JPEG } from '@sop/fakes/export-builders';
 import { buildFullContent, buildStepsWithNotes } from '@sop/fakes/export-cases';
 import { strFromU8, strToU8 } from 'fflate';
 import { describe, expect, it } from 'vitest';
@@ -8,12 +8,16 @@ import { describe, expect, it } from 'vitest';
 import { exportDocx } from '../export';
 import { importDocument } from './import-document';
 
-/** Exports each photo as the bytes of its id, and returns the draft that importing the file gives. */
+/** Exports each photo with its id after the JPEG data, and returns the draft that importing the file gives. */
 async function exportAndImport(content) {
-  const options = buildExportOptions({ loadPhoto: async (photo) => strToU8(photo.mediaId) });
+  const options = buildExportOptions({
+    loadPhoto: async (photo) => Buffer.concat([SAMPLE_JPEG, strToU8(photo.mediaId)]),
+  });
   const bytes = await exportDocx(buildExportDocument(content), options);
   const imported = await importDocument({ fileName: 'export.docx', bytes });
-  const photos = imported.images.map((image) => buildPhoto({ mediaId: strFromU8(image.bytes) }));
+  const photos = imported.images.map((image) =>
+    buildPhoto({ mediaId: strFromU8(image.bytes.subarray(SAMPLE_JPEG.length)) }),
+  );
   return createImportedContent(imported, { photos, usedCodes: [], idPrefix: 'import' });
 }
 

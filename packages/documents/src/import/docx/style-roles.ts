@@ -17,7 +17,7 @@ const ROLES_BY_STYLE_NAME = new Map<string, ParagraphRole>([
   ['sop banner text', 'aside'],
   ['sop approval record', 'aside'],
 ]);
-const TABLE_OF_CONTENTS_PATTERN = /^(?:toc|contents|table of figures)\b/;
+const TABLE_OF_CONTENTS_PATTERN = /^(?:toc|contents|table of figures)(?![a-z])/;
 const NOTE_STYLE_PATTERN = /^(?:sop )?(danger|warning|caution|notice)(?: text| box)?$/;
 /** The signal word of a note, whose text has a style of its own. */
 const NOTE_LABEL_STYLE_PATTERN = /^sop \w+ label$/;

@@ -4,7 +4,7 @@ const PPE_NOUN_PATTERN =
 const BOUNDARY_WORD_PATTERN =
   /^(?:wear|wears|wearing|worn|use|using|don|put|on|an?|the|your|their|of|with|in|as|to|is|are|be|must|shall|should|always|proper|appropriate|suitable|required|requires?|following|includes?|including|minimum|ppe|pair|pairs|both|also|plus|for|when|that|e\.g\.?|i\.e\.?|[-–—•])$/i;
 const NEGATION_PATTERN =
-  /\b(?:not|no|never|avoid|without|remove|removed|removing|take off|prohibited|forbidden|banned|unnecessary|optional|n\/a|instead of|rather than)\b|n['’]t\b|cannot/i;
+  /\b(?:not|no|never|avoid|without|remove|removed|removing|take off|prohibited|forbidden|dangerous|unsafe|catch|caught|entangle\w*|banned|unnecessary|optional|n\/a|instead of|rather than)\b|n['’]t\b|cannot/i;
 /** "(not latex)" narrows an item down. "(not required)" rules it out. */
 const QUALIFIER_PATTERN = /\((?:not|no) (?!required|needed|allowed|permitted|necessary)\w+\)/gi;
 const CLAUSE_BOUNDARY_PATTERN =

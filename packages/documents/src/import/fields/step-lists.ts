@@ -67,7 +67,7 @@ function hasInstructions({ items }: List): boolean {
 
 function isSupplyList(list: List): boolean {
   return (
-    !hasInstructions(list) &&
+    list.items.some((item) => !isInstruction(item.paragraph.text)) &&
     list.leadIn.endsWith(':') &&
     SUPPLIES_LEAD_IN_PATTERN.test(list.leadIn) &&
     !/\b(?:steps?|follows|order)\b/i.test(list.leadIn)

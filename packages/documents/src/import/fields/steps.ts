@@ -6,7 +6,7 @@ import type { Section } from '../structure/create-outline';
 import { listDescendants, type ListNode } from '../structure/nesting';
 import { getStandardKind } from '../structure/section-names';
 import { isRemark } from '../structure/signal-words';
-import { isCommand, startsWithCondition } from '../structure/wording';
+import { forbidsList, isCommand, startsWithCondition } from '../structure/wording';
 import type { Assignment } from './assignment';
 import { findStepParagraphs, nestSection, type NestedSection } from './step-lists';
 

@@ -1,10 +1,9 @@
 import { NESTING_INDENT, type Paragraph } from '../blocks';
 import { getStandardKind } from './section-names';
 import { isRemark, parseSignalWord } from './signal-words';
-import { countWords, isHeadingLike, isUppercase } from './wording';
+import { countWords, endsMidSentence, isHeadingLike, isUppercase, MIN_WRAPPED_LINE_LENGTH } from './wording';
 
 const TAB_WIDTH = 4;
-const MIN_WRAP_WIDTH = 40;
 const MAX_WRAP_WIDTH = 140;
 /** Copying from a web page can join a heading to the line before it: "…Lockout ProcedureGeneral". */
 const JOINED_HEADING_PATTERN = /(?<=[a-z]{2}[).]?)(?=(?:General|Purpose|Scope|Procedure|Sequence of \w+)$)/;
@@ -12,7 +11,6 @@ const JOINED_HEADING_PATTERN = /(?<=[a-z]{2}[).]?)(?=(?:General|Purpose|Scope|Pr
 const RUN_IN_HEADING_PATTERN = /^\*(\p{Lu}[^*:]{2,60})\.\* +(.+)$/u;
 const CONTENTS_ENTRY_PATTERN = /(?:\.{4}|…{2}|(?:\. ){3})[. …]{0,200}\d{1,3}$/;
 const LABEL_PATTERN = /^\p{L}[\p{L} /.#()]{1,35}:(?:\s|$)/u;
-const UNFINISHED_PATTERN = /(?:,|\b(?:the|an?|and|or|of|to|with|for|than|from|is|are|be|not|at|by|into))$/;
 
 function splitParagraph(paragraph: Paragraph): Paragraph[] {
   if (paragraph.role === 'title' || paragraph.headingLevel !== null) {
@@ -70,10 +68,10 @@ function isBrokenSentence(line: Paragraph, next: Paragraph): boolean {
   if (/[.!?:]$/.test(line.text)) return false;
   // After a short line, lowercase text may be a heading, or the next line of a list without markers.
   const isLongLine =
-    getLineWidth(line) >= MIN_WRAP_WIDTH ||
+    getLineWidth(line) >= MIN_WRAPPED_LINE_LENGTH ||
     next.indent > line.indent ||
     (line.marker !== '' && (!isHeadingLike(next.text) || countWords(next.text) > 3));
-  return UNFINISHED_PATTERN.test(line.text) || (isLongLine && /^\p{Ll}/u.test(next.text));
+  return endsMidSentence(line.text) || (isLongLine && /^\p{Ll}/u.test(next.text));
 }
 
 function startsNewParagraph(next: Paragraph): boolean {
@@ -105,7 +103,7 @@ function estimateWrapWidth(lines: Paragraph[]): number {
       next && canBeContinued(line) && !startsNewParagraph(next) && isBrokenSentence(line, next);
     return isWrapped && !isHeadingLike(next.text) ? Math.max(maxWidth, getLineWidth(line)) : maxWidth;
   }, 0);
-  return width >= MIN_WRAP_WIDTH && width <= MAX_WRAP_WIDTH ? width : Infinity;
+  return width >= MIN_WRAPPED_LINE_LENGTH && width <= MAX_WRAP_WIDTH ? width : Infinity;
 }
 
 function isContinuation(line: Paragraph, next: Paragraph, wrapWidth: number): boolean {

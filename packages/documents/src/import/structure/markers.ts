@@ -1,4 +1,5 @@
 import { BULLET, CHECKED_BOX, EMPTY_BOX, type Paragraph } from '../blocks';
+import { endsMidSentence, MIN_WRAPPED_LINE_LENGTH } from './wording';
 
 const BOX_PATTERN = /^(?:[-*•] +)?(?:([☐□❏❑▢]|\[ ?\])|[☒☑]|\[[xX]\])\s*/;
 /** U+F020 to U+F0FF are the bullets of Word's symbol fonts. */
@@ -133,6 +134,9 @@ export function parseTypedMarkers(paragraphs: Paragraph[]): Paragraph[] {
 
 /** A list may skip numbers, as after a deleted step. A wrapped value cannot follow a finished sentence. */
 function isAfterSentence(previous: Paragraph | undefined, split: { marker: string; text: string }): boolean {
-  const isFinished = !previous || previous.headingLevel !== null || /[.:!?]$/.test(previous.text);
+  const isFinished =
+    !previous ||
+    /[.:!?]$/.test(previous.text) ||
+    (previous.text.length < MIN_WRAPPED_LINE_LENGTH && !endsMidSentence(previous.text));
   return isFinished && /^\(?\d+[.)]$/.test(split.marker) && split.text !== '';
 }

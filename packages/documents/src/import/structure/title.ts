@@ -50,6 +50,19 @@ function listFrontMatter(paragraphs: Paragraph[]): Paragraph[] {
 
 function findUnlabelledTitle(paragraphs: Paragraph[]): Paragraph | undefined {
   const frontMatter = listFrontMatter(paragraphs);
+  // Pasted steps may have neither a title nor markers.
+  const startsWithSteps =
+    frontMatter.length > 1 &&
+    frontMatter
+      .slice(0, 2)
+      .every(
+        (line) =>
+          isCommand(line.text) &&
+          line.headingLevel === null &&
+          !line.isEmphasized &&
+          !TITLE_WORD_PATTERN.test(line.text),
+      );
+  if (startsWithSteps) return undefined;
   const candidates = frontMatter.filter(isCandidate);
   const heading = candidates.find((candidate) => candidate.headingLevel !== null);
   const isOnlyOneOfLevel =

@@ -22,6 +22,8 @@ const STATEMENT_PATTERN =
   /^\S+ (?:(?!that\b|if\b|the\b|sure\b|all\b|it\b|you\b|there\b)\S+ )?(?:is|are|was|were|should|will|can|may|has|looks)\b/;
 const PROHIBITION_PATTERN = /^(?:do not|don['’]t|never)\b/i;
 const MAX_HEADING_WORD_COUNT = 10;
+/** A shorter line ends where its author ended it. */
+export const MIN_WRAPPED_LINE_LENGTH = 40;
 /** The wording of a sentence shows in its start. */
 const MAX_INSPECTED_LENGTH = 300;
 
@@ -77,6 +79,11 @@ export function forbidsList(text: string): boolean {
       text,
     )
   );
+}
+
+/** Returns true for a line whose last word cannot end a sentence. */
+export function endsMidSentence(text: string): boolean {
+  return /(?:,|\b(?:the|an?|and|or|of|to|with|for|than|from|is|are|be|not|at|by|into))$/.test(text);
 }
 
 export function isUppercase(text: string): boolean {
