@@ -90,7 +90,13 @@ describe('our own DOCX export', () => {
 
     const { energySources } = await exportAndImport(content);
 
-    expect(energySources).toEqual([{ ...content.energySources[0], id: expect.any(String) }]);
+    expect(energySources).toEqual([
+      {
+        ...content.energySources[0],
+        id: expect.any(String),
+        photo: expect.objectContaining({ mediaId: 'source-photo' }),
+      },
+    ]);
   });
 
   it('imports back the code, the revision, the type and "No PPE required"', async () => {

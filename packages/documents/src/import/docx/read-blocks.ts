@@ -50,11 +50,12 @@ function readParagraph(element: XmlElement, context: BlockContext): Block[] {
   const indent = computeIndent([ownProperties, position?.paragraphProperties, ...style.paragraphProperties]);
   const paragraph = createParagraph(text, {
     ...inline.getFormat(),
-    ...getStyleRole(style.name),
+
     marker: position?.marker ?? '',
     indent: indent + (position?.levelIndex ?? 0),
     headingLevel: getHeadingLevel(style.name, propertySets),
     images: isSymbolStyle(style.name) ? [] : inline.images,
+    ...getStyleRole(style.name, context.getStyle),
   });
   return [
     paragraph,

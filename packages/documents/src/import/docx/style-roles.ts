@@ -1,6 +1,7 @@
 import { SAFETY_LEVELS } from '@sop/domain';
 
 import type { Paragraph, ParagraphRole } from '../blocks';
+import type { GetStyle } from './styles';
 
 /** The styles that start with "sop" are those of our own export. */
 const ROLES_BY_STYLE_NAME = new Map<string, ParagraphRole>([
@@ -32,11 +33,13 @@ export function isSymbolStyle(styleName: string): boolean {
   return EXPORT_STYLE_PATTERN.test(styleName);
 }
 
-export function getStyleRole(styleName: string): Pick<Paragraph, 'role' | 'safetyLevel' | 'isStep'> {
+export function getStyleRole(styleName: string, getStyle: GetStyle): Partial<Paragraph> {
+  // In our own export, this heading is a section title.
+  if (styleName === 'heading 2' && getStyle('SOPStep').name === 'sop step') return { role: 'data' };
   if (styleName === 'sop step') return { role: 'data', isStep: true };
   if (TABLE_OF_CONTENTS_PATTERN.test(styleName)) return { role: 'aside' };
   const signalWord = NOTE_STYLE_PATTERN.exec(styleName)?.[1];
   const safetyLevel = SAFETY_LEVELS.find((level) => level === signalWord);
   if (!safetyLevel) return { role: ROLES_BY_STYLE_NAME.get(styleName) };
-  return styleName.startsWith('sop ') ? { role: 'note', safetyLevel } : { safetyLevel };
+  return styleName.startsWith('sop ') ? { role: 'note', safetyLevel, indent: 0 } : { safetyLevel };
 }

@@ -1,4 +1,4 @@
-import type { DocumentType, ImportedContent } from '@sop/domain';
+import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES, type DocumentType, type ImportedContent } from '@sop/domain';
 
 import { formatParagraph, type Paragraph } from '../blocks';
 import type { Outline, Section } from '../structure/create-outline';
@@ -22,12 +22,22 @@ const DOCUMENT_TYPE_PATTERNS: [DocumentType, RegExp][] = [
 /** Matches "Title (address)", and an address on a line of its own or alone. */
 const LINKED_TITLE_PATTERN = /^(?:([^]*) \((https?:\/\/\S+)\)|(?:([^]*)\s)?(https?:\/\/\S+))$/;
 
-function createEmptyContent(title: string): ImportedContent {
+/** Our own export names the type in its first line. Otherwise the title may name it. */
+function findDocumentType(title: string, [firstParagraph]: Paragraph[]): DocumentType {
+  const overline = firstParagraph?.role === 'aside' ? firstParagraph.text : '';
+  return (
+    DOCUMENT_TYPES.find((type) => overline.endsWith(`${DOCUMENT_TYPE_LABELS[type]} procedure`)) ??
+    DOCUMENT_TYPE_PATTERNS.find(([, pattern]) => pattern.test(title))?.[0] ??
+    'other'
+  );
+}
+
+function createEmptyContent(title: string, documentType: DocumentType): ImportedContent {
   return {
     title,
     documentNumber: '',
     revisionLabel: '',
-    documentType: DOCUMENT_TYPE_PATTERNS.find(([, pattern]) => pattern.test(title))?.[0] ?? 'other',
+    documentType,
     purpose: '',
     scope: '',
     equipment: '',
@@ -84,7 +94,8 @@ function assignReferences(sections: Section[], assignment: Assignment): void {
 
 export function extractContent(outline: Outline, fileName: string): ImportedContent {
   const { sections, paragraphs } = outline;
-  const content = createEmptyContent(outline.title || getFileTitle(fileName));
+  const title = outline.title || getFileTitle(fileName);
+  const content = createEmptyContent(title, findDocumentType(title, paragraphs));
   const assignment: Assignment = { content, assigned: new Set(), stepIndexes: new Map() };
 
   assignSteps(sections, assignment);

@@ -78,7 +78,7 @@ function listStatements(section: Section, { assigned }: Assignment): Map<Paragra
   const statements = new Map<Paragraph, Paragraph[]>();
   const { heading } = section;
   // The items under "Never:" would say the opposite without that line, so they form one note with it.
-  let leadInList = heading && forbidsList(heading.text) ? [heading] : undefined;
+  let leadInList = heading && !heading.role && forbidsList(heading.text) ? [heading] : undefined;
   if (heading && leadInList) statements.set(heading, leadInList);
   for (const node of nestParagraphs(section.paragraphs.filter((paragraph) => !assigned.has(paragraph)))) {
     const { paragraph } = node;

@@ -180,7 +180,7 @@ describe('what stays with a step', () => {
 
   it('joins hard-wrapped lines', async () => {
     const text =
-      '1. Close the suction valve and the discharge valve of the\nstandby pump, then hang a red tag on each of them.\nRecord both tag numbers.';
+      '1. Close the suction valve and the discharge valve of the\nstandby pump, then hang a red tag on each of them.\nDocument both tag numbers.';
 
     expect(await listStepTexts(text)).toEqual([text.slice(3).replaceAll('\n', ' ')]);
   });

@@ -55,17 +55,15 @@ function listUnusedHeadings(section: Section | null, assignment: Assignment): Pa
   return [...listUnusedHeadings(section.parent, assignment), ...(section.heading ? [section.heading] : [])];
 }
 
-function takeSectionTitles(section: Section, firstStep: Paragraph, assignment: Assignment): string[] {
+function takeSectionTitles(section: Section, assignment: Assignment): string[] {
   const headings = listUnusedHeadings(section, assignment);
-  const isExported = firstStep.role === 'data' && section.parent !== null;
-  const titles = headings.filter(
-    (heading) => !getStandardKind(heading.text) || (isExported && heading === section.heading),
-  );
+
+  const titles = headings.filter(({ role, text }) => role === 'data' || !getStandardKind(text));
   // Without a title, these steps would seem to continue the section before them.
   if (titles.length === 0 && assignment.content.steps.length > 0 && section.kind === 'procedure')
     titles.push(...headings.slice(-1));
   for (const heading of titles) assignment.assigned.add(heading);
-  return titles.map(({ text }) => (isExported ? text : text.replace(/:$/, '')));
+  return titles.map(({ role, text }) => (role === 'data' ? text : text.replace(/:$/, '')));
 }
 
 /** Returns true for a line such as "If the pump trips:", which says when the steps after it apply. */
@@ -98,7 +96,7 @@ function addSectionSteps(
     node !== undefined && stepParagraphs.has(node.paragraph);
   const firstIndex = roots.findIndex(isStep);
   const lastIndex = roots.findLastIndex(isStep);
-  let titles = roots[firstIndex] ? takeSectionTitles(section, roots[firstIndex].paragraph, assignment) : [];
+  let titles = firstIndex >= 0 ? takeSectionTitles(section, assignment) : [];
   let isStepOpen = false;
 
   for (const [index, node] of roots.entries()) {

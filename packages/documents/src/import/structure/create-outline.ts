@@ -32,7 +32,7 @@ function getHeadingLevel(section: Section): number {
 function openSection(heading: Paragraph, previous: Section): Section {
   let parent: Section | null = previous;
   while (parent && getHeadingLevel(parent) >= (heading.headingLevel ?? 0)) parent = parent.parent;
-  const ownKind = getSectionKind(heading.text);
+  const ownKind = heading.role === 'data' ? 'procedure' : getSectionKind(heading.text);
   // An inferred level is a guess, so only a kind that still lets a list be steps passes through it.
   const isNestingCertain =
     parent !== null &&

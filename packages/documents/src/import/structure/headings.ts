@@ -43,7 +43,7 @@ function splitRunIn(paragraph: Paragraph): [heading: Paragraph, text: Paragraph]
   const [, label = '', text = ''] = RUN_IN_PATTERN.exec(paragraph.text) ?? [];
   const kind = getStandardKind(label);
   const isNumbered = parseOrdinal(paragraph.marker) !== null;
-  if (!kind || isRemark(label) || !(isNumbered || RUN_IN_KINDS.includes(kind))) return null;
+  if (!kind || paragraph.role || isRemark(label) || !(isNumbered || RUN_IN_KINDS.includes(kind))) return null;
   return [
     { ...paragraph, text: label },
     { ...paragraph, text, marker: '', images: [], headingLevel: null, isEmphasized: false, role: 'data' },
@@ -55,7 +55,7 @@ function demoteSentence(paragraph: Paragraph): Paragraph {
   const { headingLevel, text, marker } = paragraph;
   const isSentence = text.endsWith('.') && countWords(text) > 2 && !isStandardName(text);
   const isTooLong = marker !== '' && countWords(text) > 2 * MAX_PLAIN_HEADING_WORD_COUNT;
-  return headingLevel !== null && (isSentence || isTooLong || text === '')
+  return headingLevel !== null && !paragraph.role && (isSentence || isTooLong || text === '')
     ? { ...paragraph, headingLevel: null }
     : paragraph;
 }
@@ -81,7 +81,15 @@ function findNumberedHeadings(nodes: ListNode[], depth: number, levels: Map<Para
   const items = nodes.filter((node) => node.ordinal && isBodyText(node.paragraph));
   const hasStandardName = ({ paragraph }: ListNode): boolean =>
     isStandardName(paragraph.text) || splitRunIn(paragraph) !== null;
-  const standardCount = items.filter(hasStandardName).length;
+  const [firstItem] = items;
+  // In a list that starts with a command, "3. Tools: put them away" is a step.
+  const isStepList =
+    firstItem &&
+    !hasStandardName(firstItem) &&
+    isCommand(firstItem.paragraph.text) &&
+    !isHeadingLike(firstItem.paragraph.text) &&
+    !items.some((item) => hasStandardName(item) && isProminent(item.paragraph));
+  const standardCount = isStepList ? 0 : items.filter(hasStandardName).length;
   const areAllShort = items.every((item) => isHeadingLike(item.paragraph.text));
   const isGroupList = areAllShort && isMajority(items, isGroupTitle);
 
@@ -172,7 +180,7 @@ function inferLevel(
     const namesBullets =
       isBullet(next.marker) &&
       !isInsideNumberedList &&
-      !isCommand(text) &&
+      (!isCommand(text) || isCommand(next.text)) &&
       !startsWithCondition(text) &&
       !isClause(text);
     return isShort && (nextOrdinal?.value === 1 || namesBullets) ? INFERRED_LEVELS.minor : null;

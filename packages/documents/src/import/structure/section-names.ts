@@ -45,7 +45,7 @@ const KEYWORD_PATTERNS: [SectionKind, RegExp][] = [
   ['procedure', /\b(?:procedures?|steps|instructions|sequence)\b/],
   [
     'tools',
-    /\b(?:tools|materials|supplies|reagents|consumables|parts list)\b|\b(?:equipment|items|parts) (?:required|needed|list)\b|\brequired (?:equipment|items|parts)\b/,
+    /\b(?:tools|materials|supplies|reagents|consumables|parts list|you will need)\b|\b(?:equipment|items|parts) (?:required|needed|list)\b|\brequired (?:equipment|items|parts)\b/,
   ],
 ];
 
@@ -59,11 +59,11 @@ function getWordKind(word: string): SectionKind | undefined {
 
 /** Returns the kind of a heading that has only the usual words, such as "Required PPE", or else null. */
 export function getStandardKind(text: string): SectionKind | null {
-  if (text.length > MAX_NAME_LENGTH || /\d|^this\b/i.test(text)) return null;
+  if (text.length > MAX_NAME_LENGTH || /\d|^this\b|: *\S/i.test(text)) return null;
   const name = normalizeName(text);
   if (/^(?:what )?you(?:['’]ll| will)? need\W*$/.test(name)) return 'tools';
   if (/^(?:general|other imported text|energy sources|change (?:log|record))\W*$/.test(name)) return 'other';
-  const words = (name.match(/[\p{L}-]{2,}/gu) ?? []).filter((word) => !FILLER_PATTERN.test(word));
+  const words = (name.match(/\p{L}[\p{L}-]*/gu) ?? []).filter((word) => !FILLER_PATTERN.test(word));
   const kinds = words.filter((word) => !QUALIFIER_PATTERN.test(word)).map(getWordKind);
   if (kinds.includes(undefined)) return null;
   return kinds.includes('ppe') ? 'ppe' : (kinds[0] ?? null);

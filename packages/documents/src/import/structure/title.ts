@@ -58,6 +58,7 @@ function findUnlabelledTitle(paragraphs: Paragraph[]): Paragraph | undefined {
       .every(
         (line) =>
           isCommand(line.text) &&
+          !line.text.includes(':') &&
           line.headingLevel === null &&
           !line.isEmphasized &&
           !TITLE_WORD_PATTERN.test(line.text),
@@ -70,6 +71,9 @@ function findUnlabelledTitle(paragraphs: Paragraph[]): Paragraph | undefined {
   if (heading && isOnlyOneOfLevel && (heading === candidates[0] || heading.headingLevel === 1))
     return heading;
 
+  const headsSteps =
+    frontMatter.length === 1 &&
+    paragraphs.filter(({ text, role }) => text !== '' && role !== 'aside')[1]?.headingLevel === null;
   // Text that follows a sentence heads a section, not the document.
   const proseIndex = frontMatter.findIndex(
     ({ text, role }) => !role && text.endsWith('.') && text.length > MAX_TITLE_LENGTH / 2,
@@ -77,7 +81,7 @@ function findUnlabelledTitle(paragraphs: Paragraph[]): Paragraph | undefined {
   const lines = candidates.filter(
     (candidate) =>
       (proseIndex < 0 || frontMatter.indexOf(candidate) < proseIndex) &&
-      (candidate.headingLevel === null || candidate === frontMatter[0]),
+      (candidate.headingLevel === null || (candidate === frontMatter[0] && !headsSteps)),
   );
   const getRank = ({ text, fontSize }: Paragraph): number =>
     COMPANY_PATTERN.test(text) ? -1 : fontSize + (TITLE_WORD_PATTERN.test(text) ? 0.25 : 0);

@@ -4,18 +4,15 @@ import { getStandardKind } from '../structure/section-names';
 import { parseSignalWord } from '../structure/signal-words';
 import { createDataRow, getCellLine, getCellText, listAsides, listFilledCells, listImages } from './cells';
 import { parseEnergyHeader, readEnergyRow } from './energy-table';
-import {
-  detectStepColumns,
-  isStepNumber,
-  parseStepHeader,
-  readStepRow,
-  type StepColumns,
-} from './step-table';
+import { detectStepColumns, isOtherTableHeader, isStepNumber, parseStepHeader } from './step-columns';
+import { readStepRows } from './step-rows';
 
 /** How many rows below a header show what kind of table it is. */
 const SAMPLE_ROW_COUNT = 8;
 /** A longer table is data, with no header in its middle. */
 const MAX_FORM_ROW_COUNT = 500;
+const STANDARD_HEADING_PATTERN =
+  /^(?:\W|\b(?:no|id|item|job|steps?|tasks?|actions?|instructions?|description|hazards?|energy|source|type|and|magnitude|isolation|point|location|method|verification)\b)*$/i;
 
 /** The paragraphs that some rows at the start of a list stand for. */
 interface RowsResult {
@@ -39,73 +36,37 @@ function takeSectionRows(rows: Cell[][]): Cell[][] {
   return endIndex < 0 ? rows : rows.slice(0, endIndex);
 }
 
-function createHeaderAside(row: Cell[]): Paragraph[] {
-  return createDataRow(row).map((paragraph) => ({ ...paragraph, role: 'aside' }));
+/** Keeps the header row unassigned if it has words of its own that `paragraphs` lack. */
+function listHeaderAsides(headerRow: Cell[], paragraphs: Paragraph[]): Paragraph[] {
+  const isRepresented = (heading: string): boolean =>
+    STANDARD_HEADING_PATTERN.test(heading) ||
+    paragraphs.some(({ text }) => text.includes(heading.replace(/:$/, '')));
+  if (headerRow.map(getCellLine).every(isRepresented)) return listAsides(headerRow);
+  return createDataRow(headerRow).map((paragraph) => ({ ...paragraph, role: 'aside' }));
 }
 
-function readStepRows(rows: Cell[][], columns: StepColumns): Paragraph[] {
-  const { numberIndex, actionIndex, headings } = columns;
-  const hasNumbers = rows.some((row) => isStepNumber(row[numberIndex]));
-  let stepCount = 0;
-  return rows.flatMap((row, index) => {
-    const filledCells = listFilledCells(row);
-    const actionCell = row[actionIndex] === rows[index - 1]?.[actionIndex] ? [] : (row[actionIndex] ?? []);
-    if (row.map(getCellLine).join() === headings.join()) return [];
-    const isNumbered = isStepNumber(row[numberIndex]) && row[numberIndex] !== rows[index - 1]?.[numberIndex];
-    if (isNumbered && filledCells.length === 1 && listImages(row).length === 0) return listAsides(row);
-
-    const paragraphs = flattenTables(actionCell);
-    const isLoneCell = filledCells.length === 1 && !isNumbered;
-    const isBanner =
-      isLoneCell &&
-      (getCellText(actionCell) === ''
-        ? filledCells[0] === row[0]
-        : paragraphs.every((paragraph) => paragraph.isEmphasized) ||
-          parseSignalWord(getCellText(actionCell)) !== null);
-    if (isBanner || parseSignalWord(getCellLine(row[0]))?.text === '') return flattenTables(row.flat());
-
-    const isNewStep = hasNumbers ? isNumbered : getCellText(actionCell) !== '';
-    if (!isNewStep) return readStepRow(row, columns, '', paragraphs);
-    stepCount += 1;
-    if (isNumbered) return readStepRow(row, columns, getCellLine(row[numberIndex]), paragraphs);
-    return readStepRow(
-      row,
-      columns,
-      `${stepCount}.`,
-      paragraphs.map((paragraph, paragraphIndex) =>
-        paragraphIndex === 0
-          ? { ...paragraph, text: paragraph.text.replace(new RegExp(`^\\s*${stepCount}[.)]\\s+`), '') }
-          : paragraph,
-      ),
-    );
-  });
-}
-
-function readStepTable([firstRow = [], ...rowsBelow]: Cell[][]): RowsResult | null {
+function readStepTable([firstRow = [], ...rowsBelow]: Cell[][], isOtherTable: boolean): RowsResult | null {
   const sampleRows = rowsBelow.slice(0, SAMPLE_ROW_COUNT).filter((row) => listFilledCells(row).length > 0);
   const headerColumns = parseStepHeader(firstRow, sampleRows);
-  const columns = headerColumns ?? detectStepColumns(firstRow, sampleRows);
+  const columns = headerColumns ?? (isOtherTable ? null : detectStepColumns(firstRow, sampleRows));
   if (!columns) return null;
   const rows = takeSectionRows(rowsBelow);
-  if (!headerColumns)
-    return { paragraphs: readStepRows([firstRow, ...rows], columns), rowCount: rows.length + 1 };
-  // The heading of a column that is empty, or that holds notes, appears in no step.
-  const hasUnusedHeading = firstRow.some(
-    (cell, index) =>
-      index !== columns.numberIndex &&
-      getCellLine(cell) !== '' &&
-      rows.every((row) => !/[\p{L}\d]/u.test(getCellText(row[index]))),
-  );
-  const header = hasUnusedHeading ? createHeaderAside(firstRow) : listAsides(firstRow);
-  return { paragraphs: [...header, ...readStepRows(rows, columns)], rowCount: rows.length + 1 };
+  const paragraphs = readStepRows(headerColumns ? rows : [firstRow, ...rows], columns, flattenTables);
+  const headerAsides = headerColumns ? listHeaderAsides(firstRow, paragraphs) : [];
+  return { paragraphs: [...headerAsides, ...paragraphs], rowCount: rows.length + 1 };
 }
 
 function readEnergyTable([firstRow = [], ...rowsBelow]: Cell[][]): RowsResult | null {
   const columns = parseEnergyHeader(firstRow);
+  if (!columns) return null;
   const endIndex = rowsBelow.findIndex((row) => listFilledCells(row).length < 2);
   const rows = endIndex < 0 ? rowsBelow : rowsBelow.slice(0, endIndex);
-  if (!columns || rows.length === 0) return null;
-  return { paragraphs: rows.flatMap((row) => readEnergyRow(row, columns)), rowCount: rows.length + 1 };
+  if (rows.length === 0) return null;
+  const paragraphs = rows.flatMap((row) => readEnergyRow(row, columns));
+  return {
+    paragraphs: [...listHeaderAsides(firstRow, paragraphs), ...paragraphs],
+    rowCount: rows.length + 1,
+  };
 }
 
 function readLabelledCell(labelCell: Cell, valueCell: Cell = []): Paragraph[] {
@@ -184,13 +145,16 @@ function readRow(row: Cell[], rowAbove: Cell[] | undefined): Paragraph[] {
 }
 
 function flattenRows(rows: Cell[][]): Paragraph[] {
+  const isOtherTable = isOtherTableHeader(rows[0] ?? []);
   const paragraphLists: Paragraph[][] = [];
   for (let index = 0; index < rows.length;) {
     const row = rows[index] ?? [];
     const mayBeHeader = row.length > 1 && (index < SAMPLE_ROW_COUNT || rows.length < MAX_FORM_ROW_COUNT);
     const remainingRows = mayBeHeader ? rows.slice(index) : [];
     const result =
-      readEnergyTable(remainingRows) ?? readStepTable(remainingRows) ?? readLabelsAboveValues(remainingRows);
+      readEnergyTable(remainingRows) ??
+      readStepTable(remainingRows, isOtherTable) ??
+      readLabelsAboveValues(remainingRows);
     paragraphLists.push(result?.paragraphs ?? readRow(row, rows[index - 1]));
     index += result?.rowCount ?? 1;
   }

@@ -125,7 +125,10 @@ function readToken(token: MarkedToken, indent: number): Block[] {
     case 'code':
       return token.codeBlockStyle === 'indented'
         ? readSource(token.text, indent + NESTING_INDENT)
-        : [createParagraph(token.text, { role: 'data', indent })];
+        : [
+            createParagraph(token.text, { role: 'data', indent }),
+            createParagraph(token.lang ?? '', { role: 'aside' }),
+          ];
     case 'html':
       return readHtml(token.text, indent);
     default:

@@ -1,9 +1,6 @@
-import type { SafetyLevel } from '@sop/domain';
-
-import { createParagraph, NESTING_INDENT, type Cell, type Paragraph } from '../blocks';
-import { parseSignalWord } from '../structure/signal-words';
+import type { Cell } from '../blocks';
 import { isInstruction, isMajority } from '../structure/wording';
-import { getCellLine, getCellText, listAsides, listImages } from './cells';
+import { getCellLine, getCellText } from './cells';
 
 const NUMBER_PATTERN = /^(?:step\s*)?\(?\d{1,3}(?:\.\d{1,3})*[a-z]?[.):]?$|^\(?[a-z][.)]$/i;
 const NUMBER_HEADING_PATTERN =
@@ -13,8 +10,8 @@ const ACTION_HEADING_PATTERN =
 const DESCRIPTION_HEADING_PATTERN = /\b(?:description|details?|check|checks|what|work|method)\b/i;
 const OTHER_TABLE_PATTERN =
   /^(?:rev\b|revision|version|problem|symptom|fault|(?:possible |probable )?cause|term$|qty|quantity|part (?:no|number))/i;
-const HAZARD_HEADING_PATTERN = /hazard|\brisks?$|danger|warning|caution|^safety(?: notes?| points?)?$/i;
-const NO_HAZARD_PATTERN = /^(?:none|n\/?a|nil|no hazards?)\.?$/i;
+export const HAZARD_HEADING_PATTERN =
+  /hazard|\brisks?$|danger|warning|caution|^safety(?: notes?| points?)?$/i;
 const MAX_HEADING_LENGTH = 70;
 
 export interface StepColumns {
@@ -31,18 +28,18 @@ export function isStepNumber(cell: Cell | undefined): boolean {
   return NUMBER_PATTERN.test(getCellLine(cell));
 }
 
+/** Returns true for the header of a parts list, a revision history or a troubleshooting table. */
+export function isOtherTableHeader(row: Cell[]): boolean {
+  return row.some((cell) => OTHER_TABLE_PATTERN.test(getCellLine(cell)));
+}
+
 /** Returns the columns of a table of steps, or null if `row` is not the header of one. */
 export function parseStepHeader(row: Cell[], rowsBelow: Cell[][]): StepColumns | null {
   const headings = row.map(getCellLine);
   const isHeader =
     headings.filter(Boolean).length > 1 &&
-    headings.every(
-      (text) =>
-        text.length <= MAX_HEADING_LENGTH &&
-        !/^\d|\w{4}\.$|: \S/.test(text) &&
-        !OTHER_TABLE_PATTERN.test(text),
-    );
-  if (!isHeader) return null;
+    headings.every((text) => text.length <= MAX_HEADING_LENGTH && !/^\d|\w{4}\.$|: \S/.test(text));
+  if (!isHeader || isOtherTableHeader(row)) return null;
   const numberIndex = headings.findIndex(
     (text, index) =>
       (NUMBER_HEADING_PATTERN.test(text) || (index === 0 && text === '')) &&
@@ -70,60 +67,4 @@ export function detectStepColumns(row: Cell[], rowsBelow: Cell[][]): StepColumns
   const isStepTable =
     isStepNumber(row[0]) && isMajority(rows, (cells) => isInstruction(getCellLine(cells[1])));
   return isStepTable ? { headings: [], numberIndex: 0, actionIndex: 1, isCertain: false } : null;
-}
-
-function getHazardLevel(heading: string): SafetyLevel {
-  return parseSignalWord(heading.replace(/s$/i, ''))?.safetyLevel ?? 'warning';
-}
-
-function readDetailCell(cell: Cell, heading: string): Paragraph[] {
-  const text = getCellText(cell);
-  const values = { indent: NESTING_INDENT, images: listImages([cell]) };
-  if (!/[\p{L}\d]/u.test(text)) return [createParagraph('', values)];
-  const isHazard = HAZARD_HEADING_PATTERN.test(heading) && !NO_HAZARD_PATTERN.test(text);
-  const note = parseSignalWord(text) ?? (isHazard ? { safetyLevel: getHazardLevel(heading), text } : null);
-  if (note) return [createParagraph(note.text, { ...values, role: 'note', safetyLevel: note.safetyLevel })];
-  return [
-    createParagraph(heading ? `${heading.replace(/:$/, '')}: ${text}` : text, { ...values, role: 'data' }),
-  ];
-}
-
-/**
- * Returns a step with its other cells nested under it. `actionParagraphs` are those of the action cell.
- * An empty `marker` makes the row a continuation of the step above.
- */
-export function readStepRow(
-  row: Cell[],
-  columns: StepColumns,
-  marker: string,
-  actionParagraphs: Paragraph[],
-): Paragraph[] {
-  const { headings, numberIndex, actionIndex, isCertain } = columns;
-  const actionParagraph = actionParagraphs.find(
-    ({ text, role }) => text.trim() !== '' && !role && !parseSignalWord(text.trim()),
-  );
-  const isSubStep = /\d\.\d|[a-z][.)]?$/.test(marker);
-  const step =
-    marker &&
-    createParagraph(actionParagraph?.text ?? '', {
-      marker,
-      images: actionParagraph?.images ?? [],
-      isStep: isCertain && !isSubStep,
-    });
-  const nestedParagraphs = actionParagraphs
-    .filter((paragraph) => !step || paragraph !== actionParagraph)
-    .map((paragraph) => ({
-      ...paragraph,
-      headingLevel: null,
-      isEmphasized: false,
-      indent: Math.max(0, paragraph.indent) + NESTING_INDENT,
-    }));
-  const isDetail = (index: number): boolean =>
-    index !== actionIndex && !(index === numberIndex && isStepNumber(row[index]));
-  return [
-    ...(step ? [step] : []),
-    ...nestedParagraphs,
-    ...row.flatMap((cell, index) => (isDetail(index) ? readDetailCell(cell, headings[index] ?? '') : [])),
-    ...listAsides(row.filter((_, index) => index !== actionIndex)),
-  ];
 }
