@@ -77,7 +77,7 @@ test('read and sign in a team', async ({ createDevice }) => {
   await submitDraft(author);
   await openPendingReview(approver);
   await approveReview(approver);
-  await expectText(approver, 'You have not signed it');
+  await expectText(approver, 'Not signed yet');
   await approver.capture('control-detail-unsigned');
   await pressButton(approver.page, 'Read and sign');
   await expectText(approver, 'Read the procedure, then sign at the end.');

@@ -11,7 +11,8 @@ import type { VoiceTables } from '../voice/voice-tables';
 /** "remote" is a photo that this device has not downloaded yet; in every other state the file is here. */
 export type MediaState = 'local' | 'uploading' | 'uploaded' | 'failed' | 'remote';
 
-export type RecoveryReason = ChangeRejection | 'concurrent_edit' | 'server_restored' | 'member_removed';
+export type RecoveryReason =
+  ChangeRejection | 'concurrent_edit' | 'server_restored' | 'member_removed' | 'became_team';
 
 export type JobKind = 'sync' | 'upload' | 'download' | 'transcribe' | 'draft' | 'backup';
 export type JobFailureReason = ServerErrorReason | 'device_error';

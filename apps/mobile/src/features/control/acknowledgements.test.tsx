@@ -25,7 +25,7 @@ describe('in a team', () => {
     await press('Sign rev 1');
 
     await screen.findByText('Approved by Shift Supervisor');
-    expect(screen.queryByText('You have not signed it')).toBeNull();
+    expect(screen.queryByText('Not signed yet')).toBeNull();
   });
 
   it('says that an offline signature is waiting', async () => {

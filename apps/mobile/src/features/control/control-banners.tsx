@@ -50,9 +50,7 @@ export function AcknowledgementBanner({ sopId, revision }: RevisionView): ReactN
     <Banner
       tone={UNSIGNED_APPEARANCE.tone}
       icon={UNSIGNED_APPEARANCE.icon}
-      title={
-        query.data ? `Changed since you signed rev ${query.data.revision.number}` : 'You have not signed it'
-      }
+      title={query.data ? `Changed since you signed rev ${query.data.revision.number}` : 'Not signed yet'}
       action={{ label: 'Read and sign', onPress: () => router.navigate(routes.acknowledge(sopId)) }}
     />
   );

@@ -100,7 +100,7 @@ function PeriodicReviewForm({ view }: { view: RevisionView }): ReactNode {
     setIsSubmitAttempted(true);
     if (Object.keys(errors).length > 0 || !(await context.requireName())) return;
     await recordPeriodicReview(client, sopId, revision.id, review);
-    showToast('Review recorded');
+    showToast(context.isTeam ? 'Review saved. It counts once it has synced.' : 'Review recorded');
     navigateBack();
     if (isStartingRevision) await startNewRevision(context);
   }

@@ -74,6 +74,14 @@ function ReviewCard({ view: { state }, event, onExportCertificate }: ReviewCardP
         <Text variant="heading">{PERIODIC_REVIEW_OUTCOME_LABELS[event.outcome]}</Text>
         {revision && <Text variant="code" color="textMuted">{`Rev ${revision.number}`}</Text>}
       </View>
+      {isUnsynced && (
+        <>
+          <UnsyncedBadge />
+          <Text variant="caption" color="textMuted">
+            {`It counts${inspection ? ', and has a certificate,' : ''} once the team server accepts it.`}
+          </Text>
+        </>
+      )}
       {inspection && (
         <>
           <LabelledValue label="Machine or equipment" value={inspection.machine} />
@@ -88,14 +96,6 @@ function ReviewCard({ view: { state }, event, onExportCertificate }: ReviewCardP
       <Text variant="caption" color="textMuted">
         {`Signed by ${event.actor.name}\n${formatZonedDateTime(event.time)}`}
       </Text>
-      {isUnsynced && (
-        <>
-          <UnsyncedBadge />
-          <Text variant="caption" color="textMuted">
-            {`It counts${inspection ? ', and has a certificate,' : ''} once the team server accepts it.`}
-          </Text>
-        </>
-      )}
       {inspection && !isUnsynced && (
         <Button
           variant="secondary"

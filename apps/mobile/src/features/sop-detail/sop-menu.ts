@@ -14,8 +14,10 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signature from 'lucide-react-native/icons/signature';
 import Star from 'lucide-react-native/icons/star';
@@ -25,6 +27,7 @@ import Users from 'lucide-react-native/icons/users';
 
 import type { Choice } from '../../ui/dialogs/choice-list';
 import { showToast } from '../../ui/toast';
+import { canExportPlacard } from '../export/export-kind-section';
 import { routes } from '../navigation/routes';
 import { confirmDeletion, moveToArchive, openDuplicate } from './lifecycle-actions';
 import {
@@ -43,7 +46,7 @@ async function toggleFavourite({ client, view }: ActionContext): Promise<void> {
 }
 
 function listMenuChoices({
-  view: { sopId, state, revision, isFavourite },
+  view: { sopId, state, revision, content, isFavourite },
   member,
   isTeam,
 }: ActionContext): Choice<MenuAction>[] {
@@ -93,6 +96,12 @@ function listMenuChoices({
       icon: CalendarCheck,
       label: 'Periodic review',
     },
+    canExportPlacard(content) && {
+      value: () => router.push(routes.placard(sopId, revision.id)),
+      icon: LockKeyhole,
+      label: 'Lockout placard',
+    },
+    isLatestApproved && { value: () => router.push(routes.labels(sopId)), icon: QrCode, label: 'QR label' },
     canEditDrafts && { value: openDuplicate, icon: Copy, label: 'Duplicate' },
     isLatestApproved &&
       canApprove &&

@@ -65,13 +65,15 @@ export const RECOVERY_MESSAGES: Record<RecoveryReason, string> = {
   self_approval: 'In a team, someone else must approve your work.',
   code_taken: 'Another procedure took its code first. Check the code, then submit it again.',
   media_missing: 'The team server did not have every photo yet. Approve it again once they have arrived.',
-  sop_purged: 'The procedure was erased from Trash before this reached the team.',
+  sop_purged: 'The procedure was erased from Trash before this was synced.',
   too_large: 'It is too large for the team server.',
   change_invalid:
     'The team server could not read it. Check this phone’s date, and that the app is up to date.',
-  concurrent_edit: 'Someone else changed this at the same time, and the team has their change.',
+  concurrent_edit: 'It was changed on another phone at the same time, and that change was kept.',
   server_restored: 'The team server was restored from a backup that does not have this.',
   member_removed: 'You were no longer in the team when this was to be sent.',
+  became_team:
+    'This workspace became a team before this work reached it. Save a copy, and add it in the team.',
 };
 
 export function formatJobFailure(reason: JobFailureReason): string {
