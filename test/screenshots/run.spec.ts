@@ -43,7 +43,7 @@ test.describe('with the samples', () => {
     await expect(page.getByText(/A critical check failed/)).toBeInViewport({ ratio: 1 });
     await capture('run-critical-failed');
     await pressRunButton(page, 'Stop the run');
-    await expect(page.getByText('Stop this run?')).toBeVisible();
+    await expect(page.getByText('Critical step 7 failed')).toBeVisible();
     await capture('run-stop');
   });
 
@@ -111,9 +111,9 @@ test.describe('with the samples', () => {
 
   test('records of one SOP', async ({ page, device, capture }) => {
     await device.restart(`/sop/${device.getSopId('LOTO-003')}/records`);
-    await expect(page.getByText('Stopped')).toBeVisible();
+    await expect(page.getByText('Critical step failed')).toBeVisible();
     await capture('records-of-sop');
-    await page.getByRole('button', { name: /Stopped/ }).click();
+    await page.getByRole('button', { name: /Critical step failed/ }).click();
     await expect(page.getByText(/The gauge crept back/)).toBeVisible();
     await capture('record-stopped');
     await page.mouse.move(160, 300);

@@ -6,3 +6,4 @@ export * from './event-builders';
 export * from './microsoft';
 export * from './node-sql-connection';
 export * from './voice-builders';
+export * from './run-builders';

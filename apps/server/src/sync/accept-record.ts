@@ -1,7 +1,6 @@
 import {
   createInheritedProgress,
-  findContentReview,
-  findRevision,
+  findRunRevision,
   getPreviousRunId,
   isValidContinuation,
   listProblemPhotos,
@@ -24,14 +23,14 @@ async function findRunEvent(write: WorkspaceWrite, sopId: string, runId: string)
   return runEventSchema.parse(JSON.parse(row.eventJson));
 }
 
-/** `validateEvent` has already found the run's revision approved in `state`. */
+/** The run's revision must be approved in `state`. */
 export async function loadRunRevision(
   write: WorkspaceWrite,
   state: SopState,
   { run }: RunEvent,
 ): Promise<{ revisionNumber: number; content: SopContent }> {
-  const revision = findRevision(state, run.revisionId);
-  const submissionId = revision && findContentReview(revision)?.submission.id;
+  const revision = findRunRevision(state, run);
+  const submissionId = revision?.approval?.submissionId;
   const contentJson = submissionId && (await findEventRow(write, submissionId))?.contentJson;
   if (!revision || !contentJson) throw new Error(`revisionId ${run.revisionId} has no stored submission`);
   return { revisionNumber: revision.number, content: parseContentJson(contentJson) };
@@ -47,6 +46,7 @@ export async function prepareRunEvent(
   event: RunEvent,
 ): Promise<RunEvent | ChangeRejection> {
   const { sopId, run } = event;
+  if (!findRunRevision(state, run)) return 'target_not_current';
   const { content } = await loadRunRevision(write, state, event);
   if (validateRun(run, content)) return 'change_invalid';
 

@@ -1,6 +1,6 @@
 import {
   countCheckResults,
-  findRevision,
+  findRunRevision,
   findStepNumber,
   getPreviousRunId,
   isStepCompleted,
@@ -68,12 +68,10 @@ function createProblemRows(
 
 async function storeRunRows(client: Client, state: SopState, events: RunEvent[]): Promise<void> {
   const { database } = client;
-  for (const revisionId of new Set(events.map((event) => event.run.revisionId))) {
-    const revision = findRevision(state, revisionId);
-    // A restore of the server can take back the approval that an unsynced run refers to.
-    if (revision?.state !== 'approved') continue;
+  for (const revision of new Set(events.map(({ run }) => findRunRevision(state, run)))) {
+    if (!revision) continue;
     const content = await loadRevisionContent(client, revision);
-    const revisionEvents = events.filter(({ run }) => run.revisionId === revisionId);
+    const revisionEvents = events.filter(({ run }) => findRunRevision(state, run) === revision);
     await writeInChunks(
       revisionEvents.map((event) => createRunRow(event, revision.number, content)),
       (chunk) => database.replaceInto('runRows').values(chunk).execute(),

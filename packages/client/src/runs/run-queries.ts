@@ -1,6 +1,6 @@
 import {
   checklistRunSchema,
-  findRevision,
+  findRunRevision,
   getPreviousRunId,
   problemResolutionEventSchema,
   runEventSchema,
@@ -29,10 +29,11 @@ async function parseUnfinishedRun(
   row: Tables['unfinishedRuns'],
 ): Promise<UnfinishedRun | null> {
   const run = checklistRunSchema.parse(JSON.parse(row.runJson));
-  if (findRevision(await loadSopState(client, row.sopId), run.revisionId)?.state !== 'approved') return null;
+  const revision = findRunRevision(await loadSopState(client, row.sopId), run);
+  if (!revision) return null;
   const { mode, member } = await getWorkspace(client);
   const signerName = (mode === 'solo' ? row.signerName : null) ?? member.displayName;
-  return { ...(await getRevisionView(client, row.sopId, run.revisionId)), run, signerName };
+  return { ...(await getRevisionView(client, row.sopId, revision.id)), run, signerName };
 }
 
 /** An SOP has at most one unfinished run on a device. */
@@ -112,6 +113,10 @@ export function getRunRecord(client: Client, runId: string): Promise<RunRecord> 
       .where('runId', '=', runId)
       .executeTakeFirst();
     const event = runEventSchema.parse(JSON.parse(requireFound(row, `runId ${runId}`).eventJson));
+    const revision = requireFound(
+      findRunRevision(await loadSopState(snapshot, event.sopId), event.run),
+      `revision of runId ${runId}`,
+    );
     const resolutionRows = await database
       .selectFrom('problemResolutionRows')
       .innerJoin('events', 'events.id', 'eventId')
@@ -120,7 +125,7 @@ export function getRunRecord(client: Client, runId: string): Promise<RunRecord> 
       .orderBy('timestampMs')
       .execute();
     return {
-      ...(await getRevisionView(snapshot, event.sopId, event.run.revisionId)),
+      ...(await getRevisionView(snapshot, event.sopId, revision.id)),
       event,
       resolutions: resolutionRows.map(({ eventJson }) =>
         problemResolutionEventSchema.parse(JSON.parse(eventJson)),

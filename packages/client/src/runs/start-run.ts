@@ -19,6 +19,7 @@ async function insertRun(
   signerName: string | null,
 ): Promise<void> {
   const { member } = await getWorkspace(client);
+  if (member.isReadOnly) throw new ClientError('role_missing', `memberId ${member.id} is read-only`);
   if ((signerName ?? member.displayName) === '')
     throw new ClientError('name_missing', `memberId ${member.id} has no displayName`);
   const run = createChecklistRun({
@@ -41,7 +42,12 @@ export function startRun(client: Client, sopId: string): Promise<void> {
     if (!revisionId || !canRunRevision(state, revisionId)) {
       throw new ClientError('revision_not_runnable', `sopId ${sopId} has no approved revision in use`);
     }
-    await insertRun(transaction, sopId, { revisionId }, null);
+    await insertRun(
+      transaction,
+      sopId,
+      { revisionId, submissionId: state.approvedRevision?.approval?.submissionId },
+      null,
+    );
   });
 }
 
@@ -59,7 +65,11 @@ export function continueRun(client: Client, runId: string, signerName?: string):
     await insertRun(
       transaction,
       sopId,
-      { revisionId: event.run.revisionId, ...createInheritedProgress(event, content) },
+      {
+        revisionId: event.run.revisionId,
+        submissionId: event.run.submissionId,
+        ...createInheritedProgress(event, content),
+      },
       signerName === undefined ? null : nameSchema.parse(signerName),
     );
   });

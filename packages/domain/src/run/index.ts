@@ -3,6 +3,7 @@ export * from './handover';
 export * from './labels';
 export * from './progress';
 export * from './readings';
+export * from './run-revision';
 export * from './schema';
 export * from './step-speech';
 export * from './validate-run';

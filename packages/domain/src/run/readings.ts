@@ -11,7 +11,7 @@ const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
  * and two, the decimal one first, when its separator may also group thousands.
  */
 export function parseDecimalCandidates(text: string): number[] {
-  const normalizedText = text.normalize('NFKC').trim().replace(/^[−–]/, '-');
+  const normalizedText = text.trim().replace(/^[−–]/, '-');
   if (!DECIMAL_PATTERN.test(normalizedText)) return [];
   // Adding 0 turns -0 into 0, which is what JSON stores.
   const decimalValue = Number(normalizedText.replace(',', '.')) + 0;

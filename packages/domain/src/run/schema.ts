@@ -49,6 +49,8 @@ export type Handover = z.infer<typeof handoverSchema>;
 export const checklistRunSchema = z.object({
   id: idSchema,
   revisionId: idSchema,
+  /** The approved submission, because two solo devices can approve different ones under one `revisionId`. */
+  submissionId: idSchema.optional(),
   startedAtMs: timeMsSchema,
   /** Keyed by checklist item id. An item without an entry is unanswered. */
   answers: z.record(idSchema, checkAnswerSchema),

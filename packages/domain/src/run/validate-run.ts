@@ -71,7 +71,12 @@ export function validateRun(run: RunResult, content: SopContent): RunViolation |
 /** Returns true when `previousEvent` was handed over, and `run` holds its completed steps unchanged. */
 export function isValidContinuation(run: RunResult, content: SopContent, previousEvent: RunEvent): boolean {
   const previousRun = previousEvent.run;
-  if (previousRun.outcome !== 'handed_over' || previousRun.revisionId !== run.revisionId) return false;
+  if (
+    previousRun.outcome !== 'handed_over' ||
+    previousRun.revisionId !== run.revisionId ||
+    previousRun.submissionId !== run.submissionId
+  )
+    return false;
   const inheritedStepCount = findNextStepIndex(previousRun, content);
   return isJsonEqual(
     pickStepProgress(run, content, inheritedStepCount),

@@ -1,9 +1,10 @@
 import { listOpenProblems } from '@sop/client';
 import { formatDateTime } from '@sop/domain';
-import { router } from 'expo-router';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { usePagedQuery } from '../../data/use-client-query';
+import { getClientQueryKey, useClient } from '../../data/client-provider';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { routes } from '../navigation/routes';
@@ -18,18 +19,17 @@ const PROBLEM_COUNT_INCREMENT = 10;
 export function OpenProblems({ sopId }: { sopId: string }): ReactNode {
   const [shownCount, setShownCount] = useState(COLLAPSED_PROBLEM_COUNT);
   const listResolveActions = useResolveActions();
-  const { query, loadMore } = usePagedQuery(['openProblems', sopId], (client, limit) =>
-    listOpenProblems(client, sopId, limit),
-  );
-  const problems = query.data ?? [];
+  const client = useClient();
+  const { data: problems = [] } = useQuery({
+    queryKey: [...getClientQueryKey(client), 'openProblems', sopId, shownCount],
+    // One more than is shown tells whether there are more.
+    queryFn: () => listOpenProblems(client, sopId, shownCount + 1),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
   if (problems.length === 0) return null;
 
-  function showMore(): void {
-    const nextCount = shownCount + PROBLEM_COUNT_INCREMENT;
-    setShownCount(nextCount);
-    if (nextCount >= problems.length) loadMore();
-  }
-
+  const showMore = (): void => setShownCount(shownCount + PROBLEM_COUNT_INCREMENT);
   return (
     <Section title="Open problems">
       {problems.slice(0, shownCount).map((problem) => {

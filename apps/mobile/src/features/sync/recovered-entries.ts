@@ -114,7 +114,7 @@ function formatRun({ run, time }: RunEvent, content: SopContent | undefined): st
 }
 
 function formatEventText(event: SopEvent, runContents: Record<string, SopContent>): string {
-  if (event.kind === 'checklistRunEnded') return formatRun(event, runContents[event.run.revisionId]);
+  if (event.kind === 'checklistRunEnded') return formatRun(event, runContents[event.id]);
   if (event.kind === 'problemResolved') return event.note;
   if (event.kind === 'periodicReviewRecorded')
     return joinLines(PERIODIC_REVIEW_OUTCOME_LABELS[event.outcome], ...listPeriodicReviewLines(event));
@@ -133,7 +133,7 @@ function createSection(sectionTitle: string, entries: RecoveredEntry[]): Recover
   return entries.map((entry, index) => (index === 0 ? { ...entry, sectionTitle } : entry));
 }
 
-/** Returns every text and photo of `item`. `runContents` holds the content of its runs' revisions, by revision id. */
+/** Returns every text and photo of `item`. `runContents` holds the content of its runs' revisions, by run id. */
 export function listRecoveredEntries(
   item: RecoveredItem,
   runContents: Record<string, SopContent>,

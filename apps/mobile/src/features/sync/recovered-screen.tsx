@@ -6,7 +6,7 @@ import {
   type Client,
   type RecoveredItem,
 } from '@sop/client';
-import { formatDateTime, type SopContent } from '@sop/domain';
+import { findRunRevision, formatDateTime, type SopContent } from '@sop/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -20,6 +20,7 @@ import { useAction } from '../../data/use-action';
 import { useClientQuery } from '../../data/use-client-query';
 import { useCurrentTime } from '../../data/use-current-time';
 import { usePermission } from '../../data/use-permission';
+import { useIsTeam } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
@@ -47,18 +48,17 @@ interface RecoveredView {
 async function getRecoveredView(client: Client, changeId: string): Promise<RecoveredView> {
   const item = (await listRecoveredItems(client)).find(({ changeIds }) => changeIds.includes(changeId));
   if (!item) throw new ClientError('not_found', `recovered changeId ${changeId} does not exist`);
-  const revisions = item.sopId === null ? [] : (await loadSopState(client, item.sopId)).revisions;
+  const state = item.sopId === null ? null : await loadSopState(client, item.sopId);
   const runContents: Record<string, SopContent> = {};
   for (const event of item.events) {
     if (event.kind !== 'checklistRunEnded') continue;
-    const { revisionId } = event.run;
-    if (revisions.some(({ id, approval }) => id === revisionId && approval))
-      runContents[revisionId] = (await getRevisionView(client, event.sopId, revisionId)).content;
+    const revision = state && findRunRevision(state, event.run);
+    if (revision) runContents[event.id] = (await getRevisionView(client, event.sopId, revision.id)).content;
   }
   return {
     item,
     entries: listRecoveredEntries(item, runContents),
-    existingSopId: revisions.length > 0 ? item.sopId : null,
+    existingSopId: state && state.revisions.length > 0 ? item.sopId : null,
   };
 }
 
@@ -108,9 +108,15 @@ function Footer({ item }: { item: RecoveredItem }): ReactNode {
   );
 }
 
+function getBannerTitle({ isOwn }: RecoveredItem, isTeam: boolean): string {
+  if (!isTeam) return 'This is not in your backup';
+  return isOwn ? 'This did not reach the team' : 'A teammate’s work is no longer on the server';
+}
+
 export function RecoveredScreen(): ReactNode {
   const { changeId } = useLocalSearchParams<{ changeId: string }>();
   const now = useCurrentTime();
+  const isTeam = useIsTeam();
   const query = useClientQuery(['recoveredItem', changeId], (client) => getRecoveredView(client, changeId));
   if (!query.isSuccess) return <QueryFallbackScreen query={query} title={TITLE} />;
 
@@ -141,9 +147,7 @@ export function RecoveredScreen(): ReactNode {
             <Banner
               tone="danger"
               icon={CloudAlert}
-              title={
-                item.isOwn ? 'This did not reach the team' : 'A teammate’s work is no longer on the server'
-              }
+              title={getBannerTitle(item, isTeam)}
               message={RECOVERY_MESSAGES[item.reason]}
             />
           </>
