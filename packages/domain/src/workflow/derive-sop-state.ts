@@ -105,6 +105,10 @@ function applyReinstatement(state: SopState, reinstatement: WorkflowEventOf<'rev
   }
 }
 
+function isReplaced(revision: Revision): boolean {
+  return revision.state === 'discarded' && revision.discard === null;
+}
+
 /** Leaves at most one open revision and one pending review. Only the merged history of solo devices has more. */
 function closeConcurrentRevisions({ revisions, approvedRevision }: SopState): void {
   const candidates = revisions.filter(
@@ -120,6 +124,10 @@ function closeConcurrentRevisions({ revisions, approvedRevision }: SopState): vo
       if (review.state === 'pending' && review !== openRevision?.reviews.at(-1)) review.state = 'withdrawn';
     }
   }
+  // The latest revision stays last, even if the one that it replaced was started after it.
+  revisions.sort(
+    (left, right) => left.number - right.number || Number(isReplaced(right)) - Number(isReplaced(left)),
+  );
 }
 
 function applyEvent(state: SopState, event: WorkflowEvent): void {
