@@ -13,7 +13,7 @@ export async function chooseSopAction({ page }: Phone, label: string) {
 }
 
 /** Starts on "Read and sign", and ends on the SOP. */
-export async function signRevision({ page }: Phone, revisionNumber = 1) {
+async function signRevision({ page }: Phone, revisionNumber = 1) {
   await pressButton(page, `Sign rev ${revisionNumber}`);
   await expect(getVisibleText(page, `You signed rev ${revisionNumber}`)).toBeVisible();
   await expect(page.getByRole('button', { name: 'More actions' })).toBeVisible();
@@ -34,7 +34,7 @@ export async function fillInspection({ page }: Phone, employeeNames: string[], f
 }
 
 /** Presses the button named `buttonName`, and returns the bytes of the file that it shares. */
-export async function readSharedFile(page: Page, buttonName: string) {
+async function readSharedFile(page: Page, buttonName: string) {
   const downloadPromise = page.waitForEvent('download', { timeout: 60_000 });
   await pressButton(page, buttonName);
   return readFile(await (await downloadPromise).path());

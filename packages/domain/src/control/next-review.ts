@@ -5,7 +5,7 @@ import { compareEvents, type EventStamp, type WorkflowEventOf } from '../workflo
 import type { Revision, SopState } from '../workflow/sop-state';
 
 /** 29 CFR 1910.147(c)(6)(i) asks for an inspection at least annually. */
-export const MAX_INSPECTION_INTERVAL_MONTHS = 12;
+const MAX_INSPECTION_INTERVAL_MONTHS = 12;
 const MAX_REVIEW_INTERVAL_MONTHS = 60;
 const REVIEW_INTERVALS_MONTHS = [3, 6, DEFAULT_REVIEW_INTERVAL_MONTHS, 24, 36, MAX_REVIEW_INTERVAL_MONTHS];
 
@@ -72,7 +72,7 @@ function findInspectionStartDate(state: SopState): CalendarDate | null {
 }
 
 /** Returns the review that asked for a revision of `revision`, unless a later one found that none is needed. */
-export function findRevisionRequest(revision: Revision): PeriodicReviewEvent | null {
+function findRevisionRequest(revision: Revision): PeriodicReviewEvent | null {
   const latestReview = revision.periodicReviews.at(-1);
   return latestReview?.outcome === 'revision_needed' ? latestReview : null;
 }

@@ -14,7 +14,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FilePlus from 'lucide-react-native/icons/file-plus';
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Lock from 'lucide-react-native/icons/lock';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -98,7 +98,7 @@ function listMenuChoices({
     },
     canExportPlacard(content) && {
       value: () => router.push(routes.placard(sopId, revision.id)),
-      icon: LockKeyhole,
+      icon: Lock,
       label: 'Lockout placard',
     },
     isLatestApproved && { value: () => router.push(routes.labels(sopId)), icon: QrCode, label: 'QR label' },
