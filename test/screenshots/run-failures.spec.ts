@@ -14,6 +14,7 @@ import {
   addReading,
   advanceRunTo,
   enterReading,
+  exportRunRecord,
   finishRun,
   handOverRun,
   pressRunButton,
@@ -26,7 +27,7 @@ import { pressButton } from '../browser/support/team-actions';
 
 const READING = { text: 'DC bus voltage', unit: 'V', minimum: '-0,5', maximum: '0.5' };
 
-test('a failed reading and a problem, in a team', async ({ createDevice }) => {
+test('a failed reading and a problem, in a team', async ({ createDevice }, testInfo) => {
   test.setTimeout(240_000);
   const { author, teammate } = await launchPair(createDevice);
   await writeDraft(author);
@@ -67,6 +68,10 @@ test('a failed reading and a problem, in a team', async ({ createDevice }) => {
   await page.getByRole('button', { name: /^1\.25 V/ }).click();
   await expect(page.getByText(/A critical check failed/)).toBeVisible();
   await capture('run-reading-failed');
+  await page.getByRole('button', { name: /^DC bus voltage,/ }).click();
+  await expect(page.getByText('Was the failure a mistake?')).toBeVisible();
+  await capture('run-change-failure');
+  await pressButton(page, 'Cancel');
   await stopFailedRun(page, 'The bus still holds a charge after 10 minutes.');
   await capture('record-failed');
 
@@ -82,6 +87,7 @@ test('a failed reading and a problem, in a team', async ({ createDevice }) => {
   await pressButton(author.page, 'Mark resolved');
   await page.getByText('Fitted a new cover.').scrollIntoViewIfNeeded();
   await capture('record-problem-resolved');
+  await exportRunRecord(page, testInfo.outputPath('failed-run-record.pdf'));
 });
 
 test('a handover on a solo phone', async ({ page, device, capture }, testInfo) => {
@@ -119,7 +125,5 @@ test('a handover on a solo phone', async ({ page, device, capture }, testInfo) =
   await finishRun(page);
   await capture('record-continued');
 
-  const downloadPromise = page.waitForEvent('download');
-  await pressRunButton(page, 'Export PDF record');
-  await (await downloadPromise).saveAs(testInfo.outputPath('run-record.pdf'));
+  await exportRunRecord(page, testInfo.outputPath('run-record.pdf'));
 });

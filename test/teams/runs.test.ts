@@ -97,6 +97,18 @@ describe('a critical failure', () => {
     expect(text).toMatch(/Failed · 2\.5 bar.*V-31 is passing\..*Locks may still be on.*1\. Lock DS-12\./s);
   });
 
+  it('is mailed although its answer was changed', async () => {
+    await startAndLock(reader);
+    await answerReading(reader.client, sopId, 'pressure', { text: '2', value: 2 });
+    await answerReading(reader.client, sopId, 'pressure', { text: '0', value: 0 });
+    await stopRun(reader.client, sopId, 'Called away.');
+
+    await reader.sync();
+
+    const [{ text }] = await listFailureMail();
+    expect(text).toContain('Failed · 2 bar, changed to: Passed · 0 bar');
+  });
+
   it('is not mailed for a run that was only stopped', async () => {
     await startAndLock(reader);
     await stopRun(reader.client, sopId, 'Called away.');

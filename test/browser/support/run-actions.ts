@@ -110,3 +110,10 @@ export async function handOverRun(page: Page, note: string): Promise<void> {
   await page.getByRole('button', { name: 'Hand over', exact: true }).click();
   await expectRecord(page);
 }
+
+/** Starts on a run's record. */
+export async function exportRunRecord(page: Page, outputPath: string): Promise<void> {
+  const downloadPromise = page.waitForEvent('download');
+  await pressRunButton(page, 'Export PDF record');
+  await (await downloadPromise).saveAs(outputPath);
+}

@@ -5,6 +5,7 @@ import {
   listPhotos,
   parseContentJson,
   validateEvent,
+  validateImportedEvent,
   type ChangeRejection,
   type Photo,
   type SopEvent,
@@ -17,7 +18,7 @@ import { isProblemStored, prepareRunEvent } from './accept-record';
 import { isCodeTaken, updateCodes } from './codes';
 import { claimPhotos } from './photo-claims';
 import { enqueueReviewMail } from './review-mail';
-import { enqueueFailedRunMail } from './run-mail';
+import { enqueueRunMail } from './run-mail';
 import {
   findEventRow,
   findSopRow,
@@ -117,7 +118,9 @@ export async function acceptEvent(
   const isPush = workspaceMode === 'team';
   const event = isPush ? await signEvent(write, sentEvent, sop?.editorIds ?? []) : sentEvent;
   const workflow = await loadWorkflow(write, sopId);
-  const rejection = validateEvent(workflow.state, event, { ...write.member, workspaceMode });
+  const rejection = isPush
+    ? validateEvent(workflow.state, event, { ...write.member, workspaceMode })
+    : validateImportedEvent(workflow.state, event);
   if (rejection) return rejection;
   if (event.kind === 'reviewSubmitted') {
     const content = parseContentJson(event.contentJson);
@@ -136,7 +139,7 @@ export async function acceptEvent(
   if (!isWorkflowEvent(storedEvent)) {
     await publishToReaders(write, sopId, workflow.state, [storedEvent]);
     if (isPush && storedEvent.kind === 'checklistRunEnded')
-      await enqueueFailedRunMail(write, workflow.state, storedEvent);
+      await enqueueRunMail(write, workflow.state, storedEvent);
     return null;
   }
 

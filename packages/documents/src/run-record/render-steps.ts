@@ -99,6 +99,9 @@ export function renderStepTable({ content, event }: RunRecordDocument): string {
   const headings = COLUMNS.map(
     ({ heading, widthPercent }) => `<th style="width: ${widthPercent}%">${heading}</th>`,
   );
-  const rows = content.steps.flatMap((step, index) => renderStepRows(step, index, event));
-  return `${renderText('h2', 'Steps')}<table class="steps"><thead><tr>${headings.join('')}</tr></thead><tbody>${rows.join('')}</tbody></table>`;
+  // A group per step keeps its section title and its checks on the page with it.
+  const groups = content.steps.map(
+    (step, index) => `<tbody class="unbroken">${renderStepRows(step, index, event).join('')}</tbody>`,
+  );
+  return `${renderText('h2', 'Steps')}<table class="steps"><thead><tr>${headings.join('')}</tr></thead>${groups.join('')}</table>`;
 }

@@ -52,7 +52,7 @@ function RelatedRuns({ event: { run }, continuations }: RunRecord): ReactNode {
   return (
     <ListGroup>
       {previousRunId !== null && (
-        <ListRow title="Earlier shift's record" onPress={() => router.push(routes.record(previousRunId))} />
+        <ListRow title="Earlier shift’s record" onPress={() => router.push(routes.record(previousRunId))} />
       )}
       {continuations.map(({ runId, memberName, outcome, endedAtMs, utcOffsetMinutes }) => (
         <ListRow

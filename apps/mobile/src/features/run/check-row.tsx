@@ -7,6 +7,7 @@ import {
   type ChecklistItem,
   type ChecklistRun,
   type CheckResult,
+  type ReadingLimits,
   type RecordedReading,
   type Step,
 } from '@sop/domain';
@@ -18,6 +19,7 @@ import { View } from 'react-native';
 
 import { useAction } from '../../data/use-action';
 import { useCurrentTime } from '../../data/use-current-time';
+import { useIsTeam } from '../../data/use-team-query';
 import { IconButton } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { IconTile } from '../../ui/icon';
@@ -43,6 +45,7 @@ export function CheckRow({ run, step, item, onAnswer, onReading }: CheckRowProps
   const dialogs = useDialogs();
   const { runAction } = useAction();
   const now = useCurrentTime();
+  const isTeam = useIsTeam();
   const result = getCheckResult(run, item.id);
   const answer = run.answers[item.id];
   const { label, color } = CHECK_APPEARANCES[result];
@@ -51,7 +54,24 @@ export function CheckRow({ run, step, item, onAnswer, onReading }: CheckRowProps
     : label;
   const limitsText = item.reading && formatReadingLimits(item.reading);
 
+  /** A critical failure ends the run, so only a mistaken entry may be changed. */
+  async function confirmChange(): Promise<boolean> {
+    if (!step.isCritical || result !== 'failed') return true;
+    return dialogs.confirm({
+      title: 'Was the failure a mistake?',
+      message: `If the check really failed, stop the run. A changed failure stays on the record${isTeam ? ', and the approvers are told' : ''}.`,
+      confirmLabel: 'Correct my mistake',
+      isDestructive: true,
+    });
+  }
+
+  async function enterReading(limits: ReadingLimits): Promise<void> {
+    if (await confirmChange())
+      await promptForReading(dialogs, { title: item.text, limits, onSubmit: onReading });
+  }
+
   async function chooseResult(): Promise<void> {
+    if (!(await confirmChange())) return;
     const allowedResults = RESULTS.filter(
       (value) =>
         value === 'unanswered' || isAnswerValid(step, item, { result: value, answeredAtMs: now.timeMs }),
@@ -75,8 +95,7 @@ export function CheckRow({ run, step, item, onAnswer, onReading }: CheckRowProps
 
   function handlePress(): void {
     const { reading: limits } = item;
-    if (limits)
-      return runAction(() => promptForReading(dialogs, { title: item.text, limits, onSubmit: onReading }));
+    if (limits) return runAction(() => enterReading(limits));
     if (result === 'unanswered') return onAnswer('passed');
     if (result === 'passed') return onAnswer('unanswered');
     // A stray tap must not turn a failed check into a passed one.

@@ -122,10 +122,19 @@ describe('a critical step', () => {
     expect(screen.getByText('Critical step 1 failed')).toBeOnTheScreen();
   });
 
+  it('asks before a failed reading is typed over', async () => {
+    await openRun([VERIFY_STEP]);
+    await enterReading(/^Casing pressure/, '2');
+
+    await press(/^Casing pressure/);
+
+    expect(screen.getByText('Was the failure a mistake?')).toBeOnTheScreen();
+  });
+
   it('can be failed without checks', async () => {
     await openRun([LOCK_STEP, buildStep({ isCritical: true })]);
 
-    await press('This step failed');
+    await press('Fail this step');
     await enterText('Why are you stopping?', 'The pump started.');
     await press('Stop and record');
 

@@ -223,7 +223,7 @@ export function StepPage(props: StepPageProps): ReactNode {
           <Button variant="text" icon={HardHat} label="PPE and hazards" onPress={onShowOverview} />
         </View>
         {step.isCritical && blocker !== 'critical_check_not_passed' && (
-          <Button variant="danger" icon={OctagonX} label="This step failed" onPress={onFail} />
+          <Button variant="danger" icon={OctagonX} label="Fail this step" onPress={onFail} />
         )}
       </View>
     </RunFrame>

@@ -1,7 +1,9 @@
+import { getBackupStatus, getSyncStatus } from '@sop/client';
 import { formatDateTime, formatRelativeTime, MS_PER_DAY, type ZonedTime } from '@sop/domain';
 
+import { useClientQuery } from '../../data/use-client-query';
 import { useCurrentTime } from '../../data/use-current-time';
-import { useSyncStatus } from './use-sync-status';
+import { useIsTeam } from '../../data/use-team-query';
 
 export interface LastSync {
   /** A sentence without its full stop, such as "This phone last synced 5 min ago". */
@@ -20,7 +22,7 @@ function formatElapsedTime(timeMs: number, now: ZonedTime): string {
   return hourCount > 0 ? `${hourCount} h ago` : formatRelativeTime(timeMs, now).toLowerCase();
 }
 
-export function describeLastSync(lastSyncedAtMs: number | null, now: ZonedTime): LastSync {
+function describeLastSync(lastSyncedAtMs: number | null, now: ZonedTime): LastSync {
   if (lastSyncedAtMs === null) return { text: 'This phone has not synced yet', isStale: true };
   return {
     text: `This phone last synced ${formatElapsedTime(lastSyncedAtMs, now)}`,
@@ -28,9 +30,14 @@ export function describeLastSync(lastSyncedAtMs: number | null, now: ZonedTime):
   };
 }
 
-/** Returns null while loading, and for a workspace that syncs with nothing. */
+/** Uses the team's sync, or a solo workspace's backup. Returns null while loading, and when there is neither. */
 export function useLastSync(): LastSync | null {
-  const { data: status } = useSyncStatus();
+  const isTeam = useIsTeam();
   const now = useCurrentTime();
+  const { data: status } = useClientQuery(['lastSync', isTeam], async (client) => {
+    if (isTeam) return getSyncStatus(client);
+    const backupStatus = await getBackupStatus(client);
+    return backupStatus.isEnabled ? backupStatus : null;
+  });
   return status ? describeLastSync(status.lastSyncedAtMs, now) : null;
 }

@@ -9,6 +9,7 @@ import { Icon } from '../icon';
 import { Text } from '../text';
 import { CriticalBadge } from './badges';
 import { PhotoView } from './photo';
+import { PlaceholderText } from './placeholder-text';
 import { SafetyNoteCard } from './safety-note-card';
 import { StepNumber } from './step-number';
 
@@ -37,7 +38,9 @@ export function StepCard({ step, stepNumber, safetyNotes, footer }: StepCardProp
           <StepNumber value={stepNumber} />
           <View style={styles.texts}>
             {step.isCritical && <CriticalBadge />}
-            <Text color={step.text ? 'text' : 'textMuted'}>{step.text || 'No text yet'}</Text>
+            <Text color={step.text ? 'text' : 'textMuted'}>
+              <PlaceholderText text={step.text || 'No text yet'} />
+            </Text>
           </View>
         </View>
         {step.photo && <PhotoView photo={step.photo} label={`Photo of step ${stepNumber}`} />}
@@ -47,7 +50,9 @@ export function StepCard({ step, stepNumber, safetyNotes, footer }: StepCardProp
               <Icon icon={item.reading ? Gauge : Square} size={20} color="textMuted" />
             </View>
             <View style={styles.checkText}>
-              <Text>{item.text}</Text>
+              <Text>
+                <PlaceholderText text={item.text} />
+              </Text>
               {item.reading && (
                 <Text variant="captionStrong" color="textMuted">
                   {formatReadingLimits(item.reading)}
