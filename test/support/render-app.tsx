@@ -18,9 +18,10 @@ type TestDevice = ReturnType<typeof createFakeServices>;
  */
 export async function createTestDevice({ displayName = TEST_MEMBER_NAME } = {}) {
   const device = createFakeServices();
-  const client = await startSoloWorkspace(await openSession(device.services));
+  const session = await openSession(device.services);
+  const client = await startSoloWorkspace(session);
   if (displayName) await setDisplayName(client, displayName);
-  return { ...device, client };
+  return { ...device, session, client };
 }
 
 /** Starts the app with its real routes at `url`, and waits for its first screen. */

@@ -5,6 +5,7 @@ import { captureScreen } from './capture';
 import { Device } from './device';
 import { prepareDeviceContext } from './device-context';
 import { createEmail, Inbox } from './inbox';
+import { MicrosoftAccount } from './microsoft-account';
 
 export interface DeviceFixtures {
   page: Page;
@@ -17,6 +18,8 @@ interface Fixtures extends Omit<DeviceFixtures, 'page'> {
   createDevice(): Promise<DeviceFixtures>;
   serverInfo: ServerInfo;
   serverUrl: string;
+  /** An account that no other test uses. */
+  microsoftAccount: MicrosoftAccount;
   createEmail: typeof createEmail;
   listMail: Inbox['listMail'];
   readSignInCode: Inbox['readSignInCode'];
@@ -60,6 +63,9 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   serverUrl: ({ serverInfo }, provide) => provide(serverInfo.serverUrl),
+
+  microsoftAccount: ({ serverInfo }, provide) =>
+    provide(new MicrosoftAccount(serverInfo.microsoft.graphUrl, createEmail('technician'))),
 
   // Playwright would call a function value as the fixture itself, and requires the object pattern.
   // eslint-disable-next-line no-empty-pattern

@@ -9,6 +9,7 @@ import { useServices } from '../../services/services-context';
 import { DialogProvider } from '../../ui/dialogs/dialog-provider';
 import { useTheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
+import { OneDriveProvider } from '../backup/onedrive-provider';
 import { useBackgroundSync } from '../startup/use-background-sync';
 import { useVoiceJobs } from '../voice/use-voice-jobs';
 
@@ -24,16 +25,20 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <DialogProvider>
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
-            <Stack.Protected guard={client !== null}>
-              <Stack.Screen name="(workspace)" />
-            </Stack.Protected>
-            <Stack.Protected guard={client === null}>
-              <Stack.Screen name="onboarding" />
-            </Stack.Protected>
-          </Stack>
-        </DialogProvider>
+        <OneDriveProvider>
+          <DialogProvider>
+            <Stack
+              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+            >
+              <Stack.Protected guard={client !== null}>
+                <Stack.Screen name="(workspace)" />
+              </Stack.Protected>
+              <Stack.Protected guard={client === null}>
+                <Stack.Screen name="onboarding" />
+              </Stack.Protected>
+            </Stack>
+          </DialogProvider>
+        </OneDriveProvider>
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -77,6 +77,7 @@ export function OnboardingScreen(): ReactNode {
           label={account ? 'Join or create a team' : 'Sign in for team review'}
           onPress={() => router.navigate(account ? '/teams' : '/sign-in')}
         />
+        <Button variant="text" label="Restore a backup" onPress={() => router.navigate('/restore')} />
         {account && (
           <Text variant="caption" color="textMuted" style={styles.footnote}>
             Signed in as {account.user.email}

@@ -22,6 +22,9 @@ import { ListGroup, ListRow } from '../../ui/list';
 import { Screen, ScreenScroll, TabHeader } from '../../ui/screen';
 import { formatCount, Text } from '../../ui/text';
 import { AccountRow } from '../account/account-row';
+import { BackupCopySettings } from '../backup/backup-copy-settings';
+import { BackupSettings } from '../backup/backup-settings';
+import { useBackupStatus } from '../backup/backup-state';
 import { promptForName } from '../identity/use-require-name';
 import { VoiceSettings } from '../voice/voice-settings';
 import { TeamExitRow, TeamSettings } from './team-settings';
@@ -120,11 +123,28 @@ function ProcedureSettings(): ReactNode {
   );
 }
 
+function WorkspaceSettings(): ReactNode {
+  const { mode, member } = useWorkspace();
+  if (member.isReadOnly) return <BackupCopySettings />;
+  return mode === 'team' ? <TeamSettings /> : <SoloSettings />;
+}
+
+function useStorageNote(): string {
+  const { mode, member } = useWorkspace();
+  const { data: backupStatus } = useBackupStatus();
+  if (member.isReadOnly) return 'This copy is stored on this phone.';
+  if (mode === 'team') return 'This team’s procedures are stored on this phone and on its server.';
+  return backupStatus?.isEnabled
+    ? 'Your procedures are stored on this phone, and backed up to your OneDrive.'
+    : 'Your procedures are stored on this phone. Removing the app erases them.';
+}
+
 export function SettingsScreen(): ReactNode {
   const canEditDrafts = usePermission('editDrafts');
   const { device } = useServices();
   const { account } = useSessionState();
-  const isTeam = useWorkspace().mode === 'team';
+  const { mode, member } = useWorkspace();
+  const storageNote = useStorageNote();
   return (
     <Screen>
       <TabHeader title="Settings" caption={useWorkspaceCaption()} />
@@ -140,20 +160,19 @@ export function SettingsScreen(): ReactNode {
             />
           )}
         </ListGroup>
-        {isTeam ? <TeamSettings /> : <SoloSettings />}
+        <BackupSettings />
+        <WorkspaceSettings />
         <ProcedureSettings />
         {canEditDrafts && (
           <Section title="Voice">
             <VoiceSettings />
           </Section>
         )}
-        {isTeam && <TeamExitRow />}
+        {mode === 'team' && !member.isReadOnly && <TeamExitRow />}
         <Text variant="caption" color="textMuted" style={styles.about}>
           SOP Builder {device.appVersion}
           {'\n'}
-          {isTeam
-            ? 'This team’s procedures are stored on this phone and on its server.'
-            : 'Your procedures are stored on this phone. Removing the app erases them.'}
+          {storageNote}
         </Text>
       </ScreenScroll>
     </Screen>

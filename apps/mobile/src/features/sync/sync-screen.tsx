@@ -9,7 +9,6 @@ import {
   type WaitingItem,
 } from '@sop/client';
 import { router } from 'expo-router';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -25,13 +24,12 @@ import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
-import { ListGroup, ListRow } from '../../ui/list';
+import { ListRow } from '../../ui/list';
 import { Screen, ScreenHeader } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { formatRecoveredKinds, formatRecoveredTitle, openRecoveredItem } from './recovered-items';
+import { RecoveredSection } from './recovered-section';
 import { useSyncPhase, type SyncPhase } from './sync-phase';
 import { SyncSummary } from './sync-summary';
-import { CHANGE_LABELS, formatJobFailure, RECOVERY_MESSAGES } from './sync-texts';
+import { CHANGE_LABELS, formatJobFailure } from './sync-texts';
 
 const TITLE = 'Sync';
 
@@ -73,28 +71,6 @@ function WaitingRow({ item }: { item: WaitingItem }): ReactNode {
   );
 }
 
-function RecoveredSection({ items }: { items: RecoveredItem[] }): ReactNode {
-  return (
-    <Section title="Recovered">
-      <Text color="textMuted">
-        These did not reach the team. They stay on this phone until you dismiss them.
-      </Text>
-      <ListGroup>
-        {items.map((item) => (
-          <ListRow
-            key={item.changeIds[0]}
-            icon={CloudAlert}
-            tone="danger"
-            title={formatRecoveredTitle(item)}
-            description={`${formatRecoveredKinds(item)}\n${RECOVERY_MESSAGES[item.reason]}`}
-            onPress={() => openRecoveredItem(item)}
-          />
-        ))}
-      </ListGroup>
-    </Section>
-  );
-}
-
 function SyncButton({ status, phase }: { status: SyncStatus; phase: SyncPhase }): ReactNode {
   const client = useClient();
   const { runAction } = useAction();
@@ -123,7 +99,9 @@ function TeamSync({ status, waitingItems, recoveredItems }: SyncOverview): React
         header={
           <View style={styles.header}>
             <SyncSummary status={status} phase={phase} />
-            {recoveredItems.length > 0 && <RecoveredSection items={recoveredItems} />}
+            {recoveredItems.length > 0 && (
+              <RecoveredSection items={recoveredItems} message="These did not reach the team." />
+            )}
             {waitingItems.length > 0 && <Section title="Waiting" />}
           </View>
         }

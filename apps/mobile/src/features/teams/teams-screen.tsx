@@ -1,5 +1,6 @@
 import { selectWorkspace, startSoloWorkspace } from '@sop/client';
 import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -27,7 +28,12 @@ import { QueryFailureBanner } from '../account/server-failure';
 import { useAccountOverview } from '../account/use-server-query';
 import { useRootNavigation } from '../navigation/use-root-navigation';
 import { useTeamExit } from './use-team-exit';
-import { getWorkspaceIcon, useWorkspaceSummaries, type WorkspaceSummary } from './workspace-summaries';
+import {
+  findSoloWorkspace,
+  getWorkspaceIcon,
+  useWorkspaceSummaries,
+  type WorkspaceSummary,
+} from './workspace-summaries';
 
 function WorkspaceRow({ summary }: { summary: WorkspaceSummary }): ReactNode {
   const session = useSession();
@@ -107,7 +113,7 @@ export function TeamsScreen(): ReactNode {
   const { runAction } = useAction();
   const { navigateHome, leaveScreen } = useRootNavigation();
   const overviewQuery = useAccountOverview();
-  const hasSoloWorkspace = workspaces.some(({ team }) => team === null);
+  const hasSoloWorkspace = findSoloWorkspace(workspaces) !== undefined;
   const isCreationRestricted = overviewQuery.data?.canCreateTeam === false;
   const canOfferCreation = account !== null && !isCreationRestricted;
 
@@ -162,6 +168,12 @@ export function TeamsScreen(): ReactNode {
                 onPress={() => runAction(openSoloWorkspace)}
               />
             )}
+            <ListRow
+              icon={ArchiveRestore}
+              title="Restore a backup"
+              description="From OneDrive or a file"
+              onPress={() => router.navigate('/restore')}
+            />
           </ListGroup>
         </Section>
         <ListGroup>

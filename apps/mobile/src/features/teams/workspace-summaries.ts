@@ -9,6 +9,7 @@ import {
 } from '@sop/client';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Factory from 'lucide-react-native/icons/factory';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
@@ -26,15 +27,20 @@ export interface WorkspaceSummary {
   name: string;
   description: string;
   isActive: boolean;
-  /** Null for the device-only workspace. */
+  isBackupCopy: boolean;
+  /** Null for the device-only workspace and for a backup copy. */
   syncStatus: SyncStatus | null;
   memberCount: number;
   isLastOwner: boolean;
 }
 
+export function findSoloWorkspace(workspaces: OpenWorkspace[]): OpenWorkspace | undefined {
+  return workspaces.find(({ team, isBackupCopy }) => team === null && !isBackupCopy);
+}
+
 export async function loadWorkspaceSummary(
   session: Session,
-  { storageId, client, team }: OpenWorkspace,
+  { storageId, client, team, isBackupCopy = false }: OpenWorkspace,
 ): Promise<WorkspaceSummary> {
   const workspace = await getWorkspace(client);
   const members = await listMembers(client);
@@ -43,10 +49,12 @@ export async function loadWorkspaceSummary(
   const teamDescription = syncStatus?.isMemberRemoved
     ? 'You are no longer a member'
     : `Team · ${formatRoles(workspace.member.roles)}`;
+  const localDescription = isBackupCopy ? 'Team backup · Read-only' : 'Only on this phone';
   return {
     storageId,
     name: formatWorkspaceName(workspace),
-    description: team ? teamDescription : 'Only on this phone',
+    description: team ? teamDescription : localDescription,
+    isBackupCopy,
     isActive: client === session.store.getState().client,
     syncStatus,
     memberCount: members.length,
@@ -81,7 +89,8 @@ export function useWorkspaceSummaries(): UseQueryResult<WorkspaceSummary[]> {
   });
 }
 
-export function getWorkspaceIcon({ syncStatus }: WorkspaceSummary): LucideIcon {
+export function getWorkspaceIcon({ syncStatus, isBackupCopy }: WorkspaceSummary): LucideIcon {
+  if (isBackupCopy) return ArchiveRestore;
   if (!syncStatus) return Smartphone;
   return syncStatus.isMemberRemoved ? UserRoundX : Factory;
 }

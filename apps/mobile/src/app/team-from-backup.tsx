@@ -1,0 +1,1 @@
+export { TeamFromBackupScreen as default } from '../features/backup/team-from-backup-screen';

@@ -1,0 +1,58 @@
+import { exportWorkspace } from '@sop/client';
+import { getCalendarDate } from '@sop/domain';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactNode } from 'react';
+
+import { useClient } from '../../data/client-provider';
+import { useWorkspace } from '../../data/use-client-query';
+import { useServices } from '../../services/services-context';
+import { Section } from '../../ui/card';
+import { ListGroup, ListRow } from '../../ui/list';
+import { FailureBanner } from '../account/server-failure';
+import { INITIAL_PROGRESS, TransferCard } from './transfer-progress';
+import { useTransfer, type ReportProgress } from './use-transfer';
+import { useWorkspaceImport } from './use-workspace-import';
+
+/** At 4 bytes a character, the file name stays under the 255 bytes that file systems allow. */
+const MAX_NAME_CHARACTER_COUNT = 50;
+
+export function WorkspaceFileSection(): ReactNode {
+  const client = useClient();
+  const { name } = useWorkspace();
+  const { sharing, clock } = useServices();
+  const { runTransfer, progress, failure } = useTransfer();
+  const importFile = useWorkspaceImport();
+
+  function exportFile(reportProgress: ReportProgress): Promise<void> {
+    const baseName = [...(name || 'SOP Builder')].slice(0, MAX_NAME_CHARACTER_COUNT).join('');
+    reportProgress({ ...INITIAL_PROGRESS, phase: 'packing' });
+    return sharing.shareZip(`${baseName} workspace ${getCalendarDate(clock.getTime())}.zip`, (writer) =>
+      exportWorkspace(client, writer, reportProgress),
+    );
+  }
+
+  return (
+    <Section title="Workspace file">
+      <FailureBanner failure={failure} />
+      {progress ? (
+        <TransferCard progress={progress} />
+      ) : (
+        <ListGroup>
+          <ListRow
+            icon={FileUp}
+            title="Export workspace"
+            description="Everything in one file, with photos and recordings"
+            onPress={() => runTransfer(exportFile)}
+          />
+          <ListRow
+            icon={FileDown}
+            title="Import workspace"
+            description="Add the procedures of an exported file"
+            onPress={() => runTransfer(importFile)}
+          />
+        </ListGroup>
+      )}
+    </Section>
+  );
+}
