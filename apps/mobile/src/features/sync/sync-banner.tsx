@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { formatCount } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
+import { BackupBanner } from '../backup/backup-banner';
 import { countUnsentChanges, useSyncPhase, type SyncPhase } from './sync-phase';
 import { PHASE_APPEARANCES } from './sync-texts';
 import { useDelayedFlag } from './use-delayed-flag';
@@ -65,10 +66,15 @@ function TeamSyncBanner({
   );
 }
 
-/** Says what keeps a team from being up to date, except in `hiddenPhases`. It brings the screen margin. */
+/** Says what keeps a team, except in `hiddenPhases`, or a backup from being up to date. It brings the screen margin. */
 export function SyncBanner({ hiddenPhases = [] }: { hiddenPhases?: SyncPhase[] }): ReactNode {
   const { data: status } = useSyncStatus();
-  return status && <TeamSyncBanner status={status} hiddenPhases={hiddenPhases} />;
+  return (
+    <>
+      {status && <TeamSyncBanner status={status} hiddenPhases={hiddenPhases} />}
+      <BackupBanner />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

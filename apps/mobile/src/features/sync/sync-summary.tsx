@@ -1,12 +1,9 @@
 import type { SyncStatus } from '@sop/client';
 import { formatRelativeTime, formatTime } from '@sop/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '../../data/use-current-time';
-import { Card } from '../../ui/card';
-import { IconTile } from '../../ui/icon';
-import { Text } from '../../ui/text';
+import { StatusCard } from '../../ui/status-card';
 import { TotalRow } from '../records/run-totals';
 import type { SyncPhase } from './sync-phase';
 import { formatJobFailure, PHASE_APPEARANCES } from './sync-texts';
@@ -25,7 +22,6 @@ const PHASE_MESSAGES: Record<Exclude<SyncPhase, 'failed'>, string> = {
 
 export function SyncSummary({ status, phase }: { status: SyncStatus; phase: SyncPhase }): ReactNode {
   const now = useCurrentTime();
-  const { title, icon, tone } = PHASE_APPEARANCES[phase];
   const { failure, lastSyncedAtMs, isSyncRequested } = status;
 
   function formatNextRetry(): string | null {
@@ -34,26 +30,16 @@ export function SyncSummary({ status, phase }: { status: SyncStatus; phase: Sync
     return isSyncRequested ? 'Now' : formatTime({ ...now, timeMs: failure.retryAtMs });
   }
 
+  const message =
+    phase === 'failed' ? formatJobFailure(failure?.reason ?? 'device_error') : PHASE_MESSAGES[phase];
   const nextRetryText = formatNextRetry();
   return (
-    <Card>
-      <View style={styles.header}>
-        <IconTile icon={icon} tone={tone} />
-        <Text role="heading" aria-live="polite" variant="title" style={styles.title}>
-          {title}
-        </Text>
-      </View>
-      <Text>{phase === 'failed' ? failure && formatJobFailure(failure.reason) : PHASE_MESSAGES[phase]}</Text>
+    <StatusCard {...PHASE_APPEARANCES[phase]} message={message}>
       <TotalRow
         label="Last sync"
         value={lastSyncedAtMs === null ? 'Not yet' : formatRelativeTime(lastSyncedAtMs, now)}
       />
       {nextRetryText && <TotalRow label="Next try" value={nextRetryText} />}
-    </Card>
+    </StatusCard>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  title: { flex: 1 },
-});
