@@ -1,10 +1,10 @@
-import { enableBackup, syncBackupNow } from '@sop/client';
+import { BACKUP_DELAY_MS, enableBackup, syncBackupNow } from '@sop/client';
 import { connectFakeOneDrive, type FakeMicrosoft } from '@sop/fakes';
 
 import { advanceTime, createTestDevice, screen, type createFakeServices } from './render-app';
 
 /** Outlasts the delay between a change and its backup. */
-const BACKUP_TIMEOUT_MS = 6000;
+const BACKUP_TIMEOUT_MS = BACKUP_DELAY_MS + 1000;
 
 /** Gives `device` a client id for `microsoft`. Its user consents as `email`, or declines if that is null. */
 export function configureOneDrive<Device extends ReturnType<typeof createFakeServices>>(

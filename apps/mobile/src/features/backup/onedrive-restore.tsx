@@ -1,4 +1,11 @@
-import { isBackupError, listBackups, openTeamBackup, restoreBackup, type OneDrive } from '@sop/client';
+import {
+  isBackupError,
+  listBackups,
+  openTeamBackup,
+  restoreBackup,
+  type OneDrive,
+  type StoredBackups,
+} from '@sop/client';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Factory from 'lucide-react-native/icons/factory';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -13,8 +20,6 @@ import { useRootNavigation } from '../navigation/use-root-navigation';
 import { INITIAL_PROGRESS } from './transfer-progress';
 import { useOneDriveSignIn } from './use-onedrive-sign-in';
 import type { ReportProgress, Transfer } from './use-transfer';
-
-type BackupList = Awaited<ReturnType<typeof listBackups>>;
 
 /** A null `teamId` names the device-only workspace. */
 interface BackupChoice {
@@ -38,7 +43,7 @@ export function OneDriveRestoreRow({
   }
 
   /** Returns null when OneDrive needs another sign-in, and the user cancels it. */
-  async function fetchBackups(): Promise<BackupList | null> {
+  async function fetchBackups(): Promise<StoredBackups | null> {
     try {
       return await listBackups(storage);
     } catch (error) {
@@ -50,7 +55,7 @@ export function OneDriveRestoreRow({
     }
   }
 
-  async function chooseBackup({ hasSoloBackup, teams }: BackupList): Promise<BackupChoice | undefined> {
+  async function chooseBackup({ hasSoloBackup, teams }: StoredBackups): Promise<BackupChoice | undefined> {
     if (!hasSoloBackup && teams.length === 0) {
       const accountName = (await oneDrive.loadAccount())?.name || 'This account';
       throw new UserFacingError(
@@ -66,7 +71,7 @@ export function OneDriveRestoreRow({
     };
     const teamChoices = teams.map(({ workspaceId, name }) => ({
       value: { teamId: workspaceId },
-      label: name,
+      label: name || 'Unreadable backup',
       description: 'Team · Opens read-only',
       icon: Factory,
     }));

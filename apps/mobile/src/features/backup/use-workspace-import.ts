@@ -3,7 +3,7 @@ import { importWorkspace } from '@sop/client';
 import { useSession } from '../../data/client-provider';
 import { useServices } from '../../services/services-context';
 import { formatCount } from '../../ui/text';
-import { showToast } from '../../ui/toast';
+import { showErrorToast, showToast } from '../../ui/toast';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { useRootNavigation } from '../navigation/use-root-navigation';
 import { findSoloWorkspace } from '../teams/workspace-summaries';
@@ -34,8 +34,14 @@ export function useWorkspaceImport(): (reportProgress: ReportProgress) => Promis
     if (!file || !(await confirmImport(file.fileName))) return;
     reportProgress(INITIAL_PROGRESS);
     const reader = { byteCount: file.sizeBytes, read: file.readRange };
-    const { sopCount, isReadOnly } = await importWorkspace(session, reader, reportProgress);
+    const { sopCount, isReadOnly, missingMediaCount } = await importWorkspace(
+      session,
+      reader,
+      reportProgress,
+    );
     navigateHome();
-    showToast(`${isReadOnly ? 'Opened' : 'Imported'} ${formatCount(sopCount, 'procedure')}.`);
+    const summary = `${isReadOnly ? 'Opened' : 'Imported'} ${formatCount(sopCount, 'procedure')}.`;
+    if (missingMediaCount === 0) showToast(summary);
+    else showErrorToast(`${summary} The file lacks ${missingMediaCount} of their photos and recordings.`);
   };
 }
