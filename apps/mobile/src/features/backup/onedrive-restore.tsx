@@ -16,9 +16,9 @@ import { UserFacingError } from '../../data/format-error';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { ListRow } from '../../ui/list';
 import { showToast } from '../../ui/toast';
-import { useRootNavigation } from '../navigation/use-root-navigation';
 import { INITIAL_PROGRESS } from './transfer-progress';
 import { useOneDriveSignIn } from './use-onedrive-sign-in';
+import { useShowLibrary } from './use-show-library';
 import type { ReportProgress, Transfer } from './use-transfer';
 
 /** A null `teamId` names the device-only workspace. */
@@ -33,7 +33,7 @@ export function OneDriveRestoreRow({
   const session = useSession();
   const dialogs = useDialogs();
   const signIn = useOneDriveSignIn(oneDrive);
-  const { navigateHome } = useRootNavigation();
+  const showLibrary = useShowLibrary();
   const { storage } = oneDrive;
 
   /** On a new phone the user always picks the account: iOS keeps the keychain of an earlier installation. */
@@ -89,7 +89,7 @@ export function OneDriveRestoreRow({
     if (!choice) return;
     if (choice.teamId === null) await restoreBackup(session, storage, reportProgress);
     else await openTeamBackup(session, storage, choice.teamId, reportProgress);
-    navigateHome();
+    showLibrary();
     if (choice.teamId === null) showToast('Restored. Photos and recordings follow while the app is open.');
   }
 

@@ -5,9 +5,9 @@ import { useServices } from '../../services/services-context';
 import { formatCount } from '../../ui/text';
 import { showErrorToast, showToast } from '../../ui/toast';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
-import { useRootNavigation } from '../navigation/use-root-navigation';
 import { findSoloWorkspace } from '../teams/workspace-summaries';
 import { INITIAL_PROGRESS } from './transfer-progress';
+import { useShowLibrary } from './use-show-library';
 import type { ReportProgress } from './use-transfer';
 
 /** Android's file providers disagree on the type of a zip. */
@@ -18,7 +18,7 @@ export function useWorkspaceImport(): (reportProgress: ReportProgress) => Promis
   const session = useSession();
   const dialogs = useDialogs();
   const { documentPicker } = useServices();
-  const { navigateHome } = useRootNavigation();
+  const showLibrary = useShowLibrary();
 
   async function confirmImport(fileName: string): Promise<boolean> {
     if (!findSoloWorkspace(session.store.getState().workspaces)) return true;
@@ -39,7 +39,7 @@ export function useWorkspaceImport(): (reportProgress: ReportProgress) => Promis
       reader,
       reportProgress,
     );
-    navigateHome();
+    showLibrary();
     const summary = `${isReadOnly ? 'Opened' : 'Imported'} ${formatCount(sopCount, 'procedure')}.`;
     if (missingMediaCount === 0) showToast(summary);
     else showErrorToast(`${summary} The file lacks ${missingMediaCount} of their photos and recordings.`);

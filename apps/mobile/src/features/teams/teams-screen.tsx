@@ -1,6 +1,5 @@
 import { selectWorkspace, startSoloWorkspace } from '@sop/client';
 import { router } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -168,12 +167,6 @@ export function TeamsScreen(): ReactNode {
                 onPress={() => runAction(openSoloWorkspace)}
               />
             )}
-            <ListRow
-              icon={ArchiveRestore}
-              title="Restore a backup"
-              description="From OneDrive or a file"
-              onPress={() => router.navigate('/restore')}
-            />
           </ListGroup>
         </Section>
         <ListGroup>
