@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, unzipSync, type UnzipFileFilter, type Unzipped } from 'fflate';
 
 import { ImportError, MAX_UNPACKED_SIZE_BYTES } from '../import-error';
 
@@ -35,7 +35,7 @@ function readChecksums(bytes: Uint8Array, entryCount: number): Map<string, numbe
   return checksums;
 }
 
-function unzip(bytes: Uint8Array, filter: (entry: { name: string; originalSize: number }) => boolean) {
+function unzip(bytes: Uint8Array, filter: UnzipFileFilter): Unzipped {
   try {
     return unzipSync(bytes, { filter });
   } catch (cause) {

@@ -69,6 +69,7 @@ describe('inline content', () => {
       buildRun('10') + buildRun('-', superscript) + buildRun('3', superscript),
       '10⁻³',
     ],
+    ['a raised digit', buildRun('10') + buildRun('2', '<w:position w:val="8"/>'), '10²'],
     ['a superscript without Unicode form', buildRun('2') + buildRun('1.5', superscript), '2^(1.5)'],
     [
       'the font Symbol',
@@ -182,6 +183,16 @@ describe('tables', () => {
     const content = await importDocx([buildItem('Stop it.')], { header: `<w:hdr>${table}</w:hdr>` });
 
     expect(content).toMatchObject({ title: 'Seal change', documentNumber: 'MNT-014', revisionLabel: 'C' });
+  });
+
+  it('finds the title, the number and the revision between the tabs of a page header', async () => {
+    const header = `<w:hdr>${buildParagraph('MNT-014\tSeal change\tRev\tC')}</w:hdr>`;
+
+    expect(await importDocx([buildItem('Stop it.')], { header })).toMatchObject({
+      title: 'Seal change',
+      documentNumber: 'MNT-014',
+      revisionLabel: 'C',
+    });
   });
 
   it('reads automatic numbers in a column of their own', async () => {

@@ -23,6 +23,9 @@ const TEXT_BY_ELEMENT_NAME = new Map([
   ['noBreakHyphen', '-'],
 ]);
 
+/** In half points. A smaller offset only aligns text. */
+const MIN_SCRIPT_OFFSET = 4;
+
 export interface InlineContext {
   archive: Archive;
   relationships: Map<string, Relationship>;
@@ -140,13 +143,18 @@ export class InlineReader {
     if (isOn(getProperty('vanish'))) return this.addAside('Hidden text', getPlainText(run));
 
     const alignment = getProperty('vertAlign')?.attributes.val;
+    // LibreOffice writes some superscripts as raised text.
+    const offset = /^[\d\s+−–.,-]+$/.test(getPlainText(run))
+      ? Number(getProperty('position')?.attributes.val ?? 0)
+      : 0;
     this.format = {
       font: getProperty('rFonts')?.attributes.ascii,
       fontSize: Number(getProperty('sz')?.attributes.val ?? 0) / 2,
       isEmphasized: isOn(getProperty('b')) || isOn(getProperty('u')),
     };
-    if (alignment === 'superscript') this.format.formatText = formatSuperscript;
-    if (alignment === 'subscript') this.format.formatText = formatSubscript;
+    if (alignment === 'superscript' || offset >= MIN_SCRIPT_OFFSET)
+      this.format.formatText = formatSuperscript;
+    if (alignment === 'subscript' || offset <= -MIN_SCRIPT_OFFSET) this.format.formatText = formatSubscript;
     if (isOn(getProperty('strike')) || isOn(getProperty('dstrike')))
       this.format.formatText = formatStruckText;
     this.readChildren(run);

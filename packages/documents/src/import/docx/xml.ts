@@ -28,7 +28,7 @@ export async function parseXml(xml: string, reportProgress?: ReportProgress): Pr
     current.text += text;
   };
 
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser({ position: false, xmlns: false });
   parser.on('error', (cause) => {
     throw new ImportError('damaged', { cause });
   });

@@ -20,11 +20,18 @@ function listControlLines({ sections, margins }: Outline, { stepIndexes }: Assig
   const endIndex = sections.findIndex(({ paragraphs }) =>
     paragraphs.some((paragraph) => stepIndexes.has(paragraph)),
   );
+  const [firstStep] = stepIndexes.keys();
   const frontLines = sections
     .slice(0, endIndex < 0 ? undefined : endIndex + 1)
-    .filter(({ kind, heading }) => kind === 'unknown' || /^document\b/i.test(heading?.text ?? ''))
+    .filter(
+      ({ kind, heading }) =>
+        kind === 'unknown' || kind === 'procedure' || /^document\b/i.test(heading?.text ?? ''),
+    )
     .flatMap(({ heading, paragraphs }) => (heading ? [heading, ...paragraphs] : paragraphs));
-  return [...frontLines, ...margins].filter(
+  const linesBeforeSteps = firstStep
+    ? frontLines.slice(0, frontLines.includes(firstStep) ? frontLines.indexOf(firstStep) : undefined)
+    : frontLines;
+  return [...linesBeforeSteps, ...margins].filter(
     (paragraph) =>
       !stepIndexes.has(paragraph) &&
       paragraph.role !== 'note' &&

@@ -15,6 +15,7 @@ describe('title and document control', () => {
     '# Pump P-3 seal change',
     'Acme Pumps Inc\nStandard Operating Procedure\nPump P-3 seal change',
     'North Plant\nTitle: Pump P-3 seal change',
+    'Title: Pump P-3 seal change     Date: 2024-01-05',
     '| Title | Pump P-3 seal change |\n|-|-|\n| Owner | Ann |\n',
     '---\ntitle: "Pump P-3 seal change"\n---\n## Purpose\nTo stop leaks.',
   ])('finds the title in %j', async (start) => {
@@ -29,6 +30,7 @@ describe('title and document control', () => {
     'Document No: MNT-014\nRevision: C',
     'Doc. No. MNT-014    Rev. C    Page 1 of 2',
     'SOP #: MNT-014 | Rev C',
+    'STANDARD OPERATING PROCEDURE\nSOP No.: MNT-014     Revision: C',
     'DOCUMENT NUMBER: MNT-014\nRevision date: 2024-01-05\nVERSION: C',
     'Supersedes: Doc No. MNT-009 Rev B\nMNT-014\nRev C',
     '| Doc No. | MNT-014 | Rev | C |',
@@ -148,6 +150,20 @@ describe('safety notes', () => {
       { level: 'caution', text: 'Oil is slippery.' },
       { level: 'caution', text: 'Edges are sharp.' },
     ]);
+  });
+
+  it('makes a general note of each row of a hazard table', async () => {
+    const { safetyNotes } = await importText(`Pump\n| Hazard | Control |\n| Hot oil | Let it cool |${STEPS}`);
+
+    expect(safetyNotes).toEqual([{ level: 'warning', text: 'Hot oil\nControl: Let it cool' }]);
+  });
+
+  it('reads a note in a box of asterisks', async () => {
+    const { safetyNotes } = await importText(
+      `Pump\n*****\n* DANGER: Purge it before *\n* each start.  *\n*****${STEPS}`,
+    );
+
+    expect(safetyNotes).toEqual([{ level: 'danger', text: 'Purge it before each start.' }]);
   });
 
   it('keeps forbidden actions with the line that forbids them', async () => {

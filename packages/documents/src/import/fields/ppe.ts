@@ -10,7 +10,7 @@ const NOT_REQUIRED_PATTERN =
   /^(?:none(?: required| needed)?|n\/a|not required|no (?:special )?ppe (?:is )?(?:required|needed))\.?$/i;
 const SENTENCE_PATTERN = /\b(?:is|are|must|shall|should|will|may|worn|see|refer)\b|[.!?] \S|:$/i;
 const WEAR_PATTERN = /\b(?:wear|wearing|worn|don|ppe|protective equipment|required)\b/i;
-const LABELLED_PPE_PATTERN = /^(?:required )?ppe\b[^:]{0,20}:/i;
+const LABELLED_PPE_PATTERN = /\bppe\b[^:]{0,20}:/i;
 const LIST_SEPARATOR_PATTERN = /[,;](?![^()]*\))/;
 const BOXED_ITEM_PATTERN = /([☐☒☑□])\s*([^☐☒☑□|]+)/g;
 

@@ -15,6 +15,8 @@ import {
 import { namesPpe } from './ppe-names';
 
 const SUPPLIES_LEAD_IN_PATTERN = /\b(?:tools?|materials|supplies|parts|items|equipment|ppe|need(?:ed)?)\b/i;
+const TASK_HEADING_PATTERN =
+  /\b(?:checks?|preparation|before|after|pre-\w+|set[- ]?up|start[- ]?up|shut[- ]?down|clean[- ]?up|restor\w+)\b/i;
 const MAX_NOUN_PHRASE_WORD_COUNT = 4;
 
 /** Consecutive items of one list level. */
@@ -80,6 +82,10 @@ function hasOnlyNouns({ items }: List): boolean {
   );
 }
 
+function namesTask({ heading }: Section): boolean {
+  return TASK_HEADING_PATTERN.test(heading?.text ?? '');
+}
+
 function isStepList(list: List, section: NestedSection, isBeforeProcedure: boolean): boolean {
   if (list.items.some(({ paragraph }) => isStepLabel(paragraph.marker))) return true;
   switch (section.kind) {
@@ -95,7 +101,8 @@ function isStepList(list: List, section: NestedSection, isBeforeProcedure: boole
       return (
         hasInstructions(list) &&
         (isNumbered(list) ||
-          (!isBeforeProcedure && !section.lists.some((other) => isNumbered(other) && hasInstructions(other))))
+          ((!isBeforeProcedure || namesTask(section)) &&
+            !section.lists.some((other) => isNumbered(other) && hasInstructions(other))))
       );
     case 'tools':
     case 'ppe':
@@ -129,7 +136,8 @@ function listClearSteps(sections: NestedSection[]): ListNode[] {
       section.kind === 'procedure' &&
       section.lists.length === 0 &&
       (procedureIndex < 0 || index > procedureIndex);
-    if (isProseProcedure) return listProseCommands(section);
+    if (isProseProcedure || (section.kind === 'unknown' && section.lists.length === 0 && namesTask(section)))
+      return listProseCommands(section);
     return section.lists.flatMap((list) =>
       isStepList(list, section, index < procedureIndex)
         ? list.items

@@ -9,7 +9,7 @@ const LABEL_PATTERNS = {
   equipment: /^(?:equipment|machine|asset|machine\/equipment|equipment\/machine)(?: (?:name|description))?$/,
 };
 const OTHER_LABEL_PATTERN =
-  /^(?:.{0,20}\b(?:date|by|on|due)|author|owner|approver|department|dept\.?|location|area|site|page|supersedes|status|category)$/;
+  /^(?:.{0,20}\b(?:date|by|on|due)|effective|author|owner|approver|department|dept\.?|location|area|site|page|supersedes|status|category)$/;
 
 export type ControlField = keyof typeof LABEL_PATTERNS;
 const CONTROL_FIELDS: ControlField[] = ['title', 'documentNumber', 'revisionLabel', 'equipment'];

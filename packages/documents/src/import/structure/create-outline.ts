@@ -7,6 +7,9 @@ import { getSectionKind, type SectionKind } from './section-names';
 import { markSafetyNotes } from './signal-words';
 import { findTitle } from './title';
 
+/** A gap after a label such as "Rev:" or "No." only precedes its value. */
+const MARGIN_GAP_PATTERN = /(?<![\s:.#]|\b(?:rev|revision|version|number|no))(?:\t+| \| )/i;
+
 export interface Section {
   /** Null before the first heading, and where a section resumes after a run-in heading. */
   heading: Paragraph | null;
@@ -77,7 +80,14 @@ function listSections(paragraphs: Paragraph[]): Section[] {
 }
 
 function readMargins(blocks: Block[]): Paragraph[] {
-  const lines = splitIntoLines(flattenTables(blocks)).filter(({ text }) => text !== '');
+  // Tabs and cells divide a header into parts, of which one may be the title.
+  const splitParts = (line: Paragraph): Paragraph[] =>
+    line.role === 'aside'
+      ? [line]
+      : line.text.split(MARGIN_GAP_PATTERN).map((text) => ({ ...line, text: text.trim(), role: undefined }));
+  const lines = splitIntoLines(flattenTables(blocks))
+    .flatMap(splitParts)
+    .filter(({ text }) => text !== '');
   // Their images are logos.
   return [...new Map(lines.map((line) => [line.text, { ...line, images: [] }])).values()];
 }

@@ -91,7 +91,7 @@ function findNumberedHeadings(nodes: ListNode[], depth: number, levels: Map<Para
     !items.some((item) => hasStandardName(item) && isProminent(item.paragraph));
   const standardCount = isStepList ? 0 : items.filter(hasStandardName).length;
   const areAllShort = items.every((item) => isHeadingLike(item.paragraph.text));
-  const isGroupList = areAllShort && isMajority(items, isGroupTitle);
+  const isGroupList = isMajority(items, (item) => isHeadingLike(item.paragraph.text) && isGroupTitle(item));
 
   let lastHeadingValue = 0;
   let lastItemValue = NaN;
@@ -108,7 +108,11 @@ function findNumberedHeadings(nodes: ListNode[], depth: number, levels: Map<Para
       standardCount > 1 &&
       value === lastHeadingValue + 1 &&
       (value !== lastItemValue + 1 || isProminent(paragraph));
-    if (isStandard || isGroupList || (continuesHeadings && hasContent && isHeadingLike(paragraph.text))) {
+    const isGroup =
+      isGroupList &&
+      (areAllShort ||
+        (item.ordinal?.path.length === 2 && isHeadingLike(paragraph.text) && isGroupTitle(item)));
+    if (isStandard || isGroup || (continuesHeadings && hasContent && isHeadingLike(paragraph.text))) {
       levels.set(paragraph, INFERRED_LEVELS.numbered + depth);
       findNumberedHeadings(item.children, depth + 1, levels);
       lastHeadingValue = value;

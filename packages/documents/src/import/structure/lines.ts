@@ -1,4 +1,5 @@
 import { NESTING_INDENT, type Paragraph } from '../blocks';
+import { isControlLabel } from './control-labels';
 import { getStandardKind } from './section-names';
 import { isRemark, parseSignalWord } from './signal-words';
 import { countWords, endsMidSentence, isHeadingLike, isUppercase, MIN_WRAPPED_LINE_LENGTH } from './wording';
@@ -10,7 +11,17 @@ const JOINED_HEADING_PATTERN = /(?<=[a-z]{2}[).]?)(?=(?:General|Purpose|Scope|Pr
 /** "*Restoring to service.* When the work is done…" */
 const RUN_IN_HEADING_PATTERN = /^\*(\p{Lu}[^*:]{2,60})\.\* +(.+)$/u;
 const CONTENTS_ENTRY_PATTERN = /(?:\.{4}|…{2}|(?:\. ){3})[. …]{0,200}\d{1,3}$/;
+const FIELD_GAP_PATTERN = /(?<=[^\s:])(?:\t|\s{3})\s*(?=\S)/;
 const LABEL_PATTERN = /^\p{L}[\p{L} /.#()]{1,35}:(?:\s|$)/u;
+
+/** Splits a line such as "Title: Pump      Rev: C". */
+function splitControlFields(line: string): string[] {
+  const parts = line.split(FIELD_GAP_PATTERN);
+  return parts.length > 1 &&
+    parts.some((part) => part.includes(':') && isControlLabel(part.split(':', 1).join('')))
+    ? parts
+    : [line];
+}
 
 function splitParagraph(paragraph: Paragraph): Paragraph[] {
   if (paragraph.role === 'title' || paragraph.headingLevel !== null) {
@@ -21,7 +32,8 @@ function splitParagraph(paragraph: Paragraph): Paragraph[] {
   const [firstLine = '', ...otherLines] = paragraph.text
     .split('\n')
     .filter((line) => line.trim() !== '')
-    .flatMap((line) => line.trimEnd().split(JOINED_HEADING_PATTERN));
+    .flatMap((line) => line.trimEnd().split(JOINED_HEADING_PATTERN))
+    .flatMap(splitControlFields);
   const createLine = (line: string, values: Partial<Paragraph>): Paragraph => {
     const indent = line.slice(0, line.search(/\S|$/)).replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
     const base = { ...paragraph, ...values };

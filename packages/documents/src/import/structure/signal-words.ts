@@ -3,13 +3,13 @@ import { SAFETY_LEVELS, type SafetyLevel } from '@sop/domain';
 import { BULLET, type Paragraph } from '../blocks';
 import { isBullet } from './markers';
 
-const LEADING_SYMBOLS = '(?:[\\s!*[(⚠⛔❗‼▲△\\uFE0F]|🚨|🛑)*';
+const ALERT_SYMBOLS = '(?:[\\s!*[(⚠⛔❗‼▲△]|\\uFE0F|🚨|🛑)*';
 const PUNCTUATED_PATTERN = new RegExp(
-  `^${LEADING_SYMBOLS}(?:safety )?(danger|warning|caution|notice)(?:[\\s*⚠\\uFE0F]*$|[ *]*(?:[:!.\\])\\t–—]|-\\s)[\\s:!*]*)`,
+  `^${ALERT_SYMBOLS}(?:safety )?(danger|warning|caution|notice)(?:${ALERT_SYMBOLS}$|[ *]*(?:[:!.\\])\\t–—]|-\\s)[\\s:!*]*)`,
   'i',
 );
 const UPPERCASE_PATTERN = new RegExp(
-  `^${LEADING_SYMBOLS}(DANGER|WARNING|CAUTION|NOTICE)\\s+(?=[A-Z][a-z ]|DO NOT|HIGH|HOT)`,
+  `^${ALERT_SYMBOLS}(DANGER|WARNING|CAUTION|NOTICE)\\s+(?=[A-Z][a-z ]|DO NOT|HIGH|HOT)`,
 );
 /** These are no ANSI signal words, so they stay in the note's text. */
 const OTHER_LABELS: [RegExp, SafetyLevel][] = [

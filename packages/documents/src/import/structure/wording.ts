@@ -1,10 +1,10 @@
 const ACTION_VERBS = new Set(
   `accept acknowledge acquire activate add adjust advise agitate alert align aliquot allow analyze answer apply approach approve arrange ask aspirate assemble assess assign attach autoclave avoid
-  back bake begin bleed blend block blow boil bolt bring brush build calculate calibrate call cancel cap capture carry center centrifuge change charge check choose clamp clean clear click climb close coat collect combine compare complete configure confirm connect consult contact continue cool copy count cover crack create cut cycle
+  back bake begin bleed blend block blow boil bolt bring brush build calculate calibrate call cancel cap capture carry center centrifuge change charge check choose clamp clean clear click climb close coat collect combine compare complete conduct configure confirm connect consult contact continue cool copy count cover crack create cut cycle
   de-activate de-energise de-energize deactivate decant decontaminate decrease deenergize define delete depress depressurize describe detach determine develop dial dilute dip disable disassemble discard discharge disconnect disengage disinfect dispense dispose dissipate dissolve do document don doff double-check double-click download drag drain draw drill drive drop dry dump
   edit eject elute empty enable energise energize engage ensure enter establish estimate evacuate evaluate examine execute exit expose extend extract fasten feed fill filter find finish fit fix flip flush focus fold follow freeze gather get give go grab grasp grease grind ground guide
-  hand hang harvest have heat hit hold home homogenize hook identify immerse increase incubate inform initiate inject inoculate input insert inspect install instruct invert investigate isolate jog keep label launch lay leave let level lift light line listen load locate lock lockout log look loosen lower lubricate
-  maintain make mark measure mix modify monitor mount move navigate neutralize note notify observe obtain open operate order pack park pass paste pause perform pick pipet pipette place plug point position post pour power pre-heat preheat prepare press pressurize prime print proceed provide pull pump purge push put
+  hand hang harvest have heat hit hold home homogenize hook identify immerse increase incubate inform initiate inject inoculate input insert inspect install instruct invert investigate isolate jog keep label launch lay leave let level lift light line list listen load locate lock lockout log look loosen lower lubricate
+  maintain make mark measure mix modify monitor mop mount move navigate neutralize note notify observe obtain open operate order pack park pass paste pause perform photograph pick pipet pipette place plug point position post pour power pre-heat preheat prepare press pressurize prime print proceed provide pull pump purge push put
   raise re-energize re-install reach read reassemble reassess reattach recheck reconnect record reduce reenergize refer refill refit reinstall release relieve remove repair repeat replace report request reset restart restore restrain resume resuspend retighten retract retrieve return review right-click rinse roll rotate run
   sample sanitize save scan scrape screw scroll scrub seal search secure see seek select send separate set shake shut sift sign slide soak sonicate specify spin spray spread squeeze stand start stay sterilize stir stop store submerge submit swab sweep swing swipe swirl switch
   tag take tap tape tare tell test thaw thread tie tighten tilt titrate toggle top torque touch transfer transport trim try turn twist type uncap undo unload unlock unplug unscrew update upload use vacuum vent verify view vortex wait walk warm wash watch wear weigh wet wipe withdraw wrap write zero`.split(
@@ -83,7 +83,9 @@ export function forbidsList(text: string): boolean {
 
 /** Returns true for a line whose last word cannot end a sentence. */
 export function endsMidSentence(text: string): boolean {
-  return /(?:,|\b(?:the|an?|and|or|of|to|with|for|than|from|is|are|be|not|at|by|into))$/.test(text);
+  return /(?:,|\b(?:the|an?|and|or|of|to|with|for|than|from|is|are|be|not|at|by|into|before|after|until|if|when))$/.test(
+    text,
+  );
 }
 
 export function isUppercase(text: string): boolean {

@@ -11,6 +11,7 @@ import { readStepRows } from './step-rows';
 const SAMPLE_ROW_COUNT = 8;
 /** A longer table is data, with no header in its middle. */
 const MAX_FORM_ROW_COUNT = 500;
+const CONTROL_HEADING_PATTERN = /^(?:\w+ )?(?:controls?|precautions?|mitigations?|risk)(?: \w+)?$/i;
 const STANDARD_HEADING_PATTERN =
   /^(?:\W|\b(?:no|id|item|job|steps?|tasks?|actions?|instructions?|description|hazards?|energy|source|type|and|magnitude|isolation|point|location|method|verification)\b)*$/i;
 
@@ -63,6 +64,33 @@ function readEnergyTable([firstRow = [], ...rowsBelow]: Cell[][]): RowsResult | 
   const rows = endIndex < 0 ? rowsBelow : rowsBelow.slice(0, endIndex);
   if (rows.length === 0) return null;
   const paragraphs = rows.flatMap((row) => readEnergyRow(row, columns));
+  return {
+    paragraphs: [...listHeaderAsides(firstRow, paragraphs), ...paragraphs],
+    rowCount: rows.length + 1,
+  };
+}
+
+/** Reads a table such as "Hazard | Control" as a safety note for each row. */
+function readHazardTable([firstRow = [], ...rowsBelow]: Cell[][]): RowsResult | null {
+  const [hazardHeading = '', ...headings] = firstRow.map(getCellLine);
+  const rows = takeSectionRows(rowsBelow);
+  const isHeader =
+    /^(?:potential )?hazards?$/i.test(hazardHeading) &&
+    headings.some((heading) => CONTROL_HEADING_PATTERN.test(heading));
+  if (!isHeader || rows.length === 0) return null;
+  const paragraphs = rows.flatMap((row) => {
+    const lines = row
+      .map(getCellText)
+      .map((text, index) => (text && headings[index - 1] ? `${headings[index - 1]}: ${text}` : text));
+    const text = lines.filter(Boolean).join('\n');
+    return [
+      createParagraph(text, {
+        images: listImages(row),
+        ...(text && { role: 'note', safetyLevel: 'warning' }),
+      }),
+      ...listAsides(row),
+    ];
+  });
   return {
     paragraphs: [...listHeaderAsides(firstRow, paragraphs), ...paragraphs],
     rowCount: rows.length + 1,
@@ -144,6 +172,19 @@ function readRow(row: Cell[], rowAbove: Cell[] | undefined): Paragraph[] {
   return isLoneCell || filledCells.some(isLayoutCell) ? flattenTables(ownCells.flat()) : createDataRow(row);
 }
 
+/** Returns true for a first row such as "PPE | When", whose section name heads a column. */
+function isDataHeader([firstRow = [], ...rowsBelow]: Cell[][]): boolean {
+  const cells = listFilledCells(firstRow);
+  const areShort = cells.every((cell) => /^[^\d.:\n]{1,25}$/.test(getCellText(cell)));
+  return (
+    cells.length > 1 &&
+    areShort &&
+    isSectionLabel(cells[0]) &&
+    rowsBelow.length > 0 &&
+    !rowsBelow.some((row) => row.some(isLabel))
+  );
+}
+
 function flattenRows(rows: Cell[][]): Paragraph[] {
   const isOtherTable = isOtherTableHeader(rows[0] ?? []);
   const paragraphLists: Paragraph[][] = [];
@@ -154,8 +195,12 @@ function flattenRows(rows: Cell[][]): Paragraph[] {
     const result =
       readEnergyTable(remainingRows) ??
       readStepTable(remainingRows, isOtherTable) ??
+      readHazardTable(remainingRows) ??
       readLabelsAboveValues(remainingRows);
-    paragraphLists.push(result?.paragraphs ?? readRow(row, rows[index - 1]));
+    paragraphLists.push(
+      result?.paragraphs ??
+        (index === 0 && isDataHeader(rows) ? createDataRow(row) : readRow(row, rows[index - 1])),
+    );
     index += result?.rowCount ?? 1;
   }
   return paragraphLists.flat();

@@ -1,10 +1,13 @@
 import { createParagraph, type Block, type SourceDocument } from '../blocks';
+import { isHeadingLike } from '../structure/wording';
 
 const RULE_PATTERN = /^[-=_*~─━═+|: ]{3,}$/;
 /** A row of a drawn table, or of cells that were copied from Word or a spreadsheet. */
 const CELL_BOUNDARY_PATTERN = /\t|\s\|\s|^\||\|$/;
 /** A tab after a list marker separates no cells. */
 const MARKER_AND_TEXT_PATTERN = /^\S{1,8}\t+[^\t]*$/;
+/** A line inside a box that is drawn with characters. */
+const BOXED_LINE_PATTERN = /^(\s*)([*#!│║]) +(\S.{0,120}?) +\2\s*$/;
 const TABLE_HEADER_PATTERN = /^(?:step|no\.?|#)\t/i;
 
 function splitCells(line: string): string[] {
@@ -26,13 +29,15 @@ export function readPlainText(source: string): SourceDocument {
     const lastBlock = body.at(-1);
     if (text === '') continue;
     if (RULE_PATTERN.test(text)) {
-      if (lastBlock?.kind === 'paragraph' && !text.includes('_')) lastBlock.isEmphasized = true;
+      const isUnderline =
+        lastBlock?.kind === 'paragraph' && /^[-=~]/.test(text) && isHeadingLike(lastBlock.text.trim());
+      if (isUnderline) lastBlock.isEmphasized = true;
     } else if (isTableRow(text, lastBlock?.kind === 'table')) {
       const row = splitCells(line).map((cellText) => [createParagraph(cellText.trim())]);
       if (lastBlock?.kind === 'table') lastBlock.rows.push(row);
       else body.push({ kind: 'table', rows: [row] });
     } else {
-      body.push(createParagraph(line, { mayContinueLine: true }));
+      body.push(createParagraph(line.replace(BOXED_LINE_PATTERN, '$1$3'), { mayContinueLine: true }));
     }
   }
   return { body, margins: [] };

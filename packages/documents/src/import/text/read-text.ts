@@ -9,6 +9,9 @@ const MARKDOWN_EXTENSIONS = ['md', 'markdown', 'mdx'];
 /** A heading, or bold text that starts a line or a list item. */
 const MARKDOWN_PATTERN = /^#{1,6} +\p{L}|^(?:(?:[-*>]|\d+\.) )?\*\*\p{L}[^*\n]*\*\*/mu;
 
+/** marked is recursive, so nesting without a bound overflows the stack. */
+const DEEP_NESTING_PATTERN = /^(?:[ \t>]|[-*] ){150,}[^\s|]/m;
+
 function decodeUtf8(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -22,5 +25,5 @@ export function readText(fileName: string, bytes: Uint8Array): SourceDocument {
   // ASCII saved as UTF-16 is valid UTF-8 with a null character after each letter.
   if (text.includes('\0')) throw new ImportError('not_utf8');
   const isMarkdown = MARKDOWN_EXTENSIONS.includes(getExtension(fileName)) || MARKDOWN_PATTERN.test(text);
-  return isMarkdown ? readMarkdown(text) : readPlainText(text);
+  return isMarkdown && !DEEP_NESTING_PATTERN.test(text) ? readMarkdown(text) : readPlainText(text);
 }
