@@ -1,6 +1,7 @@
 import {
   addComment,
   answerCheck,
+  answerReading,
   approveReview,
   archiveSop,
   completeRun,
@@ -9,6 +10,7 @@ import {
   deleteSop,
   getRevisionView,
   getWorkspace,
+  reportProblem,
   returnReview,
   setDisplayName,
   setFavourite,
@@ -66,7 +68,9 @@ async function performSteps({ client, sopId }: Replay, failedStepId: string | nu
     client.clock.advance(STEP_DURATION_MS);
     const failedItem = step.id === failedStepId ? step.checklist.at(-1) : undefined;
     for (const item of step.checklist) {
-      await answerCheck(client, sopId, item.id, item === failedItem ? 'failed' : 'passed');
+      const value = item.reading?.minimum ?? 0;
+      if (item.reading) await answerReading(client, sopId, item.id, { text: String(value), value });
+      else await answerCheck(client, sopId, item.id, item === failedItem ? 'failed' : 'passed');
     }
     if (failedItem) return;
     await completeStep(client, sopId, step.id);
@@ -105,6 +109,8 @@ async function performAction(replay: Replay, action: SampleAction): Promise<unkn
       );
     case 'completeRun':
       await performSteps(replay, null);
+      if (action.problem)
+        await reportProblem(client, sopId, { stepId: null, note: action.problem, jpeg: null });
       return completeRun(client, sopId);
     case 'stopRun':
       await performSteps(replay, action.failedStepId);

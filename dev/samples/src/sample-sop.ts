@@ -56,7 +56,7 @@ export type SampleAction =
   | { type: 'approve' }
   | { type: 'return'; reason: string }
   | { type: 'suspend'; reason: string }
-  | { type: 'completeRun' }
+  | { type: 'completeRun'; problem?: string }
   /** The last check of the step `failedStepId` fails, and the run stops there. */
   | { type: 'stopRun'; failedStepId: string; reason: string }
   | { type: 'archive' }

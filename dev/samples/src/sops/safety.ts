@@ -45,7 +45,7 @@ export const BATTERY_SPILL_RESPONSE: SampleSop = {
         id: 'test',
         text: 'Test the residue with pH paper.',
         isCritical: true,
-        checks: ['pH is between 6 and 8'],
+        checks: [{ text: 'Acidity of the residue', reading: { unit: 'pH', minimum: 6, maximum: 8 } }],
       },
       { id: 'collect', text: 'Scoop the residue into the hazardous waste pail, close it and label it.' },
       { id: 'report', text: 'Tag the battery out of service, wash your hands and tell the safety lead.' },
@@ -62,6 +62,13 @@ export const BATTERY_SPILL_RESPONSE: SampleSop = {
       text: 'The kit now has pH paper.',
     },
     { daysAgo: 17, time: '08:04', by: 'Shift Supervisor', type: 'approve' },
+    {
+      daysAgo: 12,
+      time: '13:40',
+      by: 'Line Operator',
+      type: 'completeRun',
+      problem: 'The spill kit has only one absorbent sock left.',
+    },
   ],
 };
 
