@@ -1,44 +1,15 @@
-import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { promisify } from 'node:util';
-
 import { exportDocx } from '@sop/documents/export';
 import { createStep } from '@sop/domain';
 import { buildExportDocument, buildExportOptions } from '@sop/fakes/export-builders';
 import { buildFullContent, buildStepsWithNotes, STATUS_CASES } from '@sop/fakes/export-cases';
 import { extractPdfPageTexts } from '@sop/fakes/pdf-text';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-let directory;
-
-beforeAll(async () => {
-  directory = await mkdtemp(path.join(tmpdir(), 'sop-libreoffice-'));
-});
-
-afterAll(() => rm(directory, { recursive: true }));
+import { convertDocxToPdf } from './rendered-pages';
 
 async function renderPageTexts(content, overrides = {}, paperSize = 'letter') {
-  const outputDirectory = await mkdtemp(path.join(directory, 'export-'));
-  const docxPath = path.join(outputDirectory, 'export.docx');
-  await writeFile(
-    docxPath,
-    await exportDocx(buildExportDocument(content, overrides), buildExportOptions({ paperSize })),
-  );
-  // With its own profile, soffice does not pass the job to a LibreOffice that is already running.
-  const profileArgument = `-env:UserInstallation=${pathToFileURL(path.join(directory, 'profile'))}`;
-  await promisify(execFile)('soffice', [
-    profileArgument,
-    '--headless',
-    '--convert-to',
-    'pdf',
-    '--outdir',
-    outputDirectory,
-    docxPath,
-  ]);
-  return extractPdfPageTexts(await readFile(path.join(outputDirectory, 'export.pdf')));
+  const docx = await exportDocx(buildExportDocument(content, overrides), buildExportOptions({ paperSize }));
+  return extractPdfPageTexts(await convertDocxToPdf(docx));
 }
 
 describe('a DOCX export in LibreOffice', () => {

@@ -1,4 +1,4 @@
-import { createStep } from '@sop/domain';
+import { createChecklistItem, createStep } from '@sop/domain';
 import { buildPhoto } from '@sop/fakes';
 import { buildExportDocument, buildExportOptions, SAMPLE_JPEG } from '@sop/fakes/export-builders';
 import { buildFullContent, buildStepsWithNotes } from '@sop/fakes/export-cases';
@@ -82,6 +82,36 @@ describe.each([
 
     expect(await exportText({}, { approval })).toContain('Shift Supervisor (self-approved)');
   });
+
+  it('prints the next review date', async () => {
+    expect(await exportText({})).toMatch(/Next review.*UTC-5 Jan 8, 2028/);
+  });
+
+  it('says that the next review of a draft is set on approval', async () => {
+    expect(await exportText({}, { status: 'draft', approval: null })).toContain('Set on approval');
+  });
+
+  it('prints the unit and the limits of a reading', async () => {
+    const reading = { unit: 'bar', minimum: 4, maximum: 6.5 };
+    const checklist = [createChecklistItem({ id: 'check', text: 'Pressure', reading })];
+
+    const text = await exportText({ steps: [createStep({ id: 'step', checklist })] });
+
+    expect(text).toContain('Pressure (Reading: 4 to 6.5 bar)');
+  });
+
+  it.each(['<b>&amp;"', 'Łódź ВЫКЛ 关闭阀', 'a\u0000b'])(
+    'prints the photo label %j as text',
+    async (labelText) => {
+      const annotations = [{ id: 'label', shape: 'label', start: { x: 0.5, y: 0.5 }, text: labelText }];
+
+      const text = await exportText({
+        steps: [createStep({ id: 'step', photo: buildPhoto({ annotations }) })],
+      });
+
+      expect(removeWhitespace(text)).toContain(removeWhitespace(labelText.replace('\u0000', '')));
+    },
+  );
 
   it('asks for a step photo at the size that the page needs', async () => {
     const photo = buildPhoto({ width: 2048, height: 1536 });

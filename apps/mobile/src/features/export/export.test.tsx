@@ -1,4 +1,5 @@
 import { archiveSop, getPreferences, getRevisionView } from '@sop/client';
+import { createEnergySource } from '@sop/domain';
 import {
   approveNextRevision,
   buildPhoto,
@@ -98,6 +99,36 @@ it('sends a PDF to the printer when the route asks for printing', async () => {
     'LOTO-001 Pump P-3 lockout - Rev 1.pdf',
   );
   expect(device.state.sharedFiles).toEqual([]);
+});
+
+it('prints the placard of a lockout', async () => {
+  const device = await createTestDevice();
+  const energySources = [createEnergySource({ id: 'source', type: 'electrical', labelNumber: 1 })];
+  const sopId = await createApprovedSop(device.client, { energySources });
+  device.services.printer.renderPdf = renderPdfInChildProcess;
+  await renderApp(device, `/sop/${sopId}/placard`);
+
+  await press('Print');
+
+  expect((await waitForFile(device.state.printedFiles)).fileName).toBe(
+    'LOTO-001 Pump P-3 lockout - Placard - Rev 1.pdf',
+  );
+});
+
+it('says why a lockout without energy sources has no placard', async () => {
+  await openExport();
+
+  expect(await screen.findByText(/lists no energy sources/)).toBeOnTheScreen();
+});
+
+it('prints the next review date of the approved revision', async () => {
+  const device = await openExport();
+
+  await shareDocx();
+
+  expect(readDocxPart(await waitForFile(device.state.sharedFiles), 'document.xml')).toMatch(
+    />Jan \d+, 2028</,
+  );
 });
 
 it('exports on the chosen paper size', async () => {

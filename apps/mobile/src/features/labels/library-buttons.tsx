@@ -20,7 +20,7 @@ export function ScanButton(): ReactNode {
     parse: parseSopLink,
     describeMismatch: (text) =>
       parseInviteLink(text)
-        ? 'That is an invite to a team. Scan it under Teams in Settings.'
+        ? 'That is an invite. To use it, go to Settings and join a team.'
         : 'That QR code is not from a SOP Builder label or page.',
   });
 

@@ -1,4 +1,5 @@
 import { createReference, createStep } from '@sop/domain';
+import { buildPhoto } from '@sop/fakes';
 import { buildExportDocument, buildExportOptions, SAMPLE_JPEG } from '@sop/fakes/export-builders';
 import { buildFullContent, buildStepsWithNotes } from '@sop/fakes/export-cases';
 import { strFromU8, unzipSync } from 'fflate';
@@ -95,6 +96,17 @@ describe('exportDocx', () => {
       .flatMap((id) => listMatches(relationships, new RegExp(`Id="${id}"[^>]*Target="([^"]+)"`, 'g')))
       .map((target) => parts[`word/${target}`]);
     expect(storedJpegs).toEqual(content.steps.map((step) => createJpeg(step.photo)));
+  });
+
+  it('stores a marked-up photo once, with its bytes unchanged', async () => {
+    const annotations = [{ id: 'box', shape: 'box', start: { x: 0, y: 0 }, end: { x: 1, y: 1 } }];
+
+    const parts = await exportParts({
+      steps: [createStep({ id: 'step', photo: buildPhoto({ annotations }) })],
+    });
+
+    const jpegPaths = Object.keys(parts).filter((path) => path.endsWith('.jpg'));
+    expect(jpegPaths.map((path) => parts[path])).toEqual([SAMPLE_JPEG]);
   });
 
   it('gives each photo alternative text', async () => {
