@@ -21,7 +21,9 @@ async function decodePageLinks(pdf) {
 /** Returns a client whose SOP is at revision 2, and the export document of revision 1. */
 async function createSupersededDocument() {
   const client = await createTestClient();
-  const energySources = [createEnergySource({ id: 'source', type: 'electrical', labelNumber: 1 })];
+  const energySources = [
+    createEnergySource({ id: 'source', type: 'electrical', labelNumber: 1, isolationPoint: 'DS-12' }),
+  ];
   const sopId = await createApprovedSop(client, { ...buildStepsWithNotes(5), energySources });
   const { revision } = await getRevisionView(client, sopId);
   await approveNextRevision(client, sopId, { scope: 'All' });

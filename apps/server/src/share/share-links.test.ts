@@ -22,6 +22,7 @@ import { buildFullContent } from '@sop/fakes/export-cases';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { decodeDocxQrCode } from '../../../../test/support/docx-qr-code';
 import { RATE_LIMITS, consumeRateLimits } from '../auth/rate-limits';
 
 const { createShareLink, listShareLinks, revokeShareLink, removeMember } = TEAM_ENDPOINTS;
@@ -127,6 +128,23 @@ describe('page', () => {
 
     expect(body).toContain('&lt;marquee&gt;');
     expect(body).not.toContain('<marquee>');
+  });
+
+  it('draws the markup of a photo, with its label as text', async () => {
+    const annotations = [{ id: 'label', shape: 'label', start: { x: 0.5, y: 0.5 }, text: '<b>OFF' }];
+    const { link } = await shareRevision(
+      buildSopContent({ steps: [buildStep({ photo: { ...photo, annotations } })] }),
+    );
+
+    const { body } = await openUrl(link.path);
+
+    expect(body).toMatch(/<svg class="markup".*>&lt;b&gt;OFF<\/text>/);
+  });
+
+  it('shows the next review date', async () => {
+    const { link } = await shareRevision();
+
+    expect((await openUrl(link.path)).body).toMatch(/data-heading="Next review">\w+ \d+, \d{4}</);
   });
 
   it('forbids caching, indexing, referrers and foreign content', async () => {
@@ -240,6 +258,16 @@ describe('photos and DOCX', () => {
 
     expect(readDocxXml(response)).toContain(contentWithPhoto.steps[0].text);
     expect(Object.keys(unzipSync(response.rawPayload))).toContainEqual(expect.stringMatching(/\.jpg$/));
+  });
+
+  it("puts the revision's QR code in the DOCX", async () => {
+    const { link } = await shareRevision();
+
+    const { rawPayload } = await openUrl(`${link.path}/document.docx`);
+
+    expect(await decodeDocxQrCode(rawPayload)).toMatch(
+      new RegExp(`^sopbuilder://scan/${TEST_SOP_ID}\\?rev=1&hash=\\w{8}$`),
+    );
   });
 
   it('names the DOCX after the revision', async () => {

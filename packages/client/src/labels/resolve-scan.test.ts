@@ -1,4 +1,4 @@
-import { createPrintedCopy } from '@sop/domain';
+import { createPrintedCopy, MS_PER_DAY, TRASH_RETENTION_DAYS } from '@sop/domain';
 import {
   approveNextRevision,
   createApprovedSop,
@@ -14,7 +14,7 @@ import {
   archiveSop,
   deleteSop,
   getRevisionView,
-  purgeSop,
+  purgeExpiredSops,
   resolveScan,
   submitForReview,
 } from '..';
@@ -35,7 +35,8 @@ const approveRevision = (client, sopId) => approveNextRevision(client, sopId, { 
 
 async function deleteForGood(client, sopId) {
   await deleteSop(client, sopId);
-  await purgeSop(client, sopId);
+  client.clock.advance((TRASH_RETENTION_DAYS + 1) * MS_PER_DAY);
+  await purgeExpiredSops(client);
 }
 
 describe.each([

@@ -32,6 +32,9 @@ it.each([
   ['the document type', { documentType: 'safety' }, 'Document type: edited'],
   ['the equipment', { equipment: 'P-3' }, 'Equipment: edited'],
   ['the tags', { tags: ['pumps'] }, 'Tags: edited'],
+  ['the review interval', { reviewIntervalMonths: 6 }, 'Review interval: edited'],
+  ['the imported text', { unassignedText: 'Appendix' }, 'Other imported text: edited'],
+  ['the imported revision', { importedRevisionLabel: 'Rev C' }, 'Imported from: edited'],
   ['a removed PPE item', { ppeItems: [] }, 'PPE: removed'],
   ['"No PPE required"', { isPpeNotRequired: true }, 'PPE: added'],
   [
@@ -79,6 +82,36 @@ it('reports both the move and the edit of one step', () => {
   const steps = [{ ...third, text: 'Close V-32.' }, first, second];
 
   expect(diffContent(before, { ...before, steps })).toMatchObject([{ action: 'edited', movedFromNumber: 3 }]);
+});
+
+it('reports moved markup on the same photo, with the photo before and after', () => {
+  const photo = buildPhoto();
+  const markPhoto = (x) => ({
+    ...photo,
+    annotations: [{ id: 'label', shape: 'label', start: { x, y: 0 }, text: 'OFF' }],
+  });
+  const buildContent = (x) => ({ ...before, ...editSecondStep({ photo: markPhoto(x) }) });
+
+  const [{ details }] = diffContent(buildContent(0.2), buildContent(0.8));
+
+  expect(details).toContainEqual({ kind: 'photo', before: markPhoto(0.2), after: markPhoto(0.8) });
+});
+
+it('reports a changed limit of a reading', () => {
+  const buildContent = (maximum) => {
+    const reading = { unit: 'bar', minimum: 4, maximum };
+    return {
+      ...before,
+      ...editSecondStep({ checklist: [createChecklistItem({ id: 'c', text: 'Pressure', reading })] }),
+    };
+  };
+
+  const [{ details }] = diffContent(buildContent(6), buildContent(6.5));
+
+  expect(details.at(-1).segments.filter(({ kind }) => kind === 'removed' || kind === 'added')).toEqual([
+    { kind: 'removed', text: '6' },
+    { kind: 'added', text: '6.5' },
+  ]);
 });
 
 it('does not report a renamed category', () => {

@@ -103,7 +103,9 @@ it('sends a PDF to the printer when the route asks for printing', async () => {
 
 it('prints the placard of a lockout', async () => {
   const device = await createTestDevice();
-  const energySources = [createEnergySource({ id: 'source', type: 'electrical', labelNumber: 1 })];
+  const energySources = [
+    createEnergySource({ id: 'source', type: 'electrical', labelNumber: 1, isolationPoint: 'DS-12' }),
+  ];
   const sopId = await createApprovedSop(device.client, { energySources });
   device.services.printer.renderPdf = renderPdfInChildProcess;
   await renderApp(device, `/sop/${sopId}/placard`);

@@ -5,11 +5,11 @@ import {
   getRevisionView,
   getSoloWorkspace,
   openSession,
-  purgeSop,
+  purgeExpiredSops,
   setDisplayName,
   submitForReview,
 } from '@sop/client';
-import { createPrintedCopy, formatSopLink } from '@sop/domain';
+import { createPrintedCopy, formatSopLink, MS_PER_DAY, TRASH_RETENTION_DAYS } from '@sop/domain';
 import {
   approveNextRevision,
   createApprovedSop,
@@ -46,7 +46,8 @@ async function scan({ state }, text) {
 
 async function deleteForGood(client, sopId) {
   await deleteSop(client, sopId);
-  await purgeSop(client, sopId);
+  client.clock.advance((TRASH_RETENTION_DAYS + 1) * MS_PER_DAY);
+  await purgeExpiredSops(client);
 }
 
 it('opens the approved revision from a label, not the draft after it', async () => {

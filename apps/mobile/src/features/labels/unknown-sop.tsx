@@ -49,9 +49,9 @@ export function UnknownSop({ link }: { link: SopLink }): ReactNode {
     );
 
   async function switchWorkspace(storageId: string): Promise<void> {
-    await selectWorkspace(session, storageId);
     navigateHome();
-    router.push(routes.scan(link));
+    await selectWorkspace(session, storageId);
+    router.navigate(routes.scan(link), { withAnchor: true });
   }
 
   return (

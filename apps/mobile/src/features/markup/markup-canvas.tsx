@@ -88,7 +88,7 @@ export function MarkupCanvas({ photo, selected, onSelect, onEdit }: MarkupCanvas
               key={annotation.id}
               accessible
               role="button"
-              aria-label={formatAnnotation(annotation)}
+              aria-label={`Select: ${formatAnnotation(annotation)}`}
               accessibilityState={{ selected: annotation.id === selected?.id }}
               accessibilityActions={[{ name: 'activate' }]}
               onAccessibilityAction={() => onSelect(annotation.id)}

@@ -103,7 +103,7 @@ it('does not move a shape when a tap slips', async () => {
 it('moves a shape without a drag, as with a screen reader', async () => {
   const { getSavedShapes } = await openEditor([BOX]);
 
-  fireEvent(screen.getByRole('button', { name: 'Box' }), 'accessibilityAction');
+  fireEvent(screen.getByRole('button', { name: 'Select: Box' }), 'accessibilityAction');
   await press('Move right');
 
   expect(await getSavedShapes()).toMatchObject([{ start: { x: 0.215, y: 0.2 } }]);

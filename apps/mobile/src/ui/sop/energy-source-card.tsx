@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../card';
 import { Text } from '../text';
 import { PhotoView } from './photo';
+import { PlaceholderText } from './placeholder-text';
 import { StepNumber } from './step-number';
 
 /** A caption above its value. It renders nothing for an empty `value`. */
@@ -15,7 +16,9 @@ export function LabelledValue({ label, value }: { label: string; value: string }
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text>{value}</Text>
+      <Text>
+        <PlaceholderText text={value} />
+      </Text>
     </View>
   );
 }
@@ -27,7 +30,7 @@ export function EnergySourceCard({ source }: { source: EnergySource }): ReactNod
       <View style={styles.header}>
         <StepNumber value={label} />
         <Text variant="heading" style={styles.title}>
-          {formatEnergyTypeAndMagnitude(source)}
+          <PlaceholderText text={formatEnergyTypeAndMagnitude(source)} />
         </Text>
       </View>
       <LabelledValue label="Isolation point" value={source.isolationPoint} />

@@ -20,22 +20,16 @@ const MIN_FRAME_ASPECT_RATIO = 1;
 const WAITING_LABEL = 'Photo not on this phone yet';
 
 interface MediaImageProps {
-  /** Shows the photo without its markup. Prefer `photo`. */
-  mediaId?: string;
-  photo?: Photo;
+  photo: Photo;
   fit: 'contain' | 'cover';
   /** Decodes every pixel, for zooming, instead of only enough for the frame. */
   isFullResolution?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-function StoredImage({
-  photo,
-  mediaId = photo?.mediaId ?? '',
-  fit,
-  isFullResolution = false,
-}: Omit<MediaImageProps, 'style'>): ReactNode {
+function StoredImage({ photo, fit, isFullResolution = false }: Omit<MediaImageProps, 'style'>): ReactNode {
   const { fileStore } = useClient();
+  const { mediaId } = photo;
   const [failedMediaId, setFailedMediaId] = useState<string | null>(null);
   if (failedMediaId === mediaId) {
     return (
@@ -57,7 +51,7 @@ function StoredImage({
         onError={() => setFailedMediaId(mediaId)}
         style={StyleSheet.absoluteFill}
       />
-      {photo && photo.annotations.length > 0 && <MarkupOverlay photo={photo} fit={fit} />}
+      {photo.annotations.length > 0 && <MarkupOverlay photo={photo} fit={fit} />}
     </>
   );
 }
@@ -79,7 +73,7 @@ function WaitingImage({ hasCaption }: { hasCaption: boolean }): ReactNode {
 /** A photo in a frame that `style` sizes. One that is not downloaded or cannot be read shows as an icon. */
 export function MediaImage({ style, ...props }: MediaImageProps): ReactNode {
   const styles = useStyles();
-  const mediaState = useMediaState(props.photo?.mediaId ?? props.mediaId ?? '');
+  const mediaState = useMediaState(props.photo.mediaId);
   return (
     <View style={[styles.frame, style]}>
       {mediaState === 'remote' ? (
@@ -124,15 +118,8 @@ export function PhotoView({
   );
 }
 
-export function PhotoThumbnail({
-  size,
-  ...props
-}: {
-  mediaId?: string;
-  photo?: Photo;
-  size: number;
-}): ReactNode {
-  return <MediaImage {...props} fit="cover" style={{ width: size, height: size }} />;
+export function PhotoThumbnail({ photo, size }: { photo: Photo; size: number }): ReactNode {
+  return <MediaImage photo={photo} fit="cover" style={{ width: size, height: size }} />;
 }
 
 const useStyles = createStyles((colors) => ({
