@@ -45,6 +45,8 @@ test('fills in the lockout template from the keyboard and submits it without a h
     await page.keyboard.press('Enter');
   }
   await press(page, 'Submit for review');
+  await page.getByLabel('Full name').fill('Maintenance Tech');
+  await press(page, 'Continue');
 
   await expect(page.getByRole('heading', { name: 'X-1 lockout' })).toBeVisible();
   await expect(page.getByText(/writing hint/)).toHaveCount(0);

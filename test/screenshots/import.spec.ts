@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../browser/support/fixtures';
 import { buildImportFiles, chooseFiles } from '../browser/support/import-actions';
 
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
 function press(page: Page, name: string | RegExp, role: 'button' | 'tab' = 'button') {
   return page.getByRole(role, { name, exact: true }).last().click();
 }
@@ -51,6 +53,9 @@ test('import of several files', async ({ page, device, capture }) => {
   await chooseFiles(page, [mixer, pdf, filter, { ...mixer, name: 'mixer (old).md' }]);
   await expect(page.getByText('Create 3 drafts')).toBeVisible();
   await capture('import-list');
+  await press(page, 'Back');
+  await capture('import-leave');
+  await press(page, 'Stay');
   await press(page, /Filter F-9 change/);
   await expect(page.getByText('Close valve V-8.')).toBeVisible();
   await capture('import-preview-photo');
@@ -99,6 +104,8 @@ test('an imported draft and its hints', async ({ page, device, capture }) => {
   await capture('import-unassigned-empty');
   await press(page, 'Back to the draft');
   await press(page, 'Submit for review');
+  await page.getByLabel('Full name').fill('Maintenance Tech');
+  await press(page, 'Continue');
   await expect(page.getByText('3 writing hints')).toBeVisible();
   await capture('hints-review');
 });

@@ -63,6 +63,15 @@ it('fills every placeholder of one name and no other', () => {
   });
 });
 
+it.each([
+  ['baler B-1', 'Baler B-1 near baler B-1'],
+  ['pH probe', 'pH probe near pH probe'],
+])('writes "%s" at the start of a text as "%s"', (value, expectedTitle) => {
+  const content = buildSopContent({ title: '⟦unit⟧ near ⟦unit⟧' });
+
+  expect(fillPlaceholder(content, 'unit', value).title).toBe(expectedTitle);
+});
+
 it('inserts the value as it was typed', () => {
   expect(fillPlaceholder(buildSopContent({ title: '⟦pump⟧' }), 'pump', '$& $1').title).toBe('$& $1');
 });

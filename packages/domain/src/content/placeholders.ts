@@ -117,9 +117,15 @@ export function listUnfilledNames(content: SopContent): string[] {
   return listPlaceholderNames(listPlaceholderFields(content).map((field) => field.text));
 }
 
-/** Replaces every placeholder called `name` with `value`. */
+/** Leaves a first word such as "pH" or "p-3" unchanged. */
+function capitalizePlainWord(text: string): string {
+  return /^[a-z]+(\s|$)/.test(text) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
+}
+
+/** Replaces every placeholder called `name` with `value`, which gets a capital where it starts a text. */
 export function fillPlaceholder(content: SopContent, name: string, value: string): SopContent {
-  return mapTexts(content, (text) =>
-    replacePlaceholders(text, (otherName) => (otherName === name ? value : null)),
-  );
+  return mapTexts(content, (text) => {
+    const filledText = replacePlaceholders(text, (otherName) => (otherName === name ? value : null));
+    return text.startsWith(`⟦${name}⟧`) ? capitalizePlainWord(filledText) : filledText;
+  });
 }

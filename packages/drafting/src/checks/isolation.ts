@@ -58,7 +58,7 @@ export function createIsolationTest(
   const pointTags = listTags(point);
   const ownTags = new Set([...pointTags, ...listTags(parseSentences(label).flat())]);
   const nameWords = new Set(
-    [...point, ...method.slice(1)]
+    [...point, ...method.slice(1).filter((token) => !ISOLATING_WORDS.has(token.key))]
       .filter(
         (token) => isContentWord(token) && !GENERAL_WORDS.has(token.key) && !LOCKING_WORDS.has(token.key),
       )

@@ -12,7 +12,7 @@ export const INSPECTION_TEMPLATE: Template = {
   notes: [
     {
       level: 'warning',
-      text: 'Moving parts can kill or maim. Do not remove a guard or reach into the equipment unless it is locked out.',
+      text: 'Moving parts can cause death or serious injury. Do not remove a guard or reach into the equipment unless it is locked out.',
     },
   ],
   referenceTitles: ['⟦manufacturer’s manual⟧'],

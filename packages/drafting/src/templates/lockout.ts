@@ -13,7 +13,7 @@ export const LOCKOUT_TEMPLATE: Template = {
   notes: [
     {
       level: 'danger',
-      text: 'Unexpected startup or stored energy will kill or maim. Do not start work until isolation is verified. A stop button or an interlock does not isolate.',
+      text: 'Unexpected startup or release of stored energy will cause death or serious injury. Do not start work until isolation is verified. A stop button or an interlock does not isolate.',
     },
     {
       level: 'warning',
@@ -67,7 +67,7 @@ export const LOCKOUT_TEMPLATE: Template = {
     { text: 'Close ⟦air supply valve⟧ (P-1).', isCritical: true, checks: ['The valve is fully closed'] },
     {
       sectionTitle: 'Lock and tag',
-      text: 'Apply your own lock and tag at E-1 and P-1, and keep the key with you.',
+      text: 'Apply your own lock and tag to each isolating device, and keep the key with you.',
       isCritical: true,
       checks: [
         'Each person on the job has a lock on every isolation point',

@@ -12,7 +12,7 @@ export const MAINTENANCE_TEMPLATE: Template = {
   notes: [
     {
       level: 'warning',
-      text: 'Moving parts and stored energy can kill or maim. Do not remove a guard until the equipment is locked out and the isolation is verified.',
+      text: 'Moving parts and stored energy can cause death or serious injury. Do not remove a guard until the equipment is locked out and the isolation is verified.',
     },
   ],
   referenceTitles: ['Lockout procedure ⟦lockout procedure code⟧', '⟦manufacturer’s manual⟧'],

@@ -16,7 +16,7 @@ export const STARTUP_SHUTDOWN_TEMPLATE: Template = {
     },
     {
       level: 'warning',
-      text: 'Moving parts can kill or maim. Never run with a guard off or an interlock bypassed.',
+      text: 'Moving parts can cause death or serious injury. Never run with a guard off or an interlock bypassed.',
     },
   ],
   referenceTitles: ['Lockout procedure ⟦lockout procedure code⟧'],

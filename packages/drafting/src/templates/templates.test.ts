@@ -1,4 +1,4 @@
-import { fillPlaceholder, listUnfilledNames, normalizeContent, validateSubmission } from '@sop/domain';
+import { addEnergySource, fillPlaceholder, listUnfilledNames, normalizeContent, validateSubmission } from '@sop/domain';
 import { describe, expect, it } from 'vitest';
 
 import { listWritingHints } from '../checks/list-writing-hints';
@@ -34,6 +34,12 @@ describe.each(TEMPLATES)('the $documentType template', (template) => {
   it('gets no writing hint once it is filled in', () => {
     expect(listWritingHints(fillEveryPlaceholder(buildContent(template)))).toEqual([]);
   });
+});
+
+it('points out a source that the author adds to the lockout without a step', () => {
+  const content = addEnergySource(buildContent(LOCKOUT_TEMPLATE), 'ram', 'hydraulic');
+
+  expect(listWritingHints(content)).toEqual([{ kind: 'source_not_isolated', stepId: null, subject: 'H-1' }]);
 });
 
 it('orders the lockout as 29 CFR 1910.147 does', () => {

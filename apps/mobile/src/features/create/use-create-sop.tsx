@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useClient } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
-import { Chip, ChipScroller } from '../../ui/chip';
+import { Chip, ChipGroup } from '../../ui/chip';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { DOCUMENT_TYPE_ICONS } from '../../ui/sop/badges';
 import { routes } from '../navigation/routes';
@@ -17,7 +17,7 @@ function CreateChooser({ onChoose }: { onChoose(choice: CreateChoice): void }): 
   const [documentType, setDocumentType] = useState<DocumentType>('lockout_tagout');
   return (
     <>
-      <ChipScroller>
+      <ChipGroup>
         {DOCUMENT_TYPES.map((type) => (
           <Chip
             key={type}
@@ -27,7 +27,7 @@ function CreateChooser({ onChoose }: { onChoose(choice: CreateChoice): void }): 
             onPress={() => setDocumentType(type)}
           />
         ))}
-      </ChipScroller>
+      </ChipGroup>
       <CreateOptions onChoose={(method) => onChoose({ method, documentType })} />
       <SourceOptions onChoose={(path) => onChoose({ path })} />
     </>

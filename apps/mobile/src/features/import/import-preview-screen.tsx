@@ -5,7 +5,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ListX from 'lucide-react-native/icons/list-x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { QueryFallback } from '../../data/query-fallback';
@@ -80,7 +80,7 @@ function PreviewBody({ prepared, plan }: PreviewProps): ReactNode {
   });
   const otherPhotos = photos.filter(({ stepIndex }) => stepIndex === undefined);
   const header = (
-    <>
+    <View style={styles.header}>
       <SopHeading
         reference={[content.code, content.importedRevisionLabel].filter(Boolean).join(' · ')}
         title={formatTitle(content)}
@@ -99,7 +99,7 @@ function PreviewBody({ prepared, plan }: PreviewProps): ReactNode {
           onChange={setPane}
         />
       )}
-    </>
+    </View>
   );
 
   function renderStepPhoto(stepId: string): ReactNode {
@@ -193,4 +193,4 @@ export function ImportPreviewScreen(): ReactNode {
   return <Preview entryId={entry.id} prepared={entry.prepared} />;
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1 }, header: { gap: 12 } });

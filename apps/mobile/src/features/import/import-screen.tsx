@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -8,13 +8,16 @@ import { useStore } from 'zustand';
 
 import { useAction } from '../../data/use-action';
 import { useServices } from '../../services/services-context';
+import { useKeepAwake } from '../../services/use-keep-awake';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { EmptyState } from '../../ui/empty-state';
 import { ListGroup, ListRow } from '../../ui/list';
 import { ProgressBar } from '../../ui/progress-bar';
-import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
+import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { formatCount, Text } from '../../ui/text';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { EntryCard } from './entry-card';
 import { useImportBatch } from './import-layout';
 import { formatSourceName } from './import-texts';
@@ -23,6 +26,7 @@ import { useChooseSource } from './use-choose-source';
 /** Subscribes by itself, so that a step of progress renders no entry. */
 function ProgressCard(): ReactNode {
   const progress = useStore(useImportBatch().store, (state) => state.progress);
+  useKeepAwake();
   if (!progress) return null;
   const { fileName, fileIndex, fileCount, fraction } = progress;
   return (
@@ -64,6 +68,7 @@ function SourceChoices({ hasEntries }: { hasEntries: boolean }): ReactNode {
 export function ImportScreen(): ReactNode {
   const batch = useImportBatch();
   const { device } = useServices();
+  const dialogs = useDialogs();
   const { runAction, isBusy } = useAction();
   const entries = useStore(batch.store, (state) => state.entries);
   const isReading = useStore(batch.store, (state) => state.progress !== null);
@@ -73,6 +78,20 @@ export function ImportScreen(): ReactNode {
     const failureCount = await batch.createAllDrafts();
     device.playHaptic(failureCount > 0 ? 'error' : 'success');
   }
+
+  async function confirmLeaving(): Promise<void> {
+    const isConfirmed =
+      (readyCount === 0 && !isReading) ||
+      (await dialogs.confirm({
+        title: 'Leave without creating the drafts?',
+        message: 'Your files are not changed, and you can choose them again.',
+        confirmLabel: 'Leave',
+        cancelLabel: 'Stay',
+      }));
+    if (isConfirmed) navigateBack();
+  }
+
+  useAndroidBack(useIsFocused(), () => void confirmLeaving());
 
   function renderFooter(): ReactNode {
     if (isReading)
@@ -100,7 +119,7 @@ export function ImportScreen(): ReactNode {
 
   return (
     <Screen footer={renderFooter()}>
-      <ScreenHeader title="Import" />
+      <ScreenHeader title="Import" onBack={() => void confirmLeaving()} />
       <ScreenScroll>
         {entries.length === 0 && !isReading && (
           <EmptyState
@@ -109,7 +128,7 @@ export function ImportScreen(): ReactNode {
             message="Each document becomes a draft that you check before review. It is read on this phone, without a signal."
           />
         )}
-        <ProgressCard />
+        {isReading && <ProgressCard />}
         {entries.length > 0 && (
           <View style={[styles.entries, (isReading || isBusy) && styles.inert]}>
             {entries.map((entry) => (

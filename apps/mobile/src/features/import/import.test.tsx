@@ -148,6 +148,14 @@ it('leaves out a document that the author skips', async () => {
   expect(await screen.findByRole('button', { name: 'Create 1 draft' })).toBeOnTheScreen();
 });
 
+it('asks before leaving documents that have no draft yet', async () => {
+  await chooseFiles(MIXER_FILE, filterFile);
+
+  await press('Back');
+
+  expect(await screen.findByText('Leave without creating the drafts?')).toBeOnTheScreen();
+});
+
 it('imports the text on the clipboard', async () => {
   device.state.clipboardText = MIXER_MARKDOWN;
   await renderApp(device, '/import');

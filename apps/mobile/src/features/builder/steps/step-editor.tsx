@@ -119,7 +119,7 @@ export const StepEditor = memo(function StepEditor({
         {isActive && (
           <PlaceholderChips
             texts={[step.text, ...step.checklist.map((item) => item.text)]}
-            style={styles.badges}
+            style={styles.chips}
           />
         )}
         <HintBadges isShown={(hint) => hint.stepId === stepId} style={styles.badges} />
@@ -155,6 +155,7 @@ const useStyles = createStyles((colors) => ({
   number: { minWidth: STEP_ROW_HEIGHT, minHeight: STEP_ROW_HEIGHT, padding: 12 },
   // The badges' touch targets take in the space around them.
   badges: { marginTop: -14, paddingLeft: STEP_ROW_HEIGHT, paddingRight: 12 },
+  chips: { marginTop: -14, paddingHorizontal: 12 },
   dictation: { paddingHorizontal: 12, paddingBottom: 12 },
   thumbnail: { marginLeft: 8, paddingVertical: 10 },
   uploadBadge: { marginTop: -4, paddingLeft: STEP_ROW_HEIGHT, paddingRight: 12, paddingBottom: 12 },

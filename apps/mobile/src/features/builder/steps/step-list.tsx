@@ -47,7 +47,6 @@ export function StepList({ notice }: { notice: ReactElement | null }): ReactNode
       renderScrollComponent={renderScrollView}
       panGesture={dragGesture}
       onReorder={({ from, to }) => reorderStep(editor, from, to)}
-      windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}
