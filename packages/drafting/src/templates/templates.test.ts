@@ -1,4 +1,10 @@
-import { addEnergySource, fillPlaceholder, listUnfilledNames, normalizeContent, validateSubmission } from '@sop/domain';
+import {
+  addEnergySource,
+  fillPlaceholder,
+  listUnfilledNames,
+  normalizeContent,
+  validateSubmission,
+} from '@sop/domain';
 import { describe, expect, it } from 'vitest';
 
 import { listWritingHints } from '../checks/list-writing-hints';
