@@ -20,6 +20,7 @@ export async function dumpWorkspaceState({ client }: BackupDevice) {
   const state = await dumpDeviceState(client);
   // The time at which a device created its member row, and the sequence of its captures, are local.
   state.members = { id: member.id, displayName: member.displayName };
+  state.events = state.events.map((row) => ({ ...row, eventJson: JSON.parse(row.eventJson) }));
   for (const table of PERSONAL_TABLES) {
     const rows = await client.database.selectFrom(table).selectAll().execute();
     state[table] = rows.map(({ sequence, ...row }) => JSON.stringify(row)).toSorted();

@@ -73,6 +73,8 @@ export const coverageSchema = z.object({
   eventIds: z.array(idSchema),
   /** The latest timestamp in the draft's history, by device id. */
   latestWritesMs: z.record(idSchema, z.number()),
+  /** The same for the personal fields. */
+  latestPersonalWritesMs: z.record(idSchema, z.number()),
 });
 export type Coverage = z.infer<typeof coverageSchema>;
 

@@ -26,3 +26,4 @@ export {
 } from './restore';
 export { syncBackup } from './sync-backup';
 export { exportWorkspace, importWorkspace, type WorkspaceImport } from './workspace-file';
+export { findSoloEntry } from '../session/registry';

@@ -23,7 +23,7 @@ import { recordLatestWrite } from '../sync/latest-writes';
 import type { Workspace } from '../workspace/workspace';
 import { assertIntact } from './backup-error';
 import { createConflictEvents } from './conflict-events';
-import { getCoverage, mergeCoverages, recoverUncoveredWork, storePurgeCoverage } from './coverage';
+import { computeCoverage, recoverUncoveredWork, storePurgeCoverage } from './coverage';
 import type { BackupSop } from './format';
 import { loadLocalSops } from './local-sops';
 import { registerPendingPhotos } from './media-files';
@@ -86,7 +86,7 @@ function findTombstone(sop: BackupSop): WorkflowEventOf<'sopPurged'> | undefined
 async function mergePurge(client: Client, sides: BackupSop[]): Promise<boolean> {
   const [tombstone] = sides.flatMap((sop) => findTombstone(sop) ?? []).sort(compareEvents);
   if (!tombstone) return false;
-  const coverage = mergeCoverages(sides.filter(findTombstone).map(getCoverage));
+  const coverage = computeCoverage(sides.filter(findTombstone));
   for (const sop of sides) await recoverUncoveredWork(client, sop, coverage, 'sop_purged');
   await replaceSopWithTombstone(client, tombstone);
   await storePurgeCoverage(client, tombstone.sopId, coverage);

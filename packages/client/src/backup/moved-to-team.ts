@@ -5,7 +5,7 @@ import { downloadArchive, readSopEntries, readSops, type Archive } from './archi
 import { BackupError, isRefusalReason } from './backup-error';
 import { updateBackupState, type BackupState } from './backup-state';
 import type { StorageFile } from './backup-storage';
-import { getCoverage, recoverUncoveredWork } from './coverage';
+import { computeCoverage, recoverUncoveredWork } from './coverage';
 import { BACKUP_FILE_NAME } from './format';
 import { listLocalSopIds, loadLocalSops, processInBatches } from './local-sops';
 import { downloadMediaFiles, type SyncRun } from './media-sync';
@@ -20,8 +20,8 @@ export async function recoverUnsyncedWork(client: Client, archive: Archive): Pro
       const storedIds = sopIds.filter((sopId) => sopId in archive.manifest.sopHashes);
       const storedSops = await readSops(client, archive, storedIds);
       for (const sop of (await loadLocalSops(transaction, workspace, sopIds)).values()) {
-        const coverage = getCoverage(storedSops.find(({ sopId }) => sopId === sop.sopId));
-        await recoverUncoveredWork(transaction, sop, coverage, 'concurrent_edit');
+        const coverage = computeCoverage(storedSops.filter(({ sopId }) => sopId === sop.sopId));
+        await recoverUncoveredWork(transaction, sop, coverage, 'became_team');
       }
     });
     await updateBackupState(transaction, { isMovedToTeam: 1 });
@@ -33,9 +33,11 @@ function recoverStoredWork(client: Client, archive: Archive): Promise<void> {
   return runTransaction(client, async (transaction) => {
     const workspace = await getWorkspace(transaction);
     await processInBatches(Object.keys(archive.manifest.sopHashes), async (sopIds) => {
-      const localSops = await loadLocalSops(transaction, workspace, sopIds);
-      for (const sop of await readSops(client, archive, sopIds))
-        await recoverUncoveredWork(transaction, sop, getCoverage(localSops.get(sop.sopId)), 'concurrent_edit');
+      const localSops = [...(await loadLocalSops(transaction, workspace, sopIds)).values()];
+      for (const sop of await readSops(client, archive, sopIds)) {
+        const coverage = computeCoverage(localSops.filter(({ sopId }) => sopId === sop.sopId));
+        await recoverUncoveredWork(transaction, sop, coverage, 'became_team');
+      }
     });
   });
 }

@@ -11,6 +11,7 @@ const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, length: 46 };
 const END_RECORD = { signature: 0x06054b50, length: 22 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
+const ZIP_START = [0x50, 0x4b, 0x03, 0x04];
 const ZIP64_END_RECORD_LENGTH = 56;
 const ZIP64_FIELD_ID = 1;
 const ZIP64_MARKER = 0xffffffff;
@@ -56,15 +57,18 @@ function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
+/** A file without an end record is truncated if what it has is the start of a zip. */
+async function createMissingEndError(reader: ChunkReader): Promise<BackupError> {
+  const start = await readRange(reader, 0, Math.min(reader.byteCount, ZIP_START.length));
+  const startsAsZip = start.every((byte, index) => byte === ZIP_START[index]);
+  return new BackupError(startsAsZip ? 'truncated' : 'corrupt', 'the file has no end of central directory');
+}
+
 async function locateDirectory(reader: ChunkReader): Promise<{ offset: number; byteCount: number }> {
-  if (reader.byteCount < END_RECORD.length + ZIP64_LOCATOR.length)
-    throw new BackupError('truncated', `byteCount ${reader.byteCount} is too small for a backup`);
   const endOffset = reader.byteCount - END_RECORD.length;
+  if (endOffset < ZIP64_LOCATOR.length) throw await createMissingEndError(reader);
   const end = await readView(reader, endOffset, END_RECORD.length);
-  if (end.getUint32(0, true) !== END_RECORD.signature) {
-    const startsAsZip = (await readView(reader, 0, 4)).getUint32(0, true) === LOCAL_HEADER.signature;
-    throw new BackupError(startsAsZip ? 'truncated' : 'corrupt', 'the file has no end of central directory');
-  }
+  if (end.getUint32(0, true) !== END_RECORD.signature) throw await createMissingEndError(reader);
   const locator = await readView(reader, endOffset - ZIP64_LOCATOR.length, ZIP64_LOCATOR.length);
   if (locator.getUint32(0, true) !== ZIP64_LOCATOR.signature)
     return { byteCount: end.getUint32(12, true), offset: end.getUint32(16, true) };

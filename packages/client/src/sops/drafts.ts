@@ -4,6 +4,7 @@ import {
   createChangedFields,
   createSopContent,
   hasPermission,
+  listFieldConflicts,
   MAX_STEP_COUNT,
   MAX_TITLE_LENGTH,
   resolveCategory,
@@ -15,6 +16,7 @@ import {
   type SopState,
 } from '@sop/domain';
 
+import { logSoloConflicts } from '../backup/conflict-events';
 import { runSnapshot, runTransaction, type Client } from '../client';
 import { ClientError, requireFound } from '../client-error';
 import { updateLibraryProjection } from '../library/library-projection';
@@ -149,6 +151,7 @@ async function writeDraftChanges(
     writer,
   );
   if (mode === 'team') await enqueueDraftFields(client, sopId, changedFields, fields);
+  else if (writer.unseenPaths.size > 0) await logSoloConflicts(client, sopId, listFieldConflicts(fields, changedFields));
 
   const returnedReview =
     canEditDraft(state) && state.openRevision?.state === 'returned'
@@ -179,8 +182,8 @@ export function saveDraftChanges(client: Client, sopId: string, changes: FieldCh
 }
 
 /**
- * Saves what an author typed while their screen showed `seenContent`. In a team, a sync may have changed
- * the draft, its state or the author's rights since then; neither the typed nor the synced text is lost.
+ * Saves what an author typed while their screen showed `seenContent`. A sync may have changed the draft,
+ * its state or the author's rights since then; neither the typed nor the synced text is lost.
  */
 export function saveTypedChanges(
   client: Client,
@@ -190,7 +193,6 @@ export function saveTypedChanges(
 ): Promise<unknown> {
   return runTransaction(client, async (transaction) => {
     const { mode, member, deviceId } = await getWorkspace(transaction);
-    if (mode === 'solo') return saveDraftChanges(transaction, sopId, changes);
     const state = await loadSopState(transaction, sopId);
     const canEdit = hasPermission(member, 'editDrafts');
     if (canEdit && state.revisions.length > 0)
@@ -202,6 +204,7 @@ export function saveTypedChanges(
       reason: canEdit ? 'sop_purged' : 'role_missing',
       isOwn: true,
       fallbackTitle: seenContent.title,
+      groupId: mode === 'solo' ? sopId : undefined,
     });
   });
 }
