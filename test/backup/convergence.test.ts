@@ -9,11 +9,15 @@ const firstSeed = Number(process.env.BACKUP_FIRST_SEED ?? 0);
 const seeds = Array.from({ length: runCount }, (_value, index) => firstSeed + index);
 const RUN_TIMEOUT_MS = 60_000;
 
-it.each(seeds)('converges and loses nothing on three devices with seed %i', { timeout: RUN_TIMEOUT_MS }, async (seed) => {
-  const microsoft = await startFakeMicrosoftServer();
-  onTestFinished(() => microsoft.close());
+it.each(seeds)(
+  'converges and loses nothing on three devices with seed %i',
+  { timeout: RUN_TIMEOUT_MS },
+  async (seed) => {
+    const microsoft = await startFakeMicrosoftServer();
+    onTestFinished(() => microsoft.close());
 
-  await runSimulation(microsoft, seed, (trace) =>
-    console.error(`${trace}\n\nTo repeat this failure: BACKUP_RUN_COUNT=1 BACKUP_FIRST_SEED=${seed}`),
-  );
-});
+    await runSimulation(microsoft, seed, (trace) =>
+      console.error(`${trace}\n\nTo repeat this failure: BACKUP_RUN_COUNT=1 BACKUP_FIRST_SEED=${seed}`),
+    );
+  },
+);

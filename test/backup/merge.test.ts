@@ -75,7 +75,9 @@ describe('a second solo device', () => {
 
     await approveReview(tablet.client, target);
 
-    expect((await loadSopState(tablet.client, target.sopId)).approvedRevision.approval.isSelfApproval).toBe(true);
+    expect((await loadSopState(tablet.client, target.sopId)).approvedRevision.approval.isSelfApproval).toBe(
+      true,
+    );
   });
 
   it('flags a code that both devices gave', async () => {
@@ -93,7 +95,9 @@ describe('a second solo device', () => {
 
     await syncAll(phone, tablet);
 
-    expect(await listRecoveredItems(tablet.client)).toMatchObject([{ editedSettings: { name: 'South Plant' } }]);
+    expect(await listRecoveredItems(tablet.client)).toMatchObject([
+      { editedSettings: { name: 'South Plant' } },
+    ]);
   });
 });
 
@@ -109,7 +113,10 @@ describe('concurrent edits', () => {
 
     await syncAll(phone, tablet);
 
-    expect(await getDraftContent(phone.client, sopId)).toMatchObject({ title: 'Drain the boiler', scope: 'Boiler house' });
+    expect(await getDraftContent(phone.client, sopId)).toMatchObject({
+      title: 'Drain the boiler',
+      scope: 'Boiler house',
+    });
   });
 
   it('of one field log the losing value once', async () => {
@@ -237,10 +244,9 @@ describe('two approvals of one revision number', () => {
 
     const rows = await listRunRows(phone.client, 9);
     const records = await Promise.all(rows.map(({ runId }) => getRunRecord(phone.client, runId)));
-    expect(records.map(({ content, event }) => `${content.title}, ${event.run.stopReason}`).toSorted()).toEqual([
-      'From the phone, From the phone',
-      'From the tablet, From the tablet',
-    ]);
+    expect(
+      records.map(({ content, event }) => `${content.title}, ${event.run.stopReason}`).toSorted(),
+    ).toEqual(['From the phone, From the phone', 'From the tablet, From the tablet']);
   });
 });
 
@@ -283,7 +289,9 @@ describe('a purge', () => {
 
     await phone.sync();
 
-    expect(await listRecoveredItems(phone.client)).toMatchObject([{ title: 'Still needed', reason: 'sop_purged' }]);
+    expect(await listRecoveredItems(phone.client)).toMatchObject([
+      { title: 'Still needed', reason: 'sop_purged' },
+    ]);
   });
 
   it('recovers an interview answer that never reached the draft', async () => {

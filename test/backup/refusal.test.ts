@@ -37,11 +37,31 @@ const DAMAGES = [
   ['is cut in half', 'truncated', (bytes) => bytes.slice(0, bytes.length / 2)],
   ['lacks its last byte', 'truncated', (bytes) => bytes.slice(0, -1)],
   ['has a flipped bit in its manifest', 'corrupt', (bytes) => flipByteOfEntry(bytes, 'manifest.json')],
-  ['has a flipped bit in an SOP that the device holds', 'corrupt', (bytes) => flipByteOfEntry(bytes, `sops/${sopId}.json`)],
-  ['lacks an SOP', 'corrupt', (bytes) => editEntries(bytes, (entries) => delete entries[`sops/${sopId}.json`])],
-  ['has a newer format', 'newer_format', (bytes) => editManifest(bytes, (manifest) => (manifest.formatVersion += 1))],
-  ['declares an oversized SOP', 'too_large', (bytes) => declareUnpackedSize(bytes, `sops/${sopId}`, 65 * MEGABYTE)],
-  ['declares an oversized total', 'too_large', (bytes) => declareUnpackedSize(bytes, 'sops/', 600 * MEGABYTE)],
+  [
+    'has a flipped bit in an SOP that the device holds',
+    'corrupt',
+    (bytes) => flipByteOfEntry(bytes, `sops/${sopId}.json`),
+  ],
+  [
+    'lacks an SOP',
+    'corrupt',
+    (bytes) => editEntries(bytes, (entries) => delete entries[`sops/${sopId}.json`]),
+  ],
+  [
+    'has a newer format',
+    'newer_format',
+    (bytes) => editManifest(bytes, (manifest) => (manifest.formatVersion += 1)),
+  ],
+  [
+    'declares an oversized SOP',
+    'too_large',
+    (bytes) => declareUnpackedSize(bytes, `sops/${sopId}`, 65 * MEGABYTE),
+  ],
+  [
+    'declares an oversized total',
+    'too_large',
+    (bytes) => declareUnpackedSize(bytes, 'sops/', 600 * MEGABYTE),
+  ],
   [
     'unpacks to more than it declares',
     'corrupt',
@@ -64,15 +84,26 @@ const DAMAGES = [
   [
     'has an approval of another text',
     'corrupt',
-    (bytes) => editSop(bytes, sopId, (sop) => (findEvent(sop, 'reviewApproved').contentHash = '0'.repeat(64))),
+    (bytes) =>
+      editSop(bytes, sopId, (sop) => (findEvent(sop, 'reviewApproved').contentHash = '0'.repeat(64))),
   ],
-  ['has a field of the wrong type', 'corrupt', (bytes) => editSop(bytes, newSopId, (sop) => (sop.fields.title.value = 7))],
+  [
+    'has a field of the wrong type',
+    'corrupt',
+    (bytes) => editSop(bytes, newSopId, (sop) => (sop.fields.title.value = 7)),
+  ],
   [
     'has a photo whose id is a path',
     'corrupt',
     (bytes) =>
       editSop(bytes, newSopId, (sop) => {
-        const photo = { mediaId: '../../registry', sha256: '0'.repeat(64), width: 1, height: 1, annotations: [] };
+        const photo = {
+          mediaId: '../../registry',
+          sha256: '0'.repeat(64),
+          width: 1,
+          height: 1,
+          annotations: [],
+        };
         sop.fields['steps.a.photo'] = { ...sop.fields.title, value: photo };
       }),
   ],
@@ -91,7 +122,10 @@ describe.each(DAMAGES)('a backup that %s', (_description, expectedReason, damage
 
     await tablet.sync();
 
-    expect(await getBackupStatus(tablet.client)).toMatchObject({ errorReason: expectedReason, canOverwrite: true });
+    expect(await getBackupStatus(tablet.client)).toMatchObject({
+      errorReason: expectedReason,
+      canOverwrite: true,
+    });
     expect(await dumpWorkspaceState(tablet)).toEqual(expectedState);
     expect(drive.files.get('backup.zip').bytes).toBe(damagedBytes);
   });
@@ -99,7 +133,9 @@ describe.each(DAMAGES)('a backup that %s', (_description, expectedReason, damage
   it('is refused by a restore and an import, which create no workspace', async () => {
     const device = await createNewDevice(microsoft);
 
-    await expect(restoreBackup(device.session, device.storage)).rejects.toMatchObject({ reason: expectedReason });
+    await expect(restoreBackup(device.session, device.storage)).rejects.toMatchObject({
+      reason: expectedReason,
+    });
     await expect(importBytes(device, damagedBytes)).rejects.toMatchObject({ reason: expectedReason });
 
     expect(device.session.store.getState().workspaces).toEqual([]);
@@ -108,7 +144,10 @@ describe.each(DAMAGES)('a backup that %s', (_description, expectedReason, damage
 
 it('refuses an oversized zip without downloading it', async () => {
   const read = vi.fn();
-  const storage = { ...tablet.storage, findFile: async () => ({ tag: 'large', byteCount: 101 * MEGABYTE, read }) };
+  const storage = {
+    ...tablet.storage,
+    findFile: async () => ({ tag: 'large', byteCount: 101 * MEGABYTE, read }),
+  };
 
   expect(await syncBackup(tablet.client, storage)).toMatchObject({ reason: 'too_large' });
 
@@ -116,7 +155,11 @@ it('refuses an oversized zip without downloading it', async () => {
 });
 
 it('refuses a backup that changes an approval that the device holds', async () => {
-  const bytes = editSop(soundBytes, sopId, (sop) => (findEvent(sop, 'reviewApproved').actor.name = 'Another Person'));
+  const bytes = editSop(
+    soundBytes,
+    sopId,
+    (sop) => (findEvent(sop, 'reviewApproved').actor.name = 'Another Person'),
+  );
   storeDriveFile(drive, 'backup.zip', bytes);
 
   expect(await tablet.sync()).toBe('corrupt');
@@ -124,13 +167,21 @@ it('refuses a backup that changes an approval that the device holds', async () =
 
 it("refuses a backup that reuses the id of another SOP's event", async () => {
   const { id } = await tablet.client.database.selectFrom('events').select('id').executeTakeFirst();
-  storeDriveFile(drive, 'backup.zip', editSop(soundBytes, newSopId, (sop) => (sop.events[0].id = id)));
+  storeDriveFile(
+    drive,
+    'backup.zip',
+    editSop(soundBytes, newSopId, (sop) => (sop.events[0].id = id)),
+  );
 
   expect(await tablet.sync()).toBe('corrupt');
 });
 
 it('accepts a sound backup that another tool has zipped again', async () => {
-  storeDriveFile(drive, 'backup.zip', editEntries(soundBytes, () => {}));
+  storeDriveFile(
+    drive,
+    'backup.zip',
+    editEntries(soundBytes, () => {}),
+  );
 
   expect(await tablet.sync()).toBeNull();
 });
@@ -140,7 +191,9 @@ it('replaces a refused backup with consent', async () => {
 
   await overwriteBackup(tablet.client, tablet.storage);
 
-  expect(await dumpWorkspaceState(await createRestoredDevice(microsoft))).toEqual(await dumpWorkspaceState(tablet));
+  expect(await dumpWorkspaceState(await createRestoredDevice(microsoft))).toEqual(
+    await dumpWorkspaceState(tablet),
+  );
 });
 
 it('merges, despite consent, a backup that has become sound', async () => {

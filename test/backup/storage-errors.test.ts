@@ -83,7 +83,9 @@ it.each([423, 429, 503])('%i: makes no request before Retry-After, even after a 
   await phone.restart();
   phone.dependencies.clock.advance(89_000);
 
-  expect(await syncBackupNow(phone.session, phone.client, phone.storage)).toMatchObject({ errorReason: 'throttled' });
+  expect(await syncBackupNow(phone.session, phone.client, phone.storage)).toMatchObject({
+    errorReason: 'throttled',
+  });
   expect(drive.failures).toHaveLength(1);
 });
 
@@ -101,7 +103,10 @@ it('429: syncs after Retry-After', async () => {
 it('507: stops, says that OneDrive is full, and leaves the earlier backup', async () => {
   drive.isFull = true;
 
-  expect(await syncNowWithoutQueuedJob()).toMatchObject({ errorReason: 'storage_full', hasUnsyncedChanges: true });
+  expect(await syncNowWithoutQueuedJob()).toMatchObject({
+    errorReason: 'storage_full',
+    hasUnsyncedChanges: true,
+  });
   expect(await listBackupJobs()).toEqual([]);
   expect(await countStoredSops()).toBe(1);
 });

@@ -7,11 +7,17 @@ import {
   restoreBackup,
   syncBackupNow,
 } from '@sop/client';
-import { createDraftSop, createFakeMicrosoft, storeDriveFile } from '@sop/fakes';
+import { buildStep, createDraftSop, createFakeMicrosoft, storeDriveFile } from '@sop/fakes';
 import { beforeEach, expect, it } from 'vitest';
 
 import { createDevicePair, fillWorkspace, purgeSop } from './support/builders';
-import { createNewDevice, createRestoredDevice, createSoloDevice, createSopWithPhoto, editDraft } from './support/devices';
+import {
+  createNewDevice,
+  createRestoredDevice,
+  createSoloDevice,
+  createSopWithPhoto,
+  editDraft,
+} from './support/devices';
 import { dumpWorkspaceState, listMediaFiles } from './support/workspace-state';
 
 let microsoft, drive;
@@ -141,6 +147,16 @@ it('refuses a downloaded photo with another hash, and restores the rest', async 
   expect((await getBackupStatus(client)).errorReason).toBe('media_damaged');
   await expect(client.fileStore.readFile(getMediaPath(photo.mediaId))).rejects.toThrow();
   expect(await listLibraryRows(client, {})).toHaveLength(1);
+});
+
+it('stops reporting a missing photo once no SOP uses it', async () => {
+  const { sopId, photoPath } = await createSyncedPhoto();
+  drive.files.delete(photoPath);
+  const tablet = await createRestoredDevice(microsoft);
+
+  await editDraft(tablet.client, sopId, { steps: [buildStep({ photo: null })] });
+
+  expect(await tablet.sync()).toBeNull();
 });
 
 it('deletes the photos of a purged SOP from OneDrive', async () => {

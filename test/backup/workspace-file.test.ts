@@ -5,7 +5,13 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { editEntries, editManifest } from './support/archives';
 import { fillWorkspace } from './support/builders';
-import { createNewDevice, createSoloDevice, createSopWithPhoto, exportToBytes, importBytes } from './support/devices';
+import {
+  createNewDevice,
+  createSoloDevice,
+  createSopWithPhoto,
+  exportToBytes,
+  importBytes,
+} from './support/devices';
 import { dumpWorkspaceState, listMediaFiles } from './support/workspace-state';
 
 let microsoft, phone, fileBytes;
@@ -75,7 +81,9 @@ it.each([
   const device = await createSoloDevice(microsoft);
   const expectedState = await dumpWorkspaceState(device);
 
-  await expect(importBytes(device, editEntries(fileBytes, damage))).rejects.toMatchObject({ reason: 'corrupt' });
+  await expect(importBytes(device, editEntries(fileBytes, damage))).rejects.toMatchObject({
+    reason: 'corrupt',
+  });
 
   expect(await dumpWorkspaceState(device)).toEqual(expectedState);
   expect(listMediaFiles(device)).toEqual({});

@@ -41,7 +41,13 @@ import {
 } from '@sop/fakes';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { createNewDevice, createRestoredDevice, editDraft, exportToBytes, importBytes } from '../backup/support/devices';
+import {
+  createNewDevice,
+  createRestoredDevice,
+  editDraft,
+  exportToBytes,
+  importBytes,
+} from '../backup/support/devices';
 import { createDevice, createMemberDevice, createOwnerDevice, syncAll } from './support/team-devices';
 
 const server = await startTestServer();
@@ -69,13 +75,21 @@ describe("a team's backup", () => {
     author = await createMemberDevice(server, owner, 'Maintenance Tech', ['author']);
     workspaceId = (await getWorkspace(owner.client)).id;
     sopId = await createDraftSop(author.client, { title: 'Approved' });
-    photo = await storePhoto(author.client, sopId, { bytes: new Uint8Array(await buildJpeg()), width: 3, height: 2 });
+    photo = await storePhoto(author.client, sopId, {
+      bytes: new Uint8Array(await buildJpeg()),
+      width: 3,
+      height: 2,
+    });
     await editDraft(author.client, sopId, { steps: [buildStep({ photo })] });
     const target = await submitForReview(author.client, sopId);
     await syncAll(author, owner);
     await approveReview(owner.client, target);
     await syncAll(owner, author);
-    await acknowledgeRevision(author.client, sopId, (await loadSopState(author.client, sopId)).approvedRevision.id);
+    await acknowledgeRevision(
+      author.client,
+      sopId,
+      (await loadSopState(author.client, sopId)).approvedRevision.id,
+    );
     await startRun(author.client, sopId);
     await stopRun(author.client, sopId, 'Shift ended.');
     await createDraftSop(author.client, { title: 'Draft' });
@@ -95,7 +109,10 @@ describe("a team's backup", () => {
       `workspaces/${workspaceId}/media/${photo.mediaId}.jpg`,
       `workspaces/${workspaceId}/backup.zip`,
     ]);
-    expect(await listBackups(storage)).toEqual({ hasSoloBackup: false, teams: [{ workspaceId, name: 'North Plant' }] });
+    expect(await listBackups(storage)).toEqual({
+      hasSoloBackup: false,
+      teams: [{ workspaceId, name: 'North Plant' }],
+    });
   });
 
   it('is refused to a member who is not an owner', async () => {
@@ -171,7 +188,10 @@ describe("a team's backup", () => {
     const device = await createDevice(server);
     const soloClient = await startSoloWorkspace(device.session);
 
-    expect(await importBytes(device, await exportToBytes(owner.client))).toMatchObject({ isReadOnly: true, sopCount: 2 });
+    expect(await importBytes(device, await exportToBytes(owner.client))).toMatchObject({
+      isReadOnly: true,
+      sopCount: 2,
+    });
     expect(await listTitles(soloClient)).toEqual([]);
   });
 
@@ -227,7 +247,9 @@ describe('a solo workspace that becomes a team', () => {
 
     expect(await tablet.sync()).toBe('became_team');
 
-    expect(await listRecoveredItems(tablet.client)).toMatchObject([{ reason: 'became_team', editedContent: { title: 'Unsynced' } }]);
+    expect(await listRecoveredItems(tablet.client)).toMatchObject([
+      { reason: 'became_team', editedContent: { title: 'Unsynced' } },
+    ]);
     expect(drive.uploadedPaths).toEqual([]);
   });
 
@@ -237,7 +259,9 @@ describe('a solo workspace that becomes a team', () => {
 
     await convertAndSync();
 
-    expect(await listRecoveredItems(owner.client)).toMatchObject([{ reason: 'became_team', title: 'Only in the backup' }]);
+    expect(await listRecoveredItems(owner.client)).toMatchObject([
+      { reason: 'became_team', title: 'Only in the backup' },
+    ]);
   });
 
   it('marks its backup again after another device has written over the mark', async () => {

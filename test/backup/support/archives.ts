@@ -35,7 +35,11 @@ export function declareUnpackedSize(bytes: Uint8Array, prefix: string, byteCount
   const buffer = Buffer.from(bytes);
   const directoryOffset = buffer.readUInt32LE(buffer.length - 6);
   // A name starts at offset 46 of its header, and the size is at offset 24.
-  for (let index = buffer.indexOf(prefix, directoryOffset); index >= 0; index = buffer.indexOf(prefix, index + 1))
+  for (
+    let index = buffer.indexOf(prefix, directoryOffset);
+    index >= 0;
+    index = buffer.indexOf(prefix, index + 1)
+  )
     buffer.writeUInt32LE(byteCount, index - 46 + 24);
   return new Uint8Array(buffer);
 }

@@ -16,7 +16,13 @@ import {
   submitForReview,
 } from '@sop/client';
 import { MS_PER_DAY, TRASH_RETENTION_DAYS } from '@sop/domain';
-import { createApprovedSop, createDraftSop, recordVoiceNote, reviseSop, type FakeMicrosoft } from '@sop/fakes';
+import {
+  createApprovedSop,
+  createDraftSop,
+  recordVoiceNote,
+  reviseSop,
+  type FakeMicrosoft,
+} from '@sop/fakes';
 
 import { createRestoredDevice, createSoloDevice, createSopWithPhoto, type BackupDevice } from './devices';
 
@@ -47,7 +53,12 @@ export async function fillWorkspace(device: BackupDevice) {
   await reviseSop(client, sopId, { title: 'Pumpe Nº 3 – „Ölwechsel“ 🔧' });
   await setFavourite(client, sopId, true);
   await saveTypedAnswer(client, sopId, 'steps', 'Close the valve.');
-  await recordVoiceNote(client, sopId, { answerKey: 'steps' }, { speech: 'Lock it.', liveTranscript: 'Lock it.' });
+  await recordVoiceNote(
+    client,
+    sopId,
+    { answerKey: 'steps' },
+    { speech: 'Lock it.', liveTranscript: 'Lock it.' },
+  );
 }
 
 /** Two synced devices of one workspace, with the SOP that `createSop` made. */

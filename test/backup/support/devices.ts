@@ -76,7 +76,11 @@ export function editDraft(client: Client, sopId: string, values: Partial<SopCont
 /** Creates a draft with one step, whose photo's bytes are `photoText`. */
 export async function createSopWithPhoto(client: Client, photoText = 'photo of the valve') {
   const sopId = await createDraftSop(client);
-  const photo = await storePhoto(client, sopId, { bytes: new TextEncoder().encode(photoText), width: 4, height: 3 });
+  const photo = await storePhoto(client, sopId, {
+    bytes: new TextEncoder().encode(photoText),
+    width: 4,
+    height: 3,
+  });
   await editDraft(client, sopId, { steps: [buildStep({ photo })] });
   return { sopId, photo };
 }

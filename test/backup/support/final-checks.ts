@@ -42,7 +42,9 @@ async function assertMediaComplete({ ledger }: World, device: BackupDevice) {
   }
   const files = listMediaFiles(device);
   for (const { id, transcript } of await client.database.selectFrom('voiceCaptures').selectAll().execute())
-    expect(files[`audio/${id}.wav`], `the audio of capture ${id}`).toBe(Buffer.from(transcript).toString('hex'));
+    expect(files[`audio/${id}.wav`], `the audio of capture ${id}`).toBe(
+      Buffer.from(transcript).toString('hex'),
+    );
 }
 
 /** Every approved submission opens from History, and every run has its row. */
@@ -55,7 +57,9 @@ async function assertHistoryReadable({ client }: BackupDevice) {
     expect(summary, `the revision of approved submission ${submissionId}`).toBeDefined();
     await getRevisionView(client, sopId, summary.revision.id);
     const { revisions: allRevisions } = await loadSopState(client, sopId);
-    const pendingReviews = allRevisions.flatMap(({ reviews }) => reviews).filter(({ state }) => state === 'pending');
+    const pendingReviews = allRevisions
+      .flatMap(({ reviews }) => reviews)
+      .filter(({ state }) => state === 'pending');
     expect(pendingReviews.length, 'the pending reviews of one SOP').toBeLessThanOrEqual(1);
   }
   expect(await client.database.selectFrom('runRows').select('runId').execute()).toHaveLength(

@@ -8,7 +8,16 @@ import { drawScene, runUserAction, typeInEditor } from './user-actions';
 import { createWorld, type SimulatedDevice, type World } from './world';
 
 const STEP_COUNT = 120;
-const CLOCK_JUMPS_MS = [1, 1000, MS_PER_MINUTE, -MS_PER_MINUTE, MS_PER_DAY, -MS_PER_DAY, 400 * MS_PER_DAY, -400 * MS_PER_DAY];
+const CLOCK_JUMPS_MS = [
+  1,
+  1000,
+  MS_PER_MINUTE,
+  -MS_PER_MINUTE,
+  MS_PER_DAY,
+  -MS_PER_DAY,
+  400 * MS_PER_DAY,
+  -400 * MS_PER_DAY,
+];
 const EXPECTED_REASONS = [null, 'unreachable', 'throttled'];
 
 async function syncDevice(device: SimulatedDevice, storage: BackupStorage = device.storage) {
@@ -60,7 +69,11 @@ function listSteps(world: World, device: SimulatedDevice) {
     { name: 'sync', weight: 12, run: () => syncDevice(device) },
     { name: 'sync in a race', weight: 8, run: () => syncInRace(world, device) },
     { name: 'sync while typing', weight: 6, run: () => syncWhileTyping(world, device) },
-    { name: 'move the clock', weight: 6, run: () => device.dependencies.clock.advance(random.drawItem(CLOCK_JUMPS_MS)) },
+    {
+      name: 'move the clock',
+      weight: 6,
+      run: () => device.dependencies.clock.advance(random.drawItem(CLOCK_JUMPS_MS)),
+    },
     { name: 'lose a response', weight: 3, run: () => (drive.lostResponseCount = 1) },
     { name: 'fail an upload', weight: 2, run: () => drive.failures.push({ status: 503, method: 'PUT' }) },
     { name: 'switch If-Match', weight: 2, run: () => (drive.isIfMatchIgnored = !drive.isIfMatchIgnored) },
@@ -70,7 +83,11 @@ function listSteps(world: World, device: SimulatedDevice) {
 }
 
 /** Runs the scenario of `seed`. After a failure, it passes the steps that were taken to `reportTrace`. */
-export async function runSimulation(microsoft: FakeMicrosoft, seed: number, reportTrace: (trace: string) => void) {
+export async function runSimulation(
+  microsoft: FakeMicrosoft,
+  seed: number,
+  reportTrace: (trace: string) => void,
+) {
   const world = await createWorld(microsoft, seed);
   world.drive.isIfMatchIgnored = world.random.drawBoolean();
   try {

@@ -30,7 +30,12 @@ import { canEditDraft, MS_PER_DAY, TRASH_RETENTION_DAYS } from '@sop/domain';
 import { buildSopContent, buildStep, recordVoiceNote } from '@sop/fakes';
 
 import { drawContentEdit } from '../../teams/support/simulation/content-edits';
-import { acknowledge, recordReview, resolveFirstProblem, runChecklist } from '../../teams/support/simulation/record-actions';
+import {
+  acknowledge,
+  recordReview,
+  resolveFirstProblem,
+  runChecklist,
+} from '../../teams/support/simulation/record-actions';
 import { dumpStoredText } from './final-checks';
 import type { SimulatedDevice, World } from './world';
 
@@ -38,7 +43,11 @@ const MAX_SOP_COUNT = 3;
 
 async function addSop({ world: { ledger, random }, device, client }) {
   const steps = [0, 1].map(() => buildStep({ id: random.drawId(), text: ledger.createToken() }));
-  const content = buildSopContent({ code: `SOP-${random.drawInteger(20)}`, title: ledger.createToken(), steps });
+  const content = buildSopContent({
+    code: `SOP-${random.drawInteger(20)}`,
+    title: ledger.createToken(),
+    steps,
+  });
   ledger.recordEdit(device, await createSop(client, content), {}, content);
 }
 
@@ -64,7 +73,12 @@ export async function typeInEditor({ world, device, client, sopId }) {
     world.trace.push(`    ${name}`);
     const before = editor.getContent();
     editor.edit(update);
-    world.ledger.recordEdit(device, sopId, { ...before, category: null }, { ...editor.getContent(), category: null });
+    world.ledger.recordEdit(
+      device,
+      sopId,
+      { ...before, category: null },
+      { ...editor.getContent(), category: null },
+    );
     device.finishTyping = async () => {
       device.finishTyping = undefined;
       if (!(await editor.flush())) throw editor.store.getState().saveError;
@@ -131,7 +145,12 @@ function listSopActions(scene) {
     [approvedRevision, 'resolve problem', 3, () => resolveFirstProblem(scene)],
     [approvedRevision, 'acknowledge', 2, () => acknowledge(scene)],
     [approvedRevision, 'periodic review', 2, () => recordReview(scene)],
-    [approvedRevision, 'suspend', 1, () => suspendRevision(client, sopId, approvedRevision.id, 'Wrong breaker.')],
+    [
+      approvedRevision,
+      'suspend',
+      1,
+      () => suspendRevision(client, sopId, approvedRevision.id, 'Wrong breaker.'),
+    ],
     [suspensionId, 'reinstate', 6, () => reinstateRevision(client, sopId, suspensionId, 'Checked.')],
     [true, 'favourite', 1, () => setFavourite(client, sopId, world.random.drawBoolean())],
     [true, 'archive', 1, () => archiveSop(client, sopId)],
@@ -140,7 +159,9 @@ function listSopActions(scene) {
     [state.deletion, 'restore', 12, () => restoreSop(client, sopId)],
     [state.deletion, 'purge', 6, () => purgeTrash(scene)],
   ];
-  return candidates.filter(([isOffered]) => isOffered).map(([, name, weight, run]) => ({ name, weight, run }));
+  return candidates
+    .filter(([isOffered]) => isOffered)
+    .map(([, name, weight, run]) => ({ name, weight, run }));
 }
 
 /** Chooses an SOP of `device`, most often the first, so that devices meet in it. */
@@ -160,7 +181,11 @@ export async function runUserAction(world: World, device: SimulatedDevice) {
   await device.finishTyping?.();
   const scene = await drawScene(world, device);
   const { name, run } = world.random.drawWeighted([
-    { name: 'create', weight: scene.sopId ? Number(scene.sopCount < MAX_SOP_COUNT) : 20, run: () => addSop(scene) },
+    {
+      name: 'create',
+      weight: scene.sopId ? Number(scene.sopCount < MAX_SOP_COUNT) : 20,
+      run: () => addSop(scene),
+    },
     { name: 'edit categories', weight: 2, run: () => editCategories(scene) },
     ...(scene.sopId ? listSopActions(scene) : []),
   ]);

@@ -3,7 +3,13 @@ import { getWorkspace } from '@sop/client';
 import { dumpDeviceState } from '../../teams/support/device-state';
 import type { BackupDevice } from './devices';
 
-const PERSONAL_TABLES = ['favourites', 'interviews', 'interviewAnswers', 'transcriptOffers', 'voiceCaptures'] as const;
+const PERSONAL_TABLES = [
+  'favourites',
+  'interviews',
+  'interviewAnswers',
+  'transcriptOffers',
+  'voiceCaptures',
+] as const;
 
 /** Returns the device's photos and recordings, by their path in its workspace. */
 export function listMediaFiles({ dependencies }: Pick<BackupDevice, 'dependencies'>) {

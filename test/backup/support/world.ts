@@ -16,7 +16,9 @@ export type World = Awaited<ReturnType<typeof createWorld>>;
 export async function createWorld(microsoft: FakeMicrosoft, seed: number) {
   const devices: SimulatedDevice[] = [];
   for (const name of ['A', 'B', 'C'])
-    devices.push(Object.assign(await createSoloDevice(microsoft, createRandom(`${name} ${seed}`).drawId), { name }));
+    devices.push(
+      Object.assign(await createSoloDevice(microsoft, createRandom(`${name} ${seed}`).drawId), { name }),
+    );
   return {
     microsoft,
     drive: microsoft.getDrive(),

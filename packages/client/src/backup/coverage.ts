@@ -45,7 +45,11 @@ export function computeCoverage(copies: BackupSop[]): Coverage {
   };
 }
 
-export async function storePurgeCoverage({ database }: Client, sopId: string, coverage: Coverage): Promise<void> {
+export async function storePurgeCoverage(
+  { database }: Client,
+  sopId: string,
+  coverage: Coverage,
+): Promise<void> {
   await database
     .replaceInto('purgeCoverage')
     .values({ sopId, coverageJson: JSON.stringify(coverage) })
@@ -67,7 +71,10 @@ function isUncovered({ deviceId, timestampMs }: Field, latestWritesMs: LatestWri
 function convertUndraftedTexts({ personalFields }: BackupSop, coverage: Coverage): FieldMap {
   const { answers, captures, offers } = parsePersonalData(personalFields);
   const texts = [
-    ...ANSWER_KEYS.map((key) => ({ path: `answers.${key}`, text: answers[key]?.isDrafted ? '' : answers[key]?.typedText })),
+    ...ANSWER_KEYS.map((key) => ({
+      path: `answers.${key}`,
+      text: answers[key]?.isDrafted ? '' : answers[key]?.typedText,
+    })),
     ...Object.entries(captures).map(([id, capture]) => ({
       path: `captures.${id}`,
       text: capture?.answerKey && !answers[capture.answerKey]?.isDrafted ? capture.transcript : '',
@@ -96,7 +103,9 @@ export async function recoverUncoveredWork(
     ({ id, kind }) => !coveredIds.has(id) && kind !== 'sopDeleted' && kind !== 'sopPurged',
   );
   const textFields = convertUndraftedTexts(sop, coverage);
-  const hasUncoveredField = Object.values(sop.fields).some((field) => isUncovered(field, coverage.latestWritesMs));
+  const hasUncoveredField = Object.values(sop.fields).some((field) =>
+    isUncovered(field, coverage.latestWritesMs),
+  );
   if (events.length + Object.keys(textFields).length === 0 && !hasUncoveredField) return;
 
   const fields = { ...sop.fields, ...textFields };

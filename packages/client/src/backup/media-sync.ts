@@ -1,12 +1,15 @@
-import type { Client } from '../client';
+import { runSnapshot, type Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
-import { isBackupError } from './backup-error';
+import { getWorkspace } from '../workspace/workspace';
+import { BackupError, isBackupError } from './backup-error';
 import type { ProgressListener } from './backup-progress';
 import type { BackupStorage } from './backup-storage';
 import { getMediaName, MAX_ENTRY_BYTE_COUNT, MEDIA_DIRECTORY, type MediaFile } from './format';
+import { loadLocalSops } from './local-sops';
 import {
   getLocalPath,
   listHeldFiles,
+  listMediaFiles,
   listPendingFiles,
   listPurgedFiles,
   storePendingFile,
@@ -79,6 +82,21 @@ export async function downloadMediaFiles(run: SyncRun): Promise<MediaFile[]> {
     else damagedFiles.push(file);
   }
   return damagedFiles;
+}
+
+function isInUse(client: Client, { id, sopId }: MediaFile): Promise<boolean> {
+  return runSnapshot(client, async (transaction) => {
+    const sops = await loadLocalSops(transaction, await getWorkspace(transaction), [sopId]);
+    return [...sops.values()].flatMap(listMediaFiles).some((file) => file.id === id);
+  });
+}
+
+/** Downloads the pending files. Rejects with "media_damaged" when one that an SOP still uses cannot be had. */
+export async function downloadRequiredMedia(run: SyncRun): Promise<void> {
+  for (const file of await downloadMediaFiles(run)) {
+    if (await isInUse(run.client, file))
+      throw new BackupError('media_damaged', `mediaId ${file.id} is missing or has another hash`);
+  }
 }
 
 /** Call it once the stored backup has the tombstones. */

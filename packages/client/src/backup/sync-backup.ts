@@ -19,7 +19,7 @@ import { BACKUP_FILE_NAME, getTeamPrefix } from './format';
 import { processInBatches } from './local-sops';
 import {
   deletePurgedMediaFiles,
-  downloadMediaFiles,
+  downloadRequiredMedia,
   forgetUploads,
   uploadMediaFiles,
   type SyncRun,
@@ -185,21 +185,10 @@ async function assertTeamComplete(client: Client): Promise<void> {
     throw new BackupError('team_not_synced', 'the pull from the start has not ended');
 }
 
-/** Rejects with "media_damaged" when a photo or recording of an SOP cannot be had. */
-async function downloadMedia(run: SyncRun): Promise<void> {
-  const damagedFiles = await downloadMediaFiles(run);
-  if (damagedFiles.length === 0) return;
-  // Another device may have deleted the files of a purged SOP.
-  const drafts = await run.client.database.selectFrom('drafts').select('sopId').execute();
-  const damagedFile = damagedFiles.find((file) => drafts.some(({ sopId }) => sopId === file.sopId));
-  if (damagedFile)
-    throw new BackupError('media_damaged', `mediaId ${damagedFile.id} is missing or has another hash`);
-}
-
 async function syncWorkspace(run: Omit<SyncRun, 'prefix'>, options: SyncOptions): Promise<void> {
   const { client } = run;
   const copy = await client.database.selectFrom('backupCopy').selectAll().executeTakeFirst();
-  if (copy) return downloadMedia({ ...run, prefix: getTeamPrefix(copy.sourceWorkspaceId) });
+  if (copy) return downloadRequiredMedia({ ...run, prefix: getTeamPrefix(copy.sourceWorkspaceId) });
   const workspace = await getWorkspace(client);
   const workspaceRun = { ...run, prefix: getBackupPrefix(workspace) };
   if (options.isThorough) await forgetUploads(client);
@@ -213,7 +202,7 @@ async function syncWorkspace(run: Omit<SyncRun, 'prefix'>, options: SyncOptions)
   await exchangeUntilWritten(workspaceRun, options);
   await deletePurgedMediaFiles(workspaceRun);
   await updateBackupState(client, { lastSyncedAtMs: client.clock.getTime().timeMs });
-  if (workspace.mode === 'solo') await downloadMedia(workspaceRun);
+  if (workspace.mode === 'solo') await downloadRequiredMedia(workspaceRun);
 }
 
 /** Returns how long the storage still wants no request. */

@@ -151,7 +151,8 @@ async function writeDraftChanges(
     writer,
   );
   if (mode === 'team') await enqueueDraftFields(client, sopId, changedFields, fields);
-  else if (writer.unseenPaths.size > 0) await logSoloConflicts(client, sopId, listFieldConflicts(fields, changedFields));
+  else if (writer.unseenPaths.size > 0)
+    await logSoloConflicts(client, sopId, listFieldConflicts(fields, changedFields));
 
   const returnedReview =
     canEditDraft(state) && state.openRevision?.state === 'returned'

@@ -59,8 +59,8 @@ export function parseMemberRow({ id, displayName, rolesJson, joinedAtMs }: Table
   return { id, displayName, joinedAtMs, roles: rolesSchema.parse(JSON.parse(rolesJson)) };
 }
 
-export function toMemberRow({ roles, ...member }: Member): Tables['members'] {
-  return { ...member, rolesJson: JSON.stringify(roles) };
+export function toMemberRow({ id, displayName, roles, joinedAtMs }: Member): Tables['members'] {
+  return { id, displayName, joinedAtMs, rolesJson: JSON.stringify(roles) };
 }
 
 export async function insertWorkspace(

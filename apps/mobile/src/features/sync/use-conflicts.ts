@@ -9,7 +9,7 @@ import {
 } from '@sop/client';
 import type { Revision } from '@sop/domain';
 
-import { useTeamQuery } from '../../data/use-team-query';
+import { useClientQuery } from '../../data/use-client-query';
 import { formatCount } from '../../ui/text';
 import { showEditToast } from '../builder/draft/edit-toasts';
 import { requireSaved } from '../builder/draft/save-status';
@@ -21,7 +21,9 @@ export function isSeriousConflict({ event, isRestored }: Conflict): boolean {
 
 /** Returns the conflicts of `revision`, the serious ones first. */
 export function useConflicts({ id, start: { sopId } }: Revision): Conflict[] {
-  const { data = [] } = useTeamQuery(['conflicts', sopId, id], (client) => listConflicts(client, sopId, id));
+  const { data = [] } = useClientQuery(['conflicts', sopId, id], (client) =>
+    listConflicts(client, sopId, id),
+  );
   return [...data.filter(isSeriousConflict), ...data.filter((conflict) => !isSeriousConflict(conflict))];
 }
 
