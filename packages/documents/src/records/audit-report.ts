@@ -68,14 +68,14 @@ function findProblemNote({ entries }: AuditReport, problemId: string): string | 
 }
 
 function listEntryLines(report: AuditReport, { event, isUnsynced }: TrailEntry): string[] {
-  const { title, lines } = describeTrailEvent(report.state, event);
+  const { title, revision, lines } = describeTrailEvent(report.state, event);
   switch (event.kind) {
     case 'reviewApproved':
       return [isUnsynced ? 'Approval that does not count yet' : title, `SHA-256 ${event.contentHash}`];
     case 'revisionAcknowledged':
       return [ACKNOWLEDGEMENT_MEANING_LABEL, `SHA-256 ${event.contentHash.slice(0, SHORT_HASH_LENGTH)}…`];
     case 'checklistRunEnded':
-      return listRunLines(event, report.approvedContents.get(event.run.revisionId));
+      return listRunLines(event, revision ? report.approvedContents.get(revision.id) : undefined);
     case 'problemResolved':
       return [
         [title, findProblemNote(report, event.problemId)].filter(Boolean).join(': '),

@@ -1,4 +1,5 @@
 import { RUN_OUTCOME_LABELS } from '../run/labels';
+import { findRunRevision } from '../run/run-revision';
 import type { TrailEvent } from '../workflow/events';
 import { findReview, findRevision, type Revision, type SopState } from '../workflow/sop-state';
 import { listPeriodicReviewLines, PERIODIC_REVIEW_OUTCOME_LABELS } from './periodic-review';
@@ -52,7 +53,7 @@ function getEventTitle(event: TrailEvent): string {
 function findEventRevision(state: SopState, event: TrailEvent): Revision | null {
   if ('revisionId' in event) return findRevision(state, event.revisionId);
   if ('submissionId' in event) return findReview(state, event.submissionId)?.revision ?? null;
-  if (event.kind === 'checklistRunEnded') return findRevision(state, event.run.revisionId);
+  if (event.kind === 'checklistRunEnded') return findRunRevision(state, event.run);
   if (event.kind !== 'revisionReinstated') return findRevision(state, event.id);
   const isSuspendedBy = ({ suspensionEvents }: Revision): boolean =>
     suspensionEvents.some(({ id }) => id === event.suspensionId);

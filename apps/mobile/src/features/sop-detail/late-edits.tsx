@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactNode } from 'react';
 
-import { useTeamQuery } from '../../data/use-team-query';
+import { useClientQuery } from '../../data/use-client-query';
 import { Banner } from '../../ui/banner';
 import { formatCount } from '../../ui/text';
 import { routes } from '../navigation/routes';
@@ -39,7 +39,7 @@ export function describeLateEdits({ revision, changes }: LateEdits): { title: st
 }
 
 export function LateEditsBanner({ sopId }: { sopId: string }): ReactNode {
-  const { data: lateEdits } = useTeamQuery(['lateEdits', sopId], (client) => findLateEdits(client, sopId));
+  const { data: lateEdits } = useClientQuery(['lateEdits', sopId], (client) => findLateEdits(client, sopId));
   return (
     lateEdits && (
       <Banner

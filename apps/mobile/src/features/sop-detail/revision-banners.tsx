@@ -23,6 +23,7 @@ import { useIsTeam } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
 import { formatCount } from '../../ui/text';
 import { AcknowledgementBanner, PeriodicReviewBanner } from '../control/control-banners';
+import { MergeBanners } from '../merge/merge-banners';
 import { routes } from '../navigation/routes';
 import { ConflictBanner } from '../sync/conflict-list';
 import { RecoveredBanners } from '../sync/recovered-items';
@@ -185,6 +186,7 @@ export function RevisionBanners({ view }: { view: RevisionView }): ReactNode {
   return (
     <>
       <LocationBanner {...view} />
+      <MergeBanners view={view} />
       {view.revision.state === 'approved' ? (
         <ApprovedRevisionBanners {...view} />
       ) : (
