@@ -24,6 +24,7 @@ import { createRecordMarks } from '../export/page-marks';
 import { printModelPdf } from '../export/pdf/export-pdf';
 import { cleanLine, joinParts } from '../export/text';
 import type { PdfExportOptions } from '../export/types';
+import { listContentLines } from './content-lines';
 import {
   createDetails,
   createParagraph,
@@ -116,13 +117,17 @@ function formatRevisionStatus({ state, member }: AuditReport, revision: Revision
 function createRevisionRow(report: AuditReport, revision: Revision): string[] {
   const review = revision.reviews.find(({ state }) => state === 'approved') ?? revision.reviews.at(-1);
   const submission = review?.submission;
+  const content = report.approvedContents.get(revision.id);
   const authorName = (submission ?? revision.start).actor.name;
   const editorNames = submission?.editorNames?.filter((name) => name !== authorName) ?? [];
   return [
     String(revision.number),
     formatRevisionStatus(report, revision),
     joinLines([authorName, editorNames.length > 0 ? `Also edited by ${editorNames.join(', ')}` : '']),
-    submission?.changeSummary || (revision.number === 1 ? 'First issue.' : ''),
+    joinLines([
+      submission?.changeSummary || (revision.number === 1 ? 'First issue.' : ''),
+      ...(content ? listContentLines(content) : []),
+    ]),
   ];
 }
 
@@ -185,7 +190,7 @@ function createAuditModel(report: AuditReport): PrintModel {
       ['Rev', 0.06],
       ['Status', 0.17],
       ['Written by', 0.28],
-      ['What changed', 0.49],
+      ['What changed, and what was approved', 0.49],
     ],
     state.revisions.map((revision) => createRevisionRow(report, revision)),
   );

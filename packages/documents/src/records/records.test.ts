@@ -2,6 +2,7 @@ import {
   computeContentHash,
   createChecklistItem,
   createChecklistRun,
+  createEnergySource,
   deriveSopState,
   isWorkflowEvent,
 } from '@sop/domain';
@@ -9,6 +10,7 @@ import {
   buildApprovalEvent,
   buildEvent,
   buildInspection,
+  buildPhoto,
   buildSopContent,
   buildStep,
   buildSubmissionEvent,
@@ -28,7 +30,20 @@ const gauge = createChecklistItem({
   text: 'Line pressure',
   reading: { unit: 'bar', minimum: 4, maximum: 6 },
 });
-const content = buildSopContent({ steps: [buildStep({ id: 'drain', checklist: [gauge] })] });
+const photo = buildPhoto({
+  annotations: [{ id: 'note', shape: 'label', start: { x: 0, y: 0 }, text: 'Here' }],
+});
+const energySource = createEnergySource({
+  id: 'supply',
+  type: 'electrical',
+  labelNumber: 1,
+  magnitude: '480 V',
+  isolationPoint: 'Disconnect DS-12',
+});
+const content = buildSopContent({
+  steps: [buildStep({ id: 'drain', checklist: [gauge], photo })],
+  energySources: [energySource],
+});
 const contentHash = computeContentHash(JSON.stringify(content));
 const creation = buildEvent({ kind: 'sopCreated' });
 const revisionId = creation.id;
@@ -89,6 +104,8 @@ describe('the audit report', () => {
   }, CHROMIUM_TIMEOUT_MS);
 
   it.each([
+    ['the counts of the approved content', '1 step · 1 photo, 1 marked up'],
+    ['an energy source', 'E-1 Electrical, 480 V, Disconnect DS-12'],
     ['the editors', 'Also edited by Electrician'],
     ['the time in the zone of the device', 'Jan 10, 2027, 19:30 UTC+5:30'],
     ['the receipt time', 'Server: Jan 10, 2027, 15:00 UTC'],
