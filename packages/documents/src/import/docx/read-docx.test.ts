@@ -82,6 +82,7 @@ describe('inline content', () => {
       buildRun('1 ') + '<m:oMath><m:f><m:num><m:t>1</m:t></m:num><m:den><m:t>2</m:t></m:den></m:f></m:oMath>',
       '1 (1/2)',
     ],
+    ['a ticked Wingdings box', '<w:r><w:sym w:font="Wingdings" w:char="F0FE"/></w:r>', '☒'],
     ['a non-breaking hyphen', '<w:r><w:noBreakHyphen/><w:t>5</w:t></w:r>', '-5'],
     ['a simple field', `<w:fldSimple w:instr="REF a">${buildRun('40')}</w:fldSimple>`, '40'],
     ['a complex field', `<w:r><w:instrText>REF a</w:instrText></w:r>${buildRun('40')}`, '40'],

@@ -78,6 +78,8 @@ describe('PPE', () => {
     'PPE\nAlways wear safety glasses and a hard hat.',
     'PPE\n1. Wear safety glasses.\n2. Wear a hard hat.',
     'PPE\n☒ Safety glasses ☐ Gloves ☒ Hard hat',
+    'PPE\nSafety glasses [X] Gloves [ ] Hard hat [X]',
+    'PPE\n| Safety glasses | ☒ |\n| Gloves | ☐ |\n| Hard hat | ☒ |',
     'PPE\n| Item | Required |\n| Safety glasses | Yes |\n| Gloves | No |\n| Hard hat | Yes |',
     'PPE\nEyes:\n- Safety glasses\nHead:\n- Hard hat',
     'Safety\nSafety glasses and a hard hat must be worn.',

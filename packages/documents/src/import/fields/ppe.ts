@@ -12,7 +12,6 @@ const SENTENCE_PATTERN = /\b(?:is|are|must|shall|should|will|may|worn|see|refer)
 const WEAR_PATTERN = /\b(?:wear|wearing|worn|don|ppe|protective equipment|required)\b/i;
 const LABELLED_PPE_PATTERN = /\bppe\b[^:]{0,20}:/i;
 const LIST_SEPARATOR_PATTERN = /[,;](?![^()]*\))/;
-const BOXED_ITEM_PATTERN = /([☐☒☑□])\s*([^☐☒☑□|]+)/g;
 
 function listWords(name: string): string[] {
   return name.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
@@ -54,12 +53,24 @@ function parseNameList({ text, marker }: Paragraph): string[] | null {
   return isList && names.every((name) => name.length <= MAX_NAME_LENGTH) ? names.map(capitalize) : null;
 }
 
-/** In a form with ticked boxes, only the ticked items apply. */
+function normalizeBoxes(paragraph: Paragraph): string {
+  return formatParagraph(paragraph)
+    .replace(/□|\[ ?\]/g, EMPTY_BOX)
+    .replace(/☑|\[x\]/gi, CHECKED_BOX);
+}
+
+/** In a form with ticked boxes, only the ticked items apply. A box may precede or follow its name. */
 function listCheckedNames(paragraphs: Paragraph[]): string[] {
   return paragraphs
-    .flatMap((paragraph) => [...formatParagraph(paragraph).matchAll(BOXED_ITEM_PATTERN)])
-    .flatMap(([, box, name = '']) => (box === CHECKED_BOX || box === '☑' ? name.trim() : []))
-    .filter((name) => name !== '' && !isNegated(name) && !/^yes$/i.test(name));
+    .map((paragraph) => normalizeBoxes(paragraph).replaceAll('|', ' ').trim())
+    .flatMap((line) => {
+      const parts = line.split(/([☐☒])/);
+      const nameOffset = /^[^☐☒].*[☐☒]$/.test(line) ? -1 : 1;
+      return parts.flatMap((part, index) =>
+        part === CHECKED_BOX ? (parts[index + nameOffset]?.trim() ?? '') : [],
+      );
+    })
+    .filter((name) => /\p{L}/u.test(name) && !isNegated(name) && !/\byes$/i.test(name));
 }
 
 /** Returns the paragraphs of `section` without the lists under a line such as "Do not wear:". */
@@ -83,8 +94,10 @@ function readPpeSection(section: Section, { content, assigned, stepIndexes }: As
   addMentionedNames(checkedNames, content.ppe);
   for (const paragraph of paragraphs) {
     const { role, text } = paragraph;
-    const hasBoxes =
-      text.includes(EMPTY_BOX) || (checkedNames.length > 0 && /[☐☒☑□]/.test(formatParagraph(paragraph)));
+    // A box at the start of each line, with none ticked, is a bullet.
+    const hasBoxes = /[☐☒]/.test(
+      normalizeBoxes(checkedNames.length > 0 ? paragraph : { ...paragraph, marker: '' }),
+    );
     if (hasBoxes || text === '') continue;
     if (role !== 'ppe' && NOT_REQUIRED_PATTERN.test(text)) {
       content.isPpeNotRequired = true;

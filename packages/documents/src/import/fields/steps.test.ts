@@ -171,6 +171,17 @@ describe('what stays with a step', () => {
     ]);
   });
 
+  it('keeps everything under a heading that is a step', async () => {
+    const { steps } = await importText(
+      '# Pump\n## About it\nIt is old.\n## Step 1: Drain\nChecks:\n- No drips\n## Step 2: Fill',
+    );
+
+    expect(steps).toEqual([
+      { text: 'Drain\nChecks:\n• No drips', critical: false },
+      { text: 'Fill', critical: false },
+    ]);
+  });
+
   it('makes a checklist of check boxes', async () => {
     expect((await importText('1. Inspect the belt.\n☐ Tension\n☐ Wear')).steps[0].checklist).toEqual([
       'Tension',
@@ -234,6 +245,10 @@ describe('tables', () => {
   it.each([
     ['a number column', '| No. | Action |\n|-|-|\n| 1 | Stop the pump. |\n| 2 | Lock the switch. |'],
     ['no number column', '| Task | Done |\n|-|-|\n| Stop the pump. | |\n| Lock the switch. | |'],
+    [
+      'blank lines between rows',
+      '# Pump\n\n| No. | Action |\n\n|-|-|\n\n| 1 | Stop the pump. |\n\n| 2 | Lock the switch. |',
+    ],
     ['tabs between cells', 'Step\tDescription\tInitials\n1\tStop the pump.\t\n2\tLock the switch.\t'],
     [
       'HTML tags',

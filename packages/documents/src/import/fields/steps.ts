@@ -104,7 +104,7 @@ function addSectionSteps(
     const lastStep = assignment.content.steps.at(-1);
     const next = roots[index + 1];
     if (isStep(node)) {
-      addStep(node, titles.join(': '), assignment);
+      addStep(node, titles.filter(Boolean).join(': '), assignment);
       titles = [];
       isStepOpen = true;
     } else if (isCondition(node) && isStep(next)) {

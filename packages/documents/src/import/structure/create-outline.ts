@@ -1,6 +1,10 @@
 import type { Block, Paragraph, SourceDocument } from '../blocks';
+import { INFERRED_LEVELS } from '../headings/heading-traits';
+import { markNumberedHeadings } from '../headings/numbered-headings';
+import { demoteStyledHeadings } from '../headings/styled-headings';
+import { markUnnumberedHeadings } from '../headings/unnumbered-headings';
 import { flattenTables } from '../tables/flatten-tables';
-import { INFERRED_LEVELS, inferHeadings } from './headings';
+
 import { joinWrappedLines, splitIntoLines } from './lines';
 import { parseTypedMarkers } from './markers';
 import { getSectionKind, type SectionKind } from './section-names';
@@ -101,7 +105,9 @@ export function createOutline(source: SourceDocument): Outline {
     if (paragraph !== title?.paragraph) return paragraph;
     return paragraph.images.length > 0 ? { ...paragraph, text: '', headingLevel: null } : [];
   };
-  const paragraphs = inferHeadings(body.flatMap(removeTitle));
+  const paragraphs = markUnnumberedHeadings(
+    markNumberedHeadings(demoteStyledHeadings(body.flatMap(removeTitle))),
+  );
   return {
     title: title?.text ?? '',
     paragraphs,

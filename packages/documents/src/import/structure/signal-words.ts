@@ -3,7 +3,7 @@ import { SAFETY_LEVELS, type SafetyLevel } from '@sop/domain';
 import { BULLET, type Paragraph } from '../blocks';
 import { isBullet } from './markers';
 
-const ALERT_SYMBOLS = '(?:[\\s!*[(⚠⛔❗‼▲△]|\\uFE0F|🚨|🛑)*';
+const ALERT_SYMBOLS = '(?:[\\s!*_[(⚠⛔❗‼▲△]|\\uFE0F|🚨|🛑)*';
 const PUNCTUATED_PATTERN = new RegExp(
   `^${ALERT_SYMBOLS}(?:safety )?(danger|warning|caution|notice)(?:${ALERT_SYMBOLS}$|[ *]*(?:[:!.\\])\\t–—]|-\\s)[\\s:!*]*)`,
   'i',

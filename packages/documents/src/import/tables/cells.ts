@@ -3,10 +3,22 @@ import {
   createParagraph,
   formatParagraph,
   listParagraphs,
+  type Block,
   type Cell,
   type Paragraph,
   type SourceImage,
 } from '../blocks';
+import { isControlLabel } from '../structure/control-labels';
+import { getStandardKind } from '../structure/section-names';
+
+/** The paragraphs that some rows at the start of a list stand for. */
+export interface RowsResult {
+  paragraphs: Paragraph[];
+  rowCount: number;
+}
+
+/** Returns the paragraphs of a cell's content, which may include tables. */
+export type FlattenBlocks = (blocks: Block[]) => Paragraph[];
 
 export function getCellText(cell: Cell | undefined): string {
   return listParagraphs(cell ?? [])
@@ -38,4 +50,11 @@ export function createDataRow(row: Cell[]): Paragraph[] {
   const texts = row.map(getCellLine);
   const text = texts.slice(0, texts.findLastIndex(Boolean) + 1).join(CELL_SEPARATOR);
   return [createParagraph(text, { role: 'data', images: listImages(row) }), ...listAsides(row)];
+}
+
+export function isSectionLabel(cell: Cell | undefined): boolean {
+  return (
+    getStandardKind(getCellLine(cell).replace(/^[\d.]+\s*/, '')) !== null &&
+    !isControlLabel(getCellLine(cell))
+  );
 }

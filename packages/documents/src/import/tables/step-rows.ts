@@ -1,15 +1,20 @@
-import { createParagraph, NESTING_INDENT, type Block, type Cell, type Paragraph } from '../blocks';
-import { INFERRED_LEVELS } from '../structure/headings';
+import { createParagraph, NESTING_INDENT, type Cell, type Paragraph } from '../blocks';
+import { INFERRED_LEVELS } from '../headings/heading-traits';
 import { isRemark, parseSignalWord } from '../structure/signal-words';
 import { isHeadingLike, isProhibition } from '../structure/wording';
-import { getCellLine, getCellText, listAsides, listFilledCells, listImages } from './cells';
+import {
+  getCellLine,
+  getCellText,
+  listAsides,
+  listFilledCells,
+  listImages,
+  type FlattenBlocks,
+} from './cells';
 import { HAZARD_HEADING_PATTERN, isStepNumber, type StepColumns } from './step-columns';
 
 const NO_HAZARD_PATTERN = /^(?:none|n\/?a|nil|no hazards?)\.?$/i;
 /** "2.1" or "2a". */
 const SUB_STEP_PATTERN = /\d\.[1-9]|[a-z][.)]?$/;
-
-type FlattenBlocks = (blocks: Block[]) => Paragraph[];
 
 /** Returns a hazard as a safety note, and any other cell as a line that starts with its column's heading. */
 function readDetailCell(cell: Cell, heading: string): Paragraph {

@@ -21,6 +21,8 @@ import {
 } from './markdown-inline';
 
 const FRONT_MATTER_PATTERN = /^\s*---[ \t]*\n(\s*[\w -]+:[^]*?)\n---[ \t]*(?:\n|$)/;
+/** Blank lines between two rows, unless the second row is the header of another table. */
+const GAP_IN_TABLE_PATTERN = /\| *\n(?: *\n)+(?= *\|(?!.*\n\s*\|[ :]*-[-:| ]*\n))/g;
 const HTML_TABLE_PATTERN = /^([^]*?)<table\b[^>]*>([^]*?)<\/table>([^]*)$/i;
 const EMPHASIZED_LINE_PATTERN = /^\s*(\*\*|__)(?:(?!\1).)+\1:?\s*$/;
 /** "> 5 bar" at the start of a line is a comparison. */
@@ -174,7 +176,7 @@ function readSource(markdown: string, indent: number): Block[] {
 export function readMarkdown(source: string): SourceDocument {
   const [frontMatter = '', fields = ''] = FRONT_MATTER_PATTERN.exec(source) ?? [];
   return {
-    body: readSource(source.slice(frontMatter.length), 0),
+    body: readSource(source.slice(frontMatter.length).replace(GAP_IN_TABLE_PATTERN, '|\n'), 0),
     margins: fields.split('\n').map((line) => createParagraph(line.replace(/: ["'](.*)["']$/, ': $1'))),
   };
 }
