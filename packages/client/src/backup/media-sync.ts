@@ -1,15 +1,17 @@
-import { runSnapshot, type Client } from '../client';
+import { listEventPhotos, listPhotos } from '@sop/domain';
+
+import type { Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
-import { getWorkspace } from '../workspace/workspace';
+import { loadEvents } from '../sops/event-store';
+import { createStoredDraft } from '../sops/stored-sop';
+import { loadFieldMaps } from '../sync/apply-sops';
 import { BackupError, isBackupError } from './backup-error';
 import type { ProgressListener } from './backup-progress';
 import type { BackupStorage } from './backup-storage';
 import { getMediaName, MAX_ENTRY_BYTE_COUNT, MEDIA_DIRECTORY, type MediaFile } from './format';
-import { loadLocalSops } from './local-sops';
 import {
   getLocalPath,
   listHeldFiles,
-  listMediaFiles,
   listPendingFiles,
   listPurgedFiles,
   storePendingFile,
@@ -84,11 +86,14 @@ export async function downloadMediaFiles(run: SyncRun): Promise<MediaFile[]> {
   return damagedFiles;
 }
 
-function isInUse(client: Client, { id, sopId }: MediaFile): Promise<boolean> {
-  return runSnapshot(client, async (transaction) => {
-    const sops = await loadLocalSops(transaction, await getWorkspace(transaction), [sopId]);
-    return [...sops.values()].flatMap(listMediaFiles).some((file) => file.id === id);
-  });
+/** A photo that was replaced, or whose step or SOP is gone, is not in use. */
+async function isInUse(client: Client, { id, format, sopId }: MediaFile): Promise<boolean> {
+  if (format !== 'jpg') return true;
+  const fields = (await loadFieldMaps(client, [sopId])).get(sopId) ?? {};
+  const events = await loadEvents(client, sopId);
+  return [...listPhotos(createStoredDraft(fields, 0).content), ...events.flatMap(listEventPhotos)].some(
+    ({ mediaId }) => mediaId === id,
+  );
 }
 
 /** Downloads the pending files. Rejects with "media_damaged" when one that an SOP still uses cannot be had. */
