@@ -89,6 +89,8 @@ const BACKUP_REASON_MESSAGES: Record<BackupErrorReason, string> = {
   newer_format:
     'This backup is from a newer version of SOP Builder. Update the app to open it. Nothing on this phone was changed.',
   became_team: 'This workspace was turned into a team. Sign in to the team to get its procedures.',
+  team_restored:
+    'The team server was restored, and has lost work that this backup still holds. Open the backup to get it back, or replace the backup.',
   backup_missing: 'This OneDrive has no SOP Builder backup.',
   workspace_too_large: 'This workspace is too large to back up. Erase what you no longer need from Trash.',
   media_damaged: 'A photo or recording is missing or damaged in the backup. Everything else is up to date.',

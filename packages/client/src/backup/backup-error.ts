@@ -12,7 +12,14 @@ export type StorageErrorReason =
   | 'storage_failed';
 
 /** Why a backup or a workspace file is refused. Such a backup is replaced only by `overwriteBackup`. */
-export const REFUSAL_REASONS = ['corrupt', 'truncated', 'too_large', 'newer_format', 'became_team'] as const;
+export const REFUSAL_REASONS = [
+  'corrupt',
+  'truncated',
+  'too_large',
+  'newer_format',
+  'became_team',
+  'team_restored',
+] as const;
 
 export type BackupErrorReason =
   | StorageErrorReason

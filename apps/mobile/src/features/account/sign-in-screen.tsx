@@ -1,4 +1,5 @@
 import {
+  findSoloEntry,
   getWorkspace,
   parseServerUrl,
   refreshAccount,
@@ -14,7 +15,6 @@ import { useState, type ReactNode } from 'react';
 import { useSession, useSessionState } from '../../data/client-provider';
 import { useServices } from '../../services/services-context';
 import { useRootNavigation } from '../navigation/use-root-navigation';
-import { findSoloWorkspace } from '../teams/workspace-summaries';
 import { CodeStep } from './code-step';
 import { EmailStep, type SignInAddress } from './email-step';
 import { NameStep } from './name-step';
@@ -22,7 +22,7 @@ import { NameStep } from './name-step';
 type SignInStep = { kind: 'email' } | { kind: 'code' } | { kind: 'name'; initialName: string };
 
 async function loadSoloName(session: Session): Promise<string> {
-  const soloWorkspace = findSoloWorkspace(session.store.getState().workspaces);
+  const soloWorkspace = findSoloEntry(session.store.getState().workspaces);
   return soloWorkspace ? (await getWorkspace(soloWorkspace.client)).member.displayName : '';
 }
 

@@ -33,6 +33,7 @@ const FAILURE_TITLES: Record<BackupErrorReason, string> = {
   too_large: 'The backup is too large',
   newer_format: 'Update SOP Builder',
   became_team: 'This is now a team',
+  team_restored: 'The backup holds lost work',
   backup_missing: 'No backup found',
   workspace_too_large: 'Too large to back up',
   media_damaged: 'Some files are missing',

@@ -1,11 +1,10 @@
-import { importWorkspace } from '@sop/client';
+import { findSoloEntry, importWorkspace } from '@sop/client';
 
 import { useSession } from '../../data/client-provider';
 import { useServices } from '../../services/services-context';
 import { formatCount } from '../../ui/text';
 import { showErrorToast, showToast } from '../../ui/toast';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
-import { findSoloWorkspace } from '../teams/workspace-summaries';
 import { INITIAL_PROGRESS } from './transfer-progress';
 import { useShowLibrary } from './use-show-library';
 import type { ReportProgress } from './use-transfer';
@@ -21,7 +20,7 @@ export function useWorkspaceImport(): (reportProgress: ReportProgress) => Promis
   const showLibrary = useShowLibrary();
 
   async function confirmImport(fileName: string): Promise<boolean> {
-    if (!findSoloWorkspace(session.store.getState().workspaces)) return true;
+    if (!findSoloEntry(session.store.getState().workspaces)) return true;
     return dialogs.confirm({
       title: 'Import this file?',
       message: `${fileName} is merged into this phone’s own workspace: its procedures are added, and its newer edits and deletions apply here too. A team’s file opens separately, read-only.`,

@@ -3,13 +3,14 @@ import { router } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 
-import { useTeamQuery } from '../../data/use-team-query';
+import { useClientQuery } from '../../data/use-client-query';
+import { useIsTeam } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
 import { routes } from '../navigation/routes';
 import { CHANGE_LABELS, RECOVERY_MESSAGES } from './sync-texts';
 
 export function formatRecoveredTitle({ sopId, title, editedContent }: RecoveredItem): string {
-  return sopId === null ? 'Team settings' : title || editedContent?.title || 'A procedure';
+  return sopId === null ? 'Name or categories' : title || editedContent?.title || 'A procedure';
 }
 
 /** Returns text such as "Edits, submission". */
@@ -28,7 +29,8 @@ export function openRecoveredItem({ changeIds: [changeId = ''] }: RecoveredItem)
 
 /** Says on an SOP's own screens that something done to it did not take effect. */
 export function RecoveredBanners({ sopId }: { sopId: string }): ReactNode {
-  const { data: items = [] } = useTeamQuery(['recoveredItems'], listRecoveredItems);
+  const { data: items = [] } = useClientQuery(['recoveredItems'], listRecoveredItems);
+  const outcome = useIsTeam() ? 'did not reach the team' : 'did not sync';
   return items
     .filter((item) => item.sopId === sopId)
     .map((item) => (
@@ -36,7 +38,7 @@ export function RecoveredBanners({ sopId }: { sopId: string }): ReactNode {
         key={item.changeIds[0]}
         tone="danger"
         icon={CloudAlert}
-        title={`${formatRecoveredKinds(item)} did not reach the team`}
+        title={`${formatRecoveredKinds(item)} ${outcome}`}
         message={RECOVERY_MESSAGES[item.reason]}
         action={{ label: 'View', onPress: () => openRecoveredItem(item) }}
       />

@@ -1,4 +1,4 @@
-import { convertToTeam } from '@sop/client';
+import { convertToTeam, findSoloEntry } from '@sop/client';
 import { Redirect } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileStack from 'lucide-react-native/icons/file-stack';
@@ -9,13 +9,12 @@ import { useState, type ReactNode } from 'react';
 import { useSession, useSessionState } from '../../data/client-provider';
 import { ListGroup, ListRow } from '../../ui/list';
 import { TeamUploadForm } from './team-upload-form';
-import { findSoloWorkspace } from './workspace-summaries';
 
 export function ConvertTeamScreen(): ReactNode {
   const session = useSession();
   const { account, workspaces } = useSessionState();
   // A successful conversion leaves no device-only workspace, so the client is read once.
-  const [soloClient] = useState(findSoloWorkspace(workspaces)?.client);
+  const [soloClient] = useState(findSoloEntry(workspaces)?.client);
   if (!soloClient) return <Redirect href="/teams" />;
   return (
     <TeamUploadForm

@@ -1,4 +1,4 @@
-import { selectWorkspace, startSoloWorkspace } from '@sop/client';
+import { findSoloEntry, selectWorkspace, startSoloWorkspace } from '@sop/client';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -27,12 +27,7 @@ import { QueryFailureBanner } from '../account/server-failure';
 import { useAccountOverview } from '../account/use-server-query';
 import { useRootNavigation } from '../navigation/use-root-navigation';
 import { useTeamExit } from './use-team-exit';
-import {
-  findSoloWorkspace,
-  getWorkspaceIcon,
-  useWorkspaceSummaries,
-  type WorkspaceSummary,
-} from './workspace-summaries';
+import { getWorkspaceIcon, useWorkspaceSummaries, type WorkspaceSummary } from './workspace-summaries';
 
 function WorkspaceRow({ summary }: { summary: WorkspaceSummary }): ReactNode {
   const session = useSession();
@@ -112,7 +107,7 @@ export function TeamsScreen(): ReactNode {
   const { runAction } = useAction();
   const { navigateHome, leaveScreen } = useRootNavigation();
   const overviewQuery = useAccountOverview();
-  const hasSoloWorkspace = findSoloWorkspace(workspaces) !== undefined;
+  const hasSoloWorkspace = findSoloEntry(workspaces) !== undefined;
   const isCreationRestricted = overviewQuery.data?.canCreateTeam === false;
   const canOfferCreation = account !== null && !isCreationRestricted;
 

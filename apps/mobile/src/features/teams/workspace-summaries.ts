@@ -34,10 +34,6 @@ export interface WorkspaceSummary {
   isLastOwner: boolean;
 }
 
-export function findSoloWorkspace(workspaces: OpenWorkspace[]): OpenWorkspace | undefined {
-  return workspaces.find(({ team, isBackupCopy }) => team === null && !isBackupCopy);
-}
-
 export async function loadWorkspaceSummary(
   session: Session,
   { storageId, client, team, isBackupCopy = false }: OpenWorkspace,
