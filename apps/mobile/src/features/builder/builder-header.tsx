@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '../../ui/button';
 import { ScreenHeader } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { PlaceholderText } from '../../ui/sop/placeholder-text';
+import { highlightPlaceholders } from '../../ui/sop/placeholder-text';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -64,7 +64,7 @@ function TitleAndCode(): ReactNode {
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
       >
-        <PlaceholderText text={formatTitle({ title })} />
+        {highlightPlaceholders(formatTitle({ title }))}
       </Text>
       <Text variant="code" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {code.trim() || 'No code'}

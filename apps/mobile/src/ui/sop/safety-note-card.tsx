@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Text } from '../text';
 import { createStyles, FONTS } from '../theme';
-import { PlaceholderText } from './placeholder-text';
+import { highlightPlaceholders } from './placeholder-text';
 
 interface SafetyNoteFrameProps {
   level: SafetyLevel;
@@ -35,9 +35,7 @@ export function SafetyNoteFrame({ level, headerControls, children }: SafetyNoteF
 export function SafetyNoteCard({ note }: { note: SafetyNote }): ReactNode {
   return (
     <SafetyNoteFrame level={note.level}>
-      <Text>
-        <PlaceholderText text={note.text} />
-      </Text>
+      <Text>{highlightPlaceholders(note.text)}</Text>
     </SafetyNoteFrame>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../text';
-import { PlaceholderText } from './placeholder-text';
+import { highlightPlaceholders } from './placeholder-text';
 
 /** A longer title in the display size would fill a small screen. */
 const MAX_DISPLAY_TITLE_LENGTH = 44;
@@ -28,7 +28,7 @@ export function SopHeading({ reference, title, badge, isLarge = false }: SopHead
         role="heading"
         variant={isLarge && title.length <= MAX_DISPLAY_TITLE_LENGTH ? 'display' : 'title'}
       >
-        <PlaceholderText text={title} />
+        {highlightPlaceholders(title)}
       </Text>
     </View>
   );

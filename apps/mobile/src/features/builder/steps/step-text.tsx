@@ -2,7 +2,7 @@ import { hasPlaceholderBracket, type Step } from '@sop/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PlaceholderText } from '../../../ui/sop/placeholder-text';
+import { highlightPlaceholders } from '../../../ui/sop/placeholder-text';
 import { Text } from '../../../ui/text';
 import { TextInput } from '../../../ui/text-field';
 import { Touchable } from '../../../ui/touchable';
@@ -48,9 +48,7 @@ export function StepText({ step, stepNumber, isActive }: StepTextProps): ReactNo
       onPress={() => viewStore.setState({ activeStepId: step.id })}
       style={styles.text}
     >
-      <Text>
-        <PlaceholderText text={step.text} />
-      </Text>
+      <Text>{highlightPlaceholders(step.text)}</Text>
     </Touchable>
   );
 }
