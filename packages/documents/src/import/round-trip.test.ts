@@ -21,9 +21,10 @@ async function exportAndImport(content) {
   return createImportedContent(imported, { photos, usedCodes: [], idPrefix: 'import' });
 }
 
-function describeContent({ title, purpose, scope, ppeItems, safetyNotes, steps, references }) {
+function describeContent({ title, equipment, purpose, scope, ppeItems, safetyNotes, steps, references }) {
   return {
     title,
+    equipment,
     purpose,
     scope,
     ppe: ppeItems.map((item) => item.name),
@@ -106,6 +107,15 @@ describe('our own DOCX export', () => {
       documentType: 'lockout_tagout',
       isPpeNotRequired: true,
     });
+  });
+
+  it('gives a photo with markup back to its energy source', async () => {
+    const content = buildFullContent((fieldName) => fieldName);
+    content.energySources[0].photo.annotations = [
+      { id: 'label', shape: 'label', start: { x: 0.5, y: 0.5 }, text: 'Valve' },
+    ];
+
+    expect((await exportAndImport(content)).energySources[0].photo.mediaId).toBe('source-photo');
   });
 
   it('imports a photo with markup as the plain photo', async () => {

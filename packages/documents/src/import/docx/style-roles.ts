@@ -13,6 +13,7 @@ const ROLES_BY_STYLE_NAME = new Map<string, ParagraphRole>([
   ['sop reference', 'reference'],
   ['sop caption', 'caption'],
   ['sop text', 'data'],
+  ['sop detail', 'data'],
   ['sop overline', 'aside'],
   ['sop banner heading', 'aside'],
   ['sop banner text', 'aside'],
@@ -22,7 +23,7 @@ const TABLE_OF_CONTENTS_PATTERN = /^(?:toc|contents|table of figures)(?![a-z])/;
 const NOTE_STYLE_PATTERN = /^(?:sop )?(danger|warning|caution|notice)(?: text| box)?$/;
 /** The signal word of a note, whose text has a style of its own. */
 const NOTE_LABEL_STYLE_PATTERN = /^sop \w+ label$/;
-const EXPORT_STYLE_PATTERN = /^sop (?:pictogram|critical|anchor|qr code)$/;
+const SYMBOL_STYLE_PATTERN = /^sop (?:pictogram|critical|anchor)$/;
 
 export function isNoteLabelStyle(styleName: string): boolean {
   return NOTE_LABEL_STYLE_PATTERN.test(styleName);
@@ -30,7 +31,7 @@ export function isNoteLabelStyle(styleName: string): boolean {
 
 /** Returns true for a paragraph whose images are symbols that the export drew. */
 export function isSymbolStyle(styleName: string): boolean {
-  return EXPORT_STYLE_PATTERN.test(styleName);
+  return SYMBOL_STYLE_PATTERN.test(styleName);
 }
 
 export function getStyleRole(styleName: string, getStyle: GetStyle): Partial<Paragraph> {

@@ -5,7 +5,8 @@ import type { Assignment } from './assignment';
 
 const CAPTION_PATTERN = /^(?:figure|fig\.|photo|picture) ?\d/i;
 /** The alternative texts that our own export writes. */
-const EXPORTED_ALT_TEXT_PATTERN = /^Photo for (?:step \d+|reference \d+|energy source (\S+))$/;
+const EXPORTED_ALT_TEXT_PATTERN =
+  /^Photo for (?:step \d+|reference \d+|energy source ([\w-]+))(?:$|, marked with)/;
 
 function isCaption(paragraph: Paragraph | undefined): paragraph is Paragraph {
   return paragraph !== undefined && (paragraph.role === 'caption' || CAPTION_PATTERN.test(paragraph.text));
