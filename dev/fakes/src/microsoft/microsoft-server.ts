@@ -9,7 +9,7 @@ import { createJsonResponse, type FakeOutcome, type FakeRequest } from './messag
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(([\w-]+\.)?localhost|127\.0\.0\.1)(:\d+)?$/;
 const CORS_HEADERS = {
   'access-control-allow-methods': 'GET, PUT, POST, DELETE',
-  'access-control-allow-headers': 'authorization, content-type, if-match',
+  'access-control-allow-headers': 'authorization, *',
   'access-control-expose-headers': 'retry-after',
   'access-control-max-age': '600',
 };

@@ -97,7 +97,7 @@ export function OneDriveRestoreRow({
     <ListRow
       icon={Cloud}
       title="From OneDrive"
-      description="Use the Microsoft account that made the backup"
+      description="Sign in with your Microsoft account"
       onPress={() => runTransfer(restore)}
     />
   );
