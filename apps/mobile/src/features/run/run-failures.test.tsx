@@ -1,6 +1,7 @@
 import {
   answerCheck,
   completeStep,
+  enableBackup,
   findUnfinishedRun,
   handOverRun,
   listOpenProblems,
@@ -293,6 +294,16 @@ it('says at the start how long ago a team phone synced', async () => {
   await openApp(reader, `/sop/${sopId}/run`);
 
   expect(await screen.findByText('This phone last synced 3 days ago')).toBeOnTheScreen();
+});
+
+it('warns at the start when a solo phone has a backup that has never synced', async () => {
+  const device = await createTestDevice();
+  const sopId = await createApprovedSop(device.client);
+  await enableBackup(device.client);
+
+  await renderApp(device, `/sop/${sopId}/run`);
+
+  expect(await screen.findByText('This phone has not synced yet')).toBeOnTheScreen();
 });
 
 it('shares the record as a PDF', async () => {
