@@ -1,3 +1,4 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
@@ -24,4 +25,9 @@ export function GuardedButton({ onPress, ...props }: ComponentProps<typeof Butto
       style={{ flex: 1 }}
     />
   );
+}
+
+/** Stands in for a page's main button until the end of the page has been on screen. */
+export function ReadRestButton({ onPress }: { onPress(): void }): ReactNode {
+  return <GuardedButton variant="secondary" label="Read the rest" icon={ArrowDown} onPress={onPress} />;
 }

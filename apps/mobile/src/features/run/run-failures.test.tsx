@@ -18,15 +18,14 @@ import {
   renderPdfInChildProcess,
 } from '../../../../../test/support/pdf-process';
 import {
-  advanceTime,
   createTestDevice,
   enterText,
   press,
   renderApp,
   screen,
 } from '../../../../../test/support/render-app';
+import { pressAfterGuard } from '../../../../../test/support/runs';
 import { createTestTeam, openApp } from '../../../../../test/support/team';
-import { TAP_GUARD_MS } from './guarded-button';
 
 const [LOCK_STEP, DRAIN_STEP, VERIFY_STEP] = buildRunSteps();
 
@@ -47,12 +46,6 @@ async function openRun(steps, overrides = {}) {
   const device = await createRun(steps, overrides);
   await renderApp(device, `/sop/${device.sopId}/run`);
   return device;
-}
-
-async function pressAfterGuard(name) {
-  await screen.findByRole('button', { name });
-  await advanceTime(TAP_GUARD_MS);
-  await press(name);
 }
 
 async function enterReading(checkName, text) {

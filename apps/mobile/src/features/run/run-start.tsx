@@ -1,7 +1,6 @@
 import { continueRun, listWaitingHandovers, startRun, type RevisionView, type RunRecord } from '@sop/client';
 import { createInheritedProgress, findNextStepIndex, formatRunTime } from '@sop/domain';
 import { router } from 'expo-router';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -22,7 +21,7 @@ import { routes } from '../navigation/routes';
 import { DoneSteps } from '../records/done-steps';
 import { Handovers } from '../records/handovers';
 import { LastSyncBanner } from '../sync/last-sync-banner';
-import { GuardedButton } from './guarded-button';
+import { GuardedButton, ReadRestButton } from './guarded-button';
 import { OverviewPage } from './overview-page';
 import { useRunWriter } from './use-run-writer';
 import { useScrollEnd } from './use-scroll-end';
@@ -48,13 +47,7 @@ function StartPage({ view, writeError, startLabel, onStart, children }: StartPag
         hasReachedEnd ? (
           <GuardedButton label={startLabel} icon={Play} onPress={() => runAction(onStart)} />
         ) : (
-          <GuardedButton
-            key="scroll"
-            variant="secondary"
-            label="Read the rest"
-            icon={ArrowDown}
-            onPress={scrollDown}
-          />
+          <ReadRestButton onPress={scrollDown} />
         )
       }
     >

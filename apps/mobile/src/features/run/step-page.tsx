@@ -10,7 +10,6 @@ import {
   type RecordedReading,
   type Step,
 } from '@sop/domain';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
@@ -36,7 +35,7 @@ import { formatCount, Text } from '../../ui/text';
 import { CheckResultLine } from '../records/check-result';
 import { DoneSteps } from '../records/done-steps';
 import { CheckRow } from './check-row';
-import { GuardedButton } from './guarded-button';
+import { GuardedButton, ReadRestButton } from './guarded-button';
 import { ReportedProblems, ReportProblemButton } from './report-problem';
 import { RunFrame, type RunContext } from './run-frame';
 import { useScrollEnd } from './use-scroll-end';
@@ -146,15 +145,7 @@ export function StepPage(props: StepPageProps): ReactNode {
       return <GuardedButton label="Next" icon={ArrowRight} onPress={onNext} />;
     // Checks stand below the text, so answering them shows it. Without checks, the text can be off the screen.
     if (!hasChecks && !hasReachedEnd) {
-      return (
-        <GuardedButton
-          key="scroll"
-          variant="secondary"
-          label="Read the rest"
-          icon={ArrowDown}
-          onPress={scrollDown}
-        />
-      );
+      return <ReadRestButton onPress={scrollDown} />;
     }
     return <GuardedButton label="Done, next" icon={Check} onPress={onNext} />;
   }
