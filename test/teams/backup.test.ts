@@ -48,6 +48,7 @@ import {
   exportToBytes,
   importBytes,
 } from '../backup/support/devices';
+import { backUpDatabase } from './support/database-backup';
 import { createDevice, createMemberDevice, createOwnerDevice, syncAll } from './support/team-devices';
 
 const server = await startTestServer();
@@ -154,6 +155,35 @@ describe("a team's backup", () => {
     await createDraftSop(owner.client);
 
     expect(await syncOwnerNow()).toMatchObject({ errorReason: 'corrupt', canOverwrite: true });
+  });
+
+  describe('after a restore of the server that lost work', () => {
+    beforeEach(async () => {
+      const databaseBackup = await backUpDatabase(server);
+      await createDraftSop(author.client, { title: 'Lost' });
+      await author.sync();
+      await syncOwnerNow();
+      await databaseBackup.restore();
+      owner.dependencies.clock.advance(1000);
+    });
+
+    it('is not replaced without consent', async () => {
+      expect(await syncOwnerNow()).toMatchObject({ errorReason: 'team_restored', canOverwrite: true });
+      expect(await listTitles(await openCopy(await createDevice(server)))).toContain('Lost');
+    });
+
+    it('goes on once the work has returned', async () => {
+      await syncAll(owner, author);
+
+      expect(await syncOwnerNow()).toMatchObject({ errorReason: null });
+    });
+
+    it('goes on after consent', async () => {
+      await syncOwnerNow();
+      await overwriteBackup(owner.client, storage);
+
+      expect(await syncOwnerNow()).toMatchObject({ errorReason: null });
+    });
   });
 
   it('leaves out an approval that the server has not accepted', async () => {

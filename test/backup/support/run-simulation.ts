@@ -18,23 +18,33 @@ const CLOCK_JUMPS_MS = [
   400 * MS_PER_DAY,
   -400 * MS_PER_DAY,
 ];
-const EXPECTED_REASONS = [null, 'unreachable', 'throttled'];
+const TRANSIENT_REASONS = [null, 'unreachable', 'throttled'];
 
-async function syncDevice(device: SimulatedDevice, storage: BackupStorage = device.storage) {
+async function hasAnyPurge({ devices }: World) {
+  for (const { client } of devices)
+    if (await client.database.selectFrom('purgeCoverage').select('sopId').executeTakeFirst()) return true;
+  return false;
+}
+
+async function syncDevice(world: World, device: SimulatedDevice, storage: BackupStorage = device.storage) {
   const error = await syncBackup(device.client, storage);
-  expect(EXPECTED_REASONS, `the reason of a failed sync: ${error?.message}`).toContain(error?.reason ?? null);
+  // While an upload with a tombstone is overwritten, the backup names photos that the purge has deleted.
+  const expectedReasons = (await hasAnyPurge(world))
+    ? [...TRANSIENT_REASONS, 'media_damaged']
+    : TRANSIENT_REASONS;
+  expect(expectedReasons, `the reason of a failed sync: ${error?.message}`).toContain(error?.reason ?? null);
   await device.finishTyping?.();
 }
 
 /** Another device syncs between this one's read and its write. With `If-Match` ignored, its upload is overwritten. */
 async function syncInRace(world: World, device: SimulatedDevice) {
   let rival = world.random.drawItem(world.devices.filter((other) => other !== device));
-  await syncDevice(device, {
+  await syncDevice(world, device, {
     ...device.storage,
     async writeFile(path, ...rest) {
       if (rival && path === 'backup.zip') {
         world.trace.push(`    ${rival.name} writes first`);
-        await syncDevice(rival);
+        await syncDevice(world, rival);
         rival = undefined;
       }
       return device.storage.writeFile(path, ...rest);
@@ -53,7 +63,7 @@ async function syncWhileTyping(world: World, device: SimulatedDevice) {
     type?.();
     type = undefined;
   });
-  await syncDevice(device);
+  await syncDevice(world, device);
   unsubscribe();
 }
 
@@ -66,7 +76,7 @@ function listSteps(world: World, device: SimulatedDevice) {
   const { random, drive } = world;
   return [
     { name: 'act', weight: 60, run: () => runUserAction(world, device) },
-    { name: 'sync', weight: 12, run: () => syncDevice(device) },
+    { name: 'sync', weight: 12, run: () => syncDevice(world, device) },
     { name: 'sync in a race', weight: 8, run: () => syncInRace(world, device) },
     { name: 'sync while typing', weight: 6, run: () => syncWhileTyping(world, device) },
     {

@@ -185,6 +185,18 @@ async function assertTeamComplete(client: Client): Promise<void> {
     throw new BackupError('team_not_synced', 'the pull from the start has not ended');
 }
 
+/** After a restore of the server, the stored backup may be the only copy of the work that the server lost. */
+async function assertNoLossSince({ database }: Client, { lastSyncedAtMs }: BackupState): Promise<void> {
+  if (lastSyncedAtMs === null) return;
+  const lostChange = await database
+    .selectFrom('recoveredChanges')
+    .select('id')
+    .where('reason', '=', 'server_restored')
+    .where('recoveredAtMs', '>', lastSyncedAtMs)
+    .executeTakeFirst();
+  if (lostChange) throw new BackupError('team_restored', `the server has lost change ${lostChange.id}`);
+}
+
 async function syncWorkspace(run: Omit<SyncRun, 'prefix'>, options: SyncOptions): Promise<void> {
   const { client } = run;
   const copy = await client.database.selectFrom('backupCopy').selectAll().executeTakeFirst();
@@ -194,7 +206,9 @@ async function syncWorkspace(run: Omit<SyncRun, 'prefix'>, options: SyncOptions)
   if (options.isThorough) await forgetUploads(client);
   if (workspace.mode === 'team') {
     await assertTeamComplete(client);
-    await markSoloBackup(workspaceRun, await getState(client));
+    const state = await getState(client);
+    if (!options.mayOverwrite) await assertNoLossSince(client, state);
+    await markSoloBackup(workspaceRun, state);
   } else {
     // No file has an empty tag, so the first sync as a team will read the solo backup.
     await updateBackupState(client, { soloTag: '' });

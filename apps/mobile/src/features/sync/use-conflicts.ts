@@ -27,14 +27,14 @@ export function useConflicts({ id, start: { sopId } }: Revision): Conflict[] {
   return [...data.filter(isSeriousConflict), ...data.filter((conflict) => !isSeriousConflict(conflict))];
 }
 
-export function formatConflictAlert(conflicts: Conflict[]): string {
+export function formatConflictAlert(conflicts: Conflict[], isTeam = true): string {
   const paths = conflicts.filter(isSeriousConflict).map(({ event }) => event.fieldPath);
   if (paths.includes('code'))
     return paths.includes('stepOrder')
       ? 'The code changed. Check it, and the order of the steps.'
       : 'The code changed.';
   if (paths.includes('stepOrder')) return 'Check the order of the steps.';
-  return `${formatCount(conflicts.length, 'edit')} conflicted with a teammate’s.`;
+  return `${formatCount(conflicts.length, 'edit')} conflicted with ${isTeam ? 'a teammate’s' : 'another phone’s'}.`;
 }
 
 /** Puts the losing value in the draft after any unsaved typing, and offers to undo that. */
