@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { getMediaPath, getRevisionView, loadSopState } from '@sop/client';
 import { getMediaUrlPath, isProblemMediaId } from '@sop/domain';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 
 import { listTokens } from './ledger';
@@ -55,8 +56,16 @@ export async function assertStoredOnDevice({ client: { database } }: SimulatedDe
 }
 
 /** Invariants 2 and 3: each revision that `device` shows as approved is what another member approved on the server. */
-export async function assertApprovalsGenuine(world: World, { client }: SimulatedDevice) {
+export async function assertApprovalsGenuine(world: World, device: SimulatedDevice) {
   const { ledger } = world;
+  const { client } = device;
+  // The ledger only gains approvals and submissions, so a database that passed still does until it is written.
+  const { rows } = await sql<{ writeCount: number }>`select total_changes() as write_count`.execute(
+    client.database,
+  );
+  if (rows[0].writeCount === device.checkedWriteCount) return;
+  device.checkedWriteCount = rows[0].writeCount;
+
   for (const { id } of await listServerApprovals(world)) ledger.acceptedKeys.add(id);
   for (const row of await client.database.selectFrom('libraryRows').selectAll().execute()) {
     const state = await loadSopState(client, row.sopId);

@@ -14,6 +14,8 @@ export interface SimulatedDevice extends TeamDevice {
   finishTyping?(): Promise<void>;
   /** A reader's device drops drafts, so it cannot give them back after a restore. */
   hasBeenReader: boolean;
+  /** The number of rows that its database had written when its approvals were last checked. */
+  checkedWriteCount?: number;
   /** While true, its network loses, repeats and delays requests. */
   hasFaults?: boolean;
   /** Carries each request in place of the plain network. */
