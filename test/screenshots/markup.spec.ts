@@ -34,7 +34,7 @@ test('changed markup in review', async ({ page, device, capture }) => {
   await pressButton(page, 'Withdraw from review');
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await page.getByRole('tab', { name: /^Steps/ }).click();
-  await openMarkupEditor(page, 3);
+  await openMarkupEditor(page, 4);
   await pressButton(page, 'Add arrow');
   await dragShape(page, 'Arrow', -40, -20);
   await pressButton(page, 'Done');

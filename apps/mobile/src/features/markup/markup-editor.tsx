@@ -116,7 +116,7 @@ export function MarkupEditor({ title, photo, onChange, onClose }: MarkupEditorPr
           <View style={styles.hint}>
             <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.hintText}>
               {annotations.length === 0
-                ? 'Add a mark, then drag it into place. The photo itself stays as it is.'
+                ? 'Add a mark, then drag it into place.'
                 : 'Tap a mark to move, resize or delete it.'}
             </Text>
           </View>
