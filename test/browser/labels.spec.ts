@@ -1,6 +1,6 @@
 import { formatSopLink } from '@sop/domain';
 
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { expectText } from './support/review-actions';
 import { exportPageCode, scanFromLibrary } from './support/scan-actions';
 import { createTeam, expectLibrary, pressButton, signIn } from './support/team-actions';
