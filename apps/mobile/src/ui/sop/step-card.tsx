@@ -9,7 +9,7 @@ import { Icon } from '../icon';
 import { Text } from '../text';
 import { CriticalBadge } from './badges';
 import { PhotoView } from './photo';
-import { PlaceholderText } from './placeholder-text';
+import { highlightPlaceholders } from './placeholder-text';
 import { SafetyNoteCard } from './safety-note-card';
 import { StepNumber } from './step-number';
 
@@ -39,7 +39,7 @@ export function StepCard({ step, stepNumber, safetyNotes, footer }: StepCardProp
           <View style={styles.texts}>
             {step.isCritical && <CriticalBadge />}
             <Text color={step.text ? 'text' : 'textMuted'}>
-              <PlaceholderText text={step.text || 'No text yet'} />
+              {highlightPlaceholders(step.text || 'No text yet')}
             </Text>
           </View>
         </View>
@@ -50,9 +50,7 @@ export function StepCard({ step, stepNumber, safetyNotes, footer }: StepCardProp
               <Icon icon={item.reading ? Gauge : Square} size={20} color="textMuted" />
             </View>
             <View style={styles.checkText}>
-              <Text>
-                <PlaceholderText text={item.text} />
-              </Text>
+              <Text>{highlightPlaceholders(item.text)}</Text>
               {item.reading && (
                 <Text variant="captionStrong" color="textMuted">
                   {formatReadingLimits(item.reading)}
