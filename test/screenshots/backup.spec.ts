@@ -6,7 +6,7 @@ import {
   startOneDriveRestore,
 } from '../browser/support/backup-actions';
 import { expect, test } from '../browser/support/fixtures';
-import { returnToLibrary, writeDraft } from '../browser/support/review-actions';
+import { returnToLibrary } from '../browser/support/review-actions';
 import {
   convertToTeam,
   expectLibrary,
@@ -125,8 +125,9 @@ test('a workspace that becomes a team', async ({ page, device, createDevice, cap
   await other.device.launch('empty');
   await connectOneDrive(other.page, microsoftAccount);
   await other.device.setOffline(true);
-  await other.device.restart();
-  await writeDraft(other);
+  await other.device.restart(`/sop/${device.getSopId('SAF-002')}/edit`);
+  await other.page.getByRole('tab', { name: 'Details' }).click();
+  await other.page.getByRole('textbox', { name: 'Title' }).fill('Eyewash station daily flush');
   await returnToLibrary(other);
 
   await signIn({ page, device }, 'Plant Manager');

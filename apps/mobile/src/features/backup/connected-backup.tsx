@@ -43,10 +43,12 @@ function BackupSummary({ status, account, actions }: BackupProps): ReactNode {
       {isIdle && errorReason === 'forbidden' && account.access === 'all_files' && (
         <Text>If this is a work or school account, ask its administrator to allow SOP Builder.</Text>
       )}
-      <TotalRow
-        label="Last sync"
-        value={lastSyncedAtMs === null ? 'Not yet' : formatRelativeTime(lastSyncedAtMs, now)}
-      />
+      {isEnabled && (
+        <TotalRow
+          label="Last sync"
+          value={lastSyncedAtMs === null ? 'Not yet' : formatRelativeTime(lastSyncedAtMs, now)}
+        />
+      )}
       {isIdle && canOverwrite && (
         <Button
           variant="danger"

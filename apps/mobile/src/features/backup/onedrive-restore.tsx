@@ -16,9 +16,9 @@ import { UserFacingError } from '../../data/format-error';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { ListRow } from '../../ui/list';
 import { showToast } from '../../ui/toast';
+import { useShowLibrary } from '../navigation/use-show-library';
 import { INITIAL_PROGRESS } from './transfer-progress';
 import { useOneDriveSignIn } from './use-onedrive-sign-in';
-import { useShowLibrary } from './use-show-library';
 import type { ReportProgress, Transfer } from './use-transfer';
 
 /** A null `teamId` names the device-only workspace. */

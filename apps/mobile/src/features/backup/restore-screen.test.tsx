@@ -98,7 +98,8 @@ describe('from a file', () => {
   it('merges into an existing workspace after a confirmation', async () => {
     const device = await createTestDevice();
     device.state.pickedFiles = [await exportSoloFile()];
-    await renderApp(device, '/backup');
+    await renderApp(device, '/settings');
+    await press('Backup');
     await press('Import workspace');
 
     await press(/^Import$/);

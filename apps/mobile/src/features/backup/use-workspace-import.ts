@@ -5,8 +5,8 @@ import { useServices } from '../../services/services-context';
 import { formatCount } from '../../ui/text';
 import { showErrorToast, showToast } from '../../ui/toast';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
+import { useShowLibrary } from '../navigation/use-show-library';
 import { INITIAL_PROGRESS } from './transfer-progress';
-import { useShowLibrary } from './use-show-library';
 import type { ReportProgress } from './use-transfer';
 
 /** Android's file providers disagree on the type of a zip. */

@@ -11,7 +11,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { FormScreen } from '../account/form-screen';
-import { useRootNavigation } from '../navigation/use-root-navigation';
+import { useShowLibrary } from '../navigation/use-show-library';
 import { TeamNameForm } from './team-name-form';
 
 function UploadProgress({ progress }: { progress: ImportProgress }): ReactNode {
@@ -44,7 +44,7 @@ interface TeamUploadFormProps {
 
 export function TeamUploadForm({ client, upload, children, ...heading }: TeamUploadFormProps): ReactNode {
   const navigation = useNavigation();
-  const { navigateHome } = useRootNavigation();
+  const showLibrary = useShowLibrary();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const query = useQuery({
     queryKey: ['uploadedWorkspace', client.instanceId],
@@ -56,7 +56,7 @@ export function TeamUploadForm({ client, upload, children, ...heading }: TeamUpl
     setProgress(null);
     await upload(name, setProgress);
     // The upload can be long, and continues if the user leaves this screen.
-    if (navigation.isFocused()) navigateHome();
+    if (navigation.isFocused()) showLibrary();
     showToast('Your team is ready. Invite people from Settings.');
   }
 
