@@ -2,7 +2,6 @@ import type { Change, ChangeRejection, ReviewState, SopEvent, WorkspaceMode } fr
 import type { Generated, Kysely } from 'kysely';
 
 import type { BackupTables } from '../backup/backup-tables';
-import type { ControlTables } from '../control/control-tables';
 import type { LibraryTables } from '../library/library-tables';
 import type { RunTables } from '../runs/run-tables';
 import type { ServerErrorReason } from '../server/server-error';
@@ -21,7 +20,7 @@ export type JobFailureReason = ServerErrorReason | 'device_error';
 export type SqlBoolean = number;
 
 /** The tables that the migrations create, with their names in camel case. */
-export interface Tables extends BackupTables, ControlTables, LibraryTables, RunTables, VoiceTables {
+export interface Tables extends BackupTables, LibraryTables, RunTables, VoiceTables {
   workspace: {
     id: string;
     mode: WorkspaceMode;
