@@ -17,7 +17,7 @@ type DescribePhoto = (photo: Photo) => string;
 
 export class UnreadablePhotoError extends UserFacingError {}
 
-export function createExportOptions(
+function createExportOptions(
   { client, services, controls }: ExportContext,
   paperSize: PaperSize,
   describePhoto: DescribePhoto = () => 'A photo',

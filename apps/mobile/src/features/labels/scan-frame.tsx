@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
+import { LastSyncBanner } from '../sync/last-sync-banner';
 import type { ScanNotice } from './scan-texts';
-import { ScanSyncBanner } from './scan-sync-banner';
+import { ScanSyncControls } from './scan-sync-controls';
 import { ScanVerdictPanel } from './scan-verdict';
 
 export const SCAN_TITLE = 'Scanned code';
@@ -36,8 +37,9 @@ export function ScanFrame({ notice, action, isLastSyncHidden = false, children }
       <ScreenHeader backKind="close" title={SCAN_TITLE} />
       <ScreenScroll>
         <ScanVerdictPanel {...notice} />
+        {!isLastSyncHidden && <LastSyncBanner />}
         {children}
-        {!isLastSyncHidden && <ScanSyncBanner />}
+        {!isLastSyncHidden && <ScanSyncControls />}
       </ScreenScroll>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../card';
 import { Text } from '../text';
 import { PhotoView } from './photo';
-import { PlaceholderText } from './placeholder-text';
+import { highlightPlaceholders } from './placeholder-text';
 import { StepNumber } from './step-number';
 
 /** A caption above its value. It renders nothing for an empty `value`. */
@@ -16,9 +16,7 @@ export function LabelledValue({ label, value }: { label: string; value: string }
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text>
-        <PlaceholderText text={value} />
-      </Text>
+      <Text>{highlightPlaceholders(value)}</Text>
     </View>
   );
 }
@@ -30,7 +28,7 @@ export function EnergySourceCard({ source }: { source: EnergySource }): ReactNod
       <View style={styles.header}>
         <StepNumber value={label} />
         <Text variant="heading" style={styles.title}>
-          <PlaceholderText text={formatEnergyTypeAndMagnitude(source)} />
+          {highlightPlaceholders(formatEnergyTypeAndMagnitude(source))}
         </Text>
       </View>
       <LabelledValue label="Isolation point" value={source.isolationPoint} />

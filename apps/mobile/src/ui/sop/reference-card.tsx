@@ -11,7 +11,7 @@ import { Icon } from '../icon';
 import { ListGroup, ListRow } from '../list';
 import { Text } from '../text';
 import { PhotoView } from './photo';
-import { PlaceholderText } from './placeholder-text';
+import { highlightPlaceholders } from './placeholder-text';
 
 export function ReferenceCard({ reference }: { reference: Reference }): ReactNode {
   const { device } = useServices();
@@ -21,11 +21,7 @@ export function ReferenceCard({ reference }: { reference: Reference }): ReactNod
     return (
       <Card>
         <PhotoView photo={photo} label={title || 'Reference photo'} />
-        {title ? (
-          <Text>
-            <PlaceholderText text={title} />
-          </Text>
-        ) : null}
+        {title ? <Text>{highlightPlaceholders(title)}</Text> : null}
       </Card>
     );
   }

@@ -57,7 +57,8 @@ function createLabelShape({
     fill: MARKUP_COLORS.halo,
     line: { color: MARKUP_COLORS.shape, width: borderWidth },
     children: [createParagraph('SOP Photo Label', runs, format)],
-    textOptions: { margins: { top: 0, right: 0, bottom: 0, left: 0 } },
+    // A wrapped second line would be hidden, and "V-31 closed" must not read as "V-31".
+    textOptions: { wrap: false, margins: { top: 0, right: 0, bottom: 0, left: 0 } },
   };
 }
 

@@ -15,7 +15,7 @@ export interface FrontPageFormat {
 export const FRONT_PAGE_FORMATS: FrontPageFormat[] = [
   { fontSize: 10.5, photoAreaHeight: 220, maxPhotosPerRow: 3, hasPrecautions: true },
   { fontSize: 9, photoAreaHeight: 176, maxPhotosPerRow: 3, hasPrecautions: true },
-  { fontSize: 9, photoAreaHeight: 84, maxPhotosPerRow: 6, hasPrecautions: true },
+  { fontSize: 8.25, photoAreaHeight: 84, maxPhotosPerRow: 6, hasPrecautions: true },
   { fontSize: 7.5, photoAreaHeight: 84, maxPhotosPerRow: 6, hasPrecautions: true },
   { fontSize: 7.5, photoAreaHeight: 84, maxPhotosPerRow: 6, hasPrecautions: false },
   { fontSize: 6.5, photoAreaHeight: 64, maxPhotosPerRow: 6, hasPrecautions: false },

@@ -7,18 +7,16 @@ import { useClient } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
-import { LastSyncBanner } from '../sync/last-sync-banner';
 import { formatJobFailure } from '../sync/sync-texts';
 import { useSyncStatus } from '../sync/use-sync-status';
 
-/** Says how old the scan's answer may be. In a team, a sync from here updates the answer. */
-export function ScanSyncBanner(): ReactNode {
+/** In a team, a sync from here updates the scan's answer. */
+export function ScanSyncControls(): ReactNode {
   const client = useClient();
   const { runAction } = useAction();
   const status = useSyncStatus().data;
   return (
     <>
-      <LastSyncBanner />
       {status && (
         <Button
           variant="secondary"
