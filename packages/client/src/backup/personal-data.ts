@@ -61,8 +61,8 @@ export function parsePersonalData(fields: FieldMap): PersonalData {
   const collections = COLLECTION_NAMES.map((name) => {
     const rows = Object.entries(fields)
       .filter(([path]) => path.startsWith(`${name}.`))
-      .map(([path, field]) => [path.slice(name.length + 1), field.value]);
-    return [name, Object.fromEntries(rows)];
+      .map(([path, field]) => [path.slice(name.length + 1), field.value] as const);
+    return [name, Object.fromEntries(rows)] as const;
   });
   return personalDataSchema.parse({
     isFavourite: fields.isFavourite?.value,

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useClient } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
 import { usePermission } from '../../data/use-permission';
+import { useIsTeam } from '../../data/use-team-query';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -106,6 +107,7 @@ export function RevisionConflicts({ state, revision }: { state: SopState; revisi
 
 /** Sums up those of `conflicts` whose value is still set aside. It renders nothing without any. */
 export function ConflictBanner({ conflicts, onView }: { conflicts: Conflict[]; onView(): void }): ReactNode {
+  const isTeam = useIsTeam();
   const openConflicts = conflicts.filter(({ isRestored }) => !isRestored);
   if (openConflicts.length === 0) return null;
   const isSerious = openConflicts.some(isSeriousConflict);
@@ -113,7 +115,7 @@ export function ConflictBanner({ conflicts, onView }: { conflicts: Conflict[]; o
     <Banner
       tone={isSerious ? 'danger' : 'attention'}
       icon={isSerious ? TriangleAlert : GitMerge}
-      title={formatConflictAlert(openConflicts)}
+      title={formatConflictAlert(openConflicts, isTeam)}
       action={{ label: 'View', onPress: onView }}
     />
   );

@@ -27,7 +27,7 @@ export function useConflicts({ id, start: { sopId } }: Revision): Conflict[] {
   return [...data.filter(isSeriousConflict), ...data.filter((conflict) => !isSeriousConflict(conflict))];
 }
 
-export function formatConflictAlert(conflicts: Conflict[], isTeam = true): string {
+export function formatConflictAlert(conflicts: Conflict[], isTeam: boolean): string {
   const paths = conflicts.filter(isSeriousConflict).map(({ event }) => event.fieldPath);
   if (paths.includes('code'))
     return paths.includes('stepOrder')
