@@ -17,10 +17,6 @@ export function highlightPlaceholders(text: string): ReactNode {
   );
 }
 
-export function PlaceholderText({ text }: { text: string }): ReactNode {
-  return highlightPlaceholders(text);
-}
-
 const useStyles = createStyles((colors) => ({
   placeholder: { color: colors.info, backgroundColor: colors.infoSubtle },
 }));
