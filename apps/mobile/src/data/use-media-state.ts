@@ -5,8 +5,8 @@ import { getClientQueryKey, useClient } from './client-provider';
 import { useIsTeam } from './use-team-query';
 
 /**
- * Observes a team's photo until both the device and the server hold it. Returns "loading" during the first
- * read, and null in the device-only workspace and for a photo without a readable state.
+ * Observes a photo until the device holds it, and in a team the server too. Returns "loading" during the first
+ * read, and null for a photo that a device-only workspace holds or that has no readable state.
  */
 export function useMediaState(mediaId: string): MediaState | 'loading' | null {
   const client = useClient();
@@ -14,7 +14,9 @@ export function useMediaState(mediaId: string): MediaState | 'loading' | null {
   const { data = null, isPending } = useQuery({
     queryKey: [...getClientQueryKey(client), 'mediaState', mediaId],
     queryFn: () => findMediaState(client, mediaId),
-    enabled: (query) => isTeam && query.state.data !== 'uploaded',
+    enabled: ({ state }) =>
+      state.data === undefined || state.data === 'remote' || (isTeam && state.data !== 'uploaded'),
   });
-  return isTeam && isPending ? 'loading' : data;
+  if (isPending) return 'loading';
+  return isTeam || data === 'remote' ? data : null;
 }
