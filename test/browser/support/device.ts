@@ -6,6 +6,8 @@ import {
   type SampleSopIds,
 } from '@sop/preview/device';
 
+import { TEXT_SIZE } from './screen-size';
+
 /** Covers a first bundle by Metro. */
 const START_TIMEOUT_MS = 90_000;
 
@@ -21,7 +23,7 @@ export class Device {
     await this.page.goto('/preview/icon.svg');
     await this.page.evaluate(({ key, json }) => localStorage.setItem(key, json), {
       key: SETTINGS_STORAGE_KEY,
-      json: JSON.stringify({ pendingReset: workspace }),
+      json: JSON.stringify({ pendingReset: workspace, textSize: TEXT_SIZE }),
     });
     this.sampleSopIds = await this.startApp(path);
   }

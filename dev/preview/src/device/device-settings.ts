@@ -18,6 +18,8 @@ const deviceSettingsSchema = z.object({
   /** What the phone said last. */
   spokenText: z.string().default(''),
   screenSize: z.enum(['320', '390', '430', 'tablet']).default('390'),
+  /** The phone's font scale, in percent. */
+  textSize: z.enum(['100', '130', '200']).default('100'),
   isQrScannerOpen: z.boolean().default(false),
   /** The text of the QR code in front of the camera, or an empty string. */
   qrCodeText: z.string().default(''),

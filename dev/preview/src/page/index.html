@@ -120,6 +120,15 @@
           <label><input type="radio" name="screenSize" value="tablet" />Tablet</label>
         </div>
       </section>
+
+      <section>
+        <h2 id="text-size-title">Text size</h2>
+        <div class="segments" role="radiogroup" aria-labelledby="text-size-title">
+          <label><input type="radio" name="textSize" value="100" />100%</label>
+          <label><input type="radio" name="textSize" value="130" />130%</label>
+          <label><input type="radio" name="textSize" value="200" />200%</label>
+        </div>
+      </section>
     </aside>
   </body>
 </html>
