@@ -12,7 +12,7 @@ export type StorageErrorReason =
   | 'storage_failed';
 
 /** Why a backup or a workspace file is refused. Such a backup is replaced only by `overwriteBackup`. */
-export const REFUSAL_REASONS = [
+const REFUSAL_REASONS = [
   'corrupt',
   'truncated',
   'too_large',

@@ -37,7 +37,7 @@ import {
 import type { PackedEntry } from './zip-writer';
 
 /** The number of times that one sync merges and uploads while other devices keep writing first. */
-export const MAX_EXCHANGE_COUNT = 4;
+const MAX_EXCHANGE_COUNT = 4;
 /** A longer wait comes from a clock that has gone back. */
 const MAX_RETRY_AFTER_MS = 60 * MS_PER_MINUTE;
 
