@@ -61,7 +61,7 @@ test('failures', async ({ page, device, createDevice, capture, microsoftAccount 
   await connectOneDrive(other.page, microsoftAccount);
   await other.device.setOffline(true);
   await device.launch('samples');
-  await microsoftAccount.setConditions({ isAppFolderScopeRefused: true, isZipCorrupt: true, isFull: true });
+  await microsoftAccount.setConditions({ isAppFolderScopeRefused: true, isZipCorrupt: true });
   await openBackup(page);
   await pressButton(page, 'Connect OneDrive');
   await microsoftAccount.acceptSignIn(page);
@@ -76,7 +76,10 @@ test('failures', async ({ page, device, createDevice, capture, microsoftAccount 
   await capture('backup-damaged');
   await pressButton(page, 'Replace the backup');
   await capture('backup-replace');
-  await pressButton(page, 'Replace backup');
+  await pressButton(page, 'Cancel');
+
+  await microsoftAccount.setConditions({ isZipCorrupt: false, isFull: true });
+  await pressButton(page, 'Sync now');
   await expectBackupState(page, 'OneDrive is full');
   await capture('backup-full');
 
@@ -150,6 +153,7 @@ test('a workspace that becomes a team', async ({ page, device, createDevice, cap
   await capture('backup-choose');
   await pressButton(page, 'North Plant Team');
   await expectLibrary(page);
+  await expect(page.getByLabel('Photo not on this phone yet')).toHaveCount(0, { timeout: 30_000 });
   await capture('backup-copy-library');
   await pressButton(page, 'Options');
   await capture('backup-copy-settings');

@@ -15,7 +15,7 @@ const VIEW_SETTINGS_ACTION = { label: 'Options', onPress: () => router.navigate(
 export function BackupBanner(): ReactNode {
   const { isReadOnly } = useWorkspace().member;
   const { data: status } = useBackupStatus();
-  const failure = status && findLastingFailure(status);
+  const failure = status?.isAvailable ? findLastingFailure(status) : null;
   if (!isReadOnly && !failure) return null;
   return (
     <View style={styles.banner}>

@@ -10,6 +10,7 @@ import {
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useClient, useSession } from '../../data/client-provider';
+import { formatBackupErrorReason, UserFacingError } from '../../data/format-error';
 import { useServices } from '../../services/services-context';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { ACCOUNT_QUERY_KEY } from './onedrive-provider';
@@ -33,10 +34,6 @@ export function useBackupActions(oneDrive: OneDrive): BackupActions {
   const { device } = useServices();
   const signIn = useOneDriveSignIn(oneDrive);
 
-  function playOutcome({ errorReason }: BackupStatus): void {
-    device.playHaptic(errorReason === null ? 'success' : 'error');
-  }
-
   return {
     async connect() {
       if (await signIn.reconnect()) await enableBackup(client);
@@ -46,7 +43,10 @@ export function useBackupActions(oneDrive: OneDrive): BackupActions {
     },
     turnOn: () => enableBackup(client),
     turnOff: () => disableBackup(client),
-    syncNow: async () => playOutcome(await syncBackupNow(session, client, oneDrive.storage)),
+    async syncNow() {
+      const { errorReason } = await syncBackupNow(session, client, oneDrive.storage);
+      device.playHaptic(errorReason === null ? 'success' : 'error');
+    },
 
     async confirmOverwrite({ errorReason }) {
       const isConfirmed = await dialogs.confirm({
@@ -58,7 +58,11 @@ export function useBackupActions(oneDrive: OneDrive): BackupActions {
         confirmLabel: 'Replace backup',
         isDestructive: true,
       });
-      if (isConfirmed) playOutcome(await overwriteBackup(client, oneDrive.storage));
+      if (!isConfirmed) return;
+      const failureReason = (await overwriteBackup(client, oneDrive.storage)).errorReason;
+      // The next sync reports the refused backup again, which would hide this cause.
+      if (failureReason) throw new UserFacingError(formatBackupErrorReason(failureReason));
+      device.playHaptic('success');
     },
 
     async confirmDisconnect() {

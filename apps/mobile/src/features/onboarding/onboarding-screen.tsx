@@ -52,13 +52,14 @@ function ExampleStep(): ReactNode {
 
 export function OnboardingScreen(): ReactNode {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const session = useSession();
   const { account } = useSessionState();
   const { runAction, isBusy } = useAction();
   return (
     <Screen>
       <ScreenScroll contentContainerStyle={styles.content}>
-        <View style={styles.introduction}>
+        <View style={[styles.introduction, isShortScreen && styles.shortIntroduction]}>
           <ExampleStep />
           <Text role="heading" variant="display">
             Write the procedure where the work is.
@@ -91,8 +92,9 @@ export function OnboardingScreen(): ReactNode {
 const useStyles = createStyles((colors) => ({
   content: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: 12 },
   introduction: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingBottom: 16 },
+  shortIntroduction: { gap: 8, paddingBottom: 0 },
   example: { width: '84%', alignSelf: 'center', marginTop: 24, marginBottom: 60 },
-  smallExample: { width: '72%', marginTop: 16, marginBottom: 48 },
+  smallExample: { width: '64%', marginTop: 16, marginBottom: 48 },
   card: { padding: 12, paddingBottom: 20, transform: [{ rotate: '-3deg' }], boxShadow: SOFT_SHADOW },
   drawing: { aspectRatio: 3 / 2, borderRadius: RADII.photo, overflow: 'hidden' },
   stepRow: { flexDirection: 'row', gap: 10 },
