@@ -2,7 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
 import { importDocument } from './import-document';
-import { MAX_FILE_SIZE_BYTES, MAX_UNPACKED_SIZE_BYTES } from './import-error';
+import { MAX_FILE_SIZE_BYTES, MAX_PARAGRAPH_COUNT, MAX_UNPACKED_SIZE_BYTES } from './import-error';
 
 const PROCEDURE = [
   'Pump P-3 lockout',
@@ -92,6 +92,15 @@ describe('refusals', () => {
     ['UTF-16 text without a byte-order mark', 'a.txt', Buffer.from('Open.', 'utf16le'), 'not_utf8'],
     ['blank text', '', strToU8(' \n\n'), 'empty'],
     ['201 steps', '', strToU8(buildNumberedSteps(201)), 'too_many_steps'],
+    ['too many lines', 'a.txt', strToU8('Text.\n'.repeat(MAX_PARAGRAPH_COUNT + 1)), 'too_long'],
+    [
+      'too many paragraphs',
+      'a.docx',
+      zipSync({
+        'word/document.xml': strToU8(`<document>${'<p/>'.repeat(MAX_PARAGRAPH_COUNT + 1)}</document>`),
+      }),
+      'too_long',
+    ],
     ['a file past the size limit', 'a.txt', new Uint8Array(MAX_FILE_SIZE_BYTES + 1), 'file_too_large'],
     [
       'a DOCX past the unpacked limit',

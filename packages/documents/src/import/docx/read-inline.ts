@@ -25,6 +25,8 @@ const TEXT_BY_ELEMENT_NAME = new Map([
 
 /** In half points. A smaller offset only aligns text. */
 const MIN_SCRIPT_OFFSET = 4;
+/** Word splits the text of a link into runs, but not into more than these. */
+const MAX_LINK_SPAN_COUNT = 50;
 
 export interface InlineContext {
   archive: Archive;
@@ -195,7 +197,11 @@ export class InlineReader {
 
   private addAddress(address = ''): void {
     const displayedAddress = address.replace(/^mailto:|\/$/g, '');
-    if (!this.getText().includes(displayedAddress)) this.addPlainText(` (${address})`);
+    const linkText = this.spans
+      .slice(-MAX_LINK_SPAN_COUNT)
+      .map(({ text }) => text)
+      .join('');
+    if (!normalizeCharacters(linkText).includes(displayedAddress)) this.addPlainText(` (${address})`);
   }
 
   private addAside(label: string, text: string): void {

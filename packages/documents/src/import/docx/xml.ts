@@ -1,11 +1,12 @@
 import { SaxesParser } from 'saxes';
 
-import { ImportError } from '../import-error';
+import { ImportError, MAX_PARAGRAPH_COUNT } from '../import-error';
 import type { ReportProgress } from '../progress';
 
 const CHUNK_LENGTH = 32_768;
 /** Word nests far less. The readers are recursive, so the limit protects the stack. */
 const MAX_ELEMENT_DEPTH = 200;
+const MAX_ELEMENT_COUNT = 50 * MAX_PARAGRAPH_COUNT;
 
 /** Names have no namespace prefix, so that Strict and Transitional files read alike. */
 export interface XmlElement {
@@ -24,6 +25,8 @@ export async function parseXml(xml: string, reportProgress?: ReportProgress): Pr
   const document: XmlElement = { name: '', attributes: {}, children: [], text: '' };
   const ancestors: XmlElement[] = [];
   let current = document;
+  let elementCount = 0;
+  let paragraphCount = 0;
   const appendText = (text: string): void => {
     current.text += text;
   };
@@ -40,6 +43,10 @@ export async function parseXml(xml: string, reportProgress?: ReportProgress): Pr
     ancestors.push(current);
     current = element;
     if (ancestors.length > MAX_ELEMENT_DEPTH) throw new ImportError('damaged');
+    elementCount += 1;
+    if (element.name === 'p') paragraphCount += 1;
+    if (elementCount > MAX_ELEMENT_COUNT || paragraphCount > MAX_PARAGRAPH_COUNT)
+      throw new ImportError('too_long');
   });
   parser.on('closetag', () => {
     current = ancestors.pop() ?? document;

@@ -5,10 +5,10 @@ import type { Assignment } from './assignment';
 
 const LABELLED_LINE_PATTERN = /^([^:\t]{2,30})(?::\s*|\t+)([^\t|]+)$/;
 const DOCUMENT_NUMBER_PATTERN =
-  /\b(?:document|doc|procedure|sop|wi)\.? ?(?:no\b\.?|number|#|id\b|code|ref\b\.?)[\s:#|]*((?:[A-Z]{2,5} )?[\w./-]*\d[\w./-]*\w|\d)/i;
+  /\b(?:document|doc|procedure|sop|wi|swp|swms|jsa|jha|form)\.? ?(?:no\b\.?|number|#|id\b|code|ref\b\.?)[\s:#|]*((?:[A-Z]{2,5} )?[\w./-]*\d[\w./-]*\w|\d)/i;
 /** A number without a label, such as "SOP-MNT-014". */
 const BARE_NUMBER_PATTERN = /(?<![\w-])[A-Z]{2,6}(?:[-_.][A-Z]{1,6})*[-_.]\d{2,}(?:[-_.][A-Z\d]+)*(?![\w-])/;
-const PROCEDURE_PREFIX_PATTERN = /^(?:SOP|WI|SWP|LOTO|PROC?|DOC)[-_.]/;
+const PROCEDURE_PREFIX_PATTERN = /^(?:SOP|WI|SWP|JSA|JHA|LOTO|PROC?|DOC)[-_.]/;
 const REVISION_PATTERN =
   /\b(?:[Rr]ev(?:ision)?|REV(?:ISION)?|[Vv]ersion|VERSION|Issue|ISSUE)(?![a-z])\.? ?(?:[Nn][Oo]\b\.?|[Nn]umber|#|[Ll]evel)?[\s:#]*([vV]?\d{1,3}(?:\.\d+)*[A-Za-z]?|(?<![A-Z])[A-Z]\d{0,2})(?![\w/-]|\.\d| (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec))/;
 const OTHER_DOCUMENT_PATTERN = /\b(?:supersedes|replaces|see|refer|previous|software|firmware)\b/i;

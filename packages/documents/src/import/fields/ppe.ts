@@ -1,17 +1,22 @@
 import { MAX_NAME_LENGTH } from '@sop/domain';
 
-import { CELL_SEPARATOR, CHECKED_BOX, EMPTY_BOX, formatParagraph, type Paragraph } from '../blocks';
+import { BULLET, CELL_SEPARATOR, CHECKED_BOX, EMPTY_BOX, formatParagraph, type Paragraph } from '../blocks';
 import type { Section } from '../structure/create-outline';
 import { isCommand } from '../structure/wording';
 import type { Assignment } from './assignment';
-import { capitalize, extractPpeNames, isNegated, namesPpe } from './ppe-names';
+import { capitalize, extractPpeNames, isNegated, namesPpe } from '../structure/ppe-names';
+import { listPpeTables } from './ppe-tables';
 
 const NOT_REQUIRED_PATTERN =
   /^(?:none(?: required| needed)?|n\/a|not required|no (?:special )?ppe (?:is )?(?:required|needed))\.?$/i;
-const SENTENCE_PATTERN = /\b(?:is|are|must|shall|should|will|may|worn|see|refer)\b|[.!?] \S|:$/i;
-const WEAR_PATTERN = /\b(?:wear|wearing|worn|don|ppe|protective equipment|required)\b/i;
+const SENTENCE_PATTERN =
+  /\b(?:is|are|must|shall|should|will|may|worn|see|refer)\b|[.!?] \S|:$|^(?:required|mandatory|minimum)\b.{0,20}:/i;
+const WEAR_PATTERN =
+  /\b(?:wear|wearing|worn|don|ppe|protective equipment|required|put on|have .{1,60} on)\b/i;
 const LABELLED_PPE_PATTERN = /\bppe\b[^:]{0,20}:/i;
-const LIST_SEPARATOR_PATTERN = /[,;](?![^()]*\))/;
+const LIST_SEPARATOR_PATTERN = /[,;](?![^()]{0,200}\))/;
+/** Each name is compared with all before it. The text of further names stays unassigned. */
+const MAX_PPE_COUNT = 100;
 
 function listWords(name: string): string[] {
   return name.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
@@ -20,6 +25,7 @@ function listWords(name: string): string[] {
 /** Adds names from running text, apart from those that repeat an item in more or fewer words. */
 function addMentionedNames(names: string[], ppe: string[]): void {
   for (const name of names) {
+    if (ppe.length >= MAX_PPE_COUNT) return;
     const words = listWords(name);
     const isListed = ppe
       .map(listWords)
@@ -56,7 +62,7 @@ function parseNameList({ text, marker }: Paragraph): string[] | null {
 function normalizeBoxes(paragraph: Paragraph): string {
   return formatParagraph(paragraph)
     .replace(/□|\[ ?\]/g, EMPTY_BOX)
-    .replace(/☑|\[x\]/gi, CHECKED_BOX);
+    .replace(/[☑✓✔✅]|\[x\]/gi, CHECKED_BOX);
 }
 
 /** In a form with ticked boxes, only the ticked items apply. A box may precede or follow its name. */
@@ -88,16 +94,21 @@ function listAffirmativeParagraphs({ heading, paragraphs }: Section): Paragraph[
   });
 }
 
-function readPpeSection(section: Section, { content, assigned, stepIndexes }: Assignment): void {
-  const paragraphs = listAffirmativeParagraphs(section).filter((paragraph) => !stepIndexes.has(paragraph));
+function readPpeSection(
+  section: Section,
+  tableRows: Set<Paragraph>,
+  { content, assigned, stepIndexes }: Assignment,
+): void {
+  const paragraphs = listAffirmativeParagraphs(section).filter(
+    (paragraph) => !stepIndexes.has(paragraph) && !tableRows.has(paragraph),
+  );
   const checkedNames = listCheckedNames(paragraphs);
+  // A box at the start of each line is a bullet, unless another line is ticked or has a bullet such as "✓".
+  const areBoxesBullets = checkedNames.length === 0 && !paragraphs.some(({ marker }) => marker === BULLET);
   addMentionedNames(checkedNames, content.ppe);
   for (const paragraph of paragraphs) {
     const { role, text } = paragraph;
-    // A box at the start of each line, with none ticked, is a bullet.
-    const hasBoxes = /[☐☒]/.test(
-      normalizeBoxes(checkedNames.length > 0 ? paragraph : { ...paragraph, marker: '' }),
-    );
+    const hasBoxes = /[☐☒]/.test(normalizeBoxes(areBoxesBullets ? { ...paragraph, marker: '' } : paragraph));
     if (hasBoxes || text === '') continue;
     if (role !== 'ppe' && NOT_REQUIRED_PATTERN.test(text)) {
       content.isPpeNotRequired = true;
@@ -105,7 +116,7 @@ function readPpeSection(section: Section, { content, assigned, stepIndexes }: As
       continue;
     }
     const names = role === 'ppe' ? [text] : role === 'note' ? null : parseNameList(paragraph);
-    if (!names) {
+    if (!names || content.ppe.length + names.length > MAX_PPE_COUNT) {
       addMentionedNames(extractPpeNames(text), content.ppe);
       continue;
     }
@@ -141,7 +152,15 @@ export function assignPpe(sections: Section[], assignment: Assignment): void {
           (paragraph.role !== 'note' || namesPpe(paragraph.text)),
       ),
   );
-  for (const section of ppeSections) readPpeSection(section, assignment);
+  const tables = sections.flatMap((section) =>
+    listPpeTables(
+      listAffirmativeParagraphs(section).filter((paragraph) => !stepIndexes.has(paragraph)),
+      section.kind === 'ppe',
+    ),
+  );
+  const tableRows = new Set(tables.flatMap((table) => table.paragraphs));
+  content.ppe.push(...[...new Set(tables.flatMap((table) => table.names))].slice(0, MAX_PPE_COUNT));
+  for (const section of ppeSections) readPpeSection(section, tableRows, assignment);
 
   const stepParagraphs = [...stepIndexes.keys()];
   const labelledLines = stepParagraphs.filter(
@@ -151,7 +170,7 @@ export function assignPpe(sections: Section[], assignment: Assignment): void {
     labelledLines.flatMap(({ text }) => extractPpeNames(text)),
     content.ppe,
   );
-  if (ppeSections.length === 0) {
+  if (ppeSections.length + tables.length === 0) {
     const otherSections = sections.filter(({ kind }) => kind !== 'references');
     addMentionedNames(
       otherSections.flatMap((section) =>

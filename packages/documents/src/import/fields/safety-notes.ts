@@ -6,17 +6,21 @@ import { listDescendants, nestParagraphs, type ListNode } from '../structure/nes
 import { parseSignalWord } from '../structure/signal-words';
 import { forbidsList, isCommand, isProhibition } from '../structure/wording';
 import type { Assignment } from './assignment';
-import { isNegated } from './ppe-names';
+import { isNegated } from '../structure/ppe-names';
 
 const COMMON_WORD_PATTERN =
   /^(?:the|and|for|not|are|with|that|this|from|before|after|when|will|must|all|any|may|can|you|off)$/;
 /** Compares "reenergize" with "reenergization". */
 const STEM_LENGTH = 5;
+const MAX_COMPARED_LENGTH = 1000;
 
 function listStems(text: string): Set<string> {
-  const words = (text.toLowerCase().match(/\p{L}{3,}/gu) ?? []).filter(
-    (word) => !COMMON_WORD_PATTERN.test(word),
-  );
+  const words = (
+    text
+      .slice(0, MAX_COMPARED_LENGTH)
+      .toLowerCase()
+      .match(/\p{L}{3,}/gu) ?? []
+  ).filter((word) => !COMMON_WORD_PATTERN.test(word));
   return new Set(words.map((word) => word.replace(/s$/, '').slice(0, STEM_LENGTH)));
 }
 
@@ -25,34 +29,53 @@ function countSharedWords(noteText: string, stepText = ''): number {
   return [...listStems(noteText)].filter((stem) => stepStems.has(stem)).length;
 }
 
+/** What surrounds a safety note in its section. */
+interface NoteContext {
+  previousStepIndex: number | undefined;
+  /** The next paragraph that is neither a note nor an aside. */
+  next?: Paragraph;
+  hasLaterStep: boolean;
+}
+
+function mapNoteContexts({ paragraphs }: Section, { stepIndexes }: Assignment): Map<Paragraph, NoteContext> {
+  const contexts = new Map<Paragraph, NoteContext>();
+  const lastStepParagraphIndex = paragraphs.findLastIndex((paragraph) => stepIndexes.has(paragraph));
+  let previousStepIndex: number | undefined;
+  let pendingContexts: NoteContext[] = [];
+  for (const [index, paragraph] of paragraphs.entries()) {
+    if (paragraph.role === 'note') {
+      const context = { previousStepIndex, hasLaterStep: index < lastStepParagraphIndex };
+      contexts.set(paragraph, context);
+      pendingContexts.push(context);
+    } else if (paragraph.role !== 'aside') {
+      for (const context of pendingContexts) context.next = paragraph;
+      pendingContexts = [];
+    }
+    if (paragraph.text !== '') previousStepIndex = stepIndexes.get(paragraph) ?? previousStepIndex;
+  }
+  return contexts;
+}
+
 /**
  * A note precedes its step, as ANSI Z535.6 asks, unless it shares more words with the step before it. A
  * note after the last step that shares none applies to the whole SOP.
  */
 function findStepIndex(
-  note: Paragraph,
+  noteText: string,
+  { previousStepIndex, next, hasLaterStep }: NoteContext,
   section: Section,
   { content, stepIndexes }: Assignment,
 ): number | undefined {
-  const noteIndex = section.paragraphs.indexOf(note);
-  const previous = section.paragraphs
-    .slice(0, noteIndex)
-    .findLast((paragraph) => paragraph.text !== '' && stepIndexes.has(paragraph));
-  const next = section.paragraphs
-    .slice(noteIndex)
-    .find((paragraph) => paragraph.role !== 'note' && paragraph.role !== 'aside');
-  const previousIndex = previous && stepIndexes.get(previous);
-  const nextIndex = next && stepIndexes.get(next);
-  if (next?.isStep && next.role === 'data') return nextIndex;
-  if (previousIndex === undefined) return section.heading || section.parent ? nextIndex : undefined;
+  const nextStepIndex = next && stepIndexes.get(next);
+  if (next?.isStep && next.role === 'data') return nextStepIndex;
+  if (previousStepIndex === undefined) return section.heading || section.parent ? nextStepIndex : undefined;
 
-  const previousCount = countSharedWords(note.text, content.steps[previousIndex]?.text);
-  if (nextIndex !== undefined)
-    return previousCount > countSharedWords(note.text, content.steps[nextIndex]?.text)
-      ? previousIndex
-      : nextIndex;
-  const hasLaterStep = section.paragraphs.slice(noteIndex).some((paragraph) => stepIndexes.has(paragraph));
-  return hasLaterStep || previousCount > 0 ? previousIndex : undefined;
+  const previousCount = countSharedWords(noteText, content.steps[previousStepIndex]?.text);
+  if (nextStepIndex !== undefined)
+    return previousCount > countSharedWords(noteText, content.steps[nextStepIndex]?.text)
+      ? previousStepIndex
+      : nextStepIndex;
+  return hasLaterStep || previousCount > 0 ? previousStepIndex : undefined;
 }
 
 /** Returns the level that a heading such as "Cautions" names. A hazard without a level is a warning. */
@@ -106,14 +129,14 @@ export function assignSafetyNotes(sections: Section[], assignment: Assignment): 
   const { content, assigned, stepIndexes } = assignment;
   for (const section of sections) {
     const statements = listStatements(section, assignment);
-    const hasSteps = section.paragraphs.some((paragraph) => stepIndexes.has(paragraph));
+    const noteContexts = mapNoteContexts(section, assignment);
     for (const paragraph of section.heading ? [section.heading, ...section.paragraphs] : section.paragraphs) {
       const { role, safetyLevel, text } = paragraph;
       const statement = statements.get(paragraph);
       if (role === 'note' && safetyLevel) {
+        const context = noteContexts.get(paragraph);
         const stepIndex =
-          stepIndexes.get(paragraph) ??
-          (hasSteps ? findStepIndex(paragraph, section, assignment) : undefined);
+          stepIndexes.get(paragraph) ?? (context && findStepIndex(text, context, section, assignment));
         content.safetyNotes.push({ level: safetyLevel, text, ...(stepIndex !== undefined && { stepIndex }) });
         assigned.add(paragraph);
       } else if (statement) {

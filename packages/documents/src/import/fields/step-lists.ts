@@ -12,7 +12,7 @@ import {
   isMajority,
   isProhibition,
 } from '../structure/wording';
-import { namesPpe } from './ppe-names';
+import { namesPpe } from '../structure/ppe-names';
 
 const SUPPLIES_LEAD_IN_PATTERN = /\b(?:tools?|materials|supplies|parts|items|equipment|ppe|need(?:ed)?)\b/i;
 const TASK_HEADING_PATTERN =
@@ -29,6 +29,7 @@ interface List {
 export interface NestedSection extends Section {
   roots: ListNode[];
   lists: List[];
+  numberedInstructionLists: List[];
 }
 
 function continuesList(last: ListNode, node: ListNode, isAfterText: boolean): boolean {
@@ -54,9 +55,11 @@ export function nestSection(section: Section): NestedSection {
     leadIn = '';
   }
   // The items under "Never:" are no instructions.
-  const isForbidden = (list: List): boolean =>
-    forbidsList(list.leadIn) || forbidsList(section.heading?.text ?? '');
-  return { ...section, roots, lists: lists.filter((list) => !isForbidden(list)) };
+  const allowedLists = forbidsList(section.heading?.text ?? '')
+    ? []
+    : lists.filter((list) => !forbidsList(list.leadIn));
+  const numberedInstructionLists = allowedLists.filter((list) => isNumbered(list) && hasInstructions(list));
+  return { ...section, roots, lists: allowedLists, numberedInstructionLists };
 }
 
 function isNumbered({ items }: List): boolean {
@@ -90,9 +93,7 @@ function isStepList(list: List, section: NestedSection, isBeforeProcedure: boole
   if (list.items.some(({ paragraph }) => isStepLabel(paragraph.marker))) return true;
   switch (section.kind) {
     case 'procedure': {
-      const isBesideInstructions = section.lists.some(
-        (other) => other !== list && isNumbered(other) && hasInstructions(other),
-      );
+      const isBesideInstructions = section.numberedInstructionLists.some((other) => other !== list);
       if (isSupplyList(list)) return false;
       if (!isBesideInstructions) return true;
       return isNumbered(list) ? !hasOnlyNouns(list) : hasInstructions(list);
@@ -101,8 +102,7 @@ function isStepList(list: List, section: NestedSection, isBeforeProcedure: boole
       return (
         hasInstructions(list) &&
         (isNumbered(list) ||
-          ((!isBeforeProcedure || namesTask(section)) &&
-            !section.lists.some((other) => isNumbered(other) && hasInstructions(other))))
+          ((!isBeforeProcedure || namesTask(section)) && section.numberedInstructionLists.length === 0))
       );
     case 'tools':
     case 'ppe':

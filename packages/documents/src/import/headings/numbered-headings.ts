@@ -39,6 +39,11 @@ function listGroupTitles(items: ListNode[]): ListNode[] {
     : items.filter((item) => item.ordinal?.path.length === 2 && isGroupTitle(item));
 }
 
+/** Returns true for an item such as "5.1" that has items of its own. */
+function isOutlineParent({ ordinal, children }: ListNode): boolean {
+  return ordinal !== null && ordinal.path.length > 1 && children.length > 0;
+}
+
 /** In a list that starts with a command, "3. Tools: put them away" is a step. */
 function isStepList(items: ListNode[]): boolean {
   const [firstItem] = items;
@@ -53,11 +58,12 @@ function isStepList(items: ListNode[]): boolean {
 function listSectionHeadings(items: ListNode[], hasContent: (item: ListNode) => boolean): ListNode[] {
   const standardItems = items.filter(hasStandardName);
   if (standardItems.length < 2 || isStepList(items)) {
+    const areAllShort = items.every(isShort);
     return standardItems.filter(
       (item) =>
         isStandardName(item.paragraph.text) &&
         hasContent(item) &&
-        (items.every(isShort) || isProminent(item.paragraph)),
+        (areAllShort || isProminent(item.paragraph) || isOutlineParent(item)),
     );
   }
   let lastHeadingValue = 0;
@@ -76,9 +82,9 @@ function listSectionHeadings(items: ListNode[], hasContent: (item: ListNode) => 
 /** Adds the level of each heading among `nodes` and their descendants to `levels`. */
 function collectLevels(nodes: ListNode[], level: number, levels: Map<Paragraph, number>): void {
   const items = nodes.filter((node) => node.ordinal && isBodyText(node.paragraph));
+  const nextNodes = new Map(nodes.map((node, index) => [node, nodes[index + 1]]));
   const hasContent = (item: ListNode): boolean =>
-    item.children.length > 0 ||
-    nodes[nodes.indexOf(item) + 1]?.ordinal?.value !== (item.ordinal?.value ?? 0) + 1;
+    item.children.length > 0 || nextNodes.get(item)?.ordinal?.value !== (item.ordinal?.value ?? 0) + 1;
   for (const heading of new Set([...listSectionHeadings(items, hasContent), ...listGroupTitles(items)])) {
     levels.set(heading.paragraph, level);
     collectLevels(heading.children, level + 1, levels);

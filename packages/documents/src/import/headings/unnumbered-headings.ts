@@ -48,7 +48,14 @@ function isNestedInList(paragraph: Paragraph, listItem: Paragraph | undefined, i
 }
 
 function canBeHeading(text: string): boolean {
-  return isHeadingLike(text) && !isRemark(text) && !isProhibition(text) && !LEAD_IN_WORD_PATTERN.test(text);
+  const hasSentences = /[a-z]{5}\. \S/.test(text);
+  return (
+    isHeadingLike(text) &&
+    !hasSentences &&
+    !isRemark(text) &&
+    !isProhibition(text) &&
+    !LEAD_IN_WORD_PATTERN.test(text)
+  );
 }
 
 /** Returns true for "Isolation:" above a list, but not for a sentence such as "This applies to:". */

@@ -1,15 +1,15 @@
 /** The labels of a document control block. */
 const LABEL_PATTERNS = {
   title:
-    /^(?:(?:document|doc\.?|procedure|sop|job|task|work instruction) )?(?:title|name)$|^(?:subject|task|job)$/,
+    /^(?:(?:document|doc\.?|procedure|sop|job|task|work instruction) )?(?:title|name)$|^(?:subject|task|job|operation|job ?\/ ?task|task ?\/ ?job)$/,
   documentNumber:
-    /^(?:(?:document|doc|procedure|proc|sop|wi|swp|work instruction|control)\.? ?(?:(?:control|ref\.?) )?(?:no|nr|number|num|#|id|code|ref|reference)\.?|code|number|sop|doc|document)$/,
+    /^(?:(?:document|doc|procedure|proc|sop|wi|swp|swms|jsa|jha|loto|form|work instruction|control)\.? ?(?:(?:control|ref\.?) )?(?:no|nr|number|num|#|id|code|ref|reference)\.?|code|number|ref\.?|sop|doc|document)$/,
   revisionLabel:
     /^(?:(?:document|doc\.?|sop|current) )?(?:rev|revision|version|ver|issue)\.?(?: ?(?:no|number|#|level))?\.?$/,
   equipment: /^(?:equipment|machine|asset|machine\/equipment|equipment\/machine)(?: (?:name|description))?$/,
 };
 const OTHER_LABEL_PATTERN =
-  /^(?:.{0,20}\b(?:date|by|on|due)|effective|author|owner|approver|department|dept\.?|location|area|site|page|supersedes|status|category)$/;
+  /^(?:.{0,20}\b(?:date|by|on|due)|effective|author|owner|approver|department|dept\.?|location|area|site|page|supersedes|status|category|frequency|est\. time|duration)$/;
 
 export type ControlField = keyof typeof LABEL_PATTERNS;
 const CONTROL_FIELDS: ControlField[] = ['title', 'documentNumber', 'revisionLabel', 'equipment'];

@@ -5,8 +5,9 @@ import { demoteStyledHeadings } from '../headings/styled-headings';
 import { markUnnumberedHeadings } from '../headings/unnumbered-headings';
 import { flattenTables } from '../tables/flatten-tables';
 
+import { markContentsEntries } from './contents';
 import { joinWrappedLines, splitIntoLines } from './lines';
-import { parseTypedMarkers } from './markers';
+import { parseOrdinal, parseTypedMarkers } from './markers';
 import { getSectionKind, type SectionKind } from './section-names';
 import { markSafetyNotes } from './signal-words';
 import { findTitle } from './title';
@@ -15,7 +16,7 @@ import { findTitle } from './title';
 const MARGIN_GAP_PATTERN = /(?<![\s:.#]|\b(?:rev|revision|version|number|no))(?:\t+| \| )/i;
 
 export interface Section {
-  /** Null before the first heading, and where a section resumes after a run-in heading. */
+  /** Null before the first heading, and where a section resumes after a subsection. */
   heading: Paragraph | null;
   kind: SectionKind;
   parent: Section | null;
@@ -59,6 +60,23 @@ function isRunInFinished({ heading, kind, paragraphs }: Section): boolean {
   );
 }
 
+/** Returns true for "5.2 Acid burns." after the heading "5.1 PPE" and its items. */
+function isAfterSubsection({ heading }: Section, { marker }: Paragraph): boolean {
+  const headingOrdinal = parseOrdinal(heading?.marker ?? '');
+  if (!headingOrdinal || headingOrdinal.path.length < 2) return false;
+  const nextPath = [...headingOrdinal.path.slice(0, -1), headingOrdinal.value + 1];
+  return parseOrdinal(marker)?.path.join() === nextPath.join();
+}
+
+/** Returns the section that `paragraph` resumes, or null if it belongs to `section`. */
+function resumeSection(section: Section, paragraph: Paragraph): Section | null {
+  const { parent } = section;
+  const values = { heading: null, parent, paragraphs: [] };
+  if (isAfterSubsection(section, paragraph)) return { ...values, kind: parent?.kind ?? 'unknown' };
+  if (!isRunInFinished(section)) return null;
+  return { ...values, kind: parent?.kind === 'procedure' ? 'procedure' : 'unknown' };
+}
+
 function listSections(paragraphs: Paragraph[]): Section[] {
   let section: Section = { heading: null, kind: 'unknown', parent: null, paragraphs: [] };
   const sections = [section];
@@ -68,14 +86,9 @@ function listSections(paragraphs: Paragraph[]): Section[] {
       sections.push(section);
       continue;
     }
-    if (isRunInFinished(section)) {
-      const { parent } = section;
-      section = {
-        heading: null,
-        kind: parent?.kind === 'procedure' ? 'procedure' : 'unknown',
-        parent,
-        paragraphs: [],
-      };
+    const resumedSection = resumeSection(section, paragraph);
+    if (resumedSection) {
+      section = resumedSection;
       sections.push(section);
     }
     section.paragraphs.push(paragraph);
@@ -98,7 +111,7 @@ function readMargins(blocks: Block[]): Paragraph[] {
 
 export function createOutline(source: SourceDocument): Outline {
   const margins = readMargins(source.margins);
-  const lines = parseTypedMarkers(splitIntoLines(flattenTables(source.body)));
+  const lines = parseTypedMarkers(splitIntoLines(flattenTables(markContentsEntries(source.body))));
   const body = markSafetyNotes(joinWrappedLines(lines));
   const title = findTitle(body, margins);
   const removeTitle = (paragraph: Paragraph): Paragraph | [] => {

@@ -2,16 +2,26 @@ import { NESTING_INDENT, type Paragraph } from '../blocks';
 import { isControlLabel } from './control-labels';
 import { getStandardKind } from './section-names';
 import { isRemark, parseSignalWord } from './signal-words';
-import { countWords, endsMidSentence, isHeadingLike, isUppercase, MIN_WRAPPED_LINE_LENGTH } from './wording';
+import {
+  countWords,
+  endsMidSentence,
+  forbidsList,
+  isHeadingLike,
+  isUppercase,
+  MIN_WRAPPED_LINE_LENGTH,
+} from './wording';
 
 const TAB_WIDTH = 4;
 const MAX_WRAP_WIDTH = 140;
+const MAX_SENTENCE_END_WORD_COUNT = 3;
+/** A lowercase word, or a value in a sentence such as "-5 °C while it runs." */
+const CONTINUATION_PATTERN = /^(?:\p{Ll}|[-+−±<>≤≥]?\.?\d.*[.!]$)/u;
 /** Copying from a web page can join a heading to the line before it: "…Lockout ProcedureGeneral". */
 const JOINED_HEADING_PATTERN = /(?<=[a-z]{2}[).]?)(?=(?:General|Purpose|Scope|Procedure|Sequence of \w+)$)/;
 /** "*Restoring to service.* When the work is done…" */
 const RUN_IN_HEADING_PATTERN = /^\*(\p{Lu}[^*:]{2,60})\.\* +(.+)$/u;
 const CONTENTS_ENTRY_PATTERN = /(?:\.{4}|…{2}|(?:\. ){3})[. …]{0,200}\d{1,3}$/;
-const FIELD_GAP_PATTERN = /(?<=[^\s:])(?:\t|\s{3})\s*(?=\S)/;
+const FIELD_GAP_PATTERN = /(?<=[^\s:])(?:\t|\s{3}| · )\s*(?=\S)/;
 const LABEL_PATTERN = /^\p{L}[\p{L} /.#()]{1,35}:(?:\s|$)/u;
 
 /** Splits a line such as "Title: Pump      Rev: C". */
@@ -25,7 +35,8 @@ function splitControlFields(line: string): string[] {
 
 function splitParagraph(paragraph: Paragraph): Paragraph[] {
   if (paragraph.role === 'title' || paragraph.headingLevel !== null) {
-    return [{ ...paragraph, text: paragraph.text.replace(/\s*\n\s*/g, ' ').trim() }];
+    const lines = paragraph.text.split('\n').map((line) => line.trim());
+    return [{ ...paragraph, text: lines.filter(Boolean).join(' ') }];
   }
   if (paragraph.role) return [{ ...paragraph, text: paragraph.text.trim() }];
 
@@ -76,6 +87,15 @@ function getLineWidth({ indent, marker, text }: Paragraph): number {
   return indent + (marker ? marker.length + 1 : 0) + text.length;
 }
 
+/** Capitals hide where a sentence starts, so only the layout shows that `next` continues `line`. */
+function isBrokenUppercaseSentence(line: Paragraph, next: Paragraph): boolean {
+  if (!isUppercase(line.text) || /\p{Ll}/u.test(next.text) || getLineWidth(line) < MIN_WRAPPED_LINE_LENGTH)
+    return false;
+  if (line.marker !== '' && next.indent > line.indent) return true;
+  const isSentenceEnd = countWords(next.text) <= MAX_SENTENCE_END_WORD_COUNT && next.text.endsWith('.');
+  return isSentenceEnd || (!isHeadingLike(line.text) && !isHeadingLike(next.text));
+}
+
 function isBrokenSentence(line: Paragraph, next: Paragraph): boolean {
   if (/[.!?:]$/.test(line.text)) return false;
   // After a short line, lowercase text may be a heading, or the next line of a list without markers.
@@ -83,7 +103,11 @@ function isBrokenSentence(line: Paragraph, next: Paragraph): boolean {
     getLineWidth(line) >= MIN_WRAPPED_LINE_LENGTH ||
     next.indent > line.indent ||
     (line.marker !== '' && (!isHeadingLike(next.text) || countWords(next.text) > 3));
-  return endsMidSentence(line.text) || (isLongLine && /^\p{Ll}/u.test(next.text));
+  return (
+    endsMidSentence(line.text) ||
+    (isLongLine && CONTINUATION_PATTERN.test(next.text)) ||
+    isBrokenUppercaseSentence(line, next)
+  );
 }
 
 function startsNewParagraph(next: Paragraph): boolean {
@@ -94,6 +118,7 @@ function startsNewParagraph(next: Paragraph): boolean {
     next.role !== undefined ||
     next.isEmphasized ||
     isRemark(text) ||
+    (forbidsList(text) && countWords(text) > 1) ||
     (parseSignalWord(text) !== null && !/^\p{Ll}+\.$/u.test(text)) ||
     (getStandardKind(text) !== null && !text.endsWith('.')) ||
     (LABEL_PATTERN.test(text) &&
@@ -127,7 +152,7 @@ function isContinuation(line: Paragraph, next: Paragraph, wrapWidth: number): bo
   if (isBrokenSentence(line, next)) return true;
   const isFull =
     getLineWidth(line) + 1 + next.text.search(/\s|$/) > wrapWidth && getLineWidth(line) <= MAX_WRAP_WIDTH;
-  const isHeading = isHeadingLike(next.text) && (isUppercase(next.text) || /[.!?]$/.test(line.text));
+  const isHeading = isHeadingLike(next.text) && (isUppercase(next.text) || /[.!?:]$/.test(line.text));
   return isFull && !isHeading;
 }
 

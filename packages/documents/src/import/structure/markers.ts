@@ -1,5 +1,5 @@
 import { BULLET, CHECKED_BOX, EMPTY_BOX, type Paragraph } from '../blocks';
-import { endsMidSentence, MIN_WRAPPED_LINE_LENGTH } from './wording';
+import { endsMidPhrase, endsMidSentence, isCommand, MIN_WRAPPED_LINE_LENGTH } from './wording';
 
 const BOX_PATTERN = /^(?:[-*•] +)?(?:([☐□❏❑▢]|\[ ?\])|[☒☑]|\[[xX]\])\s*/;
 /** U+F020 to U+F0FF are the bullets of Word's symbol fonts. */
@@ -26,6 +26,8 @@ export interface Ordinal {
   /** The last number of `path`. */
   value: number;
 }
+
+type MarkerSplit = Pick<Paragraph, 'marker' | 'text'>;
 
 export function isBullet(marker: string): boolean {
   return marker === BULLET || marker === EMPTY_BOX || marker === CHECKED_BOX;
@@ -67,7 +69,7 @@ export function parseOrdinal(marker: string, lastLetterValue = 0): Ordinal | nul
   ]);
 }
 
-function splitTypedMarker(text: string): { marker: string; text: string } | null {
+function splitTypedMarker(text: string): MarkerSplit | null {
   const box = BOX_PATTERN.exec(text);
   if (box) return { marker: box[1] ? EMPTY_BOX : CHECKED_BOX, text: text.slice(box[0].length) };
   const bullet = BULLET_PATTERN.exec(text);
@@ -124,7 +126,7 @@ export function parseTypedMarkers(paragraphs: Paragraph[]): Paragraph[] {
 
   return paragraphs.map((paragraph, index) => {
     const split = splits[index];
-    if (!split) return paragraph;
+    if (!split || isWrappedValue(paragraphs[index - 1], paragraph, split)) return paragraph;
     const isMarker = isBullet(split.marker)
       ? !SIGNED_NUMBER_PATTERN.test(paragraph.text) || bulletSigns.has(paragraph.text.charAt(0))
       : isInSequence(split.marker, split.text, keys) || isAfterSentence(paragraphs[index - 1], split);
@@ -132,8 +134,16 @@ export function parseTypedMarkers(paragraphs: Paragraph[]): Paragraph[] {
   });
 }
 
+/** Returns true for "5.0 litres" below a line that ends in "the dose is", even where 5.0 is in sequence. */
+function isWrappedValue(previous: Paragraph | undefined, line: Paragraph, split: MarkerSplit): boolean {
+  const isValue = isBullet(split.marker)
+    ? SIGNED_NUMBER_PATTERN.test(line.text)
+    : /^[\d.]*\d$/.test(split.marker) && (UNIT_PATTERN.test(split.text) || !isCommand(split.text));
+  return isValue && line.mayContinueLine && previous !== undefined && endsMidPhrase(previous.text);
+}
+
 /** A list may skip numbers, as after a deleted step. A wrapped value cannot follow a finished sentence. */
-function isAfterSentence(previous: Paragraph | undefined, split: { marker: string; text: string }): boolean {
+function isAfterSentence(previous: Paragraph | undefined, split: MarkerSplit): boolean {
   const isFinished =
     !previous ||
     /[.:!?]$/.test(previous.text) ||

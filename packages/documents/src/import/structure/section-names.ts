@@ -8,7 +8,7 @@ const MAX_NAME_LENGTH = 90;
 const PPE_NAME_PATTERN =
   /\b(?:personal |personnel )?(?:protective|protection) (?:equipment|clothing|gear)\b|\bp\.p\.e\b|\bsafety (?:equipment|gear)\b/g;
 const FILLER_PATTERN =
-  /^(?:and|or|of|the|for|this|to|be|you|will|what|list|required|requirements?|needed|need|necessary|used|minimum|mandatory|recommended|special|specific|important|additional|key|standard|detailed|potential|known|s)$/;
+  /^(?:and|or|of|the|for|this|to|be|you|will|what|list|required|requirements?|needed|need|necessary|used|minimum|mandatory|recommended|special|specific|important|additional|key|standard|detailed|potential|known|present|s)$/;
 
 /** Patterns of the first word that is no filler. */
 const WORD_PATTERNS: [SectionKind, RegExp][] = [

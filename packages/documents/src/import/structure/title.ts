@@ -7,9 +7,12 @@ import { isCommand, isHeadingLike } from './wording';
 
 const LABELLED_VALUE_PATTERN = /^([^:\t]{2,30})[:\t]\s*(\S[^]*)$/;
 const GENERIC_TITLE_PATTERN =
-  /^(?:(?:standard|safe) (?:operating|work|working) (?:procedures?|instructions?)(?: \(\w+\))?|work instructions?|sop|(?:un)?controlled (?:copy|document).*|confidential|draft|page \d.*|(?:rev|revision|version)\b.{0,12}|\S*\d\S*)$/i;
+  /^(?:(?:standard|safe) (?:operating|work|working) (?:procedures?|instructions?)(?: \(\w+\))?|job (?:safety|hazard) analysis(?: \(\w+\))?|job breakdown(?: sheet)?|work instructions?|sop|(?:un)?controlled (?:copy|document|when|if).*|printed cop(?:y|ies).*|confidential|draft|page \d.*|(?:rev|revision|version)\b.{0,12}|\S*\d\S*)$/i;
 const TITLE_WORD_PATTERN = /\b(?:procedure|sop|protocol|instructions?|lockout|checklist)\b/i;
 const COMPANY_PATTERN = /\b(?:inc|ltd|llc|gmbh|corp|corporation|company|university|department|college)\b/i;
+/** "Acme Paper Mill" names a site, and "Cleaning the Ball Mill" a task. */
+const SITE_PATTERN =
+  /^(?:(?!\w+ing )[\w&.'’-]+ ){2,3}(?:mills?|works|plant)$|^(?:[\w&.'’-]+ ){1,3}(?:co\.?|group|industries|manufacturing|foods|foundry|dairy|refinery|brewery|plastics|chemicals)$/i;
 /** A title is among the first paragraphs. */
 const MAX_CANDIDATE_COUNT = 12;
 
@@ -48,6 +51,30 @@ function listFrontMatter(paragraphs: Paragraph[]): Paragraph[] {
   return endIndex < 0 ? firstParagraphs : firstParagraphs.slice(0, endIndex);
 }
 
+function getRank({ text, fontSize, isEmphasized }: Paragraph): number {
+  if (COMPANY_PATTERN.test(text) || SITE_PATTERN.test(text)) return -1;
+  return fontSize + (TITLE_WORD_PATTERN.test(text) ? 0.25 : 0) + (isEmphasized ? 0.125 : 0);
+}
+
+/** Returns the first of the candidates that stand out most. */
+function findBestCandidate(candidates: Paragraph[]): Paragraph | undefined {
+  return candidates.reduce<Paragraph | undefined>(
+    (best, candidate) => (!best || getRank(candidate) > getRank(best) ? candidate : best),
+    undefined,
+  );
+}
+
+/** A header's title follows a line such as "Standard Operating Procedure", and the company precedes it. */
+function findMarginTitle(margins: Paragraph[]): Paragraph | undefined {
+  const listCandidates = (lines: Paragraph[]): Paragraph[] =>
+    lines.filter((line) => isCandidate(line) && getRank(line) >= 0);
+  const typeIndex = margins.findIndex(
+    ({ text }) => GENERIC_TITLE_PATTERN.test(text) && TITLE_WORD_PATTERN.test(text),
+  );
+  const [lineAfterType] = typeIndex < 0 ? [] : listCandidates(margins.slice(typeIndex + 1, typeIndex + 2));
+  return lineAfterType ?? listCandidates(margins)[0];
+}
+
 function findUnlabelledTitle(paragraphs: Paragraph[]): Paragraph | undefined {
   const frontMatter = listFrontMatter(paragraphs);
   // Pasted steps may have neither a title nor markers.
@@ -83,12 +110,7 @@ function findUnlabelledTitle(paragraphs: Paragraph[]): Paragraph | undefined {
       (proseIndex < 0 || frontMatter.indexOf(candidate) < proseIndex) &&
       (candidate.headingLevel === null || (candidate === frontMatter[0] && !headsSteps)),
   );
-  const getRank = ({ text, fontSize }: Paragraph): number =>
-    COMPANY_PATTERN.test(text) ? -1 : fontSize + (TITLE_WORD_PATTERN.test(text) ? 0.25 : 0);
-  return lines.reduce<Paragraph | undefined>(
-    (best, line) => (!best || getRank(line) > getRank(best) ? line : best),
-    undefined,
-  );
+  return findBestCandidate(lines);
 }
 
 export interface Title {
@@ -111,10 +133,6 @@ export function findTitle(paragraphs: Paragraph[], margins: Paragraph[]): Title 
   return (
     (styledTitle && { text: styledTitle.text, paragraph: styledTitle }) ??
     findLabelledTitle([...listFrontMatter(paragraphs), ...margins]) ??
-    createTitle(
-      findUnlabelledTitle(paragraphs) ??
-        firstStyledTitle ??
-        margins.find((item) => isCandidate(item) && !COMPANY_PATTERN.test(item.text)),
-    )
+    createTitle(findUnlabelledTitle(paragraphs) ?? firstStyledTitle ?? findMarginTitle(margins))
   );
 }

@@ -1,4 +1,5 @@
 import { createParagraph, type Cell, type Paragraph } from '../blocks';
+import { forbidsList } from '../structure/wording';
 import {
   createDataRow,
   getCellLine,
@@ -17,6 +18,7 @@ import { readStepRows } from './step-rows';
 /** How many rows below a header show what kind of table it is. */
 export const SAMPLE_ROW_COUNT = 8;
 const CONTROL_HEADING_PATTERN = /^(?:\w+ )?(?:controls?|precautions?|mitigations?|risk)(?: \w+)?$/i;
+const DO_HEADING_PATTERN = /^(?:do['’]?s?|always)\W*$/i;
 const STANDARD_HEADING_PATTERN =
   /^(?:\W|\b(?:no|id|item|job|steps?|tasks?|actions?|instructions?|description|hazards?|energy|source|type|and|magnitude|isolation|point|location|method|verification)\b)*$/i;
 
@@ -48,6 +50,7 @@ export function readStepTable(
   const columns = headerColumns ?? (isOtherTable ? null : detectStepColumns(firstRow, sampleRows));
   if (!columns) return null;
   const rows = takeSectionRows(rowsBelow);
+  if (headerColumns && rows.length === 0) return null;
   const paragraphs = readStepRows(headerColumns ? rows : [firstRow, ...rows], columns, flattenBlocks);
   const headerAsides = headerColumns ? listHeaderAsides(firstRow, paragraphs) : [];
   return { paragraphs: [...headerAsides, ...paragraphs], rowCount: rows.length + 1 };
@@ -91,4 +94,22 @@ export function readHazardTable([firstRow = [], ...rowsBelow]: Cell[][]): RowsRe
     paragraphs: [...listHeaderAsides(firstRow, paragraphs), ...paragraphs],
     rowCount: rows.length + 1,
   };
+}
+
+/** Reads a "Do | Don't" table by column, so that each item stays under its own heading. */
+export function readProhibitionTable([firstRow = [], ...rowsBelow]: Cell[][]): RowsResult | null {
+  const headings = firstRow.map(getCellLine);
+  const rows = takeSectionRows(rowsBelow);
+  const isHeader =
+    headings.length === 2 &&
+    headings.some(forbidsList) &&
+    headings.some((heading) => DO_HEADING_PATTERN.test(heading));
+  if (!isHeader || rows.length === 0 || rows.some((row) => row.length > 2)) return null;
+  const notes = headings.map((heading, column) => {
+    const cells = [...new Set(rows.flatMap((row) => row.slice(column, column + 1)))];
+    const text = [heading, ...cells.map(getCellText)].filter(Boolean).join('\n');
+    const safetyLevel = forbidsList(heading) ? 'warning' : 'notice';
+    return createParagraph(text, { role: 'note', safetyLevel, images: listImages(cells) });
+  });
+  return { paragraphs: [...notes, ...listAsides([firstRow, ...rows].flat())], rowCount: rows.length + 1 };
 }

@@ -1,6 +1,12 @@
 import type { Block, Cell, Paragraph } from '../blocks';
 import { createDataRow, type RowsResult } from './cells';
-import { readEnergyTable, readHazardTable, readStepTable, SAMPLE_ROW_COUNT } from './column-tables';
+import {
+  readEnergyTable,
+  readHazardTable,
+  readProhibitionTable,
+  readStepTable,
+  SAMPLE_ROW_COUNT,
+} from './column-tables';
 import { isDataHeader, readLabelsAboveValues, readRow } from './form-tables';
 import { isOtherTableHeader } from './step-columns';
 
@@ -16,6 +22,7 @@ function readRowsAt(rows: Cell[][], index: number): RowsResult {
     readEnergyTable(remainingRows) ??
     readStepTable(remainingRows, mayBeHeader && isOtherTableHeader(rows[0] ?? []), flattenTables) ??
     readHazardTable(remainingRows) ??
+    readProhibitionTable(remainingRows) ??
     readLabelsAboveValues(remainingRows, flattenTables);
   if (result) return result;
   const paragraphs =

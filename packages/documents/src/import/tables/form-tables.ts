@@ -1,7 +1,9 @@
 import { createParagraph, listParagraphs, type Cell, type Paragraph } from '../blocks';
 import { getControlField, isControlLabel } from '../structure/control-labels';
+import { namesPpe } from '../structure/ppe-names';
 import { getStandardKind } from '../structure/section-names';
 import { parseSignalWord } from '../structure/signal-words';
+import { isHeadingLike, isInstruction } from '../structure/wording';
 import {
   createDataRow,
   getCellLine,
@@ -13,6 +15,7 @@ import {
   type FlattenBlocks,
   type RowsResult,
 } from './cells';
+import { isTickCell } from './ticks';
 
 function readLabelledCell(labelCell: Cell, valueCell: Cell, flattenBlocks: FlattenBlocks): Paragraph[] {
   const label = getCellLine(labelCell).replace(/:$/, '');
@@ -76,6 +79,13 @@ function isLayoutCell(cell: Cell): boolean {
   );
 }
 
+/** Returns true for a lone tick, or a lone name of PPE. The empty cells beside either have a meaning. */
+function isInTickTable(row: Cell[]): boolean {
+  const text = getCellText(listFilledCells(row)[0]);
+  const isPpeName = namesPpe(text) && isHeadingLike(text) && !isInstruction(text) && !/[\n•]/.test(text);
+  return row.length > 1 && (isTickCell(text) || isPpeName);
+}
+
 /** Reads a row as labels beside their values, as layout, or as data. */
 export function readRow(
   row: Cell[],
@@ -98,7 +108,7 @@ export function readRow(
       ...otherParagraphs,
     ];
   }
-  const isLoneCell = filledCells.length <= 1 && listFilledCells(row).length <= 1;
+  const isLoneCell = filledCells.length <= 1 && listFilledCells(row).length <= 1 && !isInTickTable(row);
   return isLoneCell || filledCells.some(isLayoutCell) ? flattenBlocks(ownCells.flat()) : createDataRow(row);
 }
 

@@ -6,8 +6,11 @@ const NUMBER_PATTERN = /^(?:step\s*)?\(?\d{1,3}(?:\.\d{1,3})*[a-z]?[.):]?$|^\(?[
 const NUMBER_HEADING_PATTERN =
   /^(?:(?:step|task|item|sl?\.?|sr\.?) ?)?(?:no\.?|nr\.?|number|#)$|^(?:steps?|item|seq\.?|sequence)$/i;
 const ACTION_HEADING_PATTERN =
-  /\b(?:steps?|actions?|instructions?|tasks?|procedures?|activit(?:y|ies)|operations?|what to do)\b/i;
+  /\b(?:steps?|actions?|instructions?|tasks?|procedures?|activit(?:y|ies)|operations?|what to do)\b|^what$/i;
 const DESCRIPTION_HEADING_PATTERN = /\b(?:description|details?|check|checks|what|work|method)\b/i;
+const CHECK_HEADING_PATTERN =
+  /\b(?:items?|checks?|checkpoints?|points?|inspect\w*|description|components?)\b/i;
+const RESULT_HEADING_PATTERN = /^(?:ok|pass|sat|satisfactory|done|completed?)(?: ?\/.*|\W*)$/i;
 const OTHER_TABLE_PATTERN =
   /^(?:rev\b|revision|version|problem|symptom|fault|(?:possible |probable )?cause|term$|qty|quantity|part (?:no|number))/i;
 export const HAZARD_HEADING_PATTERN =
@@ -49,12 +52,15 @@ export function parseStepHeader(row: Cell[], rowsBelow: Cell[][]): StepColumns |
     headings.findIndex(
       (text, index) => index !== numberIndex && pattern.test(text) && !HAZARD_HEADING_PATTERN.test(text),
     );
+  const isChecklist = headings.some((text) => RESULT_HEADING_PATTERN.test(text));
   const actionIndex = [
     findColumn(ACTION_HEADING_PATTERN),
     numberIndex >= 0 ? findColumn(DESCRIPTION_HEADING_PATTERN) : -1,
+    isChecklist ? findColumn(CHECK_HEADING_PATTERN) : -1,
   ].find((index) => index >= 0);
   if (actionIndex === undefined) return null;
-  const isCertain = [numberIndex, actionIndex].some((index) => /\bsteps?\b/i.test(headings[index] ?? ''));
+  const isCertain =
+    isChecklist || [numberIndex, actionIndex].some((index) => /\bsteps?\b/i.test(headings[index] ?? ''));
   const hasInstructions = isMajority(rowsBelow, (cells) => isInstruction(getCellLine(cells[actionIndex])));
   return (isCertain && (numberIndex >= 0 || actionIndex === 0)) || hasInstructions
     ? { headings, numberIndex, actionIndex, isCertain }

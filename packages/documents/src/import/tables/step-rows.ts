@@ -1,5 +1,6 @@
 import { createParagraph, NESTING_INDENT, type Cell, type Paragraph } from '../blocks';
 import { INFERRED_LEVELS } from '../headings/heading-traits';
+import { isControlLabel } from '../structure/control-labels';
 import { isRemark, parseSignalWord } from '../structure/signal-words';
 import { isHeadingLike, isProhibition } from '../structure/wording';
 import {
@@ -25,7 +26,8 @@ function readDetailCell(cell: Cell, heading: string): Paragraph {
   const columnLevel = parseSignalWord(heading.replace(/s$/i, ''))?.safetyLevel ?? 'warning';
   const note = parseSignalWord(text) ?? (isHazard ? { safetyLevel: columnLevel, text } : null);
   if (note) return createParagraph(note.text, { ...values, role: 'note', safetyLevel: note.safetyLevel });
-  return createParagraph(heading ? `${heading.replace(/:$/, '')}: ${text}` : text, {
+  const separator = text.includes('\n') ? '\n' : ' ';
+  return createParagraph(heading ? `${heading.replace(/:$/, '')}:${separator}${text}` : text, {
     ...values,
     role: 'data',
   });
@@ -62,7 +64,7 @@ function createStep(actionParagraphs: Paragraph[], marker: string, isCertain: bo
   return [step, ...actionParagraphs.filter((paragraph) => paragraph !== first).map(nestParagraph)];
 }
 
-/** Returns true for a row that holds a section title or a safety note instead of a step. */
+/** Returns true for a row that holds a section title, a safety note or a signature instead of a step. */
 function isBanner(
   row: Cell[],
   actionParagraphs: Paragraph[],
@@ -75,6 +77,7 @@ function isBanner(
   if (firstCell !== row[actionIndex]) return firstCell === row[0];
   return (
     signal !== null ||
+    isControlLabel(/^(.*?):/.exec(getCellLine(firstCell))?.[1] ?? '') ||
     (actionParagraphs.length > 0 && actionParagraphs.every(({ isEmphasized }) => isEmphasized))
   );
 }

@@ -1,12 +1,13 @@
 const PPE_NOUN_PATTERN =
-  /\b(?:gloves?(?! ?box)|gauntlets|glasses|goggles|spectacles|eyewear|face ?(?:shield|guard|mask)s?|visors?|hard ?hats?|helmets?|bump caps?|ear ?(?:plugs|muffs|defenders)|(?:hearing|eye|ear|face|head|hand|foot|fall|respiratory) protection|respirators?|scba|breathing apparatus|(?:dust|face|n95|surgical|gas) masks?|boots|shoes|footwear|(?:lab|laboratory) ?coats?|aprons?|gowns?|coveralls?|overalls|(?:safety|fall|body) harness(?:es)?|vests?|hair ?nets?|(?:flash|tyvek|chemical|protective|bunny) suits?|(?:fr|rated|resistant|protective) clothing|long pants)\b/i;
+  /\b(?:gloves?(?! ?box)|gauntlets|glasses|goggles|spectacles|eyewear|face ?(?:shield|guard|mask)s?|visors?|hard ?hats?|helmets?|bump caps?|ear ?(?:plugs|muffs|defenders)|(?:hearing|eye|ear|face|head|hand|foot|fall|respiratory) protection|respirators?|scba|breathing apparatus|(?:dust|face|n95|surgical|gas) masks?|boots|shoes|footwear|(?:lab|laboratory) ?coats?|aprons?|gowns?|coveralls?|overalls|(?:safety|fall|body) harness(?:es)?|vests?|hair ?nets?|(?:flash|tyvek|chemical|protective|bunny) suits?|(?:fr|rated|resistant|protective) clothing|long pants|spats|chaps|(?:acid|rain|hazmat) suits?|(?:aluminized|welding|leather|fr) (?:jackets?|coats?|sleeves)|knee ?pads|beard ?nets?|welding hoods?|hi-?vis(?:ibility)? (?:clothing|jackets?))\b/i;
 /** Words that cannot be part of an item's name. */
 const BOUNDARY_WORD_PATTERN =
-  /^(?:wear|wears|wearing|worn|use|using|don|put|on|an?|the|your|their|of|with|in|as|to|is|are|be|must|shall|should|always|proper|appropriate|suitable|required|requires?|following|includes?|including|minimum|ppe|pair|pairs|both|also|plus|for|when|that|e\.g\.?|i\.e\.?|[-–—•])$/i;
+  /^(?:wear|wears|wearing|worn|use|using|have|don|put|on|an?|the|your|their|of|with|in|as|to|is|are|be|must|shall|should|always|proper|appropriate|suitable|required|requires?|following|includes?|including|minimum|ppe|pair|pairs|both|also|plus|for|when|that|e\.g\.?|i\.e\.?|[-–—•])$/i;
 const NEGATION_PATTERN =
-  /\b(?:not|no|never|avoid|without|remove|removed|removing|take off|prohibited|forbidden|dangerous|unsafe|catch|caught|entangle\w*|banned|unnecessary|optional|n\/a|instead of|rather than)\b|n['’]t\b|cannot/i;
+  /\b(?:not|no|never|avoid|without|remove|removed|removing|take off|prohibited|forbidden|dangerous|unsafe|catch|caught|entangle\w*|banned|unnecessary|optional|n\/a|instead of|rather than)\b|n['’]t\b|cannot|[✗✘❌🚫]/iu;
 /** "(not latex)" narrows an item down. "(not required)" rules it out. */
-const QUALIFIER_PATTERN = /\((?:not|no) (?!required|needed|allowed|permitted|necessary)\w+\)/gi;
+const QUALIFIER_PATTERN =
+  /, not (?:latex|vinyl|cotton|cloth|leather|disposable)$|\((?:not|no) (?!required|needed|allowed|permitted|necessary|mandatory|recommended|applicable|worn|used)\w+\)/gi;
 const CLAUSE_BOUNDARY_PATTERN =
   /[.;!]\s+|\n|,? (?:but|however)\b|(?:,| and) (?=do not|don['’]t|never|not\b|no\b)/i;
 const ITEM_BOUNDARY_PATTERN = /[,;:()|+&]|\b(?:and|or)\b/i;
