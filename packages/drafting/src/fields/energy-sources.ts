@@ -7,7 +7,7 @@ import { createWordSet, getKey } from '../text/phrases';
 import { joinTokens, renderLabel, renderSentence } from '../text/render';
 import { isFact, isPause, type Token } from '../text/tokens';
 import { DETERMINERS, isContentWord, isNegation } from '../text/vocabulary';
-import { ELECTRICAL_DEVICES, getEnergyType, isDevice, isMagnitude } from './energy-words';
+import { findImpliedType, isDevice, isMagnitude, startsMethod } from './energy-words';
 import { createSafetyNote, type SafetyNote } from './safety-notes';
 import { splitEnergySources } from './split-energy-sources';
 
@@ -21,11 +21,6 @@ const LOCATION_WORDS = createWordSet('at from on by through via with');
 const REDUNDANT_WORDS = createWordSet(`
   just main one electrical electric electricity power pneumatic air compressed hydraulic hydraulics steam water gas gravity energy pressure
   supply is it's that's which at from on by through via with of the a an comes coming in fed feed isolated isolate it you ,`);
-
-/** False for "pull" in "the pull out disconnect". */
-function startsMethod(tokens: Token[], index: number): boolean {
-  return startsAction(tokens, index) && !DETERMINERS.has(getKey(tokens, index - 1));
-}
 
 function isDeviceModifier(tokens: Token[], index: number): boolean {
   const key = getKey(tokens, index);
@@ -85,10 +80,7 @@ function describeMagnitude(head: Token[]): string | null {
 
 /** Whatever the table's columns cannot express puts the whole sentence into `method`. */
 function createSource(tokens: Token[]): EnergySource {
-  const hasElectricalDevice = tokens.some(
-    (token, index) => ELECTRICAL_DEVICES.has(token.key) && !startsMethod(tokens, index),
-  );
-  const type = tokens.map(getEnergyType).find(Boolean) ?? (hasElectricalDevice ? 'electrical' : 'other');
+  const type = tokens.map((_, index) => findImpliedType(tokens, index)).find(Boolean) ?? 'other';
   const verbatimSource = {
     type,
     magnitude: '',
@@ -127,7 +119,7 @@ export function parseEnergySources(tokens: Token[]): { sources: EnergySource[]; 
   const notes: SafetyNote[] = [];
   for (const words of splitEnergySources(tokens)) {
     const cueIndex = words.findIndex(
-      (token) => getEnergyType(token) !== undefined || isMagnitude(token) || isDevice(token),
+      (token, index) => findImpliedType(words, index) !== undefined || isMagnitude(token) || isDevice(token),
     );
     const isDenied = words.slice(0, cueIndex).some((token) => isNegation(token.key));
     if (cueIndex < 0 || isDenied) notes.push(createSafetyNote(renderSentence(words)));

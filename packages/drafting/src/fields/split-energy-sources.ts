@@ -1,35 +1,49 @@
 import type { EnergyType } from '@sop/domain';
 
 import { findRangeEnd } from '../facts/ranges';
-import { removeDiscourseWords } from '../steps/lead-ins';
+import { isMidPhrase } from '../steps/clause-state';
+import { removeDiscourseWords, startsCondition } from '../steps/lead-ins';
 import { startsAction, startsStatement } from '../steps/verbs';
-import { createPhraseSet, getKey, hasPhraseAt, skipPhrases } from '../text/phrases';
+import { createPhraseSet, createWordSet, getKey, hasPhraseAt, skipPhrases } from '../text/phrases';
 import { trimPunctuation } from '../text/render';
 import { isPause, splitSentences, type Token } from '../text/tokens';
 import { DETERMINERS, isContentWord, isNegation } from '../text/vocabulary';
-import { DEVICE_NOUNS, ELECTRICAL_DEVICES, getEnergyType, isDevice, isMagnitude } from './energy-words';
+import {
+  DEVICE_NOUNS,
+  findImpliedType,
+  getEnergyType,
+  isDevice,
+  isMagnitude,
+  startsMethod,
+} from './energy-words';
 
 /** The words of one source, and what they have named so far. */
 interface SourcePhrase {
   tokens: Token[];
   type?: EnergyType;
-  /** The energy that a device implies, such as a disconnect. */
-  deviceType?: EnergyType;
   hasDevice?: boolean;
   hasMagnitude?: boolean;
   /** True for "no air", whose negation may cover the rest of the sentence. */
   isDenied?: boolean;
+  /** True after a condition or a negation, which may cover every later command. */
+  isQualified?: boolean;
 }
 
 const LIST_WORDS = createPhraseSet(`
-  and, also, plus, then, there's, there is, there are, you've got, we've got, you have, we have, you got, we got, it's got, it has, it's`);
+  and, also, plus, then, there's, there is, there are, you've got, we've got, you have, we have, you got, we got, it's got, it has, it's,
+  you have to, you need to, you got to, you've got to, we have to, we need to`);
+const ISOLATING_VERBS = createWordSet(`
+  lock open close shut turn switch kill cut pull rack trip unplug disconnect isolate de-energize deenergize
+  bleed dump vent relieve release discharge depressurize block pin lower blank`);
+const COMMAND_SEPARATORS = createWordSet('and then ,');
+/** A valve with such a name empties the source before it. */
+const RELEASE_WORDS = createWordSet('bleed bleeder vent drain dump relief');
 const MAX_STATEMENT_LENGTH = 10;
 
 /** "Four eighty at the disconnect" names no energy, and is still not the source of the air that follows it. */
 function isOtherEnergy(type: EnergyType | null, current: SourcePhrase): boolean {
   if (type === null || type === 'other') return false;
-  const currentType = current.type ?? current.deviceType;
-  return currentType !== undefined && type !== currentType;
+  return current.type !== undefined && type !== current.type;
 }
 
 /** Returns the energy that the phrase at `index` starts with: "other" for a bare magnitude, null for none. */
@@ -60,16 +74,44 @@ function findStatementType(tokens: Token[], index: number): EnergyType | null {
   return getEnergyType(words[typeIndex]) ?? null;
 }
 
+function startsIsolation(tokens: Token[], index: number): boolean {
+  return ISOLATING_VERBS.has(getKey(tokens, index)) && startsMethod(tokens, index);
+}
+
+/** Returns the words of the command at `index`, up to the next command. */
+function readCommand(tokens: Token[], index: number): Token[] {
+  const words = tokens.slice(index, index + MAX_STATEMENT_LENGTH);
+  const endIndex = words.findIndex(
+    (token, offset) => offset > 1 && (COMMAND_SEPARATORS.has(token.key) || startsIsolation(words, offset)),
+  );
+  return endIndex < 0 ? words : words.slice(0, endIndex);
+}
+
+/** True for "close the air valve" after "lock out the breaker". */
+function isolatesOtherSource(sentence: Token[], index: number, current: SourcePhrase): boolean {
+  if (current.isQualified || !startsIsolation(sentence, index)) return false;
+  const words = readCommand(sentence, index);
+  const type = words.map((_, offset) => findImpliedType(words, offset)).find(Boolean);
+  if (type === undefined) return false;
+  if (current.type !== undefined) return type !== current.type;
+  const hasOwnDevice = words.some(isDevice) && !words.some((token) => RELEASE_WORDS.has(token.key));
+  return current.hasDevice === true && hasOwnDevice;
+}
+
 function startsNewSource(sentence: Token[], index: number, current: SourcePhrase): boolean {
   const key = getKey(sentence, index);
   const previous = sentence[index - 1];
   const isListed = key === ',' || (hasPhraseAt(sentence, index, LIST_WORDS) && key !== "it's");
-  if (previous && (current.isDenied || !(isListed || isDevice(previous)))) return false;
+  const start = index + skipPhrases(sentence.slice(index, index + MAX_STATEMENT_LENGTH), 0, LIST_WORDS);
+  const canStartCommand = isListed || !previous || !isMidPhrase(sentence, index);
+  if (canStartCommand && isolatesOtherSource(sentence, start, current)) return true;
+
+  const followsDevice = previous && isDevice(previous) && !startsIsolation(sentence, index - 1);
+  if (previous && (current.isDenied || !(isListed || followsDevice))) return false;
   // In "DS-4 for the 480 V", the energy belongs to the device before it.
   if (previous && key === 'for') return false;
   if (findRangeEnd(sentence, index - 1) >= 0) return false;
 
-  const start = index + skipPhrases(sentence.slice(index, index + MAX_STATEMENT_LENGTH), 0, LIST_WORDS);
   const type = findOpeningType(sentence, start, current) ?? findStatementType(sentence, start);
   if (type === null) return false;
   return (
@@ -78,10 +120,10 @@ function startsNewSource(sentence: Token[], index: number, current: SourcePhrase
   );
 }
 
-function appendToken(source: SourcePhrase, token: Token): void {
+function appendToken(source: SourcePhrase, token: Token, sentence: Token[], index: number): void {
   source.tokens.push(token);
-  source.type ??= getEnergyType(token);
-  if (ELECTRICAL_DEVICES.has(token.key)) source.deviceType = 'electrical';
+  source.type ??= findImpliedType(sentence, index);
+  source.isQualified ||= isNegation(token.key) || startsCondition(sentence, index);
   source.hasDevice ||= isDevice(token);
   source.hasMagnitude ||= isMagnitude(token);
   source.isDenied ||= isNegation(token.key) && !source.hasDevice;
@@ -103,7 +145,7 @@ export function splitEnergySources(tokens: Token[]): Token[][] {
         source = { tokens: [] };
         sources.push(source);
       }
-      appendToken(source, token);
+      appendToken(source, token, sentence, index);
     });
   }
   return sources.map((source) => removeListWords(source.tokens)).filter((words) => !words.every(isPause));

@@ -28,6 +28,11 @@ const COMPARATIVES = createWordSet('more less higher lower greater rather other'
 const WORDS_BEFORE_BOUND_SEQUENCER = createWordSet('only until till since or but you we');
 /** "The level looks okay" and "press OK" have no filler. */
 const WORDS_BEFORE_LITERAL_OKAY = createWordSet(`look looks press hit click tap select it's that's`);
+/** Nobody forbids these, so after a prohibition they start what to do instead. */
+const PROTECTIVE_VERBS = createWordSet('check inspect verify confirm call notify tell report wait');
+const CAUSATIVE_VERBS = ['make', 'let', 'have', 'help', 'keep'];
+/** The prohibition's own verb and object come first, as in "do not open it". */
+const MIN_PROHIBITION_LENGTH = 4;
 const MAX_CONDITION_LENGTH = 24;
 const MAX_PARALLEL_DISTANCE = 5;
 
@@ -183,6 +188,22 @@ function startsRemark(tokens: Token[], index: number, state: ClauseState): boole
   return isProhibition || startsExpectation(tokens, index);
 }
 
+/**
+ * True for "call maintenance" in "don't force the door call maintenance". Any other verb may continue a list
+ * of prohibitions, and a step of its own would then demand what the speaker forbids.
+ */
+function endsProhibition(tokens: Token[], index: number, state: ClauseState): boolean {
+  if (!PROTECTIVE_VERBS.has(getKey(tokens, index)) || index - state.verbIndex < MIN_PROHIBITION_LENGTH)
+    return false;
+  const start = Math.max(state.verbIndex, index - MAX_CONDITION_LENGTH, 0);
+  const hasListOrClause =
+    ['or', 'nor'].some((word) => containsWord(tokens, start, index + MAX_CONDITION_LENGTH, word)) ||
+    CAUSATIVE_VERBS.some((verb) => containsWord(tokens, start, index, verb));
+  return (
+    !hasListOrClause && !isAdverb(getKey(tokens, index - 1)) && startsUnmarkedCommand(tokens, index, state)
+  );
+}
+
 function isLiteralDiscourseWord(tokens: Token[], index: number, state: ClauseState): boolean {
   const key = getKey(tokens, index);
   const previous = getKey(tokens, index - 1);
@@ -207,7 +228,8 @@ export function isBoundary(tokens: Token[], index: number, state: ClauseState): 
     return isFreeSequencer(tokens, index, leadIn, state) && startsSequencedStep(tokens, index, leadIn);
   if (state.isCorrecting) return false;
   if (startsConditionalStep(tokens, index, leadIn, state)) return true;
-  if (state.isConditional || state.isProhibition || state.trailingCondition) return false;
+  if (state.isConditional || state.trailingCondition) return false;
+  if (state.isProhibition) return endsProhibition(tokens, index, state);
   if (leadIn.subject) return startsStepWithSubject(tokens, index, leadIn, state);
   if (getKey(tokens, index) === ',') return startsListedCommand(tokens, index, leadIn, state);
   const isCompleteSentence = state.verb !== '' || state.hasAuxiliary || state.isExpectation;
