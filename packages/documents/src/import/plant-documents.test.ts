@@ -32,9 +32,15 @@ describe('PPE forms', () => {
   });
 
   it('takes an unfamiliar item from a table of PPE', async () => {
-    const table = '| Item | When |\n| Goggles | Always |\n| Gas monitor | Always |\n| Hard hat | Always |';
+    const table = '| Item | When |\n| Goggles | Always |\n| Life jacket | Always |\n| Hard hat | Always |';
 
-    expect((await importText(`PPE\n${table}${STEPS}`)).ppe).toEqual(['Goggles', 'Gas monitor', 'Hard hat']);
+    expect((await importText(`PPE\n${table}${STEPS}`)).ppe).toEqual(['Goggles', 'Life jacket', 'Hard hat']);
+  });
+
+  it('reads the line between a PPE heading and the first step as PPE', async () => {
+    expect((await importText('Pump\nPPE\nGoggles\n1. Stop the pump.\n2. Drain the casing.')).ppe).toEqual([
+      'Goggles',
+    ]);
   });
 
   it('ends a numbered PPE subsection at the next item of its level', async () => {
@@ -122,5 +128,26 @@ describe('templates', () => {
     const table = '| What | How |\n| Chock the wheels | Both sides |\n| Approved by: Ann | |';
 
     expect(await listStepTexts(table)).toEqual(['Chock the wheels\nHow: Both sides']);
+  });
+
+  it('reads the rows of a "Who | Does what" table as steps', async () => {
+    const table = '| Who | Does what |\n| Operator | 1. Closes the valve. |\n| Helper | 2. Holds the hose. |';
+
+    expect(await listStepTexts(table)).toEqual([
+      'Closes the valve.\nWho: Operator',
+      'Holds the hose.\nWho: Helper',
+    ]);
+  });
+
+  it('makes no safety note of a risk rating', async () => {
+    const table = '| Step | Hazard | Residual risk |\n| Climb the ladder | Fall | Low |';
+
+    expect((await importText(table)).safetyNotes.map((note) => note.text)).toEqual(['Fall']);
+  });
+
+  it('keeps the numbers of "2-way" and "3-way"', async () => {
+    expect((await importText(`Pump\nParts\n2-way valve\n3-way valve${STEPS}`)).unassignedText).toBe(
+      'Parts\n2-way valve\n3-way valve',
+    );
   });
 });

@@ -1,6 +1,7 @@
 import type { Paragraph } from '../blocks';
 import { isBullet, parseOrdinal } from '../structure/markers';
-import { getSectionKind } from '../structure/section-names';
+import { namesPpe } from '../structure/ppe-names';
+import { getSectionKind, getStandardKind } from '../structure/section-names';
 import { isRemark } from '../structure/signal-words';
 import {
   countWords,
@@ -45,6 +46,11 @@ function listLookaheads(paragraphs: Paragraph[]): Lookahead[] {
 function isNestedInList(paragraph: Paragraph, listItem: Paragraph | undefined, isMidList: boolean): boolean {
   const indent = paragraph.indent - (listItem?.indent ?? Infinity);
   return indent > 0 && indent < MAX_NESTING_INDENT && (isMidList || !isProminent(paragraph));
+}
+
+function isFirstPpeLine({ text }: Paragraph, previous: Paragraph | undefined): boolean {
+  const isUnderPpeHeading = previous !== undefined && getStandardKind(previous.text) === 'ppe';
+  return isUnderPpeHeading && namesPpe(text) && !text.endsWith(':');
 }
 
 function canBeHeading(text: string): boolean {
@@ -100,6 +106,7 @@ export function markUnnumberedHeadings(paragraphs: Paragraph[]): Paragraph[] {
     const isCandidate =
       isBodyText(paragraph) &&
       paragraph.marker === '' &&
+      !isFirstPpeLine(paragraph, paragraphs[index - 1]) &&
       !isNestedInList(paragraph, firstListItem, isMidList);
     const headingLevel = isCandidate
       ? inferLevel(paragraph, { next: lookaheads[index]?.next, isMidList })

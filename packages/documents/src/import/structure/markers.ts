@@ -12,6 +12,7 @@ const STEP_LABEL_PATTERN =
 const DOTTED_PATTERN = /^(\d{1,3}(?:\.\d{1,3})+[.)]?)(?:\s+|$)/;
 const ORDINAL_PATTERN =
   /^((?:[([#]?(?:\d{1,3}[a-z]?|[A-Za-z]|[ivx]{2,5}|[IVX]{2,5})(?:\.\)|[.)\]])|\d{1,3}(?::| [-–—]|[-–])|#\d{1,3})(?=\s|$)|\(?\d{1,3}[.)](?=\p{L})|[①-⑳➀-➉❶-❿]|\d{1,3}(?=\s+\p{Lu}|\t))\s*/u;
+const HYPHENATED_PATTERN = /^(\d{1,3})-(\p{L}.*)$/u;
 const UNIT_PATTERN =
   /^(?:[%°]|(?:[mµμukn]?[lLgmMVAWN]|[kM]Pa|mm|cm|psi|PSI|bar|Nm|VAC|VDC|Hz|rpm|RPM|in|ft|lbs?|[xX]|min|Liters?|Volts?|Amps?)(?![\w'’-])(?! [a-z]{3,} (?:is|must|shall)))/;
 const CIRCLED_DIGITS = ['①②③④⑤⑥⑦⑧⑨⑩⑪⑫⑬⑭⑮⑯⑰⑱⑲⑳', '➀➁➂➃➄➅➆➇➈➉', '❶❷❸❹❺❻❼❽❾❿'];
@@ -78,6 +79,19 @@ function splitTypedMarker(text: string): MarkerSplit | null {
   return match?.[1] ? { marker: match[1], text: text.slice(match[0].length) } : null;
 }
 
+/** Splits "2-Open the valve" only beside "1-" or "3-" and among commands, because "3-way valve" has no marker. */
+function splitHyphenatedMarker(paragraphs: Paragraph[], index: number): MarkerSplit | null {
+  const parseLine = (offset: number): string[] =>
+    HYPHENATED_PATTERN.exec(paragraphs[index + offset]?.text ?? '') ?? [];
+  const [, digits, text] = parseLine(0);
+  if (text === undefined) return null;
+  const isInList = [-1, 1].some((offset) => {
+    const [, otherDigits, otherText = ''] = parseLine(offset);
+    return Number(otherDigits) === Number(digits) + offset && [text, otherText].some(isCommand);
+  });
+  return isInList ? { marker: `${digits}-`, text } : null;
+}
+
 function listKeys(marker: string): string[] {
   // A letter such as "i" or "v" counts both as a letter and as a Roman numeral.
   const ordinals = [
@@ -110,8 +124,8 @@ function isInSequence(marker: string, text: string, keys: Set<string>): boolean 
 
 /** Moves a list marker that was typed at the start of a paragraph's text to its `marker`. */
 export function parseTypedMarkers(paragraphs: Paragraph[]): Paragraph[] {
-  const splits = paragraphs.map(({ role, marker, text }) => {
-    const split = role ? null : splitTypedMarker(text);
+  const splits = paragraphs.map(({ role, marker, text }, index) => {
+    const split = role ? null : (splitTypedMarker(text) ?? splitHyphenatedMarker(paragraphs, index));
     // A bullet may precede a check box or a step label. After any other marker, a number is a value.
     const isAllowed =
       marker === '' || (marker === BULLET && split && (BOX_PATTERN.test(text) || isStepLabel(split.marker)));

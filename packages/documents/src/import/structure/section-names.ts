@@ -38,7 +38,7 @@ const QUALIFIER_PATTERN =
 const KEYWORD_PATTERNS: [SectionKind, RegExp][] = [
   [
     'other',
-    /\b(?:history|definitions|responsibilities|troubleshooting|faq|contacts|related|compliance|prohibited|optional|not (?:allowed|permitted|required))\b/,
+    /\b(?:history|definitions|responsibilities|troubleshooting|consequences|faq|contacts|related|compliance|prohibited|optional|not (?:allowed|permitted|required))\b/,
   ],
   ['ppe', /^(?!.*\b(?:donning|doffing|removal|removing|putting|inspection|procedure)\b).*\bppe\b/],
   ['safety', /\b(?:precautions|hazards)\b|^safety procedures?$|\bsafety$/],

@@ -14,7 +14,7 @@ const UPPERCASE_PATTERN = new RegExp(
 /** These are no ANSI signal words, so they stay in the note's text. */
 const OTHER_LABELS: [RegExp, SafetyLevel][] = [
   [/^(?:important|attention)\s*[:!]/i, 'notice'],
-  [/^(?:hazard|safety (?:note|alert))\s*:|^⚠/i, 'warning'],
+  [/^(?:hazard|safety (?:note|alert))\s*:|^⚠.*\p{L}/iu, 'warning'],
 ];
 const MID_LINE_SIGNAL_PATTERN =
   /(?<=[.!)]) +(?=(?:DANGER|WARNING|CAUTION|NOTICE|Danger|Warning|Caution|Notice)[:!] +\S)/;

@@ -6,7 +6,7 @@ const NUMBER_PATTERN = /^(?:step\s*)?\(?\d{1,3}(?:\.\d{1,3})*[a-z]?[.):]?$|^\(?[
 const NUMBER_HEADING_PATTERN =
   /^(?:(?:step|task|item|sl?\.?|sr\.?) ?)?(?:no\.?|nr\.?|number|#)$|^(?:steps?|item|seq\.?|sequence)$/i;
 const ACTION_HEADING_PATTERN =
-  /\b(?:steps?|actions?|instructions?|tasks?|procedures?|activit(?:y|ies)|operations?|what to do)\b|^what$/i;
+  /\b(?:steps?|actions?|instructions?|tasks?|procedures?|activit(?:y|ies)|operations?|what to do|does what)\b|^what$/i;
 const DESCRIPTION_HEADING_PATTERN = /\b(?:description|details?|check|checks|what|work|method)\b/i;
 const CHECK_HEADING_PATTERN =
   /\b(?:items?|checks?|checkpoints?|points?|inspect\w*|description|components?)\b/i;
@@ -60,9 +60,11 @@ export function parseStepHeader(row: Cell[], rowsBelow: Cell[][]): StepColumns |
   ].find((index) => index >= 0);
   if (actionIndex === undefined) return null;
   const isCertain =
-    isChecklist || [numberIndex, actionIndex].some((index) => /\bsteps?\b/i.test(headings[index] ?? ''));
+    isChecklist ||
+    [numberIndex, actionIndex].some((index) => /\b(?:steps?|does what)\b/i.test(headings[index] ?? ''));
+  const hasOwnNumbers = isMajority(rowsBelow, (cells) => /^\d+[.)] /.test(getCellLine(cells[actionIndex])));
   const hasInstructions = isMajority(rowsBelow, (cells) => isInstruction(getCellLine(cells[actionIndex])));
-  return (isCertain && (numberIndex >= 0 || actionIndex === 0)) || hasInstructions
+  return (isCertain && (numberIndex >= 0 || actionIndex === 0 || hasOwnNumbers)) || hasInstructions
     ? { headings, numberIndex, actionIndex, isCertain }
     : null;
 }

@@ -13,7 +13,9 @@ import {
 } from './cells';
 import { HAZARD_HEADING_PATTERN, isStepNumber, type StepColumns } from './step-columns';
 
-const NO_HAZARD_PATTERN = /^(?:none|n\/?a|nil|no hazards?)\.?$/i;
+/** A rating such as "Low" names no hazard. */
+const NO_HAZARD_PATTERN =
+  /^(?:none|n\/?a|nil|no hazards?|low|med(?:ium)?|moderate|high|extreme|[lmh]?\d{0,2})\.?$/i;
 /** "2.1" or "2a". */
 const SUB_STEP_PATTERN = /\d\.[1-9]|[a-z][.)]?$/;
 

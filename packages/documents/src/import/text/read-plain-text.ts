@@ -10,7 +10,7 @@ const MARKER_AND_TEXT_PATTERN = /^\S{1,8}\t+[^\t]*$/;
 const BOXED_LINE_PATTERN = /^(\s*)([*#!│║]) +(\S.{0,120}?) +\2\s*$/;
 const TABLE_HEADER_PATTERN = /^(?:step|no\.?|#)\t/i;
 /** The page header or footer of a printout. */
-const PAGE_LINE_PATTERN = /(?:^|\s\s|\t)page \d+ of \d+$/i;
+const PAGE_LINE_PATTERN = /(?:^|\s\s|\t)page \d+ of \d+$|^uncontrolled (?:copy )?(?:when|if) printed\.?$/i;
 /** Without such a line, ">" may mean "more than". */
 const EMAIL_QUOTE_SIGN_PATTERN = /wrote: *$|^> ?$/m;
 /** In a quoted "> > 5 bar", the second sign is part of the text. */
