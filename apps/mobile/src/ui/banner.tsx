@@ -6,6 +6,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, RADII, TONE_COLORS, useTheme, type Tone } from './theme';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface BannerProps {
   tone: Tone;
@@ -18,6 +19,14 @@ interface BannerProps {
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
   const { foreground, background } = TONE_COLORS[tone];
   const backgroundColor = useTheme().colors[background];
+  const isLargeText = useIsLargeText();
+  const actionButton = action && (
+    <Touchable onPress={() => action.onPress()} style={isLargeText ? styles.stackedAction : styles.action}>
+      <Text variant="labelStrong" color={foreground} style={isLargeText && styles.stackedActionLabel}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, { backgroundColor }]}>
       <Icon icon={icon} size={20} color={foreground} />
@@ -30,14 +39,9 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
             {message}
           </Text>
         ) : null}
+        {isLargeText && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="labelStrong" color={foreground}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isLargeText && actionButton}
     </View>
   );
 }
@@ -51,6 +55,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   texts: { flex: 1, paddingVertical: 10 },
+  stackedAction: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  stackedActionLabel: { textDecorationLine: 'underline' },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

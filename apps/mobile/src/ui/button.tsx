@@ -7,6 +7,9 @@ import { Text } from './text';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII, useTheme, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
+/** Beyond this, one word no longer fits a button that shares its row. */
+const MAX_LABEL_SCALE = 1.5;
+
 const VARIANT_COLORS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'text', background: 'surfaceMuted' },
@@ -54,7 +57,12 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} size={20} color={color} />
       )}
-      <Text variant={variant === 'text' ? 'labelStrong' : 'heading'} color={color} style={styles.label}>
+      <Text
+        variant={variant === 'text' ? 'labelStrong' : 'heading'}
+        color={color}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -7,6 +7,7 @@ import { Icon, IconTile } from './icon';
 import { Text } from './text';
 import { createStyles, RADII, type Tone } from './theme';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 /** One row's part of a rounded group, for lists that render each row separately. */
 export function ListCell({
@@ -57,9 +58,10 @@ export function ListRow({
   trailing,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={44} />}
+      {icon && <IconTile icon={icon} tone={tone} size={isLargeText ? 32 : 44} />}
       <View style={styles.texts}>
         <Text variant="heading">{title}</Text>
         {description ? (

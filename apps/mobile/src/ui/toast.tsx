@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
+import { createStore, useStore } from 'zustand';
 
 import {
   MAX_CONTENT_WIDTH,
@@ -20,6 +22,18 @@ const KEYBOARD_CLEARANCE = 12;
 const LONG_DURATION_MS = 7000;
 
 let lastActionToastId: string | number | null = null;
+
+const extraClearanceStore = createStore<number>(() => 0);
+
+/** Raises toasts by `height` while the calling screen has the focus, so that they clear its floating button. */
+export function useToastClearance(height: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      extraClearanceStore.setState(height);
+      return () => extraClearanceStore.setState(0);
+    }, [height]),
+  );
+}
 
 export function showToast(message: string): void {
   toast.success(message);
@@ -57,10 +71,11 @@ export function ToastHost(): ReactNode {
   const { colors, isDark } = useTheme();
   const { width } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE + useStore(extraClearanceStore);
   return (
     <Toaster
       position="bottom-center"
-      offset={Math.max(useSafeAreaInsets().bottom + BOTTOM_CLEARANCE, keyboardHeight + KEYBOARD_CLEARANCE)}
+      offset={Math.max(bottomOffset, keyboardHeight + KEYBOARD_CLEARANCE)}
       theme={isDark ? 'dark' : 'light'}
       visibleToasts={1}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
