@@ -42,9 +42,13 @@ it('has no formula', () => {
 });
 
 it('reads every code as text', () => {
-  const firstCells = xml.matchAll(/<table:table-row[^>]*>\s*<table:table-cell[^>]*office:value-type="(\w+)"/g);
+  const firstCells = xml.matchAll(
+    /<table:table-row[^>]*>\s*<table:table-cell[^>]*office:value-type="(\w+)"/g,
+  );
 
-  expect(Array.from(firstCells, ([, valueType]) => valueType)).toEqual(['Code', ...CODES].map(() => 'string'));
+  expect(Array.from(firstCells, ([, valueType]) => valueType)).toEqual(
+    ['Code', ...CODES].map(() => 'string'),
+  );
 });
 
 it('reads the next review as a date', () => {
