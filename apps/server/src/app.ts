@@ -55,6 +55,8 @@ export async function registerFeatures(app: FastifyInstance, context: ServerCont
   registerResponseHeaders(app);
   registerAuthentication(app, context);
   await app.register(compress, {
+    // The app compresses no request, and a corrupt one would hang a route that has an async preParsing hook.
+    globalDecompression: false,
     encodings: ['br', 'gzip'],
     threshold: COMPRESSION_THRESHOLD_BYTES,
     brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },

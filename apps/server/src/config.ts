@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { aiEnvironmentSchema, createAiConfig, type AiConfig } from './ai/config';
 
 const MIN_SECRET_LENGTH = 32;
+const BYTES_PER_GB = 1e9;
 
 /** A comma-separated list. */
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim().toLowerCase()));
@@ -20,6 +21,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.email(),
   SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
   MEDIA_DIRECTORY: z.string().refine(isAbsolute, 'expected an absolute path'),
+  TEAM_MEDIA_LIMIT_GB: z.coerce.number().positive().default(50),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
   TRUST_PROXY: listSchema.pipe(z.array(proxySchema)).default([]),
@@ -39,6 +41,7 @@ export interface ServerConfig {
   mailFrom: string;
   signingSecret: string;
   mediaDirectory: string;
+  maxTeamMediaByteCount: number;
   host: string;
   port: number;
   /** The addresses whose X-Forwarded-For header is believed. */
@@ -67,6 +70,7 @@ export function parseConfig(environment: Environment): ServerConfig {
     mailFrom: data.MAIL_FROM,
     signingSecret: data.SIGNING_SECRET,
     mediaDirectory: data.MEDIA_DIRECTORY,
+    maxTeamMediaByteCount: data.TEAM_MEDIA_LIMIT_GB * BYTES_PER_GB,
     host: data.HOST,
     port: data.PORT,
     trustedProxies: data.TRUST_PROXY,

@@ -1,30 +1,20 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { fileURLToPath } from 'node:url';
 
-import { startTestServer } from '@sop/dev-server/testing';
-import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
-
-const MAIN_PATH = fileURLToPath(new URL('main.ts', import.meta.url));
+import { spawnServer, startTestServer } from '@sop/dev-server/testing';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
-function spawnServer(env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], { env });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
-  return {
-    child,
-    waitForExit: () => once(child, 'close').then(([exitCode]) => ({ exitCode, output })),
-    waitForOutput: (pattern) => vi.waitUntil(() => pattern.exec(output), { timeout: 50_000 }),
-  };
+function spawnTestServer(environment) {
+  const serverProcess = spawnServer(environment);
+  onTestFinished(() => serverProcess.kill('SIGKILL'));
+  return serverProcess;
 }
 
 it('exits with the names of the missing variables', async () => {
-  expect(await spawnServer({}).waitForExit()).toEqual({
+  expect(await spawnTestServer({}).waitForExit()).toEqual({
     exitCode: 1,
     output: expect.stringContaining('SIGNING_SECRET: not set'),
   });
@@ -33,7 +23,7 @@ it('exits with the names of the missing variables', async () => {
 it('exits without printing the password when the database cannot be used', async () => {
   const DATABASE_URL = 'postgres://sop:secret-password@%2Fnonexistent/sop';
 
-  const { exitCode, output } = await spawnServer({ ...server.environment, DATABASE_URL }).waitForExit();
+  const { exitCode, output } = await spawnTestServer({ ...server.environment, DATABASE_URL }).waitForExit();
 
   expect(exitCode).toBe(1);
   expect(output).toContain('The server could not start');
@@ -41,17 +31,16 @@ it('exits without printing the password when the database cannot be used', async
 });
 
 it('finishes a request in progress at SIGTERM, then exits', async () => {
-  const { child, waitForExit, waitForOutput } = spawnServer(server.environment);
-  const [url] = await waitForOutput(/http:\/\/127\.0\.0\.1:\d+/);
+  const { kill, waitForExit, waitForOutput, waitForUrl } = spawnTestServer(server.environment);
+  const url = await waitForUrl();
   const headers = { 'content-type': 'application/json', expect: '100-continue' };
   const pendingRequest = request(`${url}/auth/code`, { method: 'POST', headers });
   await once(pendingRequest, 'continue');
-  const exit = waitForExit();
 
-  child.kill('SIGTERM');
+  kill('SIGTERM');
   await waitForOutput(/shutting down/);
   const [response] = await once(pendingRequest.end('{"email":"ana@example.com"}'), 'response');
 
   expect(response.statusCode).toBe(200);
-  expect((await exit).exitCode).toBe(0);
+  expect((await waitForExit()).exitCode).toBe(0);
 });

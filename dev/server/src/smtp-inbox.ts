@@ -22,8 +22,8 @@ export interface SmtpInbox {
 
 const CLOSE_TIMEOUT_MS = 100;
 
-/** Starts an SMTP server on a free loopback port, which keeps every message in memory. */
-export async function startSmtpInbox(): Promise<SmtpInbox> {
+/** Starts an SMTP server on loopback, which keeps every message in memory. By default it takes a free port. */
+export async function startSmtpInbox(port = 0): Promise<SmtpInbox> {
   const messages: ReceivedMail[] = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -46,7 +46,7 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
     },
   });
   server.on('error', (error) => console.error(`SMTP inbox: ${error.message}`));
-  server.listen(0, '127.0.0.1');
+  server.listen(port, '127.0.0.1');
   await once(server.server, 'listening');
   const address = server.server.address();
   if (address === null || typeof address === 'string') throw new Error('the SMTP server has no TCP port');

@@ -19,12 +19,18 @@ export type TeamDevice = Awaited<ReturnType<typeof createDevice>>;
 
 /** A real client that reaches `server` over HTTP. Its `network` can fail in the ways that a phone's does. */
 export async function createDevice(server: TestServer) {
-  // `remainingExchangeCount` is the number of pushes and pulls that still get through.
-  const network = { isOnline: true, isLosingResponses: false, remainingExchangeCount: Infinity };
+  const network = {
+    isOnline: true,
+    isLosingResponses: false,
+    /** The number of pushes and pulls that still get through. */
+    remainingExchangeCount: Infinity,
+    /** The instance that the server's address leads to. */
+    instanceUrl: server.url,
+  };
   const fetchThroughNetwork: SessionDependencies['fetch'] = async (url, request) => {
     const isCutOff = url.includes('/sync/') && (network.remainingExchangeCount -= 1) < 0;
     if (!network.isOnline || isCutOff) throw new TypeError('Network request failed');
-    const response = await fetch(url, request);
+    const response = await fetch(url.replace(server.url, network.instanceUrl), request);
     if (!network.isLosingResponses) return response;
     await response.arrayBuffer();
     throw new TypeError('Network request failed');

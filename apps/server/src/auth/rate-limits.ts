@@ -70,3 +70,13 @@ export async function resetRateLimits(context: ServerContext, counters: RateLimi
   const keys = counters.map((counter) => getCounterKey(context, counter));
   await context.database.deleteFrom('rateLimits').where('key', 'in', keys).execute();
 }
+
+/** Takes back one request from each counter, after a failure that was not the caller's. */
+export async function refundRateLimits(context: ServerContext, counters: RateLimitCounter[]): Promise<void> {
+  const keys = counters.map((counter) => getCounterKey(context, counter));
+  await context.database
+    .updateTable('rateLimits')
+    .set((eb) => ({ requestCount: eb('requestCount', '-', 1) }))
+    .where('key', 'in', keys)
+    .execute();
+}

@@ -9,7 +9,13 @@ import type { MailMessage } from '../mail/mailer';
 import { createRandomId } from '../random-id';
 import { createAccessToken } from './access-tokens';
 import { computeKeyedHash } from './keyed-hash';
-import { consumeRateLimits, getNetworkKey, resetRateLimits, type RateLimitCounter } from './rate-limits';
+import {
+  consumeRateLimits,
+  getNetworkKey,
+  refundRateLimits,
+  resetRateLimits,
+  type RateLimitCounter,
+} from './rate-limits';
 import { createSession } from './sessions';
 
 interface SignInResult {
@@ -40,9 +46,10 @@ function createCodeMail(email: string, code: string): MailMessage {
 /** Never reads the users table, so neither the answer nor its timing tells whether `email` has an account. */
 export async function sendSignInCode(context: ServerContext, email: string, ip: string): Promise<void> {
   const { config, database, clock, mailer } = context;
+  const emailCounters = listEmailCounters('codes', email, ip);
   await consumeRateLimits(context, [
     { name: 'codesPerNetwork', subject: getNetworkKey(ip) },
-    ...listEmailCounters('codes', email, ip),
+    ...emailCounters,
   ]);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -61,6 +68,7 @@ export async function sendSignInCode(context: ServerContext, email: string, ip: 
     // The outbox is not used, because it would store the code as plain text.
     await mailer.sendMail(createCodeMail(email, code));
   } catch (error) {
+    await refundRateLimits(context, emailCounters);
     throw new ApiError('unavailable', 'the mail server did not accept the message', { cause: error });
   }
 }

@@ -6,6 +6,7 @@ import { ACCOUNT_TABLES } from './migrations/001-initial/accounts';
 import { SOP_TABLES } from './migrations/001-initial/sops';
 import { TEAM_TABLES } from './migrations/001-initial/teams';
 import { PHOTO_CLAIM_TABLES } from './migrations/002-photo-claims';
+import { MEDIA_USAGE_COLUMNS } from './migrations/003-media-usage';
 
 function createMigration(scripts: string[]): Migration {
   return {
@@ -19,6 +20,7 @@ function createMigration(scripts: string[]): Migration {
 const MIGRATIONS: Record<string, Migration> = {
   '001-initial': createMigration([ACCOUNT_TABLES, TEAM_TABLES, SOP_TABLES]),
   '002-photo-claims': createMigration([PHOTO_CLAIM_TABLES]),
+  '003-media-usage': createMigration([MEDIA_USAGE_COLUMNS]),
 };
 
 /** Applies pending migrations in one transaction. Kysely's advisory lock makes a second instance wait. */

@@ -44,6 +44,9 @@ interface WorkspacesTable {
   isAwaitingImport: boolean;
   /** The FieldMap of WorkspaceSettings. */
   fieldsJson: string;
+  /** The size of all stored photos, and of the problem photos among them. */
+  mediaByteCount: Generated<number>;
+  problemMediaByteCount: Generated<number>;
   createdAtMs: number;
 }
 

@@ -15,7 +15,7 @@ import { getMediaUrlPath, MAX_MEDIA_BYTE_COUNT, MAX_PHOTO_EDGE_PX, MS_PER_DAY } 
 import sharp from 'sharp';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 
-import { deletePurgedMedia } from './media';
+import { deletePurgedMedia } from './media-cleanup';
 import { deleteStaleStagedFiles, getMediaFilePath } from './media-files';
 
 // Every function keeps its real behaviour until a test makes one call fail.

@@ -4,7 +4,7 @@ import { buildJpeg, createTeam, startTestServer, TEST_SOP_ID, uploadMedia } from
 import { MS_PER_DAY } from '@sop/domain';
 import { afterAll, expect, it } from 'vitest';
 
-import { deleteUnclaimedProblemMedia } from './media';
+import { deleteUnclaimedProblemMedia } from './media-cleanup';
 import { getMediaFilePath } from './media-files';
 
 const server = await startTestServer();

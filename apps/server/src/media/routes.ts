@@ -18,13 +18,8 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import { registerPeriodicTask } from '../periodic-task';
 import { requireMember } from '../teams/require-member';
-import {
-  deletePurgedMedia,
-  deleteUnclaimedProblemMedia,
-  findMedia,
-  requireUploadAccess,
-  storeMedia,
-} from './media';
+import { findMedia, requireUploadAccess, storeMedia } from './media';
+import { deletePurgedMedia, deleteUnclaimedProblemMedia } from './media-cleanup';
 import { deleteStaleStagedFiles, getMediaFilePath, ignoreMissingFile, type MediaKey } from './media-files';
 
 const MEDIA_ROUTE = getMediaUrlPath({ workspaceId: ':workspaceId', sopId: ':sopId', mediaId: ':mediaId' });

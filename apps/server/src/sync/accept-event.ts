@@ -16,6 +16,7 @@ import {
 import { isTimestampAcceptable } from './accept-fields';
 import { isProblemStored, prepareRunEvent } from './accept-record';
 import { isCodeTaken, updateCodes } from './codes';
+import { getMaxHistoryLength } from './history-limit';
 import { claimPhotos } from './photo-claims';
 import { enqueueReviewMail } from './review-mail';
 import { enqueueRunMail } from './run-mail';
@@ -122,6 +123,7 @@ export async function acceptEvent(
     ? validateEvent(workflow.state, event, { ...write.member, workspaceMode })
     : validateImportedEvent(workflow.state, event);
   if (rejection) return rejection;
+  if (sop && sop.byteCount >= getMaxHistoryLength(event.kind)) return 'history_full';
   if (event.kind === 'reviewSubmitted') {
     const content = parseContentJson(event.contentJson);
     if (isPush && (await isCodeTaken(write, sopId, content.code))) return 'code_taken';

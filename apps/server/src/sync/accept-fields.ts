@@ -15,6 +15,7 @@ import {
 
 import { updateCodes } from './codes';
 import { logConflicts } from './conflicts';
+import { MAX_HISTORY_LENGTH } from './history-limit';
 import { claimPhotos, listFieldPhotos } from './photo-claims';
 import { findSopRowWithFields, storeFields, type MemberWrite } from './sop-store';
 
@@ -49,6 +50,7 @@ export async function acceptDraftFields(
   const sop = await findSopRowWithFields(write, sopId);
   if (!sop) return 'target_not_current';
   if (sop.isPurged) return 'sop_purged';
+  if (sop.byteCount >= MAX_HISTORY_LENGTH) return 'history_full';
 
   const storedFields = fieldMapSchema.parse(JSON.parse(sop.fieldsJson));
   const winningFields = selectWinningFields(storedFields, fields);

@@ -17,7 +17,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
-import { deletePurgedMedia } from '../media/media';
+import { deletePurgedMedia } from '../media/media-cleanup';
 import { registerPeriodicTask } from '../periodic-task';
 import { advanceWorkspaceVersion, lockWorkspace } from '../teams/workspace-version';
 import { createCodeKey } from './code-key';

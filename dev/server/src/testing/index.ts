@@ -5,6 +5,7 @@ export { getSignInCode, startSmtpInbox } from '../smtp-inbox';
 export { createApiCaller } from './api-caller';
 export { startHttpStub } from './http-stub';
 export { encodeRecording, postRecording } from './recordings';
+export { spawnServer } from './server-process';
 export { startTestServer, type TestServer } from './test-server';
 export { addMember, createTeam, createUniqueEmail, type TestMember, type TestUser } from './test-users';
 export { buildJpeg, insertSopEvents, TEST_SOP_ID, uploadMedia } from './stored-sops';

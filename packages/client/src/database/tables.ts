@@ -65,6 +65,8 @@ export interface Tables extends BackupTables, LibraryTables, RunTables, VoiceTab
     sopId: string | null;
     kind: Change['kind'];
     changeJson: string;
+    /** Set when the SOP left the Library while this change was queued, so that Recovered can name it. */
+    hiddenSopTitle: string | null;
   };
   recoveredChanges: {
     id: string;

@@ -3,6 +3,7 @@ import { ACCOUNT_ENDPOINTS, type Membership, type User } from '@sop/domain';
 import { runTransaction, type Client } from '../client';
 import { createServerApi, type ServerApi } from '../server/server-api';
 import { ServerError } from '../server/server-error';
+import { storeProvisionalName } from '../sync/apply-settings';
 import { clearWorkspace } from '../sync/clear-workspace';
 import { getSyncState, initializeSync } from '../sync/sync-state';
 import { findWorkspace, insertWorkspace, parseName } from '../workspace/workspace';
@@ -50,12 +51,14 @@ async function prepareTeamStorage(client: Client, membership: Membership, user: 
     const workspace = await findWorkspace(transaction);
     if (workspace?.mode === 'solo') return markAsTeamWorkspace(transaction);
     if (workspace && !(await getSyncState(transaction)).isMemberRemoved) return;
-    if (!workspace)
+    if (!workspace) {
       await insertWorkspace(transaction, membership.workspaceId, 'team', {
         id: membership.memberId,
         displayName: user.displayName,
         roles: membership.roles,
       });
+      await storeProvisionalName(transaction, membership.workspaceName);
+    }
     await initializeSync(transaction);
   });
 }

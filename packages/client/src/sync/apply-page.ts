@@ -8,7 +8,7 @@ import { deleteEvents } from '../sops/event-store';
 import { getWorkspace, toMemberRow } from '../workspace/workspace';
 import { applySettings } from './apply-settings';
 import { applySopChanges } from './apply-sops';
-import { deleteOutboxChanges, getChangeSopId } from './outbox';
+import { deleteOutboxChanges, findOutboxChange, getChangeSopId } from './outbox';
 import type { ReconcileContext } from './reconcile';
 import { storeRecoveredChanges } from './recovered-store';
 import { getSyncState, updateSyncState } from './sync-state';
@@ -20,18 +20,19 @@ interface AnsweredChanges {
 
 /** Removes the answered changes from the outbox, and keeps the rejected ones under Recovered. */
 async function applyResults(client: Client, results: ChangeResult[]): Promise<AnsweredChanges> {
-  const answered: AnsweredChanges = { accepted: [], rejected: [] };
-  for (const change of await deleteOutboxChanges(
+  const rejected: Change[] = [];
+  for (const { id, rejection } of results) {
+    const change = rejection && (await findOutboxChange(client, id));
+    if (!rejection || !change) continue;
+    rejected.push(change);
+    await storeRecoveredChanges(client, [change], { reason: rejection, isOwn: true });
+    if (change.kind === 'event') await deleteEvents(client, [id]);
+  }
+  const answered = await deleteOutboxChanges(
     client,
     results.map(({ id }) => id),
-  )) {
-    const rejection = results.find(({ id }) => id === change.id)?.rejection;
-    answered[rejection ? 'rejected' : 'accepted'].push(change);
-    if (!rejection) continue;
-    await storeRecoveredChanges(client, [change], { reason: rejection, isOwn: true });
-    if (change.kind === 'event') await deleteEvents(client, [change.id]);
-  }
-  return answered;
+  );
+  return { accepted: answered.filter(({ id }) => !rejected.some((change) => change.id === id)), rejected };
 }
 
 /**

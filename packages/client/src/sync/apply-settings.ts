@@ -1,8 +1,18 @@
 import { listFieldConflicts, mergeDraftFields, selectWinningFields, type FieldMap } from '@sop/domain';
 
+import type { Client } from '../client';
 import { createFieldChanges } from './outbox';
 import { reconcileSettings, type ReconcileContext } from './reconcile';
 import { deleteReturnedChanges, storeRecoveredChanges } from './recovered-store';
+
+/** Names a new team until its first pull. The field loses to every real write, so that pull drops it. */
+export async function storeProvisionalName({ database }: Client, name: string): Promise<void> {
+  const fields: FieldMap = { name: { value: name, timestampMs: 0, deviceId: 'provisional' } };
+  await database
+    .updateTable('workspace')
+    .set({ fieldsJson: JSON.stringify(fields) })
+    .execute();
+}
 
 /** The settings have no events to log a conflict in, so a name that loses stays under its writer's Recovered. */
 async function recoverLosingNames(

@@ -25,7 +25,7 @@ import {
   type StoredSop,
 } from '../sops/stored-sop';
 import { releaseHeldEvents } from './held-events';
-import { deleteOutboxChanges, listOutboxChanges } from './outbox';
+import { deleteOutboxChanges, keepSopTitle, listOutboxChanges } from './outbox';
 import { reconcileSop, type ReconcileContext } from './reconcile';
 import { deleteReturnedChanges, storeRecoveredChanges } from './recovered-store';
 
@@ -80,6 +80,7 @@ export function computeEditTimeMs(fields: FieldMap, timeMs: number): number {
 async function removeInvisibleSop(client: Client, sop: StoredSop): Promise<void> {
   if (sop.state.isPurged) return;
   if ((await listOutboxChanges(client, sop.sopId)).length === 0) return eraseSop(client, sop.sopId);
+  await keepSopTitle(client, sop.sopId);
   await hideSop(client, sop.sopId);
   await storeDrafts(client, [sop]);
 }

@@ -76,6 +76,38 @@ export async function listOutboxChanges({ database }: Client, sopId?: string | n
   );
 }
 
+export async function findOutboxChange({ database }: Client, changeId: string): Promise<Change | null> {
+  const row = await database
+    .selectFrom('outbox')
+    .select('changeJson')
+    .where('id', '=', changeId)
+    .executeTakeFirst();
+  return row ? parseChangeRow(row) : null;
+}
+
+/** Returns the title that the Library shows for `sopId`, or showed before the SOP was hidden. */
+export async function findSopTitle({ database }: Client, sopId: string): Promise<string | null> {
+  const row = await database
+    .selectFrom('libraryRows')
+    .select('title')
+    .where('sopId', '=', sopId)
+    .unionAll(
+      database
+        .selectFrom('outbox')
+        .select((eb) => eb.ref('hiddenSopTitle').$notNull().as('title'))
+        .where('sopId', '=', sopId)
+        .where('hiddenSopTitle', 'is not', null),
+    )
+    .executeTakeFirst();
+  return row?.title ?? null;
+}
+
+/** Copies the title of `sopId` to its queued changes. Call it before the SOP is hidden. */
+export async function keepSopTitle(client: Client, sopId: string): Promise<void> {
+  const hiddenSopTitle = await findSopTitle(client, sopId);
+  await client.database.updateTable('outbox').set({ hiddenSopTitle }).where('sopId', '=', sopId).execute();
+}
+
 export async function isOutboxEmpty({ database }: Client): Promise<boolean> {
   return (await database.selectFrom('outbox').select('id').limit(1).executeTakeFirst()) === undefined;
 }

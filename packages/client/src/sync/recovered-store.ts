@@ -2,7 +2,7 @@ import { isFieldCovering, type Change, type FieldMap, type SopEvent } from '@sop
 
 import type { Client } from '../client';
 import type { RecoveryReason } from '../database/tables';
-import { getChangeSopId, parseChangeRow } from './outbox';
+import { findSopTitle, getChangeSopId, parseChangeRow } from './outbox';
 import { getSyncState } from './sync-state';
 
 interface RecoveryOptions {
@@ -27,20 +27,13 @@ export async function storeRecoveredChanges(
   const { database, clock } = client;
   for (const change of changes) {
     const sopId = getChangeSopId(change);
-    const libraryRow =
-      sopId === null
-        ? undefined
-        : await database
-            .selectFrom('libraryRows')
-            .select('title')
-            .where('sopId', '=', sopId)
-            .executeTakeFirst();
+    const title = sopId === null ? null : await findSopTitle(client, sopId);
     await database
       .replaceInto('recoveredChanges')
       .values({
         id: change.id,
         sopId,
-        title: libraryRow?.title ?? fallbackTitle,
+        title: title ?? fallbackTitle,
         reason,
         isOwn: Number(isOwn),
         recoveredAtMs: clock.getTime().timeMs,

@@ -90,7 +90,12 @@ export function listWaitingItems(client: Client): Promise<WaitingItem[]> {
       .selectFrom('outbox')
       .leftJoin('events', 'events.id', 'outbox.id')
       .leftJoin('libraryRows', 'libraryRows.sopId', 'outbox.sopId')
-      .select(({ fn }) => ['outbox.sopId', 'title', 'events.kind', fn.countAll<number>().as('count')])
+      .select(({ fn }) => [
+        'outbox.sopId',
+        fn.coalesce('title', 'hiddenSopTitle').as('title'),
+        'events.kind',
+        fn.countAll<number>().as('count'),
+      ])
       .groupBy(['outbox.sopId', 'events.kind'])
       .orderBy(({ fn }) => fn.min('sequence'))
       .execute();

@@ -29,6 +29,7 @@ const changeRejectionSchema = z.enum([
   'media_missing',
   'sop_purged',
   'too_large',
+  'history_full',
   'change_invalid',
 ]);
 export type ChangeRejection = z.infer<typeof changeRejectionSchema>;

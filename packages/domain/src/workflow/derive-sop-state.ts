@@ -175,9 +175,17 @@ export function isDecision(event: SopEvent | WorkflowEvent): event is UnsyncedDe
   );
 }
 
+/** Returns true when `event` would put back into use a revision that is out of use in `state`. */
+function isReactivation(state: SopState, event: WorkflowEvent): boolean {
+  if (!state.approvedRevision) return false;
+  if (event.kind === 'sopUnarchived') return state.archival !== null;
+  return event.kind === 'sopRestored' && state.deletion !== null;
+}
+
 /**
  * Derives the state from `events` in any order. It never fails: an event whose target is unknown has no
- * effect. `unsyncedEvents`, which the server has not accepted, come last, and their decisions do not count.
+ * effect. `unsyncedEvents`, which the server has not accepted, come last, and their decisions and
+ * reactivations do not count.
  */
 export function deriveSopState(events: WorkflowEvent[], unsyncedEvents: WorkflowEvent[] = []): SopState {
   const state: SopState = {
@@ -188,12 +196,15 @@ export function deriveSopState(events: WorkflowEvent[], unsyncedEvents: Workflow
     deletion: null,
     isPurged: false,
     unsyncedDecisions: [],
+    unsyncedReactivations: [],
     unsyncedPeriodicReviews: [],
   };
   for (const event of [...events].sort(compareEvents)) applyEvent(state, event);
   closeConcurrentRevisions(state);
+  const syncedState = { ...state };
   for (const event of [...unsyncedEvents].sort(compareEvents)) {
     if (isDecision(event)) state.unsyncedDecisions.push(event);
+    else if (isReactivation(syncedState, event)) state.unsyncedReactivations.push(event);
     else if (event.kind === 'periodicReviewRecorded') state.unsyncedPeriodicReviews.push(event);
     else applyEvent(state, event);
   }

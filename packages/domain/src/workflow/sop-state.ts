@@ -1,4 +1,4 @@
-import { compareEvents, type WorkflowEventOf } from './events';
+import { compareEvents, type WorkflowEvent, type WorkflowEventOf } from './events';
 
 export type ReviewDecision = WorkflowEventOf<'reviewApproved' | 'reviewReturned' | 'reviewWithdrawn'>;
 export type ReviewState = 'pending' | 'approved' | 'returned' | 'withdrawn';
@@ -45,6 +45,8 @@ export interface SopState {
   isPurged: boolean;
   /** This device's decisions that the server has not accepted. They have no effect on the rest of the state. */
   unsyncedDecisions: UnsyncedDecision[];
+  /** This device's returns of an approved SOP from the server's Archive or Trash. It stays there until they are accepted. */
+  unsyncedReactivations: WorkflowEvent[];
   /** This device's periodic reviews that the server has not accepted. They move no review date. */
   unsyncedPeriodicReviews: WorkflowEventOf<'periodicReviewRecorded'>[];
 }

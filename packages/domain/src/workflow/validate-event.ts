@@ -265,5 +265,6 @@ export function validateEvent(state: SopState, event: SopEvent, member: ActingMe
   if (SIGNED_EVENT_KINDS.has(event.kind) && event.actor.name.trim() === '') return 'name_missing';
   if (state.isPurged) return 'sop_inactive';
   if (state.revisions.length === 0 && event.kind !== 'sopCreated') return 'target_not_current';
+  if (state.unsyncedReactivations.some(({ kind }) => kind === event.kind)) return 'decision_unsynced';
   return validateTransition(state, event, member);
 }

@@ -39,7 +39,7 @@ const ROLE_SETS: Role[][] = [
   ['owner'],
 ];
 /** Larger than a page, so that each SOP gets a page of its own. */
-const INFLATED_BYTE_COUNT = 100_000_000;
+const INFLATED_BYTE_COUNT = 10_000_000;
 
 async function syncDevice(world: World, device: SimulatedDevice) {
   await device.sync();

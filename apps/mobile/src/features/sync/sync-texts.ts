@@ -67,6 +67,8 @@ export const RECOVERY_MESSAGES: Record<RecoveryReason, string> = {
   media_missing: 'The team server did not have every photo yet. Approve it again once they have arrived.',
   sop_purged: 'The procedure was erased from Trash before this was synced.',
   too_large: 'It is too large for the team server.',
+  history_full:
+    'This procedure’s history is full. Duplicate it, get the copy approved, and archive this one.',
   change_invalid:
     'The team server could not read it. Check this phone’s date, and that the app is up to date.',
   concurrent_edit: 'It was changed on another phone at the same time, and that change was kept.',

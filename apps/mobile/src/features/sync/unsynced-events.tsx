@@ -19,6 +19,8 @@ const INTERIM_MESSAGES: Partial<Record<EventKind, string>> = {
   reviewReturned: 'The author is told once the team server accepts it.',
   revisionSuspended: 'Other phones still show this revision as in use. Warn the crew yourself.',
   revisionReinstated: 'This revision stays out of use until the team server accepts it.',
+  sopUnarchived: 'It stays in the Archive, out of use, until the team server accepts it.',
+  sopRestored: 'It stays in Trash, out of use, until the team server accepts it.',
 };
 
 export function isStatusEvent({ kind }: { kind: EventKind }): boolean {
@@ -34,6 +36,8 @@ export function useUnsyncedKind(state: SopState, revision: Revision): EventKind 
   const isTeam = useIsTeam();
   const review = revision.approval ? undefined : revision.reviews.at(-1);
   const lastEvent = revision.suspension ?? review?.decision ?? review?.submission;
+  const reactivation = state.unsyncedReactivations.at(-1);
+  if (reactivation && revision.id === state.approvedRevision?.id) return reactivation.kind;
   if (!isTeam || !lastEvent) return null;
   const decision = findUnsyncedDecision(state, lastEvent.id);
   if (decision) return decision.kind;

@@ -1,7 +1,7 @@
 export const SYNC_STATEMENTS: string[] = [
   `create table outbox (
     sequence integer primary key autoincrement, id text not null unique, sop_id text, kind text not null,
-    change_json text not null)`,
+    change_json text not null, hidden_sop_title text)`,
   `create index outbox_by_sop on outbox (sop_id)`,
   `create table recovered_changes (
     id text primary key, sop_id text, title text not null, reason text not null, is_own integer not null,
