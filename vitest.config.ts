@@ -17,13 +17,13 @@ export default defineConfig({
         // These tests need a running PostgreSQL server.
         test: {
           name: 'server',
-          include: ['{apps,dev}/server/**/*.test.ts', 'test/teams/**/*.test.ts'],
+          include: ['{apps,dev}/server/**/*.test.ts', 'test/{teams,faults}/**/*.test.ts'],
           testTimeout: SERVER_TEST_TIMEOUT_MS,
           hookTimeout: SERVER_TEST_TIMEOUT_MS,
         },
       },
       {
-        // These tests need PostgreSQL, and start LibreOffice, ffmpeg and PocketSphinx, which only .ci/run installs.
+        // These tests need PostgreSQL, root, and programs that only .ci/run installs, such as LibreOffice and ffmpeg.
         test: {
           name: 'system',
           include: ['test/system/**/*.test.ts'],

@@ -1,0 +1,123 @@
+import {
+  getDraftContent,
+  getMediaPath,
+  getSyncStatus,
+  loadSopState,
+  submitForReview,
+  syncTeams,
+} from '@sop/client';
+import { startTestServer } from '@sop/dev-server/testing';
+import { buildStep, createDraftSop, createFakeMicrosoft } from '@sop/fakes';
+import { afterAll, expect, it } from 'vitest';
+
+import {
+  createNewDevice,
+  createSoloDevice,
+  createSopWithPhoto,
+  exportToBytes,
+} from '../backup/support/devices';
+import { dumpDeviceState } from '../teams/support/device-state';
+import { addStepPhoto, hasPhotoFile } from '../teams/support/photo-sops';
+import { createMemberDevice, createOwnerDevice } from '../teams/support/team-devices';
+import { DEVICE_ACTIONS } from './support/device-actions';
+import { forEachKillIndex, killAndRestart } from './support/killed-device';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+/** A test starts one process for each write. */
+const TEST_OPTIONS = { timeout: 300_000 };
+
+async function readPhotoText(client, { mediaId }) {
+  return Buffer.from(await client.fileStore.readFile(getMediaPath(mediaId))).toString();
+}
+
+it('has exactly the saved steps, each with its photo, after a kill during a save', TEST_OPTIONS, async () => {
+  const owner = await createOwnerDevice(server);
+  const sopId = await createDraftSop(owner.client, { steps: [] });
+  const input = { sopId, texts: ['Close V-1.', 'Lock V-1.'] };
+
+  await forEachKillIndex(async (killIndex) => {
+    const device = await killAndRestart(owner.dependencies, { actionName: 'addSteps', input, killIndex });
+
+    const { steps } = await getDraftContent(device.client, sopId);
+    expect(steps.map(({ text }) => text)).toEqual(device.savedValues);
+    for (const { text, photo } of steps) expect(await readPhotoText(device.client, photo)).toBe(text);
+    if (!device.isKilled) expect(device.savedValues).toEqual(input.texts);
+    return device;
+  });
+});
+
+/** The author has an unsent submission with a photo, and has not received the owner's draft with another. */
+async function createUnsyncedTeam() {
+  const owner = await createOwnerDevice(server);
+  const author = await createMemberDevice(server, owner, 'Maintenance Tech', ['author']);
+  const ownerSopId = await createDraftSop(owner.client, { code: 'PUMP-1', steps: [buildStep({ id: 'a' })] });
+  const ownerPhoto = await addStepPhoto(owner, ownerSopId);
+  await owner.sync();
+  const sopId = await createDraftSop(author.client, { code: 'PUMP-2', steps: [buildStep({ id: 'a' })] });
+  const authorPhoto = await addStepPhoto(author, sopId);
+  await submitForReview(author.client, sopId);
+  return { owner, author, sopId, ownerPhoto, authorPhoto };
+}
+
+it('delivers every change and photo, both ways, after a kill during a sync', TEST_OPTIONS, async () => {
+  await forEachKillIndex(async (killIndex) => {
+    const { owner, author, sopId, ownerPhoto, authorPhoto } = await createUnsyncedTeam();
+
+    const device = await killAndRestart(author.dependencies, { actionName: 'syncTeams', killIndex });
+    await syncTeams(device.session);
+    await owner.sync();
+
+    expect((await loadSopState(owner.client, sopId)).openRevision.state).toBe('in_review');
+    expect(await dumpDeviceState(device.client)).toEqual(await dumpDeviceState(owner.client));
+    expect(hasPhotoFile(owner, authorPhoto)).toBe(true);
+    expect(await readPhotoText(device.client, ownerPhoto)).toBe(
+      await readPhotoText(owner.client, ownerPhoto),
+    );
+    expect(await getSyncStatus(device.client)).toMatchObject({
+      failure: null,
+      waitingChangeCount: 0,
+      waitingUploadCount: 0,
+      recoveredCount: 0,
+    });
+    return device;
+  });
+});
+
+async function listSopIds(client) {
+  const rows = (await client?.database.selectFrom('libraryRows').select('sopId').execute()) ?? [];
+  return rows.map(({ sopId }) => sopId).toSorted();
+}
+
+it.each([
+  { actionName: 'restoreBackup', createDevice: createNewDevice },
+  { actionName: 'importWorkspace', createDevice: createSoloDevice },
+])(
+  'has all or none of a backup after a kill during $actionName, and all after a repeat',
+  TEST_OPTIONS,
+  async ({ actionName, createDevice }) => {
+    const microsoft = createFakeMicrosoft();
+    const source = await createSoloDevice(microsoft);
+    const { sopId, photo } = await createSopWithPhoto(source.client, 'photo of the valve');
+    const backedUpIds = [sopId, await createDraftSop(source.client)];
+    await source.sync();
+    const input =
+      actionName === 'restoreBackup' ? microsoft.getDrive().files : await exportToBytes(source.client);
+    const target = await createDevice(createFakeMicrosoft());
+    const { client } = target.session.store.getState();
+    const ownIds = client ? [await createDraftSop(client, { code: 'OWN-1' })] : [];
+    const allIds = [...ownIds, ...backedUpIds].toSorted();
+
+    await forEachKillIndex(async (killIndex) => {
+      const device = await killAndRestart(target.dependencies, { actionName, input, killIndex });
+      expect(await listSopIds(device.client)).toBeOneOf([ownIds, allIds]);
+
+      await DEVICE_ACTIONS[actionName](device.session, input);
+
+      expect(await listSopIds(device.client)).toEqual(allIds);
+      expect(await readPhotoText(device.client, photo)).toBe('photo of the valve');
+      return device;
+    });
+  },
+);
