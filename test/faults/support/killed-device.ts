@@ -45,9 +45,17 @@ export async function killAndRestart(dependencies: FakeSessionDependencies, opti
   };
 }
 
-/** Calls `runScenario` with each write's index, until its process finishes before that write. */
-export async function forEachKillIndex(runScenario: (killIndex: number) => Promise<{ isKilled: boolean }>) {
-  let killIndex = 0;
-  while ((await runScenario(killIndex)).isKilled) killIndex += 1;
-  expect(killIndex, 'the number of kills').toBeGreaterThan(1);
+/**
+ * Calls `runScenario` with the index of every `stride`th write, until its process finishes before that write.
+ * A process takes seconds to start, so only KILL_AT_EVERY_WRITE=1 tries them all.
+ */
+export async function forEachKillIndex(
+  stride: number,
+  runScenario: (killIndex: number) => Promise<{ isKilled: boolean }>,
+) {
+  const getKillIndex = (killCount: number) =>
+    process.env.KILL_AT_EVERY_WRITE ? killCount : (killCount + 1) * stride;
+  let killCount = 0;
+  while ((await runScenario(getKillIndex(killCount))).isKilled) killCount += 1;
+  expect(killCount).toBeGreaterThan(0);
 }

@@ -21,7 +21,7 @@ export function getMediaPath(mediaId: string): string {
 }
 
 /** Call `enqueueUploads` too, once something that the team will receive refers to the photos. */
-export async function storeLocalPhotoRows(client: Client, sopId: string, photos: Photo[]): Promise<void> {
+async function storeLocalPhotoRows(client: Client, sopId: string, photos: Photo[]): Promise<void> {
   const rows = photos.map(({ mediaId: id, sha256, width, height }) => ({
     id,
     sopId,
@@ -63,7 +63,7 @@ export interface EncodedJpeg {
   height: number;
 }
 
-export async function createPhoto(
+async function createPhoto(
   client: Client,
   { bytes, width, height }: EncodedJpeg,
   mediaId = client.generateId(),
