@@ -18,33 +18,23 @@ const CLOCK_JUMPS_MS = [
   400 * MS_PER_DAY,
   -400 * MS_PER_DAY,
 ];
-const TRANSIENT_REASONS = [null, 'unreachable', 'throttled'];
+const EXPECTED_REASONS = [null, 'unreachable', 'throttled'];
 
-async function hasAnyPurge({ devices }: World) {
-  for (const { client } of devices)
-    if (await client.database.selectFrom('purgeCoverage').select('sopId').executeTakeFirst()) return true;
-  return false;
-}
-
-async function syncDevice(world: World, device: SimulatedDevice, storage: BackupStorage = device.storage) {
+async function syncDevice(device: SimulatedDevice, storage: BackupStorage = device.storage) {
   const error = await syncBackup(device.client, storage);
-  // While an upload with a tombstone is overwritten, the backup names photos that the purge has deleted.
-  const expectedReasons = (await hasAnyPurge(world))
-    ? [...TRANSIENT_REASONS, 'media_damaged']
-    : TRANSIENT_REASONS;
-  expect(expectedReasons, `the reason of a failed sync: ${error?.message}`).toContain(error?.reason ?? null);
+  expect(EXPECTED_REASONS, `the reason of a failed sync: ${error?.message}`).toContain(error?.reason ?? null);
   await device.finishTyping?.();
 }
 
 /** Another device syncs between this one's read and its write. With `If-Match` ignored, its upload is overwritten. */
 async function syncInRace(world: World, device: SimulatedDevice) {
   let rival = world.random.drawItem(world.devices.filter((other) => other !== device));
-  await syncDevice(world, device, {
+  await syncDevice(device, {
     ...device.storage,
     async writeFile(path, ...rest) {
       if (rival && path === 'backup.zip') {
         world.trace.push(`    ${rival.name} writes first`);
-        await syncDevice(world, rival);
+        await syncDevice(rival);
         rival = undefined;
       }
       return device.storage.writeFile(path, ...rest);
@@ -63,7 +53,7 @@ async function syncWhileTyping(world: World, device: SimulatedDevice) {
     type?.();
     type = undefined;
   });
-  await syncDevice(world, device);
+  await syncDevice(device);
   unsubscribe();
 }
 
@@ -76,7 +66,7 @@ function listSteps(world: World, device: SimulatedDevice) {
   const { random, drive } = world;
   return [
     { name: 'act', weight: 60, run: () => runUserAction(world, device) },
-    { name: 'sync', weight: 12, run: () => syncDevice(world, device) },
+    { name: 'sync', weight: 12, run: () => syncDevice(device) },
     { name: 'sync in a race', weight: 8, run: () => syncInRace(world, device) },
     { name: 'sync while typing', weight: 6, run: () => syncWhileTyping(world, device) },
     {

@@ -44,6 +44,21 @@ it('finds the revision of a record by its submission', () => {
   expect(revision.approval).toEqual(approval);
 });
 
+it.each([
+  [[0], '1 suspended'],
+  [[1], '1 suspended'],
+  [[1, 0], '1 approved'],
+])('after lifting %j of two concurrent suspensions, the revision is %j', (liftedIndexes, expectedStatus) => {
+  const suspensions = ['Wrong breaker.', 'Wrong valve.'].map((reason) =>
+    buildEvent({ kind: 'revisionSuspended', revisionId: created.id, reason }),
+  );
+  const reinstatements = liftedIndexes.map((index) =>
+    buildEvent({ kind: 'revisionReinstated', suspensionId: suspensions[index].id, reason: 'Checked.' }),
+  );
+
+  expect(listStatuses([...approvedEvents, ...suspensions, ...reinstatements])).toEqual([expectedStatus]);
+});
+
 it('suspends both approved texts of a revision', () => {
   const events = [...approvedEvents, ...buildApproval(created.id)];
   const suspension = buildEvent({

@@ -97,11 +97,22 @@ function applySuspension(state: SopState, suspension: WorkflowEventOf<'revisionS
   }
 }
 
+/** A revision has several when solo devices suspended it concurrently. */
+function listOpenSuspensions({ suspensionEvents }: Revision): WorkflowEventOf<'revisionSuspended'>[] {
+  const liftedIds = new Set(
+    suspensionEvents.flatMap((event) => (event.kind === 'revisionReinstated' ? event.suspensionId : [])),
+  );
+  return suspensionEvents.flatMap((event) =>
+    event.kind === 'revisionSuspended' && !liftedIds.has(event.id) ? event : [],
+  );
+}
+
+/** Lifts only the suspension that its approver saw. */
 function applyReinstatement(state: SopState, reinstatement: WorkflowEventOf<'revisionReinstated'>): void {
   for (const revision of state.revisions) {
-    if (revision.suspension?.id !== reinstatement.suspensionId) continue;
-    revision.suspension = null;
+    if (!listOpenSuspensions(revision).some(({ id }) => id === reinstatement.suspensionId)) continue;
     revision.suspensionEvents.push(reinstatement);
+    revision.suspension = listOpenSuspensions(revision).at(-1) ?? null;
   }
 }
 
