@@ -159,9 +159,19 @@ it('stops reporting a missing photo once no SOP uses it', async () => {
   expect(await tablet.sync()).toBeNull();
 });
 
-it('deletes the photos of a purged SOP from OneDrive', async () => {
+it('keeps the photos of a purged SOP during the sync that uploads its tombstone', async () => {
+  const { phone, sopId, photoPath } = await createSyncedPhoto();
+  await purgeSop(phone, sopId);
+
+  await phone.sync();
+
+  expect(drive.files.has(photoPath)).toBe(true);
+});
+
+it('deletes the photos of a purged SOP from OneDrive at the next sync', async () => {
   const { phone, sopId } = await createSyncedPhoto();
   await purgeSop(phone, sopId);
+  await phone.sync();
 
   await phone.sync();
 

@@ -150,6 +150,18 @@ describe("a team's backup", () => {
     expect(await syncBackup(secondPhone.client, storage)).toMatchObject({ reason: 'team_not_synced' });
   });
 
+  it("is not replaced by a phone that lacks the team's latest events", async () => {
+    const secondPhone = await createDevice(server);
+    await secondPhone.signIn('Plant Manager', owner.email);
+    await secondPhone.sync();
+    await enableBackup(secondPhone.client);
+    server.clock.advanceTime(1000);
+    await archiveSop(owner.client, sopId);
+    await syncOwnerNow();
+
+    expect(await syncBackup(secondPhone.client, storage)).toMatchObject({ reason: 'team_not_synced' });
+  });
+
   it('is not replaced without consent when it is corrupt', async () => {
     storeDriveFile(drive, `workspaces/${workspaceId}/backup.zip`, new Uint8Array(100));
     await createDraftSop(owner.client);

@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@sop/domain';
+import { sql } from 'kysely';
 
 import type { Client } from '../client';
 import { requireFound } from '../client-error';
@@ -48,6 +49,8 @@ export interface SyncOptions {
   mayOverwrite?: boolean;
 }
 
+type ExchangeOutcome = 'written' | 'unchanged';
+
 async function getState(client: Client): Promise<BackupState> {
   return requireFound(await findBackupState(client), 'backup state');
 }
@@ -83,15 +86,30 @@ async function mergeStoredBackup(
   return readSopEntries(archive);
 }
 
+/** Returns the server's time of the latest event that this device has pulled, or 0. */
+async function findLatestReceiptMs({ database }: Client): Promise<number> {
+  const row = await database
+    .selectFrom('events')
+    .select(sql<number | null>`max(json_extract(event_json, '$.receivedAtMs'))`.as('receivedAtMs'))
+    .executeTakeFirst();
+  return row?.receivedAtMs ?? 0;
+}
+
 /** A team's backup is never merged. It is validated, so that only a sound one is replaced without consent. */
 async function validateStoredBackup(
   { client }: SyncRun,
   file: StorageFile,
   { entries }: Snapshot,
+  { mayOverwrite }: SyncOptions,
 ): Promise<void> {
   const archive = await downloadArchive(file);
+  const latestReceiptMs = await findLatestReceiptMs(client);
   await processInBatches(await listUnknownSopIds(archive, entries), async (sopIds) => {
-    await readSops(client, archive, sopIds);
+    const events = (await readSops(client, archive, sopIds)).flatMap((sop) => sop.events);
+    // While the server is down, the owner's other phone may have stored the only copy of a later event.
+    const laterEvent = events.find(({ receivedAtMs = 0 }) => receivedAtMs > latestReceiptMs);
+    if (laterEvent && !mayOverwrite)
+      throw new BackupError('team_not_synced', `event ${laterEvent.id} has not been pulled`);
   });
   // `syncedSha256` stays: an owner's second phone, which has the same team, must not cause an upload.
   await updateBackupState(client, { remoteTag: file.tag, byteCount: file.byteCount });
@@ -108,15 +126,15 @@ async function readStoredBackup(
   run: SyncRun,
   file: StorageFile,
   snapshot: Snapshot,
-  { mayOverwrite }: SyncOptions,
+  options: SyncOptions,
 ): Promise<Map<string, PackedEntry>> {
   const { client } = run;
   reportPhase(run, 'downloading');
   try {
     if (snapshot.manifest.workspace.mode === 'solo') return await mergeStoredBackup(run, file, snapshot);
-    await validateStoredBackup(run, file, snapshot);
+    await validateStoredBackup(run, file, snapshot, options);
   } catch (error) {
-    if (!(mayOverwrite && error instanceof BackupError && isRefusalReason(error.reason))) throw error;
+    if (!(options.mayOverwrite && error instanceof BackupError && isRefusalReason(error.reason))) throw error;
     // The team keeps the old id, and its owner's phone would mark a backup with that id again.
     if (error.reason === 'became_team')
       await client.database.updateTable('workspace').set({ id: client.generateId() }).execute();
@@ -126,15 +144,17 @@ async function readStoredBackup(
 }
 
 /** Takes in the stored backup if it has changed, and replaces it if it then differs from this device's state. */
-async function exchangeBackup(run: SyncRun, options: SyncOptions): Promise<void> {
+async function exchangeBackup(run: SyncRun, options: SyncOptions): Promise<ExchangeOutcome> {
   const { client, storage, prefix, signal, onProgress } = run;
   const path = prefix + BACKUP_FILE_NAME;
   const file = await storage.findFile(path, signal);
   if (!file) await forgetStoredBackup(client);
   const previousState = await getState(client);
   const isFileKnown = !file || file.tag === previousState.remoteTag;
-  if (isFileKnown && previousState.changeCount === previousState.syncedChangeCount)
-    return uploadMediaFiles(run);
+  if (isFileKnown && previousState.changeCount === previousState.syncedChangeCount) {
+    await uploadMediaFiles(run);
+    return 'unchanged';
+  }
 
   let entries = await loadCachedEntries(client);
   if (!isFileKnown) {
@@ -157,9 +177,10 @@ async function exchangeBackup(run: SyncRun, options: SyncOptions): Promise<void>
     await updateBackupState(client, { remoteTag, byteCount: bytes.length, syncedSha256: sha256 });
   }
   await updateBackupState(client, { syncedChangeCount: changeCount });
+  return sha256 === syncedSha256 ? 'unchanged' : 'written';
 }
 
-async function exchangeUntilWritten(run: SyncRun, options: SyncOptions): Promise<void> {
+async function exchangeUntilWritten(run: SyncRun, options: SyncOptions): Promise<ExchangeOutcome> {
   for (let exchangeCount = 1; ; exchangeCount += 1) {
     try {
       return await exchangeBackup(run, options);
@@ -213,8 +234,9 @@ async function syncWorkspace(run: Omit<SyncRun, 'prefix'>, options: SyncOptions)
     // No file has an empty tag, so the first sync as a team will read the solo backup.
     await updateBackupState(client, { soloTag: '' });
   }
-  await exchangeUntilWritten(workspaceRun, options);
-  await deletePurgedMediaFiles(workspaceRun);
+  const outcome = await exchangeUntilWritten(workspaceRun, options);
+  // Another device may still overwrite a new tombstone, or download the media of the backup before it.
+  if (outcome === 'unchanged') await deletePurgedMediaFiles(workspaceRun);
   await updateBackupState(client, { lastSyncedAtMs: client.clock.getTime().timeMs });
   if (workspace.mode === 'solo') await downloadRequiredMedia(workspaceRun);
 }
