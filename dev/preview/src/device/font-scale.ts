@@ -37,7 +37,9 @@ export function installFontScale(fontScale: number): void {
   scaleComponent(TextInput, fontScale);
 
   // A resize replaces the object. This listener is the first, so the app's listeners receive the changed one.
-  const setWindowFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+  function setWindowFontScale(): void {
+    Object.assign(Dimensions.get('window'), { fontScale });
+  }
   setWindowFontScale();
   Dimensions.addEventListener('change', setWindowFontScale);
 }
