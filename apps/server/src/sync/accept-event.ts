@@ -118,7 +118,7 @@ export async function acceptEvent(
 
   const isPush = workspaceMode === 'team';
   const event = isPush ? await signEvent(write, sentEvent, sop?.editorIds ?? []) : sentEvent;
-  const workflow = await loadWorkflow(write, sopId);
+  const workflow = sop ? await loadWorkflow(write, sopId) : { events: [], state: deriveSopState([]) };
   const rejection = isPush
     ? validateEvent(workflow.state, event, { ...write.member, workspaceMode })
     : validateImportedEvent(workflow.state, event);
@@ -147,12 +147,12 @@ export async function acceptEvent(
 
   const events = [...workflow.events, storedEvent];
   const state = deriveSopState(events);
-  await updateSopRow(write, sopId, {
-    deletedAtMs: state.deletion?.receivedAtMs ?? null,
-    ...(event.kind === 'reviewApproved' && { editorIds: [] }),
-  });
+  const deletedAtMs = state.deletion?.receivedAtMs ?? null;
+  if (deletedAtMs !== (sop?.deletedAtMs ?? null)) await updateSopRow(write, sopId, { deletedAtMs });
+  if (event.kind === 'reviewApproved') await updateSopRow(write, sopId, { editorIds: [] });
   await publishToReaders(write, sopId, state, events);
-  await updateCodes(write, sopId);
+  // A new SOP has no field yet, and so no code.
+  if (sop) await updateCodes(write, sopId, state);
   if (isPush) await enqueueReviewMail(write, state, storedEvent);
   return null;
 }

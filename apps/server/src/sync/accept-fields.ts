@@ -17,7 +17,7 @@ import { updateCodes } from './codes';
 import { logConflicts } from './conflicts';
 import { MAX_HISTORY_LENGTH } from './history-limit';
 import { claimPhotos, listFieldPhotos } from './photo-claims';
-import { findSopRowWithFields, storeFields, type MemberWrite } from './sop-store';
+import { findSopRowWithFields, loadWorkflow, storeFields, type MemberWrite } from './sop-store';
 
 /** Every device reads the settings with the member list, so they stay small. */
 const MAX_SETTINGS_LENGTH = 200_000;
@@ -64,7 +64,7 @@ export async function acceptDraftFields(
     addedByteCount: mergedLength - storedLength,
   });
   await logConflicts(write, sopId, listFieldConflicts(storedFields, fields));
-  if (winningFields.code) await updateCodes(write, sopId);
+  if (winningFields.code) await updateCodes(write, sopId, (await loadWorkflow(write, sopId)).state);
   return null;
 }
 

@@ -7,11 +7,12 @@ import {
   SERVER_DEVICE_ID,
   sopContentSchema,
   type DocumentType,
+  type SopState,
 } from '@sop/domain';
 
 import { createCodeKey } from './code-key';
 import { logConflicts } from './conflicts';
-import { loadFields, loadWorkflow, storeFields, type MemberWrite, type WorkspaceWrite } from './sop-store';
+import { loadFields, storeFields, type MemberWrite, type WorkspaceWrite } from './sop-store';
 
 /** Returns true when an SOP other than `sopId` holds `code`. */
 export async function isCodeTaken(
@@ -63,9 +64,12 @@ async function claimDraftCode(write: MemberWrite, sopId: string): Promise<string
 }
 
 /** Rewrites the codes that `sopId` holds: those of its approved revision, its pending submission and its open draft. */
-export async function updateCodes(write: MemberWrite, sopId: string): Promise<void> {
+export async function updateCodes(
+  write: MemberWrite,
+  sopId: string,
+  { approvedRevision, openRevision }: SopState,
+): Promise<void> {
   const { transaction, workspaceId } = write;
-  const { approvedRevision, openRevision } = (await loadWorkflow(write, sopId)).state;
   const submissionIds = [approvedRevision, openRevision].flatMap(
     (revision) => (revision && findContentReview(revision)?.submission.id) ?? [],
   );

@@ -88,6 +88,8 @@ export async function openDatabase<Tables>(
   await sql`pragma journal_mode = wal`.execute(database);
   // With "normal", a commit in WAL mode can be lost when the battery dies.
   await sql`pragma synchronous = full`.execute(database);
+  // The default of 2 MiB is less than one sync page writes, so SQLite would write some pages twice.
+  await sql`pragma cache_size = -8192`.execute(database);
   await migrateDatabase(database, migrations);
   return database;
 }

@@ -100,7 +100,7 @@ export function applySyncPage(
   results: ChangeResult[],
 ): Promise<boolean> {
   return runTransaction(client, async (transaction) => {
-    const { cursor, isMemberRemoved } = await getSyncState(transaction);
+    const { cursor, isMemberRemoved, isRestoring } = await getSyncState(transaction);
     if (cursor !== requestCursor || isMemberRemoved) return false;
 
     const answered = await applyResults(transaction, results);
@@ -109,7 +109,7 @@ export function applySyncPage(
     const context = {
       client: transaction,
       workspace: await getWorkspace(transaction),
-      isRestoring: Boolean((await getSyncState(transaction)).isRestoring),
+      isRestoring: Boolean(isRestoring) || page.reset === 'restored',
     };
     if (page.roster) await applySettings(context, page.roster.settingsFields, page.reset !== undefined);
     if (page.roster && hasPermission(context.workspace.member, 'editDrafts'))
@@ -122,16 +122,13 @@ export function applySyncPage(
         context,
         absentRows.map(({ sopId }) => sopId),
       );
-      await updateSyncState(transaction, {
-        isRestoring: 0,
-        lastSyncedAtMs: transaction.clock.getTime().timeMs,
-      });
     }
     await refreshSops(context, [
       ...new Set(answered.rejected.flatMap((change) => getChangeSopId(change) ?? [])),
     ]);
     await updateSyncState(transaction, {
       cursor: needsPullFromStart(answered, context.workspace.member) ? null : page.cursor,
+      ...(!page.hasMore && { isRestoring: 0, lastSyncedAtMs: transaction.clock.getTime().timeMs }),
     });
     return true;
   });

@@ -2,6 +2,7 @@ import {
   fieldMapSchema,
   hasPermission,
   isSameWrite,
+  isWorkflowEvent,
   listPhotos,
   mergeDraftFields,
   type FieldMap,
@@ -58,14 +59,10 @@ export async function loadFieldMaps({ database }: Client, sopIds: string[]): Pro
 }
 
 /** Returns true when `sop` holds nothing but fields that this device has, as the answer to its own edit does. */
-function isEcho({ fields, events, missingMediaIds }: SopChanges, localFields: FieldMap = {}): boolean {
+function isEcho({ fields, events, missingMediaIds }: SopChanges, localFields?: FieldMap): boolean {
+  if (!localFields || events.length > 0 || missingMediaIds) return false;
   const entries = Object.entries(fields);
-  return (
-    entries.length > 0 &&
-    events.length === 0 &&
-    !missingMediaIds &&
-    entries.every(([path, field]) => isSameWrite(localFields[path], field))
-  );
+  return entries.length > 0 && entries.every(([path, field]) => isSameWrite(localFields[path], field));
 }
 
 /** A device with a wrong clock must not keep its SOP at the top of the Library. */
@@ -176,9 +173,10 @@ export async function applySopChanges(context: ReconcileContext, allSops: SopCha
     sops.flatMap((sop) => sop.missingMediaIds ?? []),
   );
 
-  for (const { sopId, events: receivedEvents } of sops)
-    await updateRecordProjections(client, getState(sopId), [
-      ...receivedEvents,
-      ...(releasedEvents.get(sopId) ?? []),
-    ]);
+  for (const { sopId, events: receivedEvents } of sops) {
+    const records = [...receivedEvents, ...(releasedEvents.get(sopId) ?? [])].filter(
+      (event) => !isWorkflowEvent(event),
+    );
+    if (records.length > 0) await updateRecordProjections(client, getState(sopId), records);
+  }
 }

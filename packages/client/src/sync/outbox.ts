@@ -114,6 +114,7 @@ export async function isOutboxEmpty({ database }: Client): Promise<boolean> {
 
 /** Returns the changes that were still queued. */
 export async function deleteOutboxChanges({ database }: Client, changeIds: string[]): Promise<Change[]> {
+  if (changeIds.length === 0) return [];
   const rows = await database
     .deleteFrom('outbox')
     .where('id', 'in', changeIds)
