@@ -75,10 +75,10 @@ const PHONE_IMPORT_RESTRICTIONS = [
   },
 ];
 
-const EXPORT_MODULE_RESTRICTION = {
-  regex: '^@sop/documents/export$',
+const START_UP_RESTRICTION = {
+  regex: '^(@sop/documents|@cantoo/pdf-lib|@pdf-lib/fontkit|docx|fflate|marked|qrcode|saxes)(/|$)',
   allowTypeImports: true,
-  message: 'Load this module with import(), so that the PDF and DOCX libraries do not delay start-up.',
+  message: 'Load this module with import(), so that export, import and zip libraries do not delay start-up.',
 };
 
 export default defineConfig(
@@ -143,11 +143,12 @@ export default defineConfig(
   {
     name: 'start-up path',
     files: ['{apps/mobile,packages/client}/**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    // The invite screen loads qr-code.tsx with import().
+    ignores: [...TEST_FILES, 'apps/mobile/src/features/teams/invites/qr-code.tsx'],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [...PHONE_IMPORT_RESTRICTIONS, EXPORT_MODULE_RESTRICTION] },
+        { patterns: [...PHONE_IMPORT_RESTRICTIONS, START_UP_RESTRICTION] },
       ],
     },
   },

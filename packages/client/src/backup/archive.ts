@@ -10,7 +10,6 @@ import {
   workspaceSettingsSchema,
   type FieldMap,
 } from '@sop/domain';
-import { strFromU8, strToU8 } from 'fflate';
 import { z, ZodError } from 'zod';
 
 import type { Client } from '../client';
@@ -59,10 +58,8 @@ function hasValidTimestamps(fields: FieldMap): boolean {
   );
 }
 
-function parseManifest(entry: PackedEntry): Manifest {
-  const bytes = unpackEntry(entry);
-  assertIntact(createStoredEntry(bytes).crc === entry.crc, `entry ${MANIFEST_NAME} has a wrong CRC`);
-  const json: unknown = JSON.parse(strFromU8(bytes));
+function parseManifest(bytes: Uint8Array): Manifest {
+  const json: unknown = JSON.parse(new TextDecoder().decode(bytes));
   const { formatVersion } = z.object({ formatVersion: z.int() }).parse(json);
   if (formatVersion > FORMAT_VERSION)
     throw new BackupError(
@@ -87,7 +84,10 @@ export async function openArchive(reader: ChunkReader): Promise<Archive> {
     return readPackedEntry(reader, entry);
   }
   const manifestEntry = await readEntry(MANIFEST_NAME);
-  const manifest = parseOrRefuse(MANIFEST_NAME, () => parseManifest(manifestEntry));
+  const manifestBytes = await unpackEntry(manifestEntry);
+  const { crc } = await createStoredEntry(manifestBytes);
+  assertIntact(crc === manifestEntry.crc, `entry ${MANIFEST_NAME} has a wrong CRC`);
+  const manifest = parseOrRefuse(MANIFEST_NAME, () => parseManifest(manifestBytes));
   const unpackedByteCount = Object.keys(manifest.sopHashes).reduce(
     (byteCount, sopId) => byteCount + (entries.get(getSopEntryName(sopId))?.byteCount ?? 0),
     0,
@@ -132,7 +132,7 @@ function assertHistoryIntact({ sopId, events }: BackupSop): void {
 }
 
 function parseSop(sopId: string, bytes: Uint8Array): BackupSop {
-  const sop = backupSopSchema.parse(JSON.parse(strFromU8(bytes)));
+  const sop = backupSopSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
   assertIntact(sop.sopId === idSchema.parse(sopId), `the entry of sopId ${sopId} holds sopId ${sop.sopId}`);
   assertIntact(
     areFieldsValid(sop.fields, sopContentSchema) &&
@@ -152,13 +152,13 @@ async function parseSopEntry(
   entry: PackedEntry,
 ): Promise<BackupSop> {
   const name = getSopEntryName(sopId);
-  const bytes = unpackEntry(entry);
+  const bytes = await unpackEntry(entry);
   assertIntact((await computeSha256(bytes)) === sopHashes[sopId], `entry ${name} has a wrong hash`);
   const sop = parseOrRefuse(name, () => parseSop(sopId, bytes));
   for (const event of sop.events) {
     if (event.kind !== 'reviewSubmitted') continue;
     assertIntact(
-      (await computeSha256(strToU8(event.contentJson))) === event.contentHash,
+      (await computeSha256(new TextEncoder().encode(event.contentJson))) === event.contentHash,
       `submission ${event.id} does not match its contentHash`,
     );
   }

@@ -1,5 +1,3 @@
-import { strToU8 } from 'fflate';
-
 import { runSnapshot, type Client } from '../client';
 import { requireFound } from '../client-error';
 import { writeInChunks } from '../database/write-in-chunks';
@@ -41,7 +39,7 @@ export interface Snapshot {
 
 /** Equal workspaces give equal hashes. */
 export function computeManifestSha256(client: Client, manifest: Manifest): Promise<string> {
-  return client.computeSha256(strToU8(JSON.stringify(manifest)));
+  return client.computeSha256(new TextEncoder().encode(JSON.stringify(manifest)));
 }
 
 /** An app must never write what it would refuse to read. */
@@ -63,7 +61,7 @@ async function packSops(
     const sops = await loadLocalSops(transaction, await getWorkspace(transaction), sopIds);
     const results: { sopId: string; sha256: string; bytes: Uint8Array }[] = [];
     for (const sop of sops.values()) {
-      const bytes = strToU8(JSON.stringify(sop));
+      const bytes = new TextEncoder().encode(JSON.stringify(sop));
       assertWithinLimit(bytes.length, MAX_ENTRY_BYTE_COUNT);
       results.push({ sopId: sop.sopId, sha256: await client.computeSha256(bytes), bytes });
     }
@@ -78,7 +76,7 @@ async function packSops(
     return results;
   });
   for (const { sha256, bytes } of packedSops)
-    if (!entries.has(sha256)) entries.set(sha256, createDeflatedEntry(bytes));
+    if (!entries.has(sha256)) entries.set(sha256, await createDeflatedEntry(bytes));
   return Object.fromEntries(packedSops.map(({ sopId, sha256 }) => [sopId, sha256]));
 }
 
@@ -120,7 +118,10 @@ export async function createSnapshot(
 }
 
 export async function writeSnapshot(zip: ZipWriter, { manifest, entries }: Snapshot): Promise<void> {
-  await zip.addEntry(MANIFEST_NAME, createDeflatedEntry(strToU8(JSON.stringify(manifest))));
+  await zip.addEntry(
+    MANIFEST_NAME,
+    await createDeflatedEntry(new TextEncoder().encode(JSON.stringify(manifest))),
+  );
   let unpackedByteCount = 0;
   for (const [sopId, sha256] of Object.entries(manifest.sopHashes)) {
     const entry = requireFound(entries.get(sha256), `entry of sopId ${sopId}`);
@@ -133,7 +134,7 @@ export async function writeSnapshot(zip: ZipWriter, { manifest, entries }: Snaps
 /** Returns the content of `backup.zip`. */
 export async function serializeSnapshot(snapshot: Snapshot): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
-  const zip = createZipWriter({ write: async (chunk) => void chunks.push(chunk) });
+  const zip = await createZipWriter({ write: async (chunk) => void chunks.push(chunk) });
   await writeSnapshot(zip, snapshot);
   await zip.finish();
   const bytes = concatenateChunks(chunks);

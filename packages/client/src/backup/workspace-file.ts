@@ -33,13 +33,13 @@ export async function exportWorkspace(
   const { manifest, entries } = await createSnapshot(client, await loadCachedEntries(client), onProgress);
   const isExported = ({ sopId }: { sopId: string }): boolean => sopId in manifest.sopHashes;
   const files = (await listHeldFiles(client)).filter(isExported);
-  const zip = createZipWriter(writer);
+  const zip = await createZipWriter(writer);
   await writeSnapshot(zip, { manifest: { ...manifest, mediaNames: files.map(getMediaName) }, entries });
   for (const [index, file] of files.entries()) {
     onProgress({ phase: 'uploading_media', completedCount: index, totalCount: files.length });
     await zip.addEntry(
       getMediaName(file),
-      createStoredEntry(await client.fileStore.readFile(getLocalPath(file))),
+      await createStoredEntry(await client.fileStore.readFile(getLocalPath(file))),
     );
   }
   await zip.finish();
@@ -58,7 +58,7 @@ async function extractMediaFiles(
     for (const [index, file] of files.entries()) {
       onProgress({ phase: 'downloading_media', completedCount: index, totalCount: files.length });
       const name = getMediaName(file);
-      const bytes = unpackEntry(await archive.readEntry(name));
+      const bytes = await unpackEntry(await archive.readEntry(name));
       assertIntact(await storePendingFile(client, file, bytes), `entry ${name} has a wrong hash`);
     }
   } catch (error) {

@@ -24,14 +24,14 @@ function createChunkFile() {
 
 it('reads an entry that starts beyond 4 GB', async () => {
   const file = createChunkFile();
-  const zip = createZipWriter(file);
-  const largeEntry = createStoredEntry(new Uint8Array(2 ** 24));
+  const zip = await createZipWriter(file);
+  const largeEntry = await createStoredEntry(new Uint8Array(2 ** 24));
   for (let index = 0; index < 257; index += 1) await zip.addEntry(`large-${index}`, largeEntry);
-  await zip.addEntry('last', createDeflatedEntry(new Uint8Array([1, 2, 3])));
+  await zip.addEntry('last', await createDeflatedEntry(new Uint8Array([1, 2, 3])));
   await zip.finish();
 
   const entry = (await readZipDirectory(file)).get('last');
 
   expect(entry.headerOffset).toBeGreaterThan(2 ** 32);
-  expect(unpackEntry(await readPackedEntry(file, entry))).toEqual(new Uint8Array([1, 2, 3]));
+  expect(await unpackEntry(await readPackedEntry(file, entry))).toEqual(new Uint8Array([1, 2, 3]));
 });

@@ -1,8 +1,7 @@
-import { Inflate } from 'fflate';
-
 import { BackupError } from './backup-error';
 import type { ChunkReader } from './backup-storage';
 import { MAX_ENTRY_BYTE_COUNT } from './format';
+import { loadZipLibrary } from './zip-library';
 import { concatenateChunks, type PackedEntry } from './zip-writer';
 
 // fflate reads a zip either whole or by scanning it for signatures, which also occur inside photos. This
@@ -136,7 +135,8 @@ export async function readPackedEntry(reader: ChunkReader, entry: ZipEntry): Pro
   return { compression, crc, byteCount, bytes: await readRange(reader, offset, entry.packedByteCount) };
 }
 
-function inflateEntry({ bytes, byteCount }: PackedEntry): Uint8Array {
+async function inflateEntry({ bytes, byteCount }: PackedEntry): Promise<Uint8Array> {
+  const { Inflate } = await loadZipLibrary();
   const chunks: Uint8Array[] = [];
   let inflatedByteCount = 0;
   const inflate = new Inflate((chunk) => {
@@ -155,10 +155,10 @@ function inflateEntry({ bytes, byteCount }: PackedEntry): Uint8Array {
   return concatenateChunks(chunks);
 }
 
-export function unpackEntry(entry: PackedEntry): Uint8Array {
+export async function unpackEntry(entry: PackedEntry): Promise<Uint8Array> {
   if (entry.compression !== STORED && entry.compression !== DEFLATED)
     throw new BackupError('corrupt', `compression method ${entry.compression} is not supported`);
-  const bytes = entry.compression === DEFLATED ? inflateEntry(entry) : entry.bytes;
+  const bytes = entry.compression === DEFLATED ? await inflateEntry(entry) : entry.bytes;
   if (bytes.length !== entry.byteCount)
     throw new BackupError('corrupt', `an entry's size differs from its byteCount ${entry.byteCount}`);
   return bytes;

@@ -1,6 +1,7 @@
-import { Zip, ZipDeflate, ZipPassThrough, type ZipInputFile } from 'fflate';
+import type { ZipDeflate, ZipInputFile, ZipPassThrough } from 'fflate';
 
 import type { ChunkWriter } from './backup-storage';
+import { loadZipLibrary } from './zip-library';
 
 /** An entry as a zip holds it, so that it can go into another zip without being compressed again. */
 export interface PackedEntry {
@@ -41,11 +42,13 @@ function packEntry(stream: ZipDeflate | ZipPassThrough, bytes: Uint8Array): Pack
   return { compression, crc, byteCount: bytes.length, bytes: concatenateChunks(chunks) };
 }
 
-export function createDeflatedEntry(bytes: Uint8Array): PackedEntry {
+export async function createDeflatedEntry(bytes: Uint8Array): Promise<PackedEntry> {
+  const { ZipDeflate } = await loadZipLibrary();
   return packEntry(new ZipDeflate(''), bytes);
 }
 
-export function createStoredEntry(bytes: Uint8Array): PackedEntry {
+export async function createStoredEntry(bytes: Uint8Array): Promise<PackedEntry> {
+  const { ZipPassThrough } = await loadZipLibrary();
   return packEntry(new ZipPassThrough(''), bytes);
 }
 
@@ -55,7 +58,8 @@ export interface ZipWriter {
 }
 
 /** Holds no entry after `writer` has taken it. */
-export function createZipWriter(writer: ChunkWriter): ZipWriter {
+export async function createZipWriter(writer: ChunkWriter): Promise<ZipWriter> {
+  const { Zip } = await loadZipLibrary();
   const chunks: Uint8Array[] = [];
   const zip = new Zip(collectChunks(chunks));
   async function writeChunks(): Promise<void> {
