@@ -50,7 +50,7 @@ export {
 } from './session/session';
 export type { ImportProgress } from './session/solo-import';
 export * from './session/teams';
-export * from './sops/codes';
+export { findCodeHolder, suggestCode, type CodeHolder } from './sops/codes';
 export * from './sops/conflicts';
 export * from './sops/drafts';
 export * from './sops/lifecycle';

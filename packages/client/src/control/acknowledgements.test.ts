@@ -9,7 +9,8 @@ import {
 import { beforeEach, expect, it } from 'vitest';
 
 import { listLibraryRows } from '../library/library-query';
-import { getAcknowledgementView } from './acknowledgements';
+import { deleteEvents } from '../sops/event-store';
+import { findOwnAcknowledgement, getAcknowledgementView } from './acknowledgements';
 import { countEventsByKind } from './trail';
 
 let client, sopId;
@@ -81,6 +82,23 @@ it('lists an SOP again after a new revision', async () => {
   await acknowledgeApprovedRevision(client, sopId);
 
   await approveNextRevision(client, sopId, { scope: 'All work' });
+
+  expect(await listUnsignedIds()).toEqual([sopId]);
+});
+
+it('lists an SOP again when its signature is deleted, as after a rejection', async () => {
+  await acknowledgeApprovedRevision(client, sopId);
+  const { event } = await findOwnAcknowledgement(client, sopId);
+
+  await deleteEvents(client, [event.id]);
+
+  expect(await listUnsignedIds()).toEqual([sopId]);
+});
+
+it('lists a signed SOP when the device changes to another member', async () => {
+  await acknowledgeApprovedRevision(client, sopId);
+
+  await client.database.updateTable('workspace').set({ memberId: 'other-member' }).execute();
 
   expect(await listUnsignedIds()).toEqual([sopId]);
 });

@@ -5,11 +5,10 @@ import {
   type Photo,
   type SopContent,
 } from '@sop/domain';
-import { strFromU8 } from 'fflate';
 
 import { runSnapshot, runTransaction, type Client } from '../client';
 import { deleteFilesOnFailure, storePhoto, type EncodedJpeg } from '../media/photos';
-import { findCodeHolder, type CodeHolder } from '../sops/codes';
+import { findCodeHolder, listHighestCodes, type CodeHolder } from '../sops/codes';
 import { insertSop } from '../sops/drafts';
 
 /** A document that is read and not yet stored. */
@@ -38,12 +37,11 @@ async function planImport(
 ): Promise<ImportPlan> {
   const { documentNumber } = imported;
   const codeHolder = documentNumber ? await findCodeHolder(client, documentNumber, sopId) : null;
-  const rows = await client.database.selectFrom('sopCodes').select('normalizedCode').execute();
+  const highestCodes = await listHighestCodes(client, imported.documentType);
   // A purged SOP's code is skipped in a sequence, and still free for the document that carries it.
-  const otherCodes = rows
-    .map((row) => row.normalizedCode)
-    .filter((code) => code !== normalizeName(documentNumber));
-  const usedCodes = codeHolder ? [...otherCodes, documentNumber] : otherCodes;
+  const usedCodes = codeHolder
+    ? [...highestCodes, documentNumber]
+    : highestCodes.filter((code) => code !== normalizeName(documentNumber));
   return { content: createImportedContent(imported, { photos, usedCodes, idPrefix: 'import' }), codeHolder };
 }
 
@@ -74,8 +72,13 @@ export function importSop(client: Client, { imported, jpegs }: PreparedImport): 
   );
 }
 
+/** A call with many more arguments overflows the stack. */
+const MAX_ARGUMENT_COUNT = 8192;
+
 /** Returns a URI from which an image view can load a JPEG that has no file yet. */
 export function createJpegDataUri({ bytes }: EncodedJpeg): string {
-  const isLatin1 = true;
-  return `data:image/jpeg;base64,${btoa(strFromU8(bytes, isLatin1))}`;
+  let latin1Text = '';
+  for (let start = 0; start < bytes.length; start += MAX_ARGUMENT_COUNT)
+    latin1Text += String.fromCharCode(...bytes.subarray(start, start + MAX_ARGUMENT_COUNT));
+  return `data:image/jpeg;base64,${btoa(latin1Text)}`;
 }

@@ -130,8 +130,8 @@ async function selectRows(
       'reviewDueDate',
       'reviewStartDate',
       'isRevisionNeeded',
+      'isUnsigned',
     ])
-    .select(createTaskCondition('unsigned', currentDate).as('isUnsigned'))
     .select((builder) => builder.parens(createFavouriteCondition(builder)).as('isFavourite'))
     .where((builder) => createFilterCondition(builder, query))
     .where(query.task ? createTaskCondition(query.task, currentDate) : sql.lit(true))

@@ -29,6 +29,8 @@ export interface LibraryTables {
     reviewDueDate: CalendarDate | null;
     reviewStartDate: CalendarDate | null;
     isRevisionNeeded: SqlBoolean;
+    /** Triggers keep it true while the member has not signed the revision in use. */
+    isUnsigned: Generated<SqlBoolean>;
   };
   libraryTags: { sopId: string; normalizedTag: string; tag: string };
   sopCodes: { normalizedCode: string; sopId: string; isReserved: SqlBoolean };

@@ -10,12 +10,6 @@ import {
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import type { Client } from '../client';
-import {
-  EVENT_CONTENT_HASH,
-  EVENT_MEMBER_ID,
-  EVENT_REVISION_ID,
-  IS_ACKNOWLEDGEMENT,
-} from '../control/acknowledgement-sql';
 import type { Tables } from '../database/tables';
 
 /** "review_due" includes the overdue reviews. */
@@ -41,12 +35,7 @@ export function createTaskCondition(task: LibraryTask, currentDate: CalendarDate
       return sql`(review_due_date <= ${addDays(currentDate, REVIEW_NOTICE_DAYS)} or is_revision_needed
         or review_start_date > ${addDays(currentDate, MAX_ZONE_DIFFERENCE_DAYS)})`;
     case 'unsigned':
-      // The unary plus removes a column's text affinity, which would keep SQLite from using the expression index.
-      return sql`(approved_revision_id is not null and not is_suspended and location = 'library' and not exists (
-        select 1 from events
-        where ${IS_ACKNOWLEDGEMENT} and events.sop_id = library_rows.sop_id
-          and ${EVENT_REVISION_ID} = +approved_revision_id and ${EVENT_CONTENT_HASH} = +approved_content_hash
-          and ${EVENT_MEMBER_ID} = (select +member_id from workspace)))`;
+      return sql`is_unsigned`;
   }
 }
 
