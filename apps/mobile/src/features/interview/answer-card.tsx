@@ -55,7 +55,9 @@ export function SpokenAnswerCard({ controller }: { controller: InterviewControll
   const missingText = describeMissingText(useCanTranscribe());
   const [label, placeholder] = describePhase(phase, recognition !== null, missingText);
   const isListening = phase === 'listening';
-  const isAwaiting = answer?.captures.some(({ state }) => state === 'recorded');
+  const isAwaiting = answer?.captures.some(
+    ({ state, isSuperseded }) => state === 'recorded' && !isSuperseded,
+  );
   return (
     <Card style={styles.card}>
       <View style={styles.header}>

@@ -6,7 +6,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatError } from '../../data/format-error';
@@ -20,6 +20,7 @@ import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { BUTTON_HEIGHT, ForcedDarkTheme, SCREEN_MARGIN } from '../../ui/theme';
 import { useAndroidBack } from '../../ui/use-android-back';
+import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { DraftGate } from '../builder/draft/draft-gate';
 import { useDraftSession } from '../builder/draft/draft-session';
 import { routes } from '../navigation/routes';
@@ -37,8 +38,6 @@ import { useInterview } from './use-interview';
 
 /** The caret stays above the buttons, which ride on the keyboard. */
 const KEYBOARD_CLEARANCE = BUTTON_HEIGHT + 2 * BAR_PADDING + SCREEN_MARGIN;
-/** On a shorter screen, the question and the controls at full size would leave no room for the answer. */
-const MIN_REGULAR_SCREEN_HEIGHT = 700;
 
 /** Shown only while the microphone is off, which would otherwise record the playback. */
 function AnswerRecordings({ answerKey }: { answerKey: AnswerKey }): ReactNode {
@@ -101,7 +100,7 @@ function Interview(): ReactNode {
   const { sopId } = useDraftSession().editor;
   const { controller, isMicrophoneOff } = useInterview();
   const { phase, question, interview, unsavedText, endCause, error } = useStore(controller.store);
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
+  const isCompact = useIsShortScreen();
   const questionCount = controller.answerKeys.length;
   const index = controller.answerKeys.indexOf(question.answerKey);
   useKeepAwake();
@@ -124,7 +123,7 @@ function Interview(): ReactNode {
   return (
     <Screen>
       <ScreenHeader backKind="close" title={question.title}>
-        <Text variant="caption" color="textMuted" style={styles.counter}>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.counter}>
           {`${index + 1} of ${questionCount}`}
         </Text>
         {!isMicrophoneOff && <OptionsButton controller={controller} />}
@@ -155,7 +154,7 @@ function Interview(): ReactNode {
         <Text
           role="heading"
           variant={isCompact ? 'title' : 'display'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.2}
           style={!isCompact && styles.question}
         >
           {question.text}

@@ -1,10 +1,28 @@
 import type { VoiceCapture } from '@sop/client';
+import { findStep, type SopContent } from '@sop/domain';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 
 import type { BadgeProps } from '../../ui/badge';
+
+/** True when the author has typed into the capture's step or answer since it was recorded. */
+export function isTypedOver(capture: VoiceCapture, content: SopContent): boolean {
+  if (capture.isSuperseded) return true;
+  const stepText = findStep(content, capture.stepId)?.text.trim() ?? '';
+  return stepText !== '' && stepText !== capture.stepTextAtStart.trim();
+}
+
+/** True when no transcript is coming for `capture`, and the author has typed its text instead. */
+export function isReplacedByTyping(
+  capture: VoiceCapture,
+  content: SopContent,
+  canTranscribe: boolean,
+): boolean {
+  const hasNoTranscriber = capture.state === 'failed' || (capture.state === 'recorded' && !canTranscribe);
+  return hasNoTranscriber && isTypedOver(capture, content);
+}
 
 export function getAwaitingBadge(canTranscribe: boolean): BadgeProps {
   return canTranscribe

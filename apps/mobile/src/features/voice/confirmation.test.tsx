@@ -1,4 +1,5 @@
 import { buildStep, buildSteps, recordVoiceNote } from '@sop/fakes';
+import { fireEvent } from '@testing-library/react-native';
 
 import { listShownStepTexts, openDraft, type TestDevice } from '../../../../../test/support/authoring';
 import { advanceTime, enterText, press, restartApp, screen } from '../../../../../test/support/render-app';
@@ -28,6 +29,65 @@ async function pressGuarded(name: string) {
   await press(name);
 }
 
+const CARD_HEIGHT = 100;
+
+/** Reports the layout of a list whose viewport holds `visibleCardCount` cards. */
+async function layOutItems(visibleCardCount: number) {
+  const emitLayout = (element, y: number, height: number) =>
+    fireEvent(element, 'layout', { nativeEvent: { layout: { y, height } } });
+  await emitLayout(await screen.findByTestId('dictated-items'), 0, visibleCardCount * CARD_HEIGHT);
+  for (const [index, card] of screen.getAllByTestId('dictated-item').entries())
+    await emitLayout(card, index * CARD_HEIGHT, CARD_HEIGHT);
+}
+
+async function openThreeUnconfirmedSteps() {
+  const steps = ['a', 'b', 'c'].map((id) => buildStep({ id, text: 'Open DS-12 at 480 V.' }));
+  const draft = await openDraft({
+    steps,
+    unconfirmedDictations: steps.map(({ id }) => ({
+      id,
+      fieldPath: `steps.${id}`,
+      voiceCaptureId: 'remote',
+    })),
+  });
+  await press('Check');
+  return draft;
+}
+
+it('confirms the items that are wholly on screen, and no other', async () => {
+  const { getSavedDraft } = await openThreeUnconfirmedSteps();
+  await layOutItems(2.5);
+
+  await pressGuarded('Confirm 2 items');
+
+  expect((await getSavedDraft()).unconfirmedDictations).toMatchObject([{ fieldPath: 'steps.c' }]);
+});
+
+it('includes the items that a scroll has shown', async () => {
+  await openThreeUnconfirmedSteps();
+  await layOutItems(2);
+
+  await fireEvent.scroll(screen.getByTestId('dictated-items'), {
+    nativeEvent: { contentOffset: { y: CARD_HEIGHT } },
+  });
+
+  expect(screen.getByRole('button', { name: 'Confirm 3 items' })).toBeOnTheScreen();
+});
+
+it('offers no confirmation before the end of a tall item has been on screen', async () => {
+  await openThreeUnconfirmedSteps();
+
+  await layOutItems(0.5);
+
+  expect(screen.queryByRole('button', { name: /^Confirm/ })).toBeNull();
+});
+
+it('keeps an equipment tag on one line', async () => {
+  await openThreeUnconfirmedSteps();
+
+  expect(await screen.findAllByText('DS-\u206012')).toHaveLength(3);
+});
+
 it('adds dictation to the end of a step', async () => {
   await openWithDictatedStep();
 
@@ -53,7 +113,8 @@ it('leads from the blocked sheet through the confirmation to a submission', asyn
 
   await press('Submit for review');
   await press('Check what was heard');
-  await pressGuarded('Confirm');
+  await layOutItems(1);
+  await pressGuarded('Confirm 1 item');
   await pressGuarded('Back to the draft');
   await press('Submit for review');
 
@@ -64,7 +125,7 @@ it('stores a correction made during the confirmation', async () => {
   const { getSavedDraft } = await openWithDictatedStep();
   await press('Check');
 
-  await press('Edit this item');
+  await press('Correct Step 1');
   await enterText('Step 1', 'Close V-13.');
   await pressGuarded('Confirm');
 

@@ -19,6 +19,7 @@ import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
 import { useDraftContent, useDraftSession } from '../builder/draft/draft-session';
 import { AwaitingBadge } from './awaiting-badge';
+import { isTypedOver } from './capture-status';
 import { OfferCard } from './offer-card';
 import { PlayButton } from './play-button';
 import { useVoiceNotes } from './use-voice-notes';
@@ -99,9 +100,10 @@ export const DictationNotes = memo(function DictationNotes({
   const { captures, offers } = useVoiceNotes();
   const texts = useDraftContent((content) => listUnconfirmedTexts(content, itemPath));
   const ownOffers = offers.filter(({ fieldPath }) => fieldPath === itemPath);
-  const awaitingCaptures = captures.filter(
-    (capture) =>
-      capture.stepId && getItemPath('steps', capture.stepId) === itemPath && isAwaitingTranscription(capture),
+  const awaitingCaptures = useDraftContent((content) =>
+    captures
+      .filter(({ stepId }) => stepId && getItemPath('steps', stepId) === itemPath)
+      .filter((capture) => isAwaitingTranscription(capture) && !isTypedOver(capture, content)),
   );
   if (texts.length + ownOffers.length + awaitingCaptures.length === 0) return null;
   return (

@@ -5,6 +5,11 @@ import type { StyleProp, TextStyle } from 'react-native';
 import { Text } from '../../ui/text';
 import { createStyles, FONTS } from '../../ui/theme';
 
+/** Puts a word joiner after each hyphen and uses no-break spaces, so that "DS-12" or "480 V" stays on one line. */
+function preventLineBreaks(fact: string): string {
+  return fact.replaceAll('-', '-\u2060').replaceAll(' ', '\u00A0');
+}
+
 /** Highlights the numbers and equipment tags of `text`, which are what a recognizer's error makes dangerous. */
 export function HighlightedText({ text, style }: { text: string; style?: StyleProp<TextStyle> }): ReactNode {
   const styles = useStyles();
@@ -14,7 +19,7 @@ export function HighlightedText({ text, style }: { text: string; style?: StylePr
       {ranges.flatMap(({ start, end }, index) => [
         text.slice(ranges[index - 1]?.end ?? 0, start),
         <Text key={start} color="attention" style={[style, styles.fact]}>
-          {text.slice(start, end)}
+          {preventLineBreaks(text.slice(start, end))}
         </Text>,
       ])}
       {text.slice(ranges.at(-1)?.end ?? 0)}

@@ -1,8 +1,9 @@
-import { listDraftableAnswers, type Client } from '@sop/client';
+import { listDraftableAnswers, type Client, type DraftEditor } from '@sop/client';
+import type { SopContent } from '@sop/domain';
 
 import type { Dialogs } from '../../ui/dialogs/use-dialogs';
 import { formatCount } from '../../ui/text';
-import { getAwaitingBadge } from './capture-status';
+import { getAwaitingBadge, isReplacedByTyping } from './capture-status';
 import { loadVoiceNotes, type VoiceNotes } from './use-voice-notes';
 
 export interface PendingSpeech {
@@ -15,6 +16,7 @@ export interface PendingSpeech {
 /** Returns what was said and is not in the draft yet, or null. */
 export function describePendingSpeech(
   { captures, offers, interview }: VoiceNotes,
+  content: SopContent,
   canTranscribe: boolean,
 ): PendingSpeech | null {
   const hasAnswers = interview?.answers.some((answer) => answer.text !== '' || answer.captures.length > 0);
@@ -26,7 +28,9 @@ export function describePendingSpeech(
     actionLabel: 'View',
     route: 'recordings',
   });
-  const untranscribed = captures.filter(({ state, transcript }) => state !== 'done' && transcript === '');
+  const untranscribed = captures
+    .filter(({ state, transcript }) => state !== 'done' && transcript === '')
+    .filter((capture) => !isReplacedByTyping(capture, content, canTranscribe));
   if (untranscribed.length > 0) {
     const status = untranscribed.every(({ state }) => state === 'failed')
       ? 'Not transcribed'
@@ -41,10 +45,11 @@ export function describePendingSpeech(
 export async function confirmPendingSpeech(
   client: Client,
   dialogs: Dialogs,
-  sopId: string,
+  editor: DraftEditor,
   canTranscribe: boolean,
 ): Promise<boolean> {
-  const pending = describePendingSpeech(await loadVoiceNotes(client, sopId), canTranscribe);
+  const voiceNotes = await loadVoiceNotes(client, editor.sopId);
+  const pending = describePendingSpeech(voiceNotes, editor.getContent(), canTranscribe);
   if (!pending) return true;
   return dialogs.confirm({
     title: 'Some of what you said is not in the draft',

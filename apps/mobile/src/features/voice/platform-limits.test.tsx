@@ -1,5 +1,5 @@
 import type { TestDevice } from '../../../../../test/support/authoring';
-import { press, screen } from '../../../../../test/support/render-app';
+import { enterText, press, screen } from '../../../../../test/support/render-app';
 import { openVoiceDraft, runOnDevice } from '../../../../../test/support/voice';
 
 const removeRecognition = ({ state }: TestDevice) =>
@@ -64,5 +64,17 @@ describe('with no recognizer and no team', () => {
 
     expect(await screen.findByText('Needs typing: 1 recording')).toBeOnTheScreen();
     expect(screen.queryByText(/Awaiting transcription/)).toBeNull();
+  });
+
+  it('stops asking for the text once the author types it into the step', async () => {
+    const { say } = await openVoiceDraft('capture', removeRecognition);
+    await press('Take photo');
+    await say('Close V-31.');
+    await press('Finish');
+    await screen.findByText('Needs typing: 1 recording');
+
+    await enterText('Step 1', 'Close V-31.');
+
+    expect(screen.queryByText(/Needs typing/)).toBeNull();
   });
 });

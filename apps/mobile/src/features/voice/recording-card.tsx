@@ -9,7 +9,8 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { Text } from '../../ui/text';
-import { describeCapture, getCaptureBadge } from './capture-status';
+import { useDraftContent } from '../builder/draft/draft-session';
+import { describeCapture, getCaptureBadge, isReplacedByTyping } from './capture-status';
 import { formatDuration } from './live-parts';
 import { PlayButton } from './play-button';
 import { useCanTranscribe } from './use-can-transcribe';
@@ -26,8 +27,9 @@ export function RecordingCard({ capture, title, hasTranscript }: RecordingCardPr
   const dialogs = useDialogs();
   const { runAction } = useAction();
   const canTranscribe = useCanTranscribe();
-  const badge = getCaptureBadge(capture, canTranscribe);
-  const description = describeCapture(capture, canTranscribe);
+  const isTyped = useDraftContent((content) => isReplacedByTyping(capture, content, canTranscribe));
+  const badge = isTyped ? null : getCaptureBadge(capture, canTranscribe);
+  const description = isTyped ? 'You typed this one.' : describeCapture(capture, canTranscribe);
   const transcript = capture.transcript.trim();
   const canTranscribeAgain =
     canTranscribe && capture.audioFormat !== null && (capture.state === 'done' || capture.state === 'failed');
@@ -85,7 +87,7 @@ export function RecordingCard({ capture, title, hasTranscript }: RecordingCardPr
               onPress={() => runAction(() => requestTranscription(client, capture.id))}
             />
           )}
-          {hasNoText && hasTranscript && (
+          {hasNoText && hasTranscript && !isTyped && (
             <Button variant="text" label="Type it instead" onPress={() => runAction(promptForTranscript)} />
           )}
           {hasNoText && <Button variant="text" label="Delete" onPress={() => runAction(deleteRecording)} />}

@@ -19,7 +19,8 @@ import { useVoiceNotes } from './use-voice-notes';
 export function VoiceBanners(): ReactNode {
   const { sopId } = useDraftSession().editor;
   const voiceNotes = useVoiceNotes();
-  const pending = describePendingSpeech(voiceNotes, useCanTranscribe());
+  const canTranscribe = useCanTranscribe();
+  const pending = useDraftContent((content) => describePendingSpeech(voiceNotes, content, canTranscribe));
   const itemCount = useDraftContent((content) => listDictatedItems(content).length);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isKeyboardVisible || (!pending && itemCount === 0)) return null;

@@ -64,7 +64,7 @@ export function useSubmit(): (revision: Revision) => void {
       return fix && showFix(fix);
     }
 
-    if (!(await confirmPendingSpeech(client, dialogs, editor.sopId, canTranscribe))) return;
+    if (!(await confirmPendingSpeech(client, dialogs, editor, canTranscribe))) return;
     if (!(await requireName())) return;
     const approverId = isTeam ? await chooseApprover(client, dialogs, editor.sopId) : null;
     if (approverId === undefined) return;
