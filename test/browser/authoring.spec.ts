@@ -20,13 +20,20 @@ async function pasteIntoFirstStep(page: Page, text: string) {
   await page.keyboard.press('ControlOrMeta+V');
 }
 
+function getHandle(page: Page, stepNumber: number) {
+  return page.getByRole('button', { name: `Move or delete step ${stepNumber}` });
+}
+
 async function getHandleCenter(page: Page, stepNumber: number) {
-  const box = await page.getByRole('button', { name: `Move or delete step ${stepNumber}` }).boundingBox();
+  const box = await getHandle(page, stepNumber).boundingBox();
   if (!box) throw new Error(`The handle of stepNumber ${stepNumber} is not visible`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 async function dragStep(page: Page, fromNumber: number, toNumber: number) {
+  // The list scrolls to the last edited step, which on a small screen moves this handle out of view.
+  await waitUntilSaved(page);
+  await getHandle(page, fromNumber).hover();
   const start = await getHandleCenter(page, fromNumber);
   const end = await getHandleCenter(page, toNumber);
   await page.mouse.move(start.x, start.y);
@@ -91,17 +98,34 @@ test('keeps the sheet that a double tap opens', async ({ page }) => {
   await expectStepTexts(page, ['', '']);
 });
 
-test('scrolls to a step added at the end of a long procedure', async ({ page, device }) => {
-  await pasteIntoFirstStep(
-    page,
-    Array.from({ length: 199 }, (_, index) => `Check bolt ${index + 1}.`).join('\n'),
-  );
-  await expect(page.getByRole('tab', { name: 'Steps 199' })).toBeVisible();
-  await waitUntilSaved(page);
-  await device.restart(new URL(page.url()).pathname);
+test.describe('after a step is added at the end of a long procedure', () => {
+  test.beforeEach(async ({ page, device }) => {
+    await pasteIntoFirstStep(
+      page,
+      Array.from({ length: 199 }, (_, index) => `Check bolt ${index + 1}.`).join('\n'),
+    );
+    await expect(page.getByRole('tab', { name: 'Steps 199' })).toBeVisible();
+    await waitUntilSaved(page);
+    await device.restart(new URL(page.url()).pathname);
+    await page.getByRole('button', { name: 'Add step' }).click();
+  });
 
-  await page.getByRole('button', { name: 'Add step' }).click();
+  test('scrolls to it', async ({ page }) => {
+    await expect(getStepInput(page, 200)).toBeFocused();
+    await expect(getStepInput(page, 200)).toBeInViewport();
+  });
 
-  await expect(getStepInput(page, 200)).toBeFocused({ timeout: 60_000 });
-  await expect(getStepInput(page, 200)).toBeInViewport();
+  test('shows earlier steps on request', async ({ page }) => {
+    await page.getByRole('button', { name: 'Show from step 175' }).click();
+
+    await expect(getStepInput(page, 175)).toHaveValue('Check bolt 175.');
+  });
+
+  test('drags the step under the finger', async ({ page }) => {
+    await page.getByRole('button', { name: 'Tools for step 200' }).click();
+
+    await dragStep(page, 199, 198);
+
+    await expect(getStepInput(page, 198)).toHaveValue('Check bolt 199.');
+  });
 });

@@ -14,6 +14,7 @@ import { StepNumber } from '../../../ui/sop/step-number';
 import { Text } from '../../../ui/text';
 import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { useIsLargeText } from '../../../ui/use-is-large-text';
 import { DictationNotes } from '../../voice/dictation-notes';
 import { useBuilderViewStore } from '../builder-view';
 import { DraftStepComments } from '../draft-comments';
@@ -68,6 +69,7 @@ export const StepEditor = memo(function StepEditor({
   const step = useDraftContent((content) => findStep(content, stepId));
   const isActive = useStore(viewStore, (view) => view.activeStepId === stepId);
   const actions = useStepActions();
+  const isLargeText = useIsLargeText();
   if (!step) return null;
 
   function toggleDetails(): void {
@@ -101,20 +103,22 @@ export const StepEditor = memo(function StepEditor({
             <StepNumber value={stepNumber} />
           </Touchable>
           <StepText step={step} stepNumber={stepNumber} isActive={isActive} />
-          {step.photo && !isActive && (
-            <Touchable
-              aria-label={`Show photo of step ${stepNumber}`}
-              onPress={toggleDetails}
-              style={styles.thumbnail}
-            >
-              <PhotoThumbnail photo={step.photo} size={MIN_TOUCH_SIZE} />
-            </Touchable>
-          )}
-          <DragHandle
-            stepNumber={stepNumber}
-            isActive={isActive}
-            onPress={() => actions.openStepMenu(stepId)}
-          />
+          <View style={isLargeText ? styles.trailingColumn : styles.row}>
+            {step.photo && !isActive && (
+              <Touchable
+                aria-label={`Show photo of step ${stepNumber}`}
+                onPress={toggleDetails}
+                style={isLargeText ? styles.stackedThumbnail : styles.thumbnail}
+              >
+                <PhotoThumbnail photo={step.photo} size={MIN_TOUCH_SIZE} />
+              </Touchable>
+            )}
+            <DragHandle
+              stepNumber={stepNumber}
+              isActive={isActive}
+              onPress={() => actions.openStepMenu(stepId)}
+            />
+          </View>
         </View>
         {isActive && (
           <PlaceholderChips
@@ -158,6 +162,8 @@ const useStyles = createStyles((colors) => ({
   chips: { marginTop: -14, paddingHorizontal: 12 },
   dictation: { paddingHorizontal: 12, paddingBottom: 12 },
   thumbnail: { marginLeft: 8, paddingVertical: 10 },
+  trailingColumn: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  stackedThumbnail: { paddingRight: 8, paddingBottom: 10 },
   uploadBadge: { marginTop: -4, paddingLeft: STEP_ROW_HEIGHT, paddingRight: 12, paddingBottom: 12 },
   handle: { width: MIN_TOUCH_SIZE, height: STEP_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));

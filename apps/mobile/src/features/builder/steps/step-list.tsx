@@ -1,9 +1,11 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, { type ReorderableListRenderItemInfo } from 'react-native-reorderable-list';
+import ReorderableList from 'react-native-reorderable-list';
 
+import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { SCREEN_MARGIN } from '../../../ui/theme';
 import { useDraftContent, useDraftSession } from '../draft/draft-session';
@@ -16,6 +18,7 @@ import { useStepActions } from './use-step-actions';
 
 const HANDLE_COLUMN_WIDTH = 80;
 const DRAG_THRESHOLD = 6;
+const EARLIER_STEP_COUNT = 20;
 
 /** Starts only on the drag handles' column, so it never competes with swipe back or with selecting text. */
 function createDragGesture(): ReturnType<typeof Gesture.Pan> {
@@ -24,12 +27,29 @@ function createDragGesture(): ReturnType<typeof Gesture.Pan> {
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
 }
 
-function renderStep({ item, index }: ReorderableListRenderItemInfo<string>): ReactElement {
-  return <StepEditor stepId={item} stepNumber={index + 1} />;
-}
-
 function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <StepScrollView {...props} />;
+}
+
+function EarlierStepsButtons({
+  startIndex,
+  onShow,
+}: {
+  startIndex: number;
+  onShow(index: number): void;
+}): ReactNode {
+  const earlierIndex = Math.max(0, startIndex - EARLIER_STEP_COUNT);
+  return (
+    <View style={styles.earlierSteps}>
+      <Button
+        variant="text"
+        icon={ChevronUp}
+        label={`Show from step ${earlierIndex + 1}`}
+        onPress={() => onShow(earlierIndex)}
+      />
+      {earlierIndex > 0 && <Button variant="text" label="Show all" onPress={() => onShow(0)} />}
+    </View>
+  );
 }
 
 /** Its data is the steps' ids, so it renders again only when steps are added, removed or moved. */
@@ -38,19 +58,24 @@ export function StepList({ notice }: { notice: ReactElement | null }): ReactNode
   const { appendStep } = useStepActions();
   const stepIds = useDraftContent((content) => content.steps.map((step) => step.id));
   const [dragGesture] = useState(createDragGesture);
+  const { startIndex, setStartIndex, ...scrollProps } = useScrollToStep(stepIds.length);
+  const header =
+    startIndex > 0 ? <EarlierStepsButtons startIndex={startIndex} onShow={setStartIndex} /> : notice;
   return (
     <ReorderableList
-      {...useScrollToStep()}
-      data={stepIds}
+      key={startIndex}
+      {...scrollProps}
+      data={stepIds.slice(startIndex)}
+      windowSize={7}
       keyExtractor={(stepId) => stepId}
-      renderItem={renderStep}
+      renderItem={({ item, index }) => <StepEditor stepId={item} stepNumber={startIndex + index + 1} />}
       renderScrollComponent={renderScrollView}
       panGesture={dragGesture}
-      onReorder={({ from, to }) => reorderStep(editor, from, to)}
+      onReorder={({ from, to }) => reorderStep(editor, startIndex + from, startIndex + to)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={notice}
+      ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.notice}
       ListFooterComponent={<HintBadges isShown={(hint) => hint.stepId === null} />}
       ListEmptyComponent={
@@ -67,5 +92,6 @@ export function StepList({ notice }: { notice: ReactElement | null }): ReactNode
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: SCREEN_MARGIN },
+  earlierSteps: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   notice: { paddingBottom: 12 },
 });

@@ -1,5 +1,5 @@
 import { findStepIndex } from '@sop/domain';
-import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,49 +10,57 @@ import { useDraftSession } from '../draft/draft-session';
 const LAYOUT_DELAY_MS = 60;
 /** Leaves the end of the previous step in view. */
 const TOP_CLEARANCE = 64;
-const RESTING_WINDOW = { windowSize: 7, maxToRenderPerBatch: 10 };
-/** The list reaches a distant step only by measuring each row before it, so it takes larger batches until then. */
-const SEEKING_WINDOW = { windowSize: 21, maxToRenderPerBatch: 70 };
+/** The list reaches a step only by rendering each row before it. Past this many, it starts near the step instead. */
+const MAX_SEEK_ROW_COUNT = 20;
+/** The rows above the requested step in a list that starts near it. */
+const LEADING_ROW_COUNT = 5;
 
-interface ScrollToStepProps {
-  windowSize: number;
-  maxToRenderPerBatch: number;
+interface ScrollToStep {
+  /** The index of the step in the list's first row. */
+  startIndex: number;
+  setStartIndex(index: number): void;
   ref: RefObject<FlatList<string> | null>;
   onScrollToIndexFailed: FlatListProps<string>['onScrollToIndexFailed'];
 }
 
-/** Returns the list's props that carry out the view's `scrollRequest`. */
-export function useScrollToStep(): ScrollToStepProps {
+/** Carries out the view's `scrollRequest`. */
+export function useScrollToStep(stepCount: number): ScrollToStep {
   const { editor } = useDraftSession();
   const viewStore = useBuilderViewStore();
   const scrollRequest = useStore(viewStore, (view) => view.scrollRequest);
   const listRef = useRef<FlatList<string>>(null);
-  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [isSeeking, setIsSeeking] = useState(false);
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [storedStartIndex, setStartIndex] = useState(0);
+  // Steps may have been removed since it was set.
+  const startIndex = storedStartIndex < stepCount ? storedStartIndex : 0;
 
-  const scheduleScroll = useCallback(() => {
-    clearTimeout(timerRef.current);
-    timerRef.current = setTimeout(() => {
-      const index = findStepIndex(editor.getContent(), viewStore.getState().scrollRequest?.stepId ?? null);
-      // `onScrollToIndexFailed` sets it again within the call below.
-      setIsSeeking(false);
-      if (index >= 0) listRef.current?.scrollToIndex({ index, viewOffset: TOP_CLEARANCE });
-    }, LAYOUT_DELAY_MS);
-  }, [editor, viewStore]);
+  function restartNear(stepIndex: number): void {
+    setStartIndex(Math.max(0, stepIndex - LEADING_ROW_COUNT));
+    setAttemptCount((count) => count + 1);
+  }
+
+  const scrollToStep = useEffectEvent((stepId: string) => {
+    const stepIndex = findStepIndex(editor.getContent(), stepId);
+    if (stepIndex === -1) return;
+    if (stepIndex < startIndex) return restartNear(stepIndex);
+    listRef.current?.scrollToIndex({ index: stepIndex - startIndex, viewOffset: TOP_CLEARANCE });
+  });
 
   useEffect(() => {
-    if (scrollRequest) scheduleScroll();
-    return () => clearTimeout(timerRef.current);
-  }, [scrollRequest, scheduleScroll]);
+    if (!scrollRequest) return;
+    const timer = setTimeout(() => scrollToStep(scrollRequest.stepId), LAYOUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [scrollRequest, attemptCount]);
 
   return {
-    ...(isSeeking ? SEEKING_WINDOW : RESTING_WINDOW),
+    startIndex,
+    setStartIndex,
     ref: listRef,
     // Rows differ in height, so the list can only scroll as far as it has measured, then measure more.
-    onScrollToIndexFailed({ index, averageItemLength }) {
-      setIsSeeking(true);
+    onScrollToIndexFailed({ index, highestMeasuredFrameIndex, averageItemLength }) {
+      if (index - highestMeasuredFrameIndex > MAX_SEEK_ROW_COUNT) return restartNear(startIndex + index);
       listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-      scheduleScroll();
+      setAttemptCount((count) => count + 1);
     },
   };
 }
