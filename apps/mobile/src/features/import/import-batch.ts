@@ -38,6 +38,11 @@ function countPendingPhotoBytes(entries: ImportEntry[]): number {
     .reduce((sum, jpeg) => sum + (jpeg?.bytes.length ?? 0), 0);
 }
 
+/** True while leaving would discard a document that has no draft yet. */
+export function hasPendingDocuments({ entries, progress }: BatchState): boolean {
+  return progress !== null || entries.some(({ status }) => status === 'ready');
+}
+
 /** The documents of one visit to the import screen. Each succeeds or fails by itself. */
 export class ImportBatch {
   readonly store = createStore<BatchState>(() => ({ entries: [], progress: null }));

@@ -1,11 +1,12 @@
 import { Stack } from 'expo-router';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { useClient } from '../../data/client-provider';
 import { useServices } from '../../services/services-context';
 import { useTheme } from '../../ui/theme';
 import { AuthorGate } from '../create/author-gate';
-import { ImportBatch } from './import-batch';
+import { hasPendingDocuments, ImportBatch } from './import-batch';
 
 const ImportBatchContext = createContext<ImportBatch | null>(null);
 
@@ -21,9 +22,12 @@ export function ImportLayout(): ReactNode {
   const { imageEncoder } = useServices();
   const { colors } = useTheme();
   const [batch] = useState(() => new ImportBatch(client, imageEncoder));
+  const isPending = useStore(batch.store, hasPendingDocuments);
   useEffect(() => () => batch.cancelReading(), [batch]);
   return (
     <AuthorGate title="Import">
+      {/* The swipe of iOS pops this layout from the outer stack, without the list's confirmation. */}
+      <Stack.Screen options={{ gestureEnabled: !isPending }} />
       <ImportBatchContext value={batch}>
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
       </ImportBatchContext>

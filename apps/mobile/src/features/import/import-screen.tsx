@@ -19,6 +19,7 @@ import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/scree
 import { formatCount, Text } from '../../ui/text';
 import { useAndroidBack } from '../../ui/use-android-back';
 import { EntryCard } from './entry-card';
+import { hasPendingDocuments } from './import-batch';
 import { useImportBatch } from './import-layout';
 import { formatSourceName } from './import-texts';
 import { useChooseSource } from './use-choose-source';
@@ -81,7 +82,7 @@ export function ImportScreen(): ReactNode {
 
   async function confirmLeaving(): Promise<void> {
     const isConfirmed =
-      (readyCount === 0 && !isReading) ||
+      !hasPendingDocuments(batch.store.getState()) ||
       (await dialogs.confirm({
         title: 'Leave without creating the drafts?',
         message: 'Your files are not changed, and you can choose them again.',
