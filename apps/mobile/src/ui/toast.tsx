@@ -6,19 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { createStore, useStore } from 'zustand';
 
-import {
-  MAX_CONTENT_WIDTH,
-  MAX_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  RADII,
-  SCREEN_MARGIN,
-  TYPOGRAPHY,
-  useTheme,
-} from './theme';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, TYPOGRAPHY, useTheme } from './theme';
 
 /** Clears the tab bar and a screen's bottom bar. */
 const BOTTOM_CLEARANCE = 88;
 const KEYBOARD_CLEARANCE = 12;
+/** A toast cannot scroll, so larger text would cover the screen. */
+const MAX_TOAST_FONT_SCALE = 1.5;
 const LONG_DURATION_MS = 7000;
 
 let lastActionToastId: string | number | null = null;
@@ -78,7 +72,7 @@ export function ToastHost(): ReactNode {
       offset={Math.max(bottomOffset, keyboardHeight + KEYBOARD_CLEARANCE)}
       theme={isDark ? 'dark' : 'light'}
       visibleToasts={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
       swipeToDismissDirection="left"
       toastOptions={{
         style: {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -14,14 +14,12 @@ import { highlightPlaceholders } from '../../ui/sop/placeholder-text';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { routes } from '../navigation/routes';
 import { locateChange, showLocation, useBuilderViewStore, type BuilderTab } from './builder-view';
 import { requestFocus, useDraftContent, useDraftSession, useEditorState } from './draft/draft-session';
 import { showEditToast } from './draft/edit-toasts';
 import { requireSaved, SaveFailureBanner, SaveStatus } from './draft/save-status';
-
-/** On a shorter screen, the title gives up its space to the keyboard and to a save failure. */
-const MIN_TALL_SCREEN_HEIGHT = 700;
 
 function UndoButton(): ReactNode {
   const { editor } = useDraftSession();
@@ -46,9 +44,10 @@ function TitleAndCode(): ReactNode {
   const code = useDraftContent((content) => content.code);
   const importedRevisionLabel = useDraftContent((content) => content.importedRevisionLabel);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const hasSaveFailed = useEditorState((state) => state.saveStatus === 'failed');
-  if ((isKeyboardVisible || hasSaveFailed) && height < MIN_TALL_SCREEN_HEIGHT) return null;
+  // The title gives up its space to the keyboard and to a save failure.
+  if ((isKeyboardVisible || hasSaveFailed) && isShortScreen) return null;
   return (
     <Touchable
       accessibilityHint="Edits the title"

@@ -1,11 +1,13 @@
 import type { Revision } from '@sop/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../ui/button';
 import { Screen, ScreenScroll } from '../../ui/screen';
+import { SCREEN_MARGIN } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { VoiceBanners } from '../voice/voice-banners';
 import { BuilderHeader } from './builder-header';
 import { useBuilderNotices } from './builder-notices';
@@ -28,6 +30,8 @@ function Footer({ revision }: { revision: Revision }): ReactNode {
   const { appendStep } = useStepActions();
   const submit = useSubmit();
   const isReturned = revision.state === 'returned';
+  const submitLabel = isReturned ? 'Edit it to resubmit' : 'Submit for review';
+  const isLargeText = useIsLargeText();
   const paddingHorizontal = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 12 : 20;
   return (
     <>
@@ -40,7 +44,8 @@ function Footer({ revision }: { revision: Revision }): ReactNode {
         style={{ paddingHorizontal }}
       />
       <Button
-        label={isReturned ? 'Edit it to resubmit' : 'Submit for review'}
+        label={isLargeText && !isReturned ? 'Submit' : submitLabel}
+        accessibilityLabel={submitLabel}
         isDisabled={isReturned}
         onPress={() => submit(revision)}
         style={[styles.submit, { paddingHorizontal }]}
@@ -49,15 +54,41 @@ function Footer({ revision }: { revision: Revision }): ReactNode {
   );
 }
 
-function TabContent({ revision }: { revision: Revision }): ReactNode {
+function TabContent({ notice }: { notice: ReactElement | null }): ReactNode {
   const tab = useStore(useBuilderViewStore(), (view) => view.tab);
-  const notice = useBuilderNotices(revision);
   if (tab === 'steps') return <StepList notice={notice} />;
   return (
     <ScreenScroll key={tab}>
       {notice}
       {tab === 'details' ? <DetailsForm /> : <SafetyForm />}
     </ScreenScroll>
+  );
+}
+
+/** The banners stay above the scroll, unless large text would make them fill the screen. */
+function Body({ revision }: { revision: Revision }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const notice = useBuilderNotices(revision);
+  const banners = (
+    <>
+      <VoiceBanners />
+      <DraftConflictBanner revision={revision} />
+    </>
+  );
+  if (isLargeText) {
+    const scrollingNotice = (
+      <View>
+        <View style={styles.scrollingBanners}>{banners}</View>
+        {notice}
+      </View>
+    );
+    return <TabContent notice={scrollingNotice} />;
+  }
+  return (
+    <>
+      {banners}
+      <TabContent notice={notice} />
+    </>
   );
 }
 
@@ -69,10 +100,8 @@ function Builder({ revision }: { revision: Revision }): ReactNode {
     <BuilderViewContext value={viewStore}>
       <Screen footer={<Footer revision={revision} />}>
         <BuilderHeader revision={revision} />
-        <VoiceBanners />
-        <DraftConflictBanner revision={revision} />
         <DraftCommentsProvider revision={revision}>
-          <TabContent revision={revision} />
+          <Body revision={revision} />
         </DraftCommentsProvider>
       </Screen>
     </BuilderViewContext>
@@ -83,4 +112,8 @@ export function BuilderScreen(): ReactNode {
   return <DraftGate>{(revision) => <Builder key={revision.id} revision={revision} />}</DraftGate>;
 }
 
-const styles = StyleSheet.create({ submit: { flex: 1 } });
+const styles = StyleSheet.create({
+  submit: { flex: 1 },
+  // The banners bring the screen margin, which the scroll has too.
+  scrollingBanners: { marginHorizontal: -SCREEN_MARGIN },
+});

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 interface CameraNoticeProps {
   title: string;
@@ -14,16 +15,19 @@ interface CameraNoticeProps {
 
 /** Replaces the viewfinder when the camera cannot be used. */
 export function CameraNotice({ title, message, children }: CameraNoticeProps): ReactNode {
+  // In large text the message would push the buttons out of view.
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView contentContainerStyle={styles.notice}>
-      <IconTile icon={CameraOff} tone="neutral" size={56} />
+      {!isLargeText && <IconTile icon={CameraOff} tone="neutral" size={56} />}
       <Text role="heading" variant="title" style={styles.text}>
         {title}
       </Text>
+      {isLargeText && children}
       <Text color="textMuted" style={[styles.text, styles.message]}>
         {message}
       </Text>
-      {children}
+      {!isLargeText && children}
     </ScrollView>
   );
 }

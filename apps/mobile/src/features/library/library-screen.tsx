@@ -11,6 +11,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, TabHeader } from '../../ui/screen';
 import { BUTTON_HEIGHT, FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '../../ui/theme';
+import { useToastClearance } from '../../ui/toast';
 import { useCreateSop } from '../create/use-create-sop';
 import { PrintLabelsButton, ScanButton } from '../labels/library-buttons';
 import { SyncBanner } from '../sync/sync-banner';
@@ -35,6 +36,8 @@ function SearchableLibrary({ sopCounts, sort }: LibraryOverview): ReactNode {
   const canEditDrafts = usePermission('editDrafts');
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
+  const buttonClearance = canEditDrafts ? BUTTON_HEIGHT + SCREEN_MARGIN : 0;
+  useToastClearance(buttonClearance);
 
   function showAll(): void {
     setSearchText('');
@@ -51,7 +54,7 @@ function SearchableLibrary({ sopCounts, sort }: LibraryOverview): ReactNode {
       <SyncBanner />
       <LibraryResults
         libraryQuery={{ ...filters, searchText, sort }}
-        bottomClearance={canEditDrafts ? BUTTON_HEIGHT + SCREEN_MARGIN : 0}
+        bottomClearance={buttonClearance}
         empty={
           <EmptyState
             icon={SearchX}

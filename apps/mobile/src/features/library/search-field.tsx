@@ -7,15 +7,17 @@ import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { TextInput } from '../../ui/text-field';
 import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 export function SearchField({ value, onChange }: { value: string; onChange(text: string): void }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.field}>
       <Icon icon={Search} color="textMuted" />
       <TextInput
         aria-label="Search"
-        placeholder="Search titles, codes and steps"
+        placeholder={isLargeText ? 'Search' : 'Search titles, codes and steps'}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"

@@ -12,6 +12,7 @@ import { DOCUMENT_TYPE_ICONS, StatusBadge } from '../../ui/sop/badges';
 import { PhotoThumbnail } from '../../ui/sop/photo';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { REVIEW_DUE_APPEARANCES, UNSIGNED_APPEARANCE } from '../control/control-badges';
 import { routes } from '../navigation/routes';
 import { isStatusEvent, UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
@@ -24,8 +25,14 @@ interface SopRowProps {
   timeText: string;
 }
 
+function Thumbnail({ row }: { row: LibraryRow }): ReactNode {
+  if (row.thumbnail) return <PhotoThumbnail photo={row.thumbnail} size={THUMBNAIL_SIZE} />;
+  return <IconTile icon={DOCUMENT_TYPE_ICONS[row.documentType]} size={THUMBNAIL_SIZE} />;
+}
+
 export function SopRow({ row, timeText }: SopRowProps): ReactNode {
   const { categories, mode, member } = useWorkspace();
+  const isLargeText = useIsLargeText();
   const categoryName = categories.find(({ id }) => id === row.categoryId)?.name;
   const unsyncedEvent = useUnsyncedEvents()
     .filter((event) => event.sopId === row.sopId && isStatusEvent(event))
@@ -42,11 +49,7 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
 
   return (
     <Touchable onPress={() => router.navigate(routes.detail(row.sopId))} style={styles.row}>
-      {row.thumbnail ? (
-        <PhotoThumbnail photo={row.thumbnail} size={THUMBNAIL_SIZE} />
-      ) : (
-        <IconTile icon={DOCUMENT_TYPE_ICONS[row.documentType]} size={THUMBNAIL_SIZE} />
-      )}
+      {!isLargeText && <Thumbnail row={row} />}
       <View style={styles.texts}>
         <View style={styles.codeLine}>
           <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.code}>

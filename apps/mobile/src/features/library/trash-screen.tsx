@@ -47,6 +47,8 @@ function TrashRow({ row, timeMs }: { row: RestorableRow; timeMs: number }): Reac
 
   async function restore(): Promise<void> {
     await restoreSop(client, row.sopId);
+    const isAwaitingServer = Boolean((await loadSopState(client, row.sopId)).deletion);
+    if (isAwaitingServer) return showToast('It is restored once this phone has synced.');
     showToast(row.status === 'archived' ? 'Restored to the Archive' : 'Restored');
   }
 

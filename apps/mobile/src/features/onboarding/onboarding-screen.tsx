@@ -14,6 +14,7 @@ import { StatusBadge } from '../../ui/sop/badges';
 import { StepNumber } from '../../ui/sop/step-number';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { Waveform } from '../voice/waveform';
 import { DisconnectDrawing } from './disconnect-drawing';
@@ -56,11 +57,12 @@ export function OnboardingScreen(): ReactNode {
   const session = useSession();
   const { account } = useSessionState();
   const { runAction, isBusy } = useAction();
+  const isLargeText = useIsLargeText();
   return (
     <Screen>
       <ScreenScroll contentContainerStyle={styles.content}>
         <View style={[styles.introduction, isShortScreen && styles.shortIntroduction]}>
-          <ExampleStep />
+          {!isLargeText && <ExampleStep />}
           <Text role="heading" variant="display">
             Write the procedure where the work is.
           </Text>

@@ -10,6 +10,7 @@ import { ListGroup } from '../../../ui/list';
 import { Text } from '../../../ui/text';
 import { createStyles, MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { useIsLargeText } from '../../../ui/use-is-large-text';
 import type { SubmissionChecks, SubmissionFix } from './submission-checks';
 
 function CheckList({
@@ -18,11 +19,13 @@ function CheckList({
   onFix,
 }: SubmissionChecks & { onFix(fix: SubmissionFix): void }): ReactNode {
   const styles = useStyles();
+  // In large text they would push the fixes out of view.
+  const shownPassedTexts = useIsLargeText() ? [] : passedTexts;
   const [firstFix] = fixes;
   return (
     <>
       <ListGroup>
-        {passedTexts.map((text) => (
+        {shownPassedTexts.map((text) => (
           <View key={text} style={styles.row}>
             <Icon icon={CircleCheck} color="success" />
             <Text style={styles.text}>{text}</Text>
