@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { DocumentPicker, PickedFile } from '../services';
 import { createTemporaryDirectory } from './temporary-files';
@@ -7,7 +8,8 @@ import { createTemporaryDirectory } from './temporary-files';
 /** A cloud provider's content URI can be a pipe, which has no size and cannot seek. */
 async function copyToCache(uri: string): Promise<File> {
   const copy = new File(createTemporaryDirectory(Paths.cache), 'picked');
-  await new File(uri).copy(copy);
+  // File.copy transfers as many bytes as the source's size, so it copies a pipe as an empty file.
+  await copyAsync({ from: uri, to: copy.uri });
   return copy;
 }
 
