@@ -1,7 +1,6 @@
 import { Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { ImageEncoder } from '../services';
-import { flattenPng, hasTransparentPixel } from './png-transparency';
 import { consumeTemporaryFile, deleteTemporaryEntry, writeTemporaryFile } from './temporary-files';
 
 const JPEG_QUALITY = 0.85;
@@ -46,6 +45,7 @@ async function encodeImage(uri: string, maxEdgePx: number, format: SaveFormat): 
 async function hasTransparency(uri: string): Promise<boolean> {
   if (!ALPHA_FORMAT_PATTERN.test(uri)) return false;
   const thumbnail = await encodeImage(uri, THUMBNAIL_EDGE_PX, SaveFormat.PNG);
+  const { hasTransparentPixel } = await import('./png-transparency');
   return hasTransparentPixel(thumbnail.bytes);
 }
 
@@ -54,6 +54,7 @@ async function hasTransparency(uri: string): Promise<boolean> {
  * expo-image-manipulator cannot fill a background on a phone.
  */
 async function encodeOverWhite(uri: string, maxEdgePx: number): Promise<EncodedImage> {
+  const { flattenPng } = await import('./png-transparency');
   const png = await encodeImage(uri, maxEdgePx, SaveFormat.PNG);
   const opaqueFile = writeTemporaryFile(Paths.cache, 'opaque.png', flattenPng(png.bytes));
   try {
