@@ -27,13 +27,30 @@ export interface PrintJob {
   renderBody(getPhotoUrl: GetPhotoUrl, countPages: CountPages): string | Promise<string>;
 }
 
+/** Users' text cannot match, because `escapeHtml` replaces its quotes. */
+const PHOTO_PLACEHOLDER_PATTERN = / src="photo:(\d+)"/g;
+
+/** Each level of the body's nesting copies its text, so the photos go in once, when the page is complete. */
+function insertPhotoUrls(html: string, photoUrls: string[]): string {
+  return html.replace(PHOTO_PLACEHOLDER_PATTERN, (_match, index: string) => {
+    const url = photoUrls[Number(index)];
+    if (url === undefined)
+      throw new Error(`photo index ${index} exceeds photoUrls.length ${photoUrls.length}.`);
+    return ` src="${url}"`;
+  });
+}
+
 /** The photos and the HTML are local to this function, so they can be freed before the stamp. */
 async function printBody(job: PrintJob, layout: PageLayout, options: PdfExportOptions): Promise<Uint8Array> {
-  const getPhotoUrl = await loadPhotos(job.photos, options, (jpeg) => createDataUrl('image/jpeg', jpeg));
+  const photoUrls: string[] = [];
+  const getPhotoUrl = await loadPhotos(job.photos, options, (jpeg) => {
+    photoUrls.push(createDataUrl('image/jpeg', jpeg));
+    return `photo:${photoUrls.length - 1}`;
+  });
   const styleSheet = renderStyleSheet(layout, options.fonts) + (job.extraRules ?? '');
   const printHtml = async (bodyHtml: string): Promise<Uint8Array> => {
     await startStage(options, 'layout');
-    return options.renderPdf(renderHtmlPage(styleSheet, bodyHtml), layout);
+    return options.renderPdf(insertPhotoUrls(renderHtmlPage(styleSheet, bodyHtml), photoUrls), layout);
   };
   const countPages: CountPages = async (bodyHtml) =>
     (await PDFDocument.load(await printHtml(bodyHtml))).getPageCount();
