@@ -15,7 +15,7 @@ import { useExport } from '../export/use-export';
 import { usePaperSize } from '../settings/use-paper-size';
 import { CountCard } from './count-card';
 import { ExportScroll } from './export-scroll';
-import { LastSyncBanner } from './last-sync-banner';
+import { StaleRecordsBanner } from './stale-records-banner';
 import { createAuditReportFile } from './record-files';
 import { ViewHeading } from './view-heading';
 
@@ -63,7 +63,7 @@ export function AuditReportScreen(): ReactNode {
       <ScreenHeader title={TITLE} />
       <ExportScroll fileExport={fileExport}>
         <ViewHeading view={view} />
-        <LastSyncBanner />
+        <StaleRecordsBanner />
         <Section title="In this report">
           <CountCard
             rows={[

@@ -1,8 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../ui/banner';
 import { ScreenScroll } from '../../ui/screen';
+import { ExportFailureBanner } from '../export/export-failure-banner';
 import { ExportProgressView } from '../export/export-progress';
 import type { useExport } from '../export/use-export';
 
@@ -17,9 +16,7 @@ export function ExportScroll({ fileExport, children }: ExportScrollProps): React
   if (progress) return <ExportProgressView progress={progress} onCancel={cancelExport} />;
   return (
     <ScreenScroll key={failure?.message}>
-      {failure && (
-        <Banner tone="danger" icon={CircleAlert} title="Nothing was exported" message={failure.message} />
-      )}
+      {failure && <ExportFailureBanner failure={failure} />}
       {children}
     </ScreenScroll>
   );

@@ -1,4 +1,4 @@
-import { addDays, formatCalendarDate, type CalendarDate } from '@sop/domain';
+import { formatCalendarDate, type CalendarDate } from '@sop/domain';
 import type { ReactNode } from 'react';
 
 import { useAction } from '../../data/use-action';
@@ -8,10 +8,8 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { PickerField } from '../builder/details/picker-field';
 import { VERBATIM_INPUT_PROPS, WRAPPING_INPUT_PROPS } from '../builder/draft/draft-field';
+import { MonthCalendar } from './month-calendar';
 import type { PeriodicReviewErrors, PeriodicReviewValues } from './periodic-review-values';
-
-const SELECTABLE_DAY_COUNT = 31;
-const RECENT_DAY_LABELS = ['Today', 'Yesterday'];
 
 interface InspectionFieldsProps {
   values: PeriodicReviewValues;
@@ -31,14 +29,9 @@ export function InspectionFields({
   const { runAction } = useAction();
 
   async function chooseDate(): Promise<void> {
-    const date = await dialogs.choose({
-      title: 'Date of inspection',
-      choices: Array.from({ length: SELECTABLE_DAY_COUNT }, (_, dayCount) => {
-        const value = addDays(currentDate, -dayCount);
-        const description = RECENT_DAY_LABELS[dayCount];
-        return { value, label: formatCalendarDate(value), description, isSelected: value === values.date };
-      }),
-    });
+    const date = await dialogs.showSheet<CalendarDate>({ title: 'Date of inspection' }, (close) => (
+      <MonthCalendar selectedDate={values.date} maxDate={currentDate} onSelect={close} />
+    ));
     if (date) onChange({ date });
   }
 

@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 import { useExport } from '../export/use-export';
 import { CountCard } from './count-card';
 import { ExportScroll } from './export-scroll';
-import { LastSyncBanner } from './last-sync-banner';
+import { StaleRecordsBanner } from './stale-records-banner';
 import { createMasterListFile } from './record-files';
 
 const TITLE = 'Master list';
@@ -50,7 +50,7 @@ export function MasterListScreen(): ReactNode {
         <Text>
           {`A spreadsheet of every procedure${canReadDrafts ? '' : ' that has been approved'}, with its status, revision, approval and next review.`}
         </Text>
-        <LastSyncBanner />
+        <StaleRecordsBanner />
         <Section title="In this list">
           <CountCard
             rows={[

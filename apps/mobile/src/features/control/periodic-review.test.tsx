@@ -95,6 +95,28 @@ it('refuses an inspector who is one of the employees', async () => {
   ).toBeOnTheScreen();
 });
 
+it('counts the year from an inspection that is dated months ago', async () => {
+  await openReviewForm();
+  await enterText('Employees included', 'Electrician');
+  await press(/^Reviewed, no change/, 'radio');
+  await press(/^Date of inspection/);
+  await press('Previous month');
+  await press('Previous month');
+  await press('Dec 3, 2027', 'radio');
+
+  await press('Sign and record');
+
+  expect(await screen.findByText('Dec 3, 2028')).toBeOnTheScreen();
+});
+
+it('offers no inspection date after today', async () => {
+  await openReviewForm();
+
+  await press(/^Date of inspection/);
+
+  expect(screen.getByRole('radio', { name: 'Feb 15, 2028' })).toBeDisabled();
+});
+
 it('asks before discarding what was typed', async () => {
   await openReviewForm();
   await enterText('Findings', 'One tag was faded.');

@@ -28,15 +28,15 @@ function getPhotoRemedy({ sopId, state, revision }: RevisionView): {
   };
 }
 
-export function ExportFailureBanner({
-  failure,
-  view,
-}: {
+interface ExportFailureBannerProps {
   failure: ExportFailure;
-  view: RevisionView;
-}): ReactNode {
+  /** The revision whose photos were exported, if any were. */
+  view?: RevisionView;
+}
+
+export function ExportFailureBanner({ failure, view }: ExportFailureBannerProps): ReactNode {
   const canEditDrafts = usePermission('editDrafts');
-  const remedy = failure.isPhotoUnreadable && canEditDrafts ? getPhotoRemedy(view) : undefined;
+  const remedy = view && failure.isPhotoUnreadable && canEditDrafts ? getPhotoRemedy(view) : undefined;
   return (
     <Banner
       tone="danger"

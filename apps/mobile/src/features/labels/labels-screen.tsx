@@ -1,15 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { formatCount, Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
+import { ExportFailureBanner } from '../export/export-failure-banner';
 import { ExportProgressView } from '../export/export-progress';
 import { PaperSizeControl, usePaperSizeChoice } from '../export/paper-size-choice';
 import { useExport } from '../export/use-export';
@@ -61,7 +60,7 @@ export function LabelsScreen(): ReactNode {
       <ScreenHeader title="QR labels" />
       {failure && (
         <View style={styles.failure}>
-          <Banner tone="danger" icon={CircleAlert} title="Nothing was exported" message={failure.message} />
+          <ExportFailureBanner failure={failure} />
         </View>
       )}
       {progress ? (

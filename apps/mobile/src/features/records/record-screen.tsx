@@ -1,7 +1,6 @@
 import { findUnfinishedRun, getRunRecord, type RunRecord, type UnfinishedRun } from '@sop/client';
 import { findStepHandover, formatRunTime, getPreviousRunId, type RunEvent, type Step } from '@sop/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
@@ -13,7 +12,6 @@ import { StyleSheet, View } from 'react-native';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useClientQuery } from '../../data/use-client-query';
 import { Badge } from '../../ui/badge';
-import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { CardList } from '../../ui/card-list';
@@ -22,6 +20,7 @@ import { CriticalBadge } from '../../ui/sop/badges';
 import { StepNumber } from '../../ui/sop/step-number';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
+import { ExportFailureBanner } from '../export/export-failure-banner';
 import { ExportProgressView } from '../export/export-progress';
 import { useExport } from '../export/use-export';
 import { routes } from '../navigation/routes';
@@ -137,7 +136,7 @@ export function RecordScreen(): ReactNode {
       </ScreenHeader>
       {failure && (
         <View style={styles.failure}>
-          <Banner tone="danger" icon={CircleAlert} title="Nothing was exported" message={failure.message} />
+          <ExportFailureBanner failure={failure} />
         </View>
       )}
       <CardList

@@ -49,7 +49,8 @@ function RunPages({ unfinishedRun }: { unfinishedRun: UnfinishedRun }): ReactNod
   const stopRun = (): void => runAction(() => promptToStopRun(endContext));
   const showPreviousStep = (): void => setRequestedIndex(stepIndex - 1);
   const context: RunContext = { view: unfinishedRun, writeError, onClose: closeRun };
-  useAndroidBack(useIsFocused(), closeRun);
+  const hideOverview = (): void => setIsOverviewShown(false);
+  useAndroidBack(useIsFocused(), isOverviewShown && !revision.suspension ? hideOverview : closeRun);
 
   function storeAnswer(itemId: string, result: CheckResult): void {
     void runWrite(result === 'failed' ? 'warning' : 'selection', () =>
@@ -81,7 +82,7 @@ function RunPages({ unfinishedRun }: { unfinishedRun: UnfinishedRun }): ReactNod
     return (
       <OverviewPage
         context={context}
-        footer={<GuardedButton label={label} onPress={() => setIsOverviewShown(false)} />}
+        footer={<GuardedButton label={label} onPress={hideOverview} />}
       >
         <Handovers run={run} time={now} />
       </OverviewPage>

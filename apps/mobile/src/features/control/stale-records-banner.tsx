@@ -5,7 +5,7 @@ import { Banner } from '../../ui/banner';
 import { useLastSync } from '../sync/use-last-sync';
 
 /** Warns that a team's records on this device may be incomplete. */
-export function LastSyncBanner(): ReactNode {
+export function StaleRecordsBanner(): ReactNode {
   const lastSync = useLastSync();
   if (!lastSync?.isStale) return null;
   return (

@@ -1,4 +1,4 @@
-import { setFavourite } from '@sop/client';
+import { setFavourite, type RevisionView } from '@sop/client';
 import {
   canDeleteSop,
   canEditDraft,
@@ -25,7 +25,7 @@ import StarOff from 'lucide-react-native/icons/star-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 
-import type { Choice } from '../../ui/dialogs/choice-list';
+import { ChoiceList, type Choice } from '../../ui/dialogs/choice-list';
 import { showToast } from '../../ui/toast';
 import { canExportPlacard } from '../export/export-kind-section';
 import { routes } from '../navigation/routes';
@@ -45,38 +45,40 @@ async function toggleFavourite({ client, view }: ActionContext): Promise<void> {
   showToast(view.isFavourite ? 'Removed from favourites' : 'Added to favourites');
 }
 
-function listMenuChoices({
-  view: { sopId, state, revision, content, isFavourite },
-  member,
-  isTeam,
-}: ActionContext): Choice<MenuAction>[] {
-  const { approvedRevision, openRevision } = state;
-  const isActive = isSopActive(state);
-  const isLatestApproved = isActive && revision.id === approvedRevision?.id;
-  const canEditDrafts = hasPermission(member, 'editDrafts');
-  const canApprove = hasPermission(member, 'approve');
-  const isEditable = canEditDrafts && canEditDraft(state);
+/** False stands for a choice that does not apply. */
+type MenuGroup = (Choice<MenuAction> | false)[];
 
-  const choices: (Choice<MenuAction> | false)[] = [
-    isLatestApproved &&
-      canEditDrafts &&
-      !openRevision && { value: startNewRevision, icon: FilePlus, label: 'Start new revision' },
-    isLatestApproved &&
-      isEditable && {
+function isShowingLatestApproved({ state, revision }: RevisionView): boolean {
+  return isSopActive(state) && revision.id === state.approvedRevision?.id;
+}
+
+function listGeneralChoices({ view, member }: ActionContext): MenuGroup {
+  const { sopId, state, isFavourite } = view;
+  const canEditDrafts = hasPermission(member, 'editDrafts');
+  const canRevise = canEditDrafts && isShowingLatestApproved(view);
+  return [
+    canRevise && !state.openRevision && { value: startNewRevision, icon: FilePlus, label: 'Start new revision' },
+    canRevise &&
+      canEditDraft(state) && {
         value: () => router.push(routes.builder(sopId)),
         icon: PencilLine,
-        label: `Edit draft rev ${openRevision?.number}`,
+        label: `Edit draft rev ${state.openRevision?.number}`,
       },
-    isActive && {
+    canEditDrafts && { value: openDuplicate, icon: Copy, label: 'Duplicate' },
+    isSopActive(state) && {
       value: toggleFavourite,
       icon: isFavourite ? StarOff : Star,
       label: isFavourite ? 'Remove from favourites' : 'Add to favourites',
     },
-    approvedRevision !== null && {
-      value: () => router.push(routes.sopRecords(sopId)),
-      icon: ClipboardCheck,
-      label: 'Run records',
-    },
+  ];
+}
+
+function listRecordChoices({ view, member, isTeam }: ActionContext): MenuGroup {
+  const { sopId, state, revision } = view;
+  if (!state.approvedRevision) return [];
+  const isLatestApproved = isShowingLatestApproved(view);
+  return [
+    { value: () => router.push(routes.sopRecords(sopId)), icon: ClipboardCheck, label: 'Run records' },
     isLatestApproved &&
       !revision.suspension &&
       !member.isReadOnly && {
@@ -85,35 +87,46 @@ function listMenuChoices({
         label: 'Read and sign',
       },
     isLatestApproved &&
-      canApprove &&
-      isTeam && {
+      isTeam &&
+      hasPermission(member, 'approve') && {
         value: () => router.push(routes.acknowledgements(sopId)),
         icon: Users,
         label: 'Who has signed',
       },
-    approvedRevision !== null && {
-      value: () => router.push(routes.periodicReviews(sopId)),
-      icon: CalendarCheck,
-      label: 'Periodic review',
-    },
+    { value: () => router.push(routes.periodicReviews(sopId)), icon: CalendarCheck, label: 'Periodic review' },
+  ];
+}
+
+function listPrintChoices({ view }: ActionContext): MenuGroup {
+  const { sopId, revision, content } = view;
+  return [
     canExportPlacard(content) && {
       value: () => router.push(routes.placard(sopId, revision.id)),
       icon: Lock,
       label: 'Lockout placard',
     },
-    isLatestApproved && { value: () => router.push(routes.labels(sopId)), icon: QrCode, label: 'QR label' },
-    canEditDrafts && { value: openDuplicate, icon: Copy, label: 'Duplicate' },
-    isLatestApproved &&
-      canApprove &&
+    isShowingLatestApproved(view) && {
+      value: () => router.push(routes.labels(sopId)),
+      icon: QrCode,
+      label: 'QR label',
+    },
+  ];
+}
+
+function listLifecycleChoices({ view, member }: ActionContext): MenuGroup {
+  const { state, revision } = view;
+  const canApprove = hasPermission(member, 'approve');
+  const canChangeSuspension = canApprove && isShowingLatestApproved(view);
+  return [
+    canChangeSuspension &&
       revision.suspension !== null &&
       !findUnsyncedDecision(state, revision.suspension.id) && {
         value: promptForReinstatement,
         icon: ShieldCheck,
         label: 'Reinstate',
       },
-    isActive && canApprove && { value: moveToArchive, icon: Archive, label: 'Archive' },
-    isLatestApproved &&
-      canApprove &&
+    isSopActive(state) && canApprove && { value: moveToArchive, icon: Archive, label: 'Archive' },
+    canChangeSuspension &&
       !revision.suspension && {
         value: promptForSuspension,
         icon: OctagonX,
@@ -121,11 +134,12 @@ function listMenuChoices({
         description: 'Mark it “Do not use”',
         isDestructive: true,
       },
-    isEditable &&
-      approvedRevision !== null && {
+    hasPermission(member, 'editDrafts') &&
+      canEditDraft(state) &&
+      state.approvedRevision !== null && {
         value: confirmDiscard,
         icon: Eraser,
-        label: `Discard draft rev ${openRevision?.number}`,
+        label: `Discard draft rev ${state.openRevision?.number}`,
         isDestructive: true,
       },
     !state.deletion &&
@@ -136,13 +150,15 @@ function listMenuChoices({
         isDestructive: true,
       },
   ];
-  return choices.filter((choice) => choice !== false);
 }
 
 export async function showSopMenu(context: ActionContext): Promise<void> {
-  const action = await context.dialogs.choose({
-    title: formatTitle(context.view.content),
-    choices: listMenuChoices(context),
-  });
+  const groups = [listGeneralChoices, listRecordChoices, listPrintChoices, listLifecycleChoices]
+    .map((listChoices) => listChoices(context).filter((choice) => choice !== false))
+    .filter((choices) => choices.length > 0);
+  const action = await context.dialogs.showSheet<MenuAction>(
+    { title: formatTitle(context.view.content) },
+    (close) => groups.map((choices, index) => <ChoiceList key={index} choices={choices} onChoose={close} />),
+  );
   await action?.(context);
 }
