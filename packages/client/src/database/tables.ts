@@ -59,6 +59,7 @@ export interface Tables extends BackupTables, LibraryTables, RunTables, VoiceTab
     isReleased: Generated<SqlBoolean>;
   };
   favourites: { sopId: string };
+  seenConflicts: { sopId: string; eventId: string };
   outbox: {
     sequence: Generated<number>;
     id: string;

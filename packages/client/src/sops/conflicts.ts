@@ -8,12 +8,14 @@ import {
   type ConflictEvent,
 } from '@sop/domain';
 
-import { runSnapshot, type Client } from '../client';
+import { runSnapshot, runTransaction, type Client } from '../client';
 import { saveDraftChanges } from './drafts';
 import { loadDraft, loadSopState, loadSubmissionContent } from './stored-sop';
 
 export interface Conflict extends ConflictDescription {
   event: ConflictEvent;
+  /** True once `markConflictSeen` was called for it on this device. */
+  isSeen: boolean;
 }
 
 /** Returns the values that lost to another member's edit while `revisionId` was the latest revision, oldest first. */
@@ -36,7 +38,24 @@ export function listConflicts(client: Client, sopId: string, revisionId: string)
     const review = revision && findContentReview(revision);
     // A submitted revision keeps its step numbers, whatever the draft has become since.
     const content = review ? await loadSubmissionContent(snapshot, review.submission.id) : draftContent;
-    return events.map((event) => ({ event, ...describeConflict(event, content, fields) }));
+    const seenRows = await snapshot.database
+      .selectFrom('seenConflicts')
+      .select('eventId')
+      .where('sopId', '=', sopId)
+      .execute();
+    const seenEventIds = new Set(seenRows.map(({ eventId }) => eventId));
+    return events.map((event) => ({
+      event,
+      isSeen: seenEventIds.has(event.id),
+      ...describeConflict(event, content, fields),
+    }));
+  });
+}
+
+/** The mark stays on this device: one member's check does not tell the other editor that their value lost. */
+export function markConflictSeen(client: Client, { id, sopId }: ConflictEvent): Promise<void> {
+  return runTransaction(client, async ({ database }) => {
+    await database.insertInto('seenConflicts').orIgnore().values({ sopId, eventId: id }).execute();
   });
 }
 

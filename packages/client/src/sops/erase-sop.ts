@@ -17,7 +17,7 @@ const PROJECTION_TABLES = [
 const SYNCED_TABLES = ['drafts', 'events', 'submissionContents', ...PROJECTION_TABLES] as const;
 
 /** The tables with rows per SOP. */
-export const SOP_TABLES = [...SYNCED_TABLES, 'favourites', 'unfinishedRuns'] as const;
+export const SOP_TABLES = [...SYNCED_TABLES, 'favourites', 'seenConflicts', 'unfinishedRuns'] as const;
 
 async function deleteSopRows(
   { database }: Client,

@@ -1,9 +1,9 @@
-import type { Conflict } from '@sop/client';
+import { markConflictSeen, type Conflict } from '@sop/client';
 import { canEditDraft, type ConflictEvent, type Revision, type SopState } from '@sop/domain';
 import Check from 'lucide-react-native/icons/check';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useClient } from '../../data/client-provider';
@@ -17,7 +17,13 @@ import { Icon } from '../../ui/icon';
 import { MediaImage } from '../../ui/sop/photo';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
-import { formatConflictAlert, isSeriousConflict, restoreConflict, useConflicts } from './use-conflicts';
+import {
+  formatConflictAlert,
+  isOpenConflict,
+  isSeriousConflict,
+  restoreConflict,
+  useConflicts,
+} from './use-conflicts';
 
 const CAUSE_MESSAGES: Record<ConflictEvent['cause'], string> = {
   concurrent_edit: 'It was changed on two phones at once.',
@@ -42,12 +48,37 @@ interface ConflictListProps {
   conflicts: Conflict[];
   /** Absent when the draft cannot be edited. */
   onRestore?(conflict: Conflict): void;
+  /** True for a revision that is approved or discarded, whose conflicts raise no banner. */
+  isRevisionClosed?: boolean;
+}
+
+/** It keeps its own state, because a sheet's content does not receive the conflicts again. */
+function SeenButton({ conflict: { event, subject, isSeen } }: { conflict: Conflict }): ReactNode {
+  const client = useClient();
+  const { runAction } = useAction();
+  const [wasMarked, setWasMarked] = useState(false);
+  if (isSeen || wasMarked) return <Badge tone="neutral" icon={Check} label="Seen" />;
+
+  async function markSeen(): Promise<void> {
+    await markConflictSeen(client, event);
+    setWasMarked(true);
+  }
+
+  return (
+    <Button
+      variant="text"
+      label="Mark as seen"
+      accessibilityLabel={`Mark as seen, ${subject}`}
+      onPress={() => runAction(markSeen)}
+    />
+  );
 }
 
 function ConflictCard({
   conflict,
   onRestore,
-}: { conflict: Conflict } & Pick<ConflictListProps, 'onRestore'>): ReactNode {
+  isRevisionClosed,
+}: { conflict: Conflict } & Omit<ConflictListProps, 'conflicts'>): ReactNode {
   const styles = useStyles();
   const { event, subject, losingText, losingPhoto, currentText, isRestored } = conflict;
   const isSerious = isSeriousConflict(conflict);
@@ -80,35 +111,35 @@ function ConflictCard({
             onPress={() => onRestore(conflict)}
           />
         )}
+        {!isRestored && !isRevisionClosed && <SeenButton conflict={conflict} />}
       </View>
     </View>
   );
 }
 
-export function ConflictList({ conflicts, onRestore }: ConflictListProps): ReactNode {
-  return conflicts.map((conflict) => (
-    <ConflictCard key={conflict.event.id} conflict={conflict} onRestore={onRestore} />
-  ));
+export function ConflictList({ conflicts, ...props }: ConflictListProps): ReactNode {
+  return conflicts.map((conflict) => <ConflictCard key={conflict.event.id} conflict={conflict} {...props} />);
 }
 
 /** The conflicts in the change summary of `revision`. */
 export function RevisionConflicts({ state, revision }: { state: SopState; revision: Revision }): ReactNode {
   const client = useClient();
   const { runAction } = useAction();
-  const isEditable =
-    usePermission('editDrafts') && canEditDraft(state) && state.openRevision?.id === revision.id;
+  const isRevisionOpen = state.openRevision?.id === revision.id;
+  const isEditable = usePermission('editDrafts') && canEditDraft(state) && isRevisionOpen;
   return (
     <ConflictList
       conflicts={useConflicts(revision)}
+      isRevisionClosed={!isRevisionOpen}
       onRestore={isEditable ? (conflict) => runAction(() => restoreConflict(client, conflict)) : undefined}
     />
   );
 }
 
-/** Sums up those of `conflicts` whose value is still set aside. It renders nothing without any. */
+/** Sums up those of `conflicts` that are still open. It renders nothing without any. */
 export function ConflictBanner({ conflicts, onView }: { conflicts: Conflict[]; onView(): void }): ReactNode {
   const isTeam = useIsTeam();
-  const openConflicts = conflicts.filter(({ isRestored }) => !isRestored);
+  const openConflicts = conflicts.filter(isOpenConflict);
   if (openConflicts.length === 0) return null;
   const isSerious = openConflicts.some(isSeriousConflict);
   return (

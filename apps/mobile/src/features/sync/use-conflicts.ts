@@ -14,6 +14,11 @@ import { formatCount } from '../../ui/text';
 import { showEditToast } from '../builder/draft/edit-toasts';
 import { requireSaved } from '../builder/draft/save-status';
 
+/** Returns true until the losing value is restored, or the user has marked the conflict as seen. */
+export function isOpenConflict({ isRestored, isSeen }: Conflict): boolean {
+  return !isRestored && !isSeen;
+}
+
 /** A changed code or order of steps alters the procedure without anyone having typed the result. */
 export function isSeriousConflict({ event, isRestored }: Conflict): boolean {
   return !isRestored && (event.fieldPath === 'code' || event.fieldPath === 'stepOrder');

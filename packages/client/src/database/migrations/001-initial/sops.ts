@@ -20,6 +20,8 @@ export const SOP_STATEMENTS: string[] = [
     height integer not null, state text not null, is_released integer not null default 0)`,
   `create index media_by_sop on media (sop_id)`,
   `create table favourites (sop_id text primary key) without rowid`,
+  `create table seen_conflicts (
+    sop_id text not null, event_id text not null, primary key (sop_id, event_id)) without rowid`,
   `create table review_rows (
     submission_id text primary key, sop_id text not null, revision_number integer not null,
     state text not null, has_unsynced_decision integer not null, starter_id text not null,
