@@ -80,10 +80,7 @@ function RunPages({ unfinishedRun }: { unfinishedRun: UnfinishedRun }): ReactNod
   if (isOverviewShown) {
     const label = `Go to step ${stepIndex + 1}`;
     return (
-      <OverviewPage
-        context={context}
-        footer={<GuardedButton label={label} onPress={hideOverview} />}
-      >
+      <OverviewPage context={context} footer={<GuardedButton label={label} onPress={hideOverview} />}>
         <Handovers run={run} time={now} />
       </OverviewPage>
     );

@@ -9,7 +9,7 @@ import {
   startRun,
   stopRun,
 } from '@sop/client';
-import { createSafetyNote, MS_PER_DAY } from '@sop/domain';
+import { createSafetyNote, MS_PER_DAY, MS_PER_MINUTE } from '@sop/domain';
 import { approveNextRevision, buildRunSteps, buildStep, createApprovedSop } from '@sop/fakes';
 
 import { waitForFile } from '../../../../../test/support/exported-files';
@@ -18,14 +18,17 @@ import {
   renderPdfInChildProcess,
 } from '../../../../../test/support/pdf-process';
 import {
+  advanceTime,
   createTestDevice,
   enterText,
   press,
   renderApp,
   screen,
+  setAppState,
 } from '../../../../../test/support/render-app';
 import { pressAfterGuard } from '../../../../../test/support/runs';
 import { createTestTeam, openApp } from '../../../../../test/support/team';
+import { FAILURE_TIMEOUT_MINUTES } from './abandoned-runs';
 
 const [LOCK_STEP, DRAIN_STEP, VERIFY_STEP] = buildRunSteps();
 
@@ -134,6 +137,61 @@ describe('a critical step', () => {
 
     expect(await screen.findByText('Stopped: critical step 2 failed')).toBeOnTheScreen();
   });
+});
+
+describe('a run that is left after a critical failure', () => {
+  const FAILED_TITLE = 'Stopped: critical step 1 failed';
+
+  async function openFailedRun() {
+    const device = await openRun([VERIFY_STEP]);
+    await enterReading(/^Casing pressure/, '2');
+    return device;
+  }
+
+  it('is recorded when the app enters the background', async () => {
+    await openFailedRun();
+
+    await setAppState('background');
+
+    expect(await screen.findByText(FAILED_TITLE)).toBeOnTheScreen();
+  });
+
+  it('stays open in the background while its reason is being typed', async () => {
+    const { getRun } = await openFailedRun();
+    await press('Close');
+
+    await setAppState('background');
+
+    expect(await getRun()).toBeDefined();
+  });
+
+  it('is recorded after the timeout', async () => {
+    const { services } = await openFailedRun();
+    services.clock.advance(FAILURE_TIMEOUT_MINUTES * MS_PER_MINUTE);
+
+    await advanceTime(MS_PER_MINUTE);
+
+    expect(await screen.findByText(FAILED_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is recorded at the next start of the app', async () => {
+    const device = await createRun([VERIFY_STEP]);
+    await answerCheck(device.client, device.sopId, 'pressure', 'failed');
+    device.services.clock.advance(MS_PER_DAY);
+
+    await renderApp(device, '/records');
+
+    expect(await screen.findByText('Critical step failed')).toBeOnTheScreen();
+  });
+});
+
+it('keeps a run without a critical failure open in the background', async () => {
+  const { getRun } = await openRun([DRAIN_STEP]);
+  await enterReading(/^Sump level/, '500');
+
+  await setAppState('background');
+
+  expect(await getRun()).toBeDefined();
 });
 
 describe('a problem', () => {

@@ -34,6 +34,7 @@ import { SafetyNoteCard } from '../../ui/sop/safety-note-card';
 import { formatCount, Text } from '../../ui/text';
 import { CheckResultLine } from '../records/check-result';
 import { DoneSteps } from '../records/done-steps';
+import { FAILURE_TIMEOUT_MINUTES } from './abandoned-runs';
 import { CheckRow } from './check-row';
 import { GuardedButton, ReadRestButton } from './guarded-button';
 import { ReportedProblems, ReportProblemButton } from './report-problem';
@@ -197,6 +198,9 @@ export function StepPage(props: StepPageProps): ReactNode {
             message="A critical check failed. Keep the equipment safe, stop the run and tell your supervisor."
           />
           <DoneSteps run={run} steps={content.steps} />
+          <Text variant="caption" color="textMuted" style={styles.hint}>
+            {`If you leave the app or wait ${FAILURE_TIMEOUT_MINUTES} minutes, the run is recorded as failed without your reason.`}
+          </Text>
         </View>
       )}
       {blocker === 'checks_unanswered' && step.checklist.some((item) => !item.reading) && (

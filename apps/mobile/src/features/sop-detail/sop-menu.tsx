@@ -57,7 +57,8 @@ function listGeneralChoices({ view, member }: ActionContext): MenuGroup {
   const canEditDrafts = hasPermission(member, 'editDrafts');
   const canRevise = canEditDrafts && isShowingLatestApproved(view);
   return [
-    canRevise && !state.openRevision && { value: startNewRevision, icon: FilePlus, label: 'Start new revision' },
+    canRevise &&
+      !state.openRevision && { value: startNewRevision, icon: FilePlus, label: 'Start new revision' },
     canRevise &&
       canEditDraft(state) && {
         value: () => router.push(routes.builder(sopId)),
@@ -93,7 +94,11 @@ function listRecordChoices({ view, member, isTeam }: ActionContext): MenuGroup {
         icon: Users,
         label: 'Who has signed',
       },
-    { value: () => router.push(routes.periodicReviews(sopId)), icon: CalendarCheck, label: 'Periodic review' },
+    {
+      value: () => router.push(routes.periodicReviews(sopId)),
+      icon: CalendarCheck,
+      label: 'Periodic review',
+    },
   ];
 }
 
