@@ -44,9 +44,10 @@ test('a lockout that is due, and its inspection', async ({ page, device, capture
   await expectText(phone, 'Choose a result.');
   await capture('control-review-form-errors');
   await pressButton(page, 'Date of inspection:');
-  await expectText(phone, 'Yesterday');
+  await expectText(phone, 'Sun');
   await capture('control-review-date');
-  await page.getByRole('radio', { name: /Yesterday/ }).click();
+  await pressButton(page, 'Previous month');
+  await page.getByRole('radio', { name: / 28, / }).click();
   await fillInspection(phone, ['Line Operator', 'Electrician'], 'One tag was faded, and was replaced.');
   await pressButton(page, 'Sign and record');
   await expect(page.getByRole('button', { name: /^Share certificate/ })).toBeVisible();
