@@ -75,7 +75,7 @@ export function ProblemPrompt({ controls, sopId, stepId }: ProblemPromptProps): 
       <View style={styles.photoRow}>
         {photoUri !== null && (
           <Image
-            alt="Photo of the problem"
+            accessibilityLabel="Photo of the problem"
             source={{ uri: photoUri }}
             cachePolicy="none"
             style={styles.thumbnail}

@@ -41,7 +41,7 @@ function StoredImage({ photo, fit, isFullResolution = false }: Omit<MediaImagePr
   return (
     <>
       <Image
-        alt=""
+        accessibilityLabel=""
         source={{ uri: fileStore.getUri(getMediaPath(mediaId)) }}
         recyclingKey={mediaId}
         contentFit={fit}
