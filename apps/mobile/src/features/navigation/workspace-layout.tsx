@@ -6,6 +6,7 @@ import { useSessionState } from '../../data/client-provider';
 import { useWorkspaceQuery } from '../../data/use-client-query';
 import { WorkspaceSwitcherContext } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
+import { AbandonedRunRecorder } from '../run/abandoned-run-recorder';
 import { FailureScreen } from '../startup/failure-screen';
 import { useTrashPurge } from '../startup/use-trash-purge';
 import { useWorkspaceSwitcher } from '../teams/use-workspace-switcher';
@@ -53,6 +54,7 @@ export function WorkspaceLayout(): ReactNode {
   return (
     <WorkspaceSwitcherContext value={workspaces.length > 1 ? openSwitcher : null}>
       {client && <WorkspaceStack key={client.instanceId} />}
+      {client && <AbandonedRunRecorder />}
     </WorkspaceSwitcherContext>
   );
 }

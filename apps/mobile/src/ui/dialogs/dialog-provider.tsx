@@ -25,6 +25,11 @@ interface DialogEntry {
 }
 
 const DialogContext = createContext<ShowDialog | null>(null);
+const IsDialogOpenContext = createContext(false);
+
+export function useIsDialogOpen(): boolean {
+  return useContext(IsDialogOpenContext);
+}
 
 export function useShowDialog(): ShowDialog {
   const showDialog = useContext(DialogContext);
@@ -74,7 +79,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   return (
     <DialogContext value={showDialog}>
       <View collapsable={false} aria-hidden={topEntry !== undefined} style={styles.app}>
-        {children}
+        <IsDialogOpenContext value={topEntry !== undefined}>{children}</IsDialogOpenContext>
       </View>
       {entries.map((entry) => (
         <View
