@@ -7,7 +7,7 @@ import {
   type Client,
   type RevisionView,
 } from '@sop/client';
-import type { Member } from '@sop/domain';
+import type { Member, Revision } from '@sop/domain';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import History from 'lucide-react-native/icons/history';
@@ -28,6 +28,13 @@ export interface ActionContext {
 }
 
 const MAX_NAMED_CHANGE_COUNT = 4;
+
+export function createOpenAction(revision: Revision): { label: string; onPress(): void } {
+  return {
+    label: `Open rev ${revision.number}`,
+    onPress: () => router.replace(routes.detail(revision.start.sopId, revision.id)),
+  };
+}
 
 /** Resolves with undefined when the user dismisses the question. */
 async function askToKeepDraftChanges({ client, dialogs, view }: ActionContext): Promise<boolean | undefined> {

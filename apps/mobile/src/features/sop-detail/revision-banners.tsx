@@ -1,18 +1,11 @@
 import { computeDaysUntilPurge, type RevisionView } from '@sop/client';
-import {
-  computeNextReview,
-  formatCalendarDate,
-  formatDateTime,
-  isSopActive,
-  type Revision,
-} from '@sop/domain';
+import { formatDateTime, isSopActive } from '@sop/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
 import History from 'lucide-react-native/icons/history';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Stamp from 'lucide-react-native/icons/stamp';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -22,27 +15,15 @@ import { usePermission } from '../../data/use-permission';
 import { useIsTeam } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
 import { formatCount } from '../../ui/text';
-import { AcknowledgementBanner, PeriodicReviewBanner } from '../control/control-banners';
 import { MergeBanners } from '../merge/merge-banners';
 import { routes } from '../navigation/routes';
 import { ConflictBanner } from '../sync/conflict-list';
 import { RecoveredBanners } from '../sync/recovered-items';
 import { UnsyncedBanner, useUnsyncedKind } from '../sync/unsynced-events';
 import { useConflicts } from '../sync/use-conflicts';
+import { ApprovalCard } from './approval-card';
 import { LateEditsBanner } from './late-edits';
-
-const OPEN_STATE_TEXTS: Partial<Record<Revision['state'], string>> = {
-  draft: 'is a draft',
-  in_review: 'is in review',
-  returned: 'was returned',
-};
-
-function createOpenAction(revision: Revision): { label: string; onPress(): void } {
-  return {
-    label: `Open rev ${revision.number}`,
-    onPress: () => router.replace(routes.detail(revision.start.sopId, revision.id)),
-  };
-}
+import { createOpenAction } from './revision-actions';
 
 function LocationBanner({ state: { deletion, archival } }: RevisionView): ReactNode {
   const { timeMs } = useCurrentTime();
@@ -69,28 +50,10 @@ function LocationBanner({ state: { deletion, archival } }: RevisionView): ReactN
   );
 }
 
-function ApprovalBanner({ state, revision: { approval }, status, content }: RevisionView): ReactNode {
-  if (!approval) return null;
-  const nextReview = status === 'approved' && computeNextReview(state, content);
-  const lines = [
-    formatDateTime(approval.time) + (approval.isSelfApproval ? ' · Self-approved' : ''),
-    nextReview && `Next review ${formatCalendarDate(nextReview.dueDate)}`,
-  ];
-  return (
-    <Banner
-      tone={status === 'approved' ? 'success' : 'neutral'}
-      icon={Stamp}
-      title={`Approved by ${approval.actor.name}`}
-      message={lines.filter(Boolean).join('\n')}
-    />
-  );
-}
-
 function ApprovedRevisionBanners(view: RevisionView): ReactNode {
-  const { state, revision, status } = view;
+  const { state, revision } = view;
   const { suspension } = revision;
   const { approvedRevision, openRevision } = state;
-  const canReadDrafts = usePermission('readDrafts');
   const isLatestApproved = approvedRevision?.id === revision.id;
   return (
     <>
@@ -112,22 +75,7 @@ function ApprovedRevisionBanners(view: RevisionView): ReactNode {
           action={createOpenAction(approvedRevision)}
         />
       )}
-      <ApprovalBanner {...view} />
-      {isLatestApproved && isSopActive(state) && <PeriodicReviewBanner {...view} />}
-      {status === 'approved' && <AcknowledgementBanner {...view} />}
-      {openRevision && isLatestApproved && (
-        <Banner
-          tone="info"
-          icon={PencilLine}
-          title={`Rev ${openRevision.number} ${canReadDrafts ? OPEN_STATE_TEXTS[openRevision.state] : 'is in progress'}`}
-          message={
-            status === 'approved'
-              ? `Keep using rev ${revision.number} until it is approved.`
-              : 'It is not approved.'
-          }
-          action={canReadDrafts ? createOpenAction(openRevision) : undefined}
-        />
-      )}
+      <ApprovalCard {...view} />
       {openRevision && isLatestApproved && <UnsyncedBanner state={state} revision={openRevision} />}
     </>
   );

@@ -6,18 +6,18 @@ import type { ReactNode } from 'react';
 import { useWorkspace } from '../../data/use-client-query';
 import { usePermission } from '../../data/use-permission';
 import { useTeamQuery } from '../../data/use-team-query';
-import { Banner } from '../../ui/banner';
+import { REVIEW_DUE_APPEARANCES, UNSIGNED_APPEARANCE } from '../control/control-badges';
+import { useNextReview } from '../control/use-next-review';
 import { routes } from '../navigation/routes';
-import { REVIEW_DUE_APPEARANCES, UNSIGNED_APPEARANCE } from './control-badges';
-import { useNextReview } from './use-next-review';
+import { NoticeRow } from './notice-row';
 
-export function PeriodicReviewBanner(view: RevisionView): ReactNode {
+export function PeriodicReviewNotice(view: RevisionView): ReactNode {
   const nextReview = useNextReview(view);
   const canApprove = usePermission('approve');
   const openReviews = (): void => router.navigate(routes.periodicReviews(view.sopId));
   if (view.state.unsyncedPeriodicReviews.length > 0)
     return (
-      <Banner
+      <NoticeRow
         tone="attention"
         icon={CloudUpload}
         title="Periodic review waiting to sync"
@@ -29,7 +29,7 @@ export function PeriodicReviewBanner(view: RevisionView): ReactNode {
   // The colour of "Do not use" is kept for what forbids the work, which a late review does not.
   const { label, icon } = REVIEW_DUE_APPEARANCES[nextReview.status];
   return (
-    <Banner
+    <NoticeRow
       tone="attention"
       icon={icon}
       title={label}
@@ -40,14 +40,14 @@ export function PeriodicReviewBanner(view: RevisionView): ReactNode {
 }
 
 /** Asks a team's member to sign the revision in use. */
-export function AcknowledgementBanner({ sopId, revision }: RevisionView): ReactNode {
+export function AcknowledgementNotice({ sopId, revision }: RevisionView): ReactNode {
   const query = useTeamQuery(['ownAcknowledgement', sopId], (client) =>
     findOwnAcknowledgement(client, sopId),
   );
   const { isReadOnly } = useWorkspace().member;
   if (isReadOnly || !query.isSuccess || query.data?.revision.id === revision.id) return null;
   return (
-    <Banner
+    <NoticeRow
       tone={UNSIGNED_APPEARANCE.tone}
       icon={UNSIGNED_APPEARANCE.icon}
       title={query.data ? `Changed since you signed rev ${query.data.revision.number}` : 'Not signed yet'}
