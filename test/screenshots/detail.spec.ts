@@ -48,5 +48,6 @@ test('the menu and its questions', async ({ page, device, capture }) => {
   await capture('detail-delete');
   await page.getByRole('button', { name: /^Archive instead/ }).click();
   await expect(page.getByText('Moved to the Archive')).toBeVisible();
+  await expect(page.getByText('Pump P-3 lockout')).toBeVisible();
   await capture('library-undo-toast');
 });

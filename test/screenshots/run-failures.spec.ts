@@ -73,6 +73,7 @@ test('a failed reading and a problem, in a team', async ({ createDevice }, testI
   await capture('run-change-failure');
   await pressButton(page, 'Cancel');
   await stopFailedRun(page, 'The bus still holds a charge after 10 minutes.');
+  await expect(page.getByText('Stopped: critical step 2 failed')).toBeVisible();
   await capture('record-failed');
 
   await device.setOffline(false);

@@ -45,6 +45,11 @@ test.describe('with the samples', () => {
     await pressRunButton(page, 'Stop the run');
     await expect(page.getByText('Critical step 7 failed')).toBeVisible();
     await capture('run-stop');
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await expect(page.getByText('Critical step 7 failed')).toBeHidden();
+    await device.switchApps();
+    await expect(page.getByText(/left without a reason/)).toBeVisible();
+    await capture('record-abandoned');
   });
 
   test('summary with a failed check', async ({ page, device, capture }) => {

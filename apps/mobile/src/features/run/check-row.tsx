@@ -49,9 +49,11 @@ export function CheckRow({ run, step, item, onAnswer, onReading }: CheckRowProps
   const result = getCheckResult(run, item.id);
   const answer = run.answers[item.id];
   const { label, color } = CHECK_APPEARANCES[result];
+  const isAwaitingReading = Boolean(item.reading) && !answer;
+  const unansweredText = isAwaitingReading ? 'Enter the reading' : label;
   const statusText = answer
     ? `${formatCheckAnswer(item, answer)} · ${formatRunTime(answer.answeredAtMs, now)}`
-    : label;
+    : unansweredText;
   const limitsText = item.reading && formatReadingLimits(item.reading);
 
   /** A critical failure ends the run, so only a mistaken entry may be changed. */
@@ -110,7 +112,7 @@ export function CheckRow({ run, step, item, onAnswer, onReading }: CheckRowProps
         onPress={handlePress}
         style={styles.check}
       >
-        {item.reading && !answer ? (
+        {isAwaitingReading ? (
           <IconTile icon={Gauge} tone="primary" size={32} />
         ) : (
           <CheckMark result={result} size={32} />
@@ -123,15 +125,12 @@ export function CheckRow({ run, step, item, onAnswer, onReading }: CheckRowProps
             </Text>
           )}
           {/* This line is there for every result, so that an answer does not move the next check. */}
-          {item.reading && !answer ? (
-            <Text variant="captionStrong" color="primary">
-              Enter the reading
-            </Text>
-          ) : (
-            <Text variant={answer ? 'captionStrong' : 'caption'} color={color}>
-              {statusText}
-            </Text>
-          )}
+          <Text
+            variant={answer || isAwaitingReading ? 'captionStrong' : 'caption'}
+            color={isAwaitingReading ? 'primary' : color}
+          >
+            {statusText}
+          </Text>
         </View>
       </Touchable>
       <IconButton

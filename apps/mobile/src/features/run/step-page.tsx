@@ -197,10 +197,10 @@ export function StepPage(props: StepPageProps): ReactNode {
             title="Do not go on"
             message="A critical check failed. Keep the equipment safe, stop the run and tell your supervisor."
           />
-          <DoneSteps run={run} steps={content.steps} />
           <Text variant="caption" color="textMuted" style={styles.hint}>
             {`If you leave the app or wait ${FAILURE_TIMEOUT_MINUTES} minutes, the run is recorded as failed without your reason.`}
           </Text>
+          <DoneSteps run={run} steps={content.steps} />
         </View>
       )}
       {blocker === 'checks_unanswered' && step.checklist.some((item) => !item.reading) && (
