@@ -1,5 +1,6 @@
 import { isServerError, requestSignInCode } from '@sop/client';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@sop/domain';
+import { useIsFocused } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useState, type ReactNode } from 'react';
 
@@ -48,7 +49,7 @@ export function CodeStep({ address: { email, serverUrl }, onSubmit, onBack }: Co
   const { submitForm, isBusy, failure, clearFailure } = useFormAction();
   const [code, setCode] = useState('');
   const [secondsLeft, restartCountdown] = useResendCountdown();
-  useAndroidBack(true, onBack);
+  useAndroidBack(useIsFocused(), onBack);
 
   function submitCode(digits: string): void {
     submitForm(async () => {
