@@ -7,7 +7,7 @@ import {
   updateItem,
   type Photo,
 } from '@sop/domain';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useState, type ReactNode } from 'react';
@@ -56,7 +56,7 @@ function Capture(): ReactNode {
   const openNote = (id: string | undefined): void => setOpenStep(id ? { id, view: 'text' } : null);
   const closeStep = (): void => openNote(isRetaking ? step.id : undefined);
   const finishCapture = (): void => router.replace(routes.builder(editor.sopId));
-  useAndroidBack(step !== undefined, closeStep);
+  useAndroidBack(useIsFocused() && step !== undefined, closeStep);
 
   async function promptForNote(id: string | undefined, shouldType = prefersTyping): Promise<void> {
     setPrefersTyping(shouldType);

@@ -1,6 +1,6 @@
 import { findAnswer, listDraftableAnswers } from '@sop/client';
 import type { AnswerKey } from '@sop/domain';
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -104,7 +104,7 @@ function Interview(): ReactNode {
   const questionCount = controller.answerKeys.length;
   const index = controller.answerKeys.indexOf(question.answerKey);
   useKeepAwake();
-  useAndroidBack(index > 0 && phase !== 'finished', () => controller.move(-1));
+  useAndroidBack(useIsFocused() && index > 0 && phase !== 'finished', () => controller.move(-1));
 
   if (phase === 'loading')
     return (

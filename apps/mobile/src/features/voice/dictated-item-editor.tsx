@@ -1,4 +1,5 @@
 import { setDictatedText, type DictatedItem } from '@sop/domain';
+import { useIsFocused } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,7 +29,7 @@ export function DictatedItemEditor({
   onClose,
 }: DictatedItemEditorProps): ReactNode {
   const { captures } = useItemRecordings(item.path);
-  useAndroidBack(true, onClose);
+  useAndroidBack(useIsFocused(), onClose);
   return (
     <Screen
       footer={
