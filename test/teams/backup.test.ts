@@ -27,6 +27,7 @@ import {
   submitForReview,
   syncBackup,
   syncBackupNow,
+  unarchiveSop,
 } from '@sop/client';
 import { buildJpeg, startTestServer } from '@sop/dev-server/testing';
 import {
@@ -207,6 +208,17 @@ describe("a team's backup", () => {
     const copy = await openCopy(await createDevice(server));
 
     expect((await loadSopState(copy, target.sopId)).approvedRevision).toBeNull();
+  });
+
+  it('keeps an SOP archived until the server accepts its return to use', async () => {
+    await archiveSop(owner.client, sopId);
+    await owner.sync();
+    await unarchiveSop(owner.client, sopId);
+    await syncBackup(owner.client, storage);
+
+    const copy = await openCopy(await createDevice(server));
+
+    expect((await loadSopState(copy, sopId)).archival).not.toBeNull();
   });
 
   it('opens with its drafts, runs and photos', async () => {

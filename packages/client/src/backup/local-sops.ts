@@ -1,4 +1,4 @@
-import { compareEvents, isDecision, parseStoredEvent, type SopEvent } from '@sop/domain';
+import { compareEvents, deriveSopState, isWorkflowEvent, parseStoredEvent, type SopEvent } from '@sop/domain';
 
 import type { Client } from '../client';
 import { loadFieldMaps } from '../sync/apply-sops';
@@ -28,7 +28,24 @@ export async function listLocalSopIds({ database }: Client): Promise<string[]> {
   return rows.map((row) => row.sopId);
 }
 
-/** A decision that the team's server has not accepted is left out, since a backup would make it count. */
+interface History {
+  syncedEvents: SopEvent[];
+  unsyncedEvents: SopEvent[];
+}
+
+/** Leaves out the events that count only once the team's server accepts them, since in a backup they would count. */
+function listEffectiveEvents({ syncedEvents, unsyncedEvents }: History): SopEvent[] {
+  if (unsyncedEvents.length === 0) return syncedEvents;
+  const state = deriveSopState(syncedEvents.filter(isWorkflowEvent), unsyncedEvents.filter(isWorkflowEvent));
+  const pendingEvents = [
+    ...state.unsyncedDecisions,
+    ...state.unsyncedReactivations,
+    ...state.unsyncedPeriodicReviews,
+  ];
+  const pendingIds = new Set(pendingEvents.map(({ id }) => id));
+  return [...syncedEvents, ...unsyncedEvents.filter(({ id }) => !pendingIds.has(id))];
+}
+
 async function loadEventLists({ database }: Client, sopIds: string[]): Promise<Map<string, SopEvent[]>> {
   const rows = await database
     .selectFrom('events')
@@ -36,15 +53,14 @@ async function loadEventLists({ database }: Client, sopIds: string[]): Promise<M
     .select(['eventJson', 'contentJson', 'isUnsynced'])
     .where('events.sopId', 'in', sopIds)
     .execute();
-  const eventLists = new Map<string, SopEvent[]>();
+  const histories = new Map<string, History>();
   for (const row of rows) {
     const event = parseStoredEvent(row);
-    if (row.isUnsynced && (isDecision(event) || event.kind === 'periodicReviewRecorded')) continue;
-    const events = eventLists.get(event.sopId) ?? [];
-    events.push(event);
-    eventLists.set(event.sopId, events);
+    const history = histories.get(event.sopId) ?? { syncedEvents: [], unsyncedEvents: [] };
+    (row.isUnsynced ? history.unsyncedEvents : history.syncedEvents).push(event);
+    histories.set(event.sopId, history);
   }
-  return eventLists;
+  return new Map([...histories].map(([sopId, history]) => [sopId, listEffectiveEvents(history)]));
 }
 
 /** Returns those of `sopIds` that this device has, by id and in canonical order. Call it in a transaction. */

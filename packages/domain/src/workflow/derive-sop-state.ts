@@ -180,7 +180,7 @@ function applyEvent(state: SopState, event: WorkflowEvent): void {
   }
 }
 
-export function isDecision(event: SopEvent | WorkflowEvent): event is UnsyncedDecision {
+function isDecision(event: SopEvent | WorkflowEvent): event is UnsyncedDecision {
   return (
     event.kind === 'reviewApproved' || event.kind === 'reviewReturned' || event.kind === 'revisionReinstated'
   );
