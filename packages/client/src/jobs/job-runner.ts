@@ -31,10 +31,16 @@ async function runJob(client: Client, job: Job, handler: JobHandler, signal: Abo
   await recordJobOutcome(client, job, outcome);
 }
 
-/** Runs each job of `kind` once, whether or not it is due. */
-export async function runJobsOnce(client: Client, kind: JobKind, handler: JobHandler): Promise<void> {
+/** Runs each job of `kind` once, whether or not it is due. With `skipFailed`, only those that have not failed. */
+export async function runJobsOnce(
+  client: Client,
+  kind: JobKind,
+  handler: JobHandler,
+  { skipFailed = false } = {},
+): Promise<void> {
   const { signal } = new AbortController();
-  for (const job of await listJobs(client, kind)) await runJob(client, job, handler, signal);
+  for (const job of await listJobs(client, kind))
+    if (!skipFailed || job.failureCount === 0) await runJob(client, job, handler, signal);
 }
 
 /** Runs the jobs of `kind` as they become due, one at a time, until `signal` aborts. It never rejects. */

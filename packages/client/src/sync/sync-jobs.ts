@@ -31,6 +31,8 @@ export async function runSyncJobsOnce(client: Client, api: ServerApi): Promise<v
     'sync',
     createSyncHandler(client, api, async () => false),
   );
+  // The sync queues the photos that the server has lost.
+  await runJobsOnce(client, 'upload', upload, { skipFailed: true });
   await runJobsOnce(client, 'download', download);
 }
 
