@@ -8,7 +8,7 @@ import { useClient } from '../../data/client-provider';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { ConflictBanner, ConflictList } from '../sync/conflict-list';
-import { restoreConflict, useConflicts } from '../sync/use-conflicts';
+import { isOpenConflict, restoreConflict, useConflicts } from '../sync/use-conflicts';
 import { useDraftSession } from './draft/draft-session';
 
 /** Stays above the Builder's scroll, so that a conflict is seen from any step. It gives up its space to the keyboard. */
@@ -18,7 +18,7 @@ export function DraftConflictBanner({ revision }: { revision: Revision }): React
   const { runAction } = useDraftSession();
   const conflicts = useConflicts(revision);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  if (isKeyboardVisible || conflicts.every(({ isRestored }) => isRestored)) return null;
+  if (isKeyboardVisible || !conflicts.some(isOpenConflict)) return null;
 
   async function showConflicts(): Promise<void> {
     const conflict = await dialogs.showSheet<Conflict>(
