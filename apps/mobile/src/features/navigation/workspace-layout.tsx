@@ -33,8 +33,6 @@ function WorkspaceStack(): ReactNode {
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="photo/[mediaId]" options={{ animation: 'fade', gestureEnabled: false }} />
-      {/* iOS's swipe would discard the documents without the question that the Back button asks. */}
-      <Stack.Screen name="import" options={{ gestureEnabled: false }} />
       <Stack.Protected guard={isOwner}>
         <Stack.Screen name="categories" />
       </Stack.Protected>
