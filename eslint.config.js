@@ -76,7 +76,8 @@ const PHONE_IMPORT_RESTRICTIONS = [
 ];
 
 const START_UP_RESTRICTION = {
-  regex: '^(@sop/documents|@cantoo/pdf-lib|@pdf-lib/fontkit|docx|fflate|marked|qrcode|saxes)(/|$)',
+  regex:
+    '^(@sop/documents|@cantoo/pdf-lib|@pdf-lib/fontkit|docx|fflate|marked|qrcode|saxes)(/|$)|/png-transparency$',
   allowTypeImports: true,
   message: 'Load this module with import(), so that export, import and zip libraries do not delay start-up.',
 };
