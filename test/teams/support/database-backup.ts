@@ -1,3 +1,6 @@
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
 import type { TestServer } from '@sop/dev-server/testing';
 import { sql } from 'kysely';
 
@@ -32,5 +35,25 @@ export async function backUpDatabase({ database }: TestServer): Promise<Database
           );
         }
       }),
+  };
+}
+
+/** Also copies the photos back, as docs/server.md does, so a restore undoes a purge completely. */
+export async function backUpDatabaseAndMedia(server: TestServer): Promise<DatabaseBackup> {
+  const databaseBackup = await backUpDatabase(server);
+  const { mediaDirectory } = server.context.config;
+  const files = new Map<string, Buffer>();
+  for (const name of await readdir(mediaDirectory, { recursive: true }))
+    if (name.endsWith('.jpg'))
+      files.set(join(mediaDirectory, name), await readFile(join(mediaDirectory, name)));
+
+  return {
+    async restore() {
+      await databaseBackup.restore();
+      for (const [path, bytes] of files) {
+        await mkdir(dirname(path), { recursive: true });
+        await writeFile(path, bytes);
+      }
+    },
   };
 }

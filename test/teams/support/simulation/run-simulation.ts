@@ -5,7 +5,7 @@ import { purgeExpiredSops } from '@sop/server';
 import { expect } from 'vitest';
 
 import { pullPage } from '../api-team';
-import { backUpDatabase } from '../database-backup';
+import { backUpDatabaseAndMedia } from '../database-backup';
 import { runFinalChecks } from './final-checks';
 import {
   assertApprovalsCurrent,
@@ -98,7 +98,7 @@ async function backUpOrRestore(world: World) {
   const { ledger, server } = world;
   if (!world.backup || world.random.drawBoolean(0.3)) {
     world.trace.push('    backup');
-    world.backup = await backUpDatabase(server);
+    world.backup = await backUpDatabaseAndMedia(server);
     return;
   }
   world.trace.push('    restore');
