@@ -4,7 +4,7 @@ import type { SopEvent } from '@sop/domain';
 /** The length as JSON of an SOP's draft and events, from which it takes no more edits, revisions or reviews. */
 export const MAX_HISTORY_LENGTH = 50_000_000;
 /** A reader's records stop earlier, so that they cannot keep an SOP from being corrected. */
-export const MAX_HISTORY_LENGTH_FOR_RECORDS = 40_000_000;
+const MAX_HISTORY_LENGTH_FOR_RECORDS = 40_000_000;
 /** A full SOP can still be taken out of Trash before its purge. */
 const MAX_HISTORY_LENGTH_FOR_RESTORE = 60_000_000;
 
