@@ -58,6 +58,7 @@ export async function createTeam({ page }: Phone, teamName = 'North Plant') {
   await page.getByLabel('Team name').fill(teamName);
   await pressButton(page, 'Create team');
   await expectLibrary(page, teamName);
+  await expect(getVisibleText(page, 'No procedures yet')).toBeVisible();
 }
 
 /** Starts on the list of workspaces, and ends on the Library, with the phone's procedures in the team. */
