@@ -108,7 +108,7 @@ test('a reader sees names and roles offline, and no emails', async ({ createDevi
   const [owner, member] = [await createDevice(), await createDevice()];
   await launchOwner(owner);
   await launchMember(owner, member, 'Line Operator', 'Reader');
-  await expect(member.page.getByText('No procedures yet')).toBeVisible();
+  await expect(member.page.getByText('No approved procedures yet')).toBeVisible();
   await member.device.setOffline(true);
 
   await member.device.restart('/members');
