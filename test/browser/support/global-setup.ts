@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createTestDatabaseUrl, dropDatabase, startDevServer } from '@sop/dev-server';
+import { createTestDatabaseUrl, dropDatabase, selectDevAi, startDevServer } from '@sop/dev-server';
 import { startFakeMicrosoftServer } from '@sop/fakes';
 import { createExpoEnvironment, PREVIEW_DIRECTORY, startPreviewServer } from '@sop/preview/server';
 
@@ -37,7 +37,14 @@ export default async function setUpPreview(): Promise<(() => Promise<void>) | un
 
   const databaseUrl = createTestDatabaseUrl();
   const mediaDirectory = path.join(temporaryDirectory, 'media');
-  const teamServer = await startDevServer({ port: 0, inboxPort: 0, databaseUrl, mediaDirectory });
+  const { serverOptions } = await selectDevAi({ TRANSCRIBER: 'fake' });
+  const teamServer = await startDevServer({
+    port: 0,
+    inboxPort: 0,
+    databaseUrl,
+    mediaDirectory,
+    ...serverOptions,
+  });
   const microsoftServer = await startFakeMicrosoftServer();
   const serverInfo = {
     serverUrl: teamServer.url,
