@@ -27,7 +27,7 @@ export const DEVICE_ACTIONS = {
 
   async restoreBackup(session: Session, driveFiles: FakeDrive['files']) {
     const microsoft = createFakeMicrosoft();
-    Object.assign(microsoft.getDrive(), { files: driveFiles, hasAppFolder: true });
+    Object.assign(microsoft.getDrive(), { files: driveFiles, hasAppRoot: true });
     const { storage } = await connectFakeOneDrive(microsoft);
     await syncBackup(await restoreBackup(session, storage), storage);
   },

@@ -33,7 +33,7 @@ export interface DriveConditions {
 export interface FakeDrive extends DriveConditions {
   /** By path under the app folder, such as "media/a.jpg". */
   files: Map<string, DriveFile>;
-  hasAppFolder: boolean;
+  hasAppRoot: boolean;
   /** The path of every stored upload, oldest first. */
   uploadedPaths: string[];
   downloadedPaths: string[];
@@ -42,7 +42,7 @@ export interface FakeDrive extends DriveConditions {
 export function createFakeDrive(): FakeDrive {
   return {
     files: new Map(),
-    hasAppFolder: false,
+    hasAppRoot: false,
     uploadedPaths: [],
     downloadedPaths: [],
     isIfMatchIgnored: false,

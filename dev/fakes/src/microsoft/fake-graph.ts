@@ -94,7 +94,7 @@ export function createFakeGraph(downloadOrigin: string): FakeGraph {
   function answerItemRequest(request: FakeRequest, drive: FakeDrive): FakeOutcome {
     const [, encodedPath, facet] = ITEM_PATTERN.exec(request.url.pathname.slice(APP_ROOT_PATH.length)) ?? [];
     if (encodedPath === undefined) return createGraphError(400, 'invalidRequest');
-    if (!drive.hasAppFolder) return createGraphError(404, 'itemNotFound');
+    if (!drive.hasAppRoot) return createGraphError(404, 'itemNotFound');
     const path = decodeURIComponent(encodedPath);
     if (request.method === 'PUT' && facet === 'content') return uploadFile(request, drive, path);
     if (request.method === 'DELETE' && drive.files.delete(path))
@@ -120,7 +120,7 @@ export function createFakeGraph(downloadOrigin: string): FakeGraph {
       const failure = takeScriptedFailure(drive, request.method);
       if (failure) return failure;
       if (request.url.pathname !== APP_ROOT_PATH) return answerItemRequest(request, drive);
-      drive.hasAppFolder = true;
+      drive.hasAppRoot = true;
       return createJsonResponse(200, { id: 'approot', name: 'SOP Builder', folder: {} });
     },
 

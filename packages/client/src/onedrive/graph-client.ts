@@ -20,7 +20,7 @@ export function createGraphClient(
   tokenStore: TokenStore,
 ): GraphClient {
   const appRootUrl = `${graphUrl}/me/drive/special/approot`;
-  let hasAppFolder = false;
+  let hasAppRoot = false;
 
   function sendWithToken(request: GraphRequest, accessToken: string): Promise<MicrosoftResponse> {
     const headers = { ...request.headers, authorization: `Bearer ${accessToken}` };
@@ -40,21 +40,21 @@ export function createGraphClient(
     return response;
   }
 
-  async function createAppFolder(signal: AbortSignal | undefined): Promise<void> {
+  async function createAppRoot(signal: AbortSignal | undefined): Promise<void> {
     // An account without a OneDrive answers 404, which must not be read as an empty backup.
     if (!(await sendAuthorized({ url: appRootUrl, signal })))
       throw new BackupError('storage_failed', 'the account has no app folder');
-    hasAppFolder = true;
+    hasAppRoot = true;
   }
 
   return {
     appRootUrl,
     async send(request) {
-      if (!hasAppFolder) await createAppFolder(request.signal);
+      if (!hasAppRoot) await createAppRoot(request.signal);
       return sendAuthorized(request);
     },
     invalidateAppFolder() {
-      hasAppFolder = false;
+      hasAppRoot = false;
     },
   };
 }

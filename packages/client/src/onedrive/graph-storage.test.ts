@@ -143,7 +143,7 @@ describe('error statuses', () => {
 
   it('404: creates the app folder again after the user deleted it', async () => {
     await storage.findFile('backup.zip');
-    drive.hasAppFolder = false;
+    drive.hasAppRoot = false;
     await expect(storage.writeFile('backup.zip', BYTES, null)).rejects.toMatchObject({ reason: 'conflict' });
 
     await storage.writeFile('backup.zip', BYTES, null);
