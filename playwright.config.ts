@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_ARGUMENTS, findChromiumExecutable } from '@sop/fakes/chromium';
 
-import { getScreenSize } from './test/browser/support/screen-size';
+import { getScreenSize, SCREEN_SCALE } from './test/browser/support/screen-size';
 
 export default defineConfig({
   globalSetup: './test/browser/support/global-setup.ts',
@@ -24,7 +24,8 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'test/screenshots',
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+      timeout: 600_000,
+      use: { deviceScaleFactor: SCREEN_SCALE, contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
 });

@@ -5,10 +5,8 @@ import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { SCREEN_SIZE_NAME, TEXT_SIZE } from './screen-size';
+import { getScreenSize, SCREEN_SIZE_NAMES, TEXT_SIZE } from './screen-size';
 
-const DIRECTORY_NAME = TEXT_SIZE === '100' ? SCREEN_SIZE_NAME : `${SCREEN_SIZE_NAME}-text-${TEXT_SIZE}`;
-const OUTPUT_DIRECTORY = fileURLToPath(new URL(`../../../screenshots/${DIRECTORY_NAME}`, import.meta.url));
 const STABILITY_INTERVAL_MS = 150;
 const MAX_STABILITY_ATTEMPTS = 10;
 
@@ -73,14 +71,28 @@ async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promis
   );
 }
 
-/** Writes `<name>-light.png` and `<name>-dark.png`. An accessibility violation fails the test at its end. */
+function getOutputDirectory(sizeName: string): string {
+  const directoryName = TEXT_SIZE === '100' ? sizeName : `${sizeName}-text-${TEXT_SIZE}`;
+  return fileURLToPath(new URL(`../../../screenshots/${directoryName}`, import.meta.url));
+}
+
+/**
+ * Writes `<name>-light.png` and `<name>-dark.png` for each size. An accessibility violation at the first size fails
+ * the test at its end.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await setColorScheme(page, colorScheme);
-    const fileName = `${name}-${colorScheme}.png`;
-    await writeFile(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
-    expect.soft(await findAccessibilityViolations(page), `Accessibility of ${fileName}`).toEqual([]);
+  for (const [sizeIndex, sizeName] of SCREEN_SIZE_NAMES.entries()) {
+    const outputDirectory = getOutputDirectory(sizeName);
+    await mkdir(outputDirectory, { recursive: true });
+    await page.setViewportSize(getScreenSize(sizeName));
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await setColorScheme(page, colorScheme);
+      const fileName = `${name}-${colorScheme}.png`;
+      await writeFile(path.join(outputDirectory, fileName), await takeStableScreenshot(page));
+      if (sizeIndex > 0) continue;
+      expect.soft(await findAccessibilityViolations(page), `Accessibility of ${fileName}`).toEqual([]);
+    }
   }
+  await page.setViewportSize(getScreenSize());
   await setColorScheme(page, 'light');
 }
