@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
 import { IconTile } from './icon';
@@ -29,6 +30,16 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         <Button variant="secondary" label={action.label} onPress={action.onPress} style={styles.action} />
       )}
     </View>
+  );
+}
+
+/** An EmptyState that fills the rest of a Screen. It scrolls when large text makes it taller than that. */
+export function ScrollingEmptyState(props: EmptyStateProps): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom;
+  return (
+    <ScrollView contentContainerStyle={{ paddingBottom }}>
+      <EmptyState {...props} />
+    </ScrollView>
   );
 }
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
-import { EmptyState } from '../../ui/empty-state';
+import { ScrollingEmptyState } from '../../ui/empty-state';
 import { navigateBack, Screen, ScreenHeader } from '../../ui/screen';
 import { formatCount, Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
@@ -54,7 +54,7 @@ function UnassignedText(): ReactNode {
       </ScreenHeader>
       <SaveFailureBanner />
       {paragraphs.length === 0 ? (
-        <EmptyState
+        <ScrollingEmptyState
           icon={CircleCheck}
           tone="success"
           title="Nothing left to place"

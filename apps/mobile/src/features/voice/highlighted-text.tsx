@@ -2,13 +2,9 @@ import { listFactRanges } from '@sop/drafting';
 import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
+import { preventLineBreaks } from '../../ui/prevent-line-breaks';
 import { Text } from '../../ui/text';
 import { createStyles, FONTS } from '../../ui/theme';
-
-/** Puts a word joiner after each hyphen and uses no-break spaces, so that "DS-12" or "480 V" stays on one line. */
-function preventLineBreaks(fact: string): string {
-  return fact.replaceAll('-', '-\u2060').replaceAll(' ', '\u00A0');
-}
 
 /** Highlights the numbers and equipment tags of `text`, which are what a recognizer's error makes dangerous. */
 export function HighlightedText({ text, style }: { text: string; style?: StyleProp<TextStyle> }): ReactNode {
