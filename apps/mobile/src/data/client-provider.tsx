@@ -3,6 +3,8 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { reloadQueries } from './reload-queries';
+
 const SessionContext = createContext<Session | null>(null);
 const ClientContext = createContext<Client | null>(null);
 
@@ -40,12 +42,7 @@ export function ClientProvider({ session, children }: { session: Session; childr
   const [queryClient] = useState(createQueryClient);
   useEffect(() => {
     if (!client) return;
-    return subscribeToCommits(client, () => {
-      const filters = { queryKey: getClientQueryKey(client) };
-      // Invalidation alone would let a first read that began before the commit finish as fresh.
-      void queryClient.cancelQueries(filters);
-      void queryClient.invalidateQueries(filters);
-    });
+    return subscribeToCommits(client, () => reloadQueries(queryClient, getClientQueryKey(client)));
   }, [client, queryClient]);
   return (
     <SessionContext value={session}>
