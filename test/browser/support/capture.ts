@@ -63,12 +63,21 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** react-native-web loses the change event if a render comes in the same frame, so this waits for two frames. */
-async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
-  await page.emulateMedia({ colorScheme });
+/** react-native-web loses a change event if a render comes in the same frame, so each change waits for two. */
+async function waitForFrames(page: Page): Promise<void> {
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
+}
+
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await waitForFrames(page);
+}
+
+async function setScreenSize(page: Page, sizeName?: string): Promise<void> {
+  await page.setViewportSize(getScreenSize(sizeName));
+  await waitForFrames(page);
 }
 
 function getOutputDirectory(sizeName: string): string {
@@ -84,7 +93,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const [sizeIndex, sizeName] of SCREEN_SIZE_NAMES.entries()) {
     const outputDirectory = getOutputDirectory(sizeName);
     await mkdir(outputDirectory, { recursive: true });
-    await page.setViewportSize(getScreenSize(sizeName));
+    await setScreenSize(page, sizeName);
     for (const colorScheme of ['light', 'dark'] as const) {
       await setColorScheme(page, colorScheme);
       const fileName = `${name}-${colorScheme}.png`;
@@ -92,7 +101,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       if (sizeIndex > 0) continue;
       expect.soft(await findAccessibilityViolations(page), `Accessibility of ${fileName}`).toEqual([]);
     }
+    await setColorScheme(page, 'light');
   }
-  await page.setViewportSize(getScreenSize());
-  await setColorScheme(page, 'light');
+  await setScreenSize(page);
 }
