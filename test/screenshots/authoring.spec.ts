@@ -2,25 +2,12 @@ import type { Page } from '@playwright/test';
 
 import type { Device } from '../browser/support/device';
 import { expect, test } from '../browser/support/fixtures';
-
-function press(page: Page, name: string | RegExp, role: 'button' | 'tab' | 'checkbox' = 'button') {
-  return page.getByRole(role, { name, exact: true }).last().click();
-}
-
-function getInput(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { createLockout, getInput, press, waitForText } from './authoring-actions';
 
 async function openBuilder(page: Page, device: Device, code: string) {
   await device.launch('samples');
   await device.restart(`/sop/${device.getSopId(code)}/edit`);
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
-}
-
-async function createLockout(page: Page, device: Device, method: RegExp) {
-  await device.launch('empty');
-  await press(page, method);
-  await press(page, 'Lockout/tagout');
 }
 
 test('builder for a new procedure', async ({ page, device, capture }) => {
@@ -132,4 +119,44 @@ test('builder states', async ({ page, device, capture }) => {
   await device.restart(`/sop/${device.getSopId('OPS-001')}/edit`);
   await expect(page.getByText('This procedure is archived')).toBeVisible();
   await capture('builder-locked-archived');
+});
+
+test('builder with the longest content', async ({ page, device, capture }) => {
+  await createLockout(page, device, /Blank/);
+  await getInput(page, 'Title').fill(
+    'Replacing the return-line filter element on hydraulic power unit HPU-2 at the north end of the press line, building no 4',
+  );
+  await getInput(page, 'Code').fill('LOTO-HPU2-NORTH-0001');
+  await getInput(page, 'Equipment').fill(
+    'Hydraulic power unit HPU-2, rated 3,000 psi, fed from MCC-14 at 480 V',
+  );
+  await capture('builder-longest-details');
+
+  await press(page, 'Add step');
+  const stepTexts = Array.from(
+    { length: 200 },
+    (_, index) => `Bleed the line at valve V-${index + 1} to 40 psi.`,
+  );
+  await getInput(page, 'Step 1').fill(stepTexts.join('\n'));
+  await expect(getInput(page, 'Step 200')).toBeVisible();
+  await press(page, 'Add check');
+  await getInput(page, 'Check 1 of step 200').fill('Gauge PI-200 on the return line reads 40 psi or less');
+  await press(page, 'Add a reading to check 1 of step 200');
+  await getInput(page, 'Minimum').fill('50');
+  await getInput(page, 'Maximum').fill('40');
+  await press(page, 'Save');
+  await waitForText(page, 'This is above the maximum.');
+  await capture('builder-reading-invalid');
+
+  await getInput(page, 'Minimum').fill('0');
+  await press(page, 'Save');
+  await press(page, 'Add step');
+  await waitForText(page, 'This procedure already has 200 steps.');
+  await capture('builder-longest-steps');
+});
+
+test('builder for a procedure in Trash', async ({ page, device, capture }) => {
+  await openBuilder(page, device, 'MNT-003');
+  await waitForText(page, 'This procedure is in Trash');
+  await capture('builder-locked-trash');
 });

@@ -1,13 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from '../browser/support/fixtures';
 import { buildImportFiles, chooseFiles } from '../browser/support/import-actions';
+import { getInput, press, waitForText } from './authoring-actions';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
-
-function press(page: Page, name: string | RegExp, role: 'button' | 'tab' = 'button') {
-  return page.getByRole(role, { name, exact: true }).last().click();
-}
 
 test('templates', async ({ page, device, capture }) => {
   await device.launch('empty');
@@ -108,4 +103,19 @@ test('an imported draft and its hints', async ({ page, device, capture }) => {
   await press(page, 'Continue');
   await expect(page.getByText('3 writing hints')).toBeVisible();
   await capture('hints-review');
+});
+
+test('import of text without steps onto a full disk', async ({ page, device, capture }) => {
+  await device.launch('empty', '/import');
+  await press(page, /Paste text/);
+  await getInput(page, 'Procedure text').fill('Visitor parking\n\nThe spaces by the gate are for visitors.');
+  await press(page, 'Import');
+  await waitForText(page, 'No steps were found');
+  await capture('import-preview-no-steps');
+
+  await press(page, 'Back');
+  await device.setDiskFull(true);
+  await press(page, 'Create 1 draft');
+  await waitForText(page, /out of storage/);
+  await capture('import-create-failed');
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../browser/support/fixtures';
+import { press, waitForText } from './authoring-actions';
 
 test('onboarding and the empty Library', async ({ page, device, capture }) => {
   await device.launch('none');
@@ -64,4 +65,16 @@ test('categories', async ({ page, device, capture }) => {
   await page.getByRole('button', { name: 'Add', exact: true }).click();
   await expect(page.getByText('That name is already in use.')).toBeVisible();
   await capture('categories-name-taken');
+});
+
+test('the Library with the longest title', async ({ page, device, capture }) => {
+  await device.launch('samples');
+  await page.getByLabel('Search', { exact: true }).fill('filter');
+  await press(page, /^Category/);
+  await page.getByRole('radio').last().waitFor();
+  await capture('library-category-filter');
+
+  await page.getByRole('radio', { name: 'Any category' }).click();
+  await waitForText(page, /^Replacing the return-line filter/);
+  await capture('library-longest-title');
 });

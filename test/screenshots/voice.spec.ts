@@ -1,30 +1,8 @@
-import type { Page } from '@playwright/test';
-
-import type { Device } from '../browser/support/device';
 import { expect, test } from '../browser/support/fixtures';
+import { createLockout, getInput, press, waitForText } from './authoring-actions';
 
 /** Longer than the Confirm button ignores a double tap. */
 const TAP_GUARD_TIMEOUT_MS = 800;
-
-function press(page: Page, name: string | RegExp, role: 'button' | 'tab' = 'button') {
-  return page.getByRole(role, { name, exact: true }).last().click();
-}
-
-function waitForText(page: Page, text: string | RegExp) {
-  return expect(page.getByText(text).last()).toBeVisible();
-}
-
-async function createLockout(
-  page: Page,
-  device: Device,
-  method: RegExp,
-  conditions: Parameters<Device['setVoiceConditions']>[0] = {},
-) {
-  await device.launch('empty');
-  await device.setVoiceConditions(conditions);
-  await press(page, method);
-  await press(page, 'Lockout/tagout');
-}
 
 test('voice interview', async ({ page, device, capture }) => {
   await createLockout(page, device, /Voice interview/);
@@ -140,4 +118,43 @@ test('note at its time limit', async ({ page, device, capture }) => {
   await page.clock.fastForward('03:00');
   await waitForText(page, 'Continue in another');
   await capture('capture-time-limit');
+});
+
+test('interview on a full disk', async ({ page, device, capture }) => {
+  await createLockout(page, device, /Voice interview/, { microphonePermission: 'blocked' });
+  await waitForText(page, 'Microphone access is off');
+  await device.setDiskFull(true);
+  await getInput(page, 'Your answer').fill('Change the seal on pump P-3');
+  await waitForText(page, /out of storage/);
+  await capture('interview-save-failed');
+});
+
+test('builder without a microphone', async ({ page, device, capture }) => {
+  await createLockout(page, device, /Blank/, { microphonePermission: 'blocked' });
+  await press(page, 'Add step');
+  await press(page, 'Dictate step');
+  await waitForText(page, 'Microphone access is off');
+  await capture('builder-dictation-denied');
+
+  await press(page, 'Type instead');
+  await press(page, 'Back');
+  await press(page, 'New SOP');
+  await waitForText(page, 'Microphone is off. Type the answers');
+  await capture('create-chooser-microphone-off');
+});
+
+test('a draft without recordings', async ({ page, device, capture }) => {
+  await device.launch('samples');
+  await device.restart(`/sop/${device.getSopId('OPS-002')}/recordings`);
+  await waitForText(page, 'No recordings');
+  await capture('recordings-empty');
+});
+
+test('photo and voice on a full disk', async ({ page, device, capture }) => {
+  await createLockout(page, device, /Photo \+ voice/);
+  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await device.setDiskFull(true);
+  await press(page, 'Take photo');
+  await waitForText(page, /could not be added/);
+  await capture('capture-save-failed');
 });

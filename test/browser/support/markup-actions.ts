@@ -6,8 +6,7 @@ import { pressButton } from './team-actions';
 /** Starts on the Builder's steps. */
 export async function openMarkupEditor(page: Page, stepNumber: number) {
   await getStepInput(page, stepNumber).focus();
-  await pressButton(page, 'Change photo');
-  await page.getByRole('button', { name: /Mark up/ }).click();
+  await pressButton(page, `Mark up: Photo of step ${stepNumber}`);
   // A trial click waits until the dialog takes touches.
   await page.getByRole('button', { name: 'Done' }).click({ trial: true });
 }

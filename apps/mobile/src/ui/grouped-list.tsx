@@ -1,9 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Card } from './card';
 import { ListCell } from './list';
 import { SCREEN_MARGIN } from './theme';
+
+const GRID_GAP = 12;
 
 interface GroupedListProps<Item> {
   items: Item[];
@@ -16,6 +20,8 @@ interface GroupedListProps<Item> {
   empty?: ReactElement | null;
   /** Room for something that floats over the end of the list. */
   bottomClearance?: number;
+  /** With more than one, each item is a card of its own in a grid. */
+  columnCount?: number;
 }
 
 /** A recycling list of any length with the look of ListGroup. It fills the rest of a Screen. */
@@ -28,20 +34,29 @@ export function GroupedList<Item>({
   header,
   empty,
   bottomClearance = 0,
+  columnCount = 1,
 }: GroupedListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
+  const isGrid = columnCount > 1;
+
+  function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+    if (isGrid) return <Card style={styles.gridCell}>{renderItem(item)}</Card>;
+    return (
+      <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
+        {renderItem(item)}
+      </ListCell>
+    );
+  }
+
   return (
     <FlashList
       ref={listRef}
+      numColumns={columnCount}
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
-          {renderItem(item)}
-        </ListCell>
-      )}
+      renderItem={renderCell}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}
@@ -51,9 +66,13 @@ export function GroupedList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
-        paddingHorizontal: SCREEN_MARGIN,
+        paddingHorizontal: isGrid ? SCREEN_MARGIN - GRID_GAP / 2 : SCREEN_MARGIN,
         paddingBottom: SCREEN_MARGIN + Math.max(insets.bottom, bottomClearance),
       }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  gridCell: { flexGrow: 1, margin: GRID_GAP / 2, padding: 0, overflow: 'hidden' },
+});

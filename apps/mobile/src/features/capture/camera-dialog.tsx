@@ -1,11 +1,11 @@
 import type { Photo } from '@sop/domain';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { DialogControls } from '../../ui/dialogs/dialog-provider';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { ForcedDarkTheme } from '../../ui/theme';
-import { useAndroidBack } from '../../ui/use-android-back';
+import { useFullScreenDialog } from '../../ui/use-full-screen-dialog';
 import { CameraPanel } from './camera-panel';
 import { useStorePhoto } from './use-store-photo';
 
@@ -18,12 +18,9 @@ interface ImageDialogProps<Result> {
 
 /** A full-screen camera, with the gallery, that closes after one image. */
 export function ImageDialog<Result>({ title, controls, createResult }: ImageDialogProps<Result>): ReactNode {
-  const { isOpen, close, remove } = controls;
+  const { close } = controls;
   const [isTorchOn, setIsTorchOn] = useState(false);
-  useAndroidBack(isOpen, () => close());
-  useEffect(() => {
-    if (!isOpen) remove();
-  }, [isOpen, remove]);
+  useFullScreenDialog(controls);
 
   return (
     <ForcedDarkTheme>

@@ -24,7 +24,7 @@ import { showErrorToast } from '../../ui/toast';
 import { useAndroidBack } from '../../ui/use-android-back';
 import { DraftGate } from '../builder/draft/draft-gate';
 import { useDraftContent, useDraftSession } from '../builder/draft/draft-session';
-import { editWithUndoToast, STEP_LIMIT_MESSAGE } from '../builder/draft/edit-toasts';
+import { editWithUndoToast, formatPhotoChange, STEP_LIMIT_MESSAGE } from '../builder/draft/edit-toasts';
 import { SaveFailureBanner, SaveStatus } from '../builder/draft/save-status';
 import { deleteStep } from '../builder/steps/step-actions';
 import { routes } from '../navigation/routes';
@@ -96,7 +96,8 @@ function Capture(): ReactNode {
   async function replacePhoto(stepId: string, [uri]: string[]): Promise<void> {
     if (!uri) return;
     const photo = await storePhotoFromUri(uri);
-    editWithUndoToast(editor, 'Photo updated', (content) => updateItem(content, 'steps', stepId, { photo }));
+    const message = formatPhotoChange(findStep(editor.getContent(), stepId)?.photo ?? null);
+    editWithUndoToast(editor, message, (content) => updateItem(content, 'steps', stepId, { photo }));
     if (findStep(editor.getContent(), stepId)?.text) openNote(stepId);
     else await promptForNote(stepId);
   }

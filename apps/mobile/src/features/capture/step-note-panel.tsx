@@ -4,7 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,7 +26,7 @@ interface StepNotePanelProps {
   onNext(): void;
 }
 
-/** A step's photo above its note. The photo gives up its height to the keyboard. */
+/** A step's photo above its note. The photo gives up its height to the keyboard, and then the note scrolls. */
 export function StepNotePanel({
   step,
   stepNumber,
@@ -48,7 +48,7 @@ export function StepNotePanel({
     >
       {step.photo && <MediaImage photo={step.photo} fit="contain" style={styles.photo} />}
       <View style={[styles.form, !step.photo && styles.panel, { marginBottom: bottomInset }]}>
-        <View style={styles.fields}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
           {isMicrophoneOff && <MicrophoneOffBanner />}
           <DraftField
             key={step.id}
@@ -63,7 +63,7 @@ export function StepNotePanel({
             style={styles.note}
           />
           <DictationNotes itemPath={getItemPath('steps', step.id)} />
-        </View>
+        </ScrollView>
         <View style={styles.buttons}>
           <IconButton variant="large" icon={Trash2} label={`Delete step ${stepNumber}`} onPress={onDelete} />
           <IconButton
@@ -85,7 +85,7 @@ export function StepNotePanel({
 const styles = StyleSheet.create({
   panel: { flex: 1 },
   photo: { flex: 1, borderRadius: 0, backgroundColor: 'transparent' },
-  form: { justifyContent: 'space-between', gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  form: { flexShrink: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
   fields: { gap: 8 },
   note: { maxHeight: 120 },
   buttons: { flexDirection: 'row', gap: 10 },

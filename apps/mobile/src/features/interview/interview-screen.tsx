@@ -1,6 +1,6 @@
 import { findAnswer, listDraftableAnswers } from '@sop/client';
 import type { AnswerKey } from '@sop/domain';
-import { Redirect, router, useIsFocused } from 'expo-router';
+import { Redirect, router, Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -16,7 +16,7 @@ import { Button, IconButton } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { ProgressBar } from '../../ui/progress-bar';
-import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
+import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { BUTTON_HEIGHT, ForcedDarkTheme, SCREEN_MARGIN } from '../../ui/theme';
 import { useAndroidBack } from '../../ui/use-android-back';
@@ -85,13 +85,15 @@ function DraftingNotice({ sopId }: { sopId: string }): ReactNode {
   return (
     <Screen>
       <ScreenHeader backKind="close" />
-      <EmptyState
-        icon={FileText}
-        title="Writing your draft"
-        message="Your answers are saved. They go into the draft even if you leave."
-        action={{ label: 'Open the draft', onPress: () => router.replace(routes.builder(sopId)) }}
-      />
-      <LoadingState />
+      <ScreenScroll>
+        <EmptyState
+          icon={FileText}
+          title="Writing your draft"
+          message="Your answers are saved. They go into the draft even if you leave."
+          action={{ label: 'Open the draft', onPress: () => router.replace(routes.builder(sopId)) }}
+        />
+        <LoadingState />
+      </ScreenScroll>
     </Screen>
   );
 }
@@ -100,15 +102,26 @@ function Interview(): ReactNode {
   const { sopId } = useDraftSession().editor;
   const { controller, isMicrophoneOff } = useInterview();
   const { phase, question, interview, unsavedText, endCause, error } = useStore(controller.store);
+  const dialogs = useDialogs();
   const isCompact = useIsShortScreen();
   const questionCount = controller.answerKeys.length;
   const index = controller.answerKeys.indexOf(question.answerKey);
+  const hasUnsavedAnswer = unsavedText !== null && error !== null;
+
+  async function closeInterview(): Promise<void> {
+    if (!hasUnsavedAnswer || (await dialogs.confirmDiscard())) navigateBack();
+  }
+
   useKeepAwake();
-  useAndroidBack(useIsFocused() && index > 0 && phase !== 'finished', () => controller.move(-1));
+  useAndroidBack(useIsFocused() && phase !== 'finished', () => {
+    if (index > 0 && !hasUnsavedAnswer) controller.move(-1);
+    else void closeInterview();
+  });
 
   if (phase === 'loading')
     return (
       <Screen>
+        <ScreenHeader backKind="close" />
         <LoadingState />
       </Screen>
     );
@@ -122,7 +135,8 @@ function Interview(): ReactNode {
   const hasAnswer = Boolean(unsavedText ?? findAnswer(interview, question.answerKey)?.text);
   return (
     <Screen>
-      <ScreenHeader backKind="close" title={question.title}>
+      <Stack.Screen options={{ gestureEnabled: !hasUnsavedAnswer }} />
+      <ScreenHeader backKind="close" title={question.title} onBack={() => void closeInterview()}>
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.counter}>
           {`${index + 1} of ${questionCount}`}
         </Text>

@@ -175,6 +175,16 @@ it('keeps a typed answer on screen when it cannot be saved', async () => {
   expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('change the seal');
 });
 
+it('asks before closing loses a typed answer that could not be saved', async () => {
+  const { services } = await openInterview(blockMicrophone);
+  services.setDiskFull(true);
+  await enterText('Your answer', 'change the seal');
+
+  await press('Close');
+
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
 it('remembers a refusal of the online service and records without it', async () => {
   const { client, voice } = await openInterview(allowOnlyOnline);
 

@@ -66,6 +66,7 @@ function NoProcedures({ sopCounts }: EmptyLibraryProps): ReactNode {
 
 function FirstSyncState({ status }: { status: SyncStatus }): ReactNode {
   const { colors } = useTheme();
+  const canEditDrafts = usePermission('editDrafts');
   const { icon, title } = PHASE_APPEARANCES.loading;
   if (useSyncPhase(status) !== 'loading') {
     return (
@@ -73,7 +74,11 @@ function FirstSyncState({ status }: { status: SyncStatus }): ReactNode {
         icon={icon}
         tone="neutral"
         title="Not loaded yet"
-        message="Your team’s procedures appear once this phone has reached the team server."
+        message={
+          canEditDrafts
+            ? 'Your team’s procedures appear, and you can write your own, once this phone has reached the team server.'
+            : 'Your team’s procedures appear once this phone has reached the team server.'
+        }
       />
     );
   }

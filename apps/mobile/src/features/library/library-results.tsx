@@ -6,6 +6,8 @@ import { QueryFallback } from '../../data/query-fallback';
 import { usePagedQuery } from '../../data/use-client-query';
 import { useCurrentTime } from '../../data/use-current-time';
 import { GroupedList } from '../../ui/grouped-list';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useIsWideScreen } from '../../ui/use-is-wide-screen';
 import { SopRow } from './sop-row';
 
 interface LibraryResultsProps {
@@ -16,6 +18,8 @@ interface LibraryResultsProps {
 
 export function LibraryResults({ libraryQuery, empty, bottomClearance }: LibraryResultsProps): ReactNode {
   const now = useCurrentTime();
+  const isWideScreen = useIsWideScreen();
+  const isLargeText = useIsLargeText();
   const { query, loadMore } = usePagedQuery(['libraryRows', libraryQuery], (client, limit) =>
     listLibraryRows(client, libraryQuery, limit),
   );
@@ -28,6 +32,7 @@ export function LibraryResults({ libraryQuery, empty, bottomClearance }: Library
       onEndReached={loadMore}
       scrollResetKey={JSON.stringify(libraryQuery)}
       empty={empty}
+      columnCount={isWideScreen && !isLargeText ? 2 : 1}
       bottomClearance={bottomClearance}
     />
   );

@@ -104,7 +104,7 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
   texts: { flex: 1, gap: 2 },
   codeLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   code: { flex: 1 },

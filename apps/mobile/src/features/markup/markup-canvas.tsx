@@ -29,7 +29,7 @@ interface MarkupCanvasProps {
   onEdit(annotation: Annotation): void;
 }
 
-function toPosition({ x, y, width, height }: Bounds, margin = 0): ViewStyle {
+function createPositionStyle({ x, y, width, height }: Bounds, margin = 0): ViewStyle {
   return {
     position: 'absolute',
     left: x - margin,
@@ -44,13 +44,16 @@ function Selection({ annotation, size }: { annotation: Annotation; size: Size })
   if (annotation.shape === 'label')
     return (
       <View
-        style={[toPosition(computeAnnotationBounds(annotation, size), LABEL_OUTLINE_GAP), styles.outline]}
+        style={[
+          createPositionStyle(computeAnnotationBounds(annotation, size), LABEL_OUTLINE_GAP),
+          styles.outline,
+        ]}
       />
     );
   return listResizeHandles(annotation, size).map(({ position }, index) => (
     <View
       key={index}
-      style={[toPosition({ ...position, width: 0, height: 0 }, HANDLE_SIZE / 2), styles.handle]}
+      style={[createPositionStyle({ ...position, width: 0, height: 0 }, HANDLE_SIZE / 2), styles.handle]}
     />
   ));
 }
@@ -80,7 +83,7 @@ export function MarkupCanvas({ photo, selected, onSelect, onEdit }: MarkupCanvas
       {...responderProps}
     >
       {photoBounds.width > 0 && (
-        <View style={[toPosition(photoBounds), styles.photoArea]}>
+        <View style={[createPositionStyle(photoBounds), styles.photoArea]}>
           <MediaImage photo={{ ...photo, annotations }} fit="contain" style={styles.photo} />
           {/* A screen reader selects a shape through these. */}
           {photo.annotations.map((annotation) => (
@@ -92,7 +95,7 @@ export function MarkupCanvas({ photo, selected, onSelect, onEdit }: MarkupCanvas
               accessibilityState={{ selected: annotation.id === selected?.id }}
               accessibilityActions={[{ name: 'activate' }]}
               onAccessibilityAction={() => onSelect(annotation.id)}
-              style={toPosition(computeAnnotationBounds(annotation, photoBounds), HANDLE_SIZE / 2)}
+              style={createPositionStyle(computeAnnotationBounds(annotation, photoBounds), HANDLE_SIZE / 2)}
             />
           ))}
           {activeShape && <Selection annotation={activeShape} size={photoBounds} />}

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { DialogControls } from '../../ui/dialogs/dialog-provider';
 import { ForcedDarkTheme } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
-import { useAndroidBack } from '../../ui/use-android-back';
+import { useFullScreenDialog } from '../../ui/use-full-screen-dialog';
 import { MarkupEditor } from './markup-editor';
 
 interface MarkupDialogProps {
@@ -19,15 +19,12 @@ interface MarkupDialogProps {
 
 /** A full-screen editor that writes each change to the draft as it is made. */
 export function MarkupDialog({ title, photo, editor, createUpdate, controls }: MarkupDialogProps): ReactNode {
-  const { isOpen, close, remove } = controls;
+  const { isOpen, close } = controls;
   const typingKey = useId();
   const isPhotoInDraft = useStore(editor.store, ({ content }) =>
     listPhotos(content).some(({ mediaId }) => mediaId === photo.mediaId),
   );
-  useAndroidBack(isOpen, () => close());
-  useEffect(() => {
-    if (!isOpen) remove();
-  }, [isOpen, remove]);
+  useFullScreenDialog(controls);
   // A further change would put the old photo back over the one that a sync has brought.
   useEffect(() => {
     if (isPhotoInDraft || !isOpen) return;

@@ -14,8 +14,7 @@ async function openEditor(annotations = []) {
   const photo = buildPhoto({ annotations });
   const { getSavedDraft } = await openDraft({ steps: [buildStep({ photo })] });
   await press('Tools for step 1');
-  await press('Change photo');
-  await press(/Mark up/);
+  await press('Mark up: Photo of step 1');
   fireEvent(await screen.findByTestId('markup-canvas'), 'layout', { nativeEvent: { layout: CANVAS_LAYOUT } });
   const getSavedPhoto = async () => (await getSavedDraft()).steps[0].photo;
   return { photo, getSavedPhoto, getSavedShapes: async () => (await getSavedPhoto()).annotations };

@@ -43,13 +43,13 @@ function listFacts(text: string): string[] {
   return listFactRanges(text).map(({ start, end }) => text.slice(start, end));
 }
 
-interface MarkProps {
+interface DictationMarkProps {
   itemPath: string;
   texts: string[];
   captures: VoiceCapture[];
 }
 
-function Mark({ itemPath, texts, captures }: MarkProps): ReactNode {
+function DictationMark({ itemPath, texts, captures }: DictationMarkProps): ReactNode {
   const styles = useStyles();
   const { editor } = useDraftSession();
   const { device } = useServices();
@@ -108,7 +108,7 @@ export const DictationNotes = memo(function DictationNotes({
   if (texts.length + ownOffers.length + awaitingCaptures.length === 0) return null;
   return (
     <View style={[styles.notes, style]}>
-      {texts.length > 0 && <Mark itemPath={itemPath} texts={texts} captures={captures} />}
+      {texts.length > 0 && <DictationMark itemPath={itemPath} texts={texts} captures={captures} />}
       {awaitingCaptures.map((capture) => (
         <View key={capture.id} style={styles.awaiting}>
           <View style={styles.awaitingBadge}>

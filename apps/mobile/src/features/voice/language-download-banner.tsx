@@ -5,17 +5,17 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useClient } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
 import { useServices } from '../../services/services-context';
+import { useIsOnline } from '../../services/use-is-online';
 import { Banner } from '../../ui/banner';
 import { showToast } from '../../ui/toast';
 
 /** Offers the recognizer's offline language while there is a signal to download it with. */
 export function LanguageDownloadBanner(): ReactNode {
   const client = useClient();
-  const { network, speechRecognizer } = useServices();
+  const { speechRecognizer } = useServices();
   const { runAction, isBusy } = useAction();
-  const [isOnline, setIsOnline] = useState(false);
+  const isOnline = useIsOnline();
   const [canDownload, setCanDownload] = useState(false);
-  useEffect(() => network.subscribe(setIsOnline), [network]);
   useEffect(() => {
     speechRecognizer
       .getRecognitionSupport()

@@ -23,7 +23,7 @@ export function describePendingSpeech(
   if (hasAnswers && !interview?.isFinished)
     return { message: 'Finish the interview to add its answers', actionLabel: 'Resume', route: 'interview' };
 
-  const describe = (message: string): PendingSpeech => ({
+  const createRecordingsNotice = (message: string): PendingSpeech => ({
     message,
     actionLabel: 'View',
     route: 'recordings',
@@ -35,10 +35,11 @@ export function describePendingSpeech(
     const status = untranscribed.every(({ state }) => state === 'failed')
       ? 'Not transcribed'
       : getAwaitingBadge(canTranscribe).label;
-    return describe(`${status}: ${formatCount(untranscribed.length, 'recording')}`);
+    return createRecordingsNotice(`${status}: ${formatCount(untranscribed.length, 'recording')}`);
   }
-  if (listDraftableAnswers(interview).length > 0) return describe('Adding your answers to the draft');
-  return offers.length > 0 ? describe(`${formatCount(offers.length, 'new transcript')}`) : null;
+  if (listDraftableAnswers(interview).length > 0)
+    return createRecordingsNotice('Adding your answers to the draft');
+  return offers.length > 0 ? createRecordingsNotice(`${formatCount(offers.length, 'new transcript')}`) : null;
 }
 
 /** Resolves true when a submission leaves no speech out, or the author accepts that it does. */

@@ -24,8 +24,8 @@ import { Text } from '../../../ui/text';
 import { DraftField, VERBATIM_INPUT_PROPS, WRAPPING_INPUT_PROPS } from '../draft/draft-field';
 import { requestFocus, useDraftContent, useDraftSession } from '../draft/draft-session';
 import { editWithUndoToast } from '../draft/edit-toasts';
-import { PhotoSlot } from '../draft/photo-slot';
-import { usePhotoMenu } from '../draft/use-photo-menu';
+import { PhotoProgress, PhotoSlot } from '../draft/photo-slot';
+import { usePhotoMenu, type PhotoTarget } from '../draft/use-photo-menu';
 
 const KIND_TEXTS = {
   photo: { name: 'Photo', icon: Camera, titleLabel: 'Caption' },
@@ -59,11 +59,16 @@ const ReferenceEditor = memo(function ReferenceEditor({ reference }: { reference
   const { id, kind, title, photo } = reference;
   const { name, icon, titleLabel } = KIND_TEXTS[kind];
   const { editor } = useDraftSession();
-  const { openPhotoMenu, isStoringPhoto } = usePhotoMenu();
+  const { openPhotoMenu, openMarkup, isStoringPhoto } = usePhotoMenu();
   const createUpdate =
     (values: Partial<Reference>): ContentUpdate =>
     (content) =>
       updateItem(content, 'references', id, values);
+  const photoTarget: PhotoTarget = {
+    title: 'Reference photo',
+    photo,
+    createUpdate: (newPhoto) => createUpdate({ photo: newPhoto }),
+  };
 
   return (
     <Card>
@@ -77,13 +82,7 @@ const ReferenceEditor = memo(function ReferenceEditor({ reference }: { reference
             icon={Camera}
             color="textMuted"
             label="Change reference photo"
-            onPress={() =>
-              openPhotoMenu({
-                title: 'Reference photo',
-                photo,
-                createUpdate: (newPhoto) => createUpdate({ photo: newPhoto }),
-              })
-            }
+            onPress={() => openPhotoMenu(photoTarget)}
           />
         )}
         <IconButton
@@ -95,7 +94,12 @@ const ReferenceEditor = memo(function ReferenceEditor({ reference }: { reference
           }
         />
       </View>
-      <PhotoSlot photo={photo} label={title || 'Reference photo'} isStoring={isStoringPhoto} />
+      <PhotoSlot
+        photo={photo}
+        label={title || 'Reference photo'}
+        isStoring={isStoringPhoto}
+        onMarkUp={() => openMarkup(photoTarget)}
+      />
       {kind === 'link' && <AddressField reference={reference} />}
       <DraftField
         {...WRAPPING_INPUT_PROPS}
@@ -136,7 +140,7 @@ export function ReferencesEditor(): ReactNode {
       {references.map((reference) => (
         <ReferenceEditor key={reference.id} reference={reference} />
       ))}
-      <PhotoSlot photo={null} label="Reference photo" isStoring={isStoringPhoto} />
+      {isStoringPhoto && <PhotoProgress />}
       <ChipGroup>
         {(['photo', 'link', 'document'] as const).map((kind) => (
           <Chip

@@ -1,5 +1,5 @@
 import type { ContentUpdate, DraftEditor } from '@sop/client';
-import { MAX_STEP_COUNT } from '@sop/domain';
+import { MAX_STEP_COUNT, type Photo } from '@sop/domain';
 
 import { formatCount } from '../../../ui/text';
 import { showActionToast } from '../../../ui/toast';
@@ -8,6 +8,11 @@ export const STEP_LIMIT_MESSAGE = `This procedure already has ${MAX_STEP_COUNT} 
 
 export function formatOverflowMessage(overflowLineCount: number): string {
   return `A procedure can have up to ${MAX_STEP_COUNT} steps, so the last new step also holds ${formatCount(overflowLineCount, 'more line')}.`;
+}
+
+export function formatPhotoChange(previousPhoto: Photo | null): string {
+  if (!previousPhoto) return 'Photo added';
+  return previousPhoto.annotations.length > 0 ? 'Photo and its markup replaced' : 'Photo replaced';
 }
 
 /** The toast goes away at the editor's next change, so that its action cannot revert a later edit. */

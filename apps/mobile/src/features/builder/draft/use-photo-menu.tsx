@@ -14,7 +14,7 @@ import { CameraDialog } from '../../capture/camera-dialog';
 import { useStorePhoto } from '../../capture/use-store-photo';
 import { MarkupDialog } from '../../markup/markup-dialog';
 import { useDraftSession } from './draft-session';
-import { editWithUndoToast } from './edit-toasts';
+import { editWithUndoToast, formatPhotoChange } from './edit-toasts';
 
 type PhotoAction = 'camera' | 'gallery' | 'markup' | 'remove';
 
@@ -35,7 +35,7 @@ const REMOVE_CHOICE: Choice<PhotoAction> = {
   isDestructive: true,
 };
 
-interface PhotoTarget {
+export interface PhotoTarget {
   /** Text such as "Photo of step 2". */
   title: string;
   photo: Photo | null;
@@ -45,6 +45,7 @@ interface PhotoTarget {
 interface PhotoMenu {
   /** Offers to add, mark up, replace or remove the target's photo. */
   openPhotoMenu(target: PhotoTarget): void;
+  openMarkup(target: PhotoTarget): void;
   isStoringPhoto: boolean;
 }
 
@@ -91,14 +92,13 @@ export function usePhotoMenu(): PhotoMenu {
     if (action === 'remove') return editWithUndoToast(editor, 'Photo removed', createUpdate(null));
     const newPhoto = await (action === 'camera' ? takePhoto(title) : pickPhoto());
     if (!newPhoto) return;
-    if (photo)
-      editWithUndoToast(
-        editor,
-        photo.annotations.length > 0 ? 'Photo and its markup replaced' : 'Photo replaced',
-        createUpdate(newPhoto),
-      );
+    if (photo) editWithUndoToast(editor, formatPhotoChange(photo), createUpdate(newPhoto));
     else editor.edit(createUpdate(newPhoto));
   }
 
-  return { openPhotoMenu: (target) => runAction(() => showMenu(target)), isStoringPhoto };
+  return {
+    openPhotoMenu: (target) => runAction(() => showMenu(target)),
+    openMarkup: (target) => runAction(() => editMarkup(target)),
+    isStoringPhoto,
+  };
 }

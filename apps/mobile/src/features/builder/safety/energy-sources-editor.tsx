@@ -32,7 +32,7 @@ import { DraftField, VERBATIM_INPUT_PROPS, WRAPPING_INPUT_PROPS } from '../draft
 import { requestFocus, useDraftContent, useDraftSession } from '../draft/draft-session';
 import { editWithUndoToast } from '../draft/edit-toasts';
 import { PhotoSlot } from '../draft/photo-slot';
-import { usePhotoMenu } from '../draft/use-photo-menu';
+import { usePhotoMenu, type PhotoTarget } from '../draft/use-photo-menu';
 import { HintBadges } from '../hints/hint-badges';
 
 // No placeholder is an example value, which could be mistaken for this machine's.
@@ -58,13 +58,17 @@ function chooseEnergyType(dialogs: Dialogs, currentType?: EnergyType): Promise<E
 const EnergySourceEditor = memo(function EnergySourceEditor({ source }: { source: EnergySource }): ReactNode {
   const { editor, runAction } = useDraftSession();
   const dialogs = useDialogs();
-  const { openPhotoMenu, isStoringPhoto } = usePhotoMenu();
+  const { openPhotoMenu, openMarkup, isStoringPhoto } = usePhotoMenu();
   const sourceLabel = formatEnergySourceLabel(source);
-  const photoLabel = `Photo of ${sourceLabel}`;
   const createUpdate =
     (values: Partial<EnergySource>): ContentUpdate =>
     (content) =>
       updateItem(content, 'energySources', source.id, values);
+  const photoTarget: PhotoTarget = {
+    title: `Photo of ${sourceLabel}`,
+    photo: source.photo,
+    createUpdate: (photo) => createUpdate({ photo }),
+  };
 
   async function changeType(): Promise<void> {
     const type = await chooseEnergyType(dialogs, source.type);
@@ -94,13 +98,7 @@ const EnergySourceEditor = memo(function EnergySourceEditor({ source }: { source
           icon={Camera}
           color="textMuted"
           label={`${source.photo ? 'Change' : 'Add'} photo of ${sourceLabel}`}
-          onPress={() =>
-            openPhotoMenu({
-              title: photoLabel,
-              photo: source.photo,
-              createUpdate: (photo) => createUpdate({ photo }),
-            })
-          }
+          onPress={() => openPhotoMenu(photoTarget)}
         />
         <IconButton
           icon={Trash2}
@@ -130,7 +128,12 @@ const EnergySourceEditor = memo(function EnergySourceEditor({ source }: { source
         />
       ))}
       <DictationNotes itemPath={getItemPath('energySources', source.id)} />
-      <PhotoSlot photo={source.photo} label={photoLabel} isStoring={isStoringPhoto} />
+      <PhotoSlot
+        photo={source.photo}
+        label={photoTarget.title}
+        isStoring={isStoringPhoto}
+        onMarkUp={() => openMarkup(photoTarget)}
+      />
     </Card>
   );
 });

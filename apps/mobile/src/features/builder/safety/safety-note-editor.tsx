@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
 import { SafetyNoteFrame } from '../../../ui/sop/safety-note-card';
 import { Text } from '../../../ui/text';
-import { TextInput } from '../../../ui/text-field';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { DictationNotes } from '../../voice/dictation-notes';
 import { useDraftSession, useFocusTarget } from '../draft/draft-session';
+import { UnbrokenInput } from '../draft/unbroken-input';
 import { PlaceholderChips } from '../placeholders/placeholder-chips';
 import { showSafetyNoteMenu } from './safety-note-actions';
 
@@ -45,9 +45,8 @@ export const SafetyNoteEditor = memo(function SafetyNoteEditor({
         </Touchable>
       }
     >
-      <TextInput
+      <UnbrokenInput
         ref={useFocusTarget(note.id)}
-        multiline
         aria-label={`${label} note`}
         placeholder="The hazard, and how to avoid it"
         value={note.text}

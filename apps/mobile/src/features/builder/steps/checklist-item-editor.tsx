@@ -18,11 +18,11 @@ import { IconButton } from '../../../ui/button';
 import { useShowDialog } from '../../../ui/dialogs/dialog-provider';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
-import { TextInput } from '../../../ui/text-field';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { requestFocus, useDraftSession, useFocusTarget } from '../draft/draft-session';
 import { editWithUndoToast } from '../draft/edit-toasts';
+import { UnbrokenInput } from '../draft/unbroken-input';
 import { ReadingLimitsPrompt } from './reading-limits-prompt';
 
 interface ChecklistItemEditorProps {
@@ -80,18 +80,19 @@ export function ChecklistItemEditor({ stepId, item, label, onAddNext }: Checklis
         <View style={styles.checkbox}>
           <Icon icon={reading ? Gauge : Square} size={22} color="textMuted" />
         </View>
-        <TextInput
-          ref={useFocusTarget(item.id)}
-          multiline
-          aria-label={label}
-          placeholder={reading ? 'What to measure' : 'What to check'}
-          value={item.text}
-          submitBehavior={isBlank ? 'blurAndSubmit' : 'submit'}
-          returnKeyType="next"
-          onSubmitEditing={isBlank ? undefined : onAddNext}
-          onChangeText={changeText}
-          style={styles.input}
-        />
+        <View style={styles.column}>
+          <UnbrokenInput
+            ref={useFocusTarget(item.id)}
+            aria-label={label}
+            placeholder={reading ? 'What to measure' : 'What to check'}
+            value={item.text}
+            submitBehavior={isBlank ? 'blurAndSubmit' : 'submit'}
+            returnKeyType="next"
+            onSubmitEditing={isBlank ? undefined : onAddNext}
+            onChangeText={changeText}
+            style={styles.input}
+          />
+        </View>
         {!reading && (
           <IconButton
             icon={Gauge}
@@ -122,7 +123,8 @@ const CHECKBOX_WIDTH = 40;
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -12 },
   checkbox: { width: CHECKBOX_WIDTH, height: MIN_TOUCH_SIZE, paddingLeft: 3, justifyContent: 'center' },
-  input: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 13, paddingBottom: 13 },
+  column: { flex: 1 },
+  input: { minHeight: MIN_TOUCH_SIZE, paddingTop: 13, paddingBottom: 13 },
   limits: {
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -12,

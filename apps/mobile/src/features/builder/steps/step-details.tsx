@@ -22,7 +22,7 @@ import { Touchable } from '../../../ui/touchable';
 import { DictateStepButton } from '../../voice/dictate-step-button';
 import { requestFocus, useDraftContent, useDraftSession } from '../draft/draft-session';
 import { PhotoSlot } from '../draft/photo-slot';
-import { usePhotoMenu } from '../draft/use-photo-menu';
+import { usePhotoMenu, type PhotoTarget } from '../draft/use-photo-menu';
 import { addSafetyNote } from '../safety/safety-note-actions';
 import { SafetyNoteEditor } from '../safety/safety-note-editor';
 import { ChecklistItemEditor } from './checklist-item-editor';
@@ -61,9 +61,13 @@ export function StepDetails({ step, stepNumber }: StepDetailsProps): ReactNode {
   const session = useDraftSession();
   const dialogs = useDialogs();
   const { generateId } = useServices();
-  const { openPhotoMenu, isStoringPhoto } = usePhotoMenu();
+  const { openPhotoMenu, openMarkup, isStoringPhoto } = usePhotoMenu();
   const notes = useDraftContent((content) => listStepSafetyNotes(content, step.id));
-  const photoLabel = `Photo of step ${stepNumber}`;
+  const photoTarget: PhotoTarget = {
+    title: `Photo of step ${stepNumber}`,
+    photo: step.photo,
+    createUpdate: (photo) => (content) => updateItem(content, 'steps', step.id, { photo }),
+  };
 
   function addCheck(index: number): void {
     const item = createChecklistItem({ id: generateId() });
@@ -76,7 +80,12 @@ export function StepDetails({ step, stepNumber }: StepDetailsProps): ReactNode {
       {notes.map((note) => (
         <SafetyNoteEditor key={note.id} note={note} />
       ))}
-      <PhotoSlot photo={step.photo} label={photoLabel} isStoring={isStoringPhoto} />
+      <PhotoSlot
+        photo={step.photo}
+        label={photoTarget.title}
+        isStoring={isStoringPhoto}
+        onMarkUp={() => openMarkup(photoTarget)}
+      />
       {step.checklist.length > 0 && (
         <View style={styles.checklist}>
           {step.checklist.map((item, index) => (
@@ -95,13 +104,7 @@ export function StepDetails({ step, stepNumber }: StepDetailsProps): ReactNode {
           variant="filled"
           icon={Camera}
           label={step.photo ? 'Change photo' : 'Add photo'}
-          onPress={() =>
-            openPhotoMenu({
-              title: photoLabel,
-              photo: step.photo,
-              createUpdate: (photo) => (content) => updateItem(content, 'steps', step.id, { photo }),
-            })
-          }
+          onPress={() => openPhotoMenu(photoTarget)}
           style={styles.tool}
         />
         <DictateStepButton stepId={step.id} stepNumber={stepNumber} style={styles.tool} />

@@ -10,6 +10,7 @@ import { formatCount, Text } from '../../../ui/text';
 import { RADII } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useDraftContent } from '../draft/draft-session';
+import { STEP_ROW_HEIGHT } from './step-text';
 
 /** Badges for what a collapsed step holds besides its text and photo. */
 export function StepSummary({ step, onPress }: { step: Step; onPress(): void }): ReactNode {
@@ -49,7 +50,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: 6,
     marginTop: -6,
-    paddingLeft: 52,
+    paddingLeft: STEP_ROW_HEIGHT,
     paddingRight: 12,
     paddingBottom: 12,
   },

@@ -1,13 +1,13 @@
 import { hasPlaceholderBracket, type Step } from '@sop/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { highlightPlaceholders } from '../../../ui/sop/placeholder-text';
 import { Text } from '../../../ui/text';
-import { TextInput } from '../../../ui/text-field';
 import { Touchable } from '../../../ui/touchable';
 import { useBuilderViewStore } from '../builder-view';
 import { useFocusTarget } from '../draft/draft-session';
+import { UnbrokenInput } from '../draft/unbroken-input';
 import { useStepActions } from './use-step-actions';
 
 export const STEP_ROW_HEIGHT = 52;
@@ -22,19 +22,20 @@ function StepInput({ step, stepNumber }: Omit<StepTextProps, 'isActive'>): React
   const viewStore = useBuilderViewStore();
   const actions = useStepActions();
   return (
-    <TextInput
-      ref={useFocusTarget(step.id)}
-      multiline
-      aria-label={`Step ${stepNumber}`}
-      placeholder={stepNumber === 1 ? 'Type a step, or paste a list' : 'What to do next'}
-      value={step.text}
-      submitBehavior="submit"
-      returnKeyType="next"
-      onSubmitEditing={() => actions.insertStepBelow(step.id)}
-      onChangeText={(text) => actions.changeStepText(step.id, text)}
-      onFocus={() => viewStore.setState({ activeStepId: step.id })}
-      style={styles.text}
-    />
+    <View style={styles.column}>
+      <UnbrokenInput
+        ref={useFocusTarget(step.id)}
+        aria-label={`Step ${stepNumber}`}
+        placeholder={stepNumber === 1 ? 'Type a step, or paste a list' : 'What to do next'}
+        value={step.text}
+        submitBehavior="submit"
+        returnKeyType="next"
+        onSubmitEditing={() => actions.insertStepBelow(step.id)}
+        onChangeText={(text) => actions.changeStepText(step.id, text)}
+        onFocus={() => viewStore.setState({ activeStepId: step.id })}
+        style={styles.text}
+      />
+    </View>
   );
 }
 
@@ -46,7 +47,7 @@ export function StepText({ step, stepNumber, isActive }: StepTextProps): ReactNo
     <Touchable
       accessibilityHint={`Opens step ${stepNumber} to fill in its blanks`}
       onPress={() => viewStore.setState({ activeStepId: step.id })}
-      style={styles.text}
+      style={[styles.column, styles.text]}
     >
       <Text>{highlightPlaceholders(step.text)}</Text>
     </Touchable>
@@ -54,5 +55,6 @@ export function StepText({ step, stepNumber, isActive }: StepTextProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, minHeight: STEP_ROW_HEIGHT, paddingTop: 15, paddingBottom: 13 },
+  column: { flex: 1 },
+  text: { minHeight: STEP_ROW_HEIGHT, paddingTop: 15, paddingBottom: 13 },
 });

@@ -25,6 +25,20 @@ it('renders only the edited step while typing and saving', async () => {
   expect(stepNumberSpy.mock.calls.map(([props]) => props.value)).toEqual([2, 2, 2]);
 });
 
+it('shows a tag and a quantity without line breaks while their step has no focus', async () => {
+  await openDraft({ steps: buildSteps('Bleed P-3 to 40 psi.') });
+
+  expect(
+    screen.getByText('Bleed P-\u20603 to 40\u00A0psi.', { includeHiddenElements: true, normalizer: String }),
+  ).toBeOnTheScreen();
+});
+
+it('keeps no-break characters out of the text that is edited', async () => {
+  await openDraft({ steps: buildSteps('Bleed P-3 to 40 psi.') });
+
+  expect(listShownStepTexts()).toEqual(['Bleed P-3 to 40 psi.']);
+});
+
 it('makes one step per pasted line', async () => {
   await openDraft({ steps: buildSteps('') });
 

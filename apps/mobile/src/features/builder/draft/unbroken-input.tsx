@@ -1,0 +1,56 @@
+import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { preventLineBreaksInFacts } from '../../../ui/prevent-line-breaks';
+import { Text } from '../../../ui/text';
+import { TextInput } from '../../../ui/text-field';
+import { createStyles } from '../../../ui/theme';
+
+/**
+ * A multiline input that keeps each tag and quantity on one line while it has no focus. An overlay shows that
+ * text, because no-break characters in the input's own value would be stored with the next keystroke.
+ */
+export function UnbrokenInput({
+  value = '',
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: ComponentProps<typeof TextInput>): ReactNode {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const displayText = useMemo(
+    () => (isFocused ? value : preventLineBreaksInFacts(value)),
+    [isFocused, value],
+  );
+  return (
+    <View style={styles.layers}>
+      <TextInput
+        multiline
+        value={value}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, style]}
+        {...props}
+      />
+      {displayText !== value && (
+        <View aria-hidden style={[styles.overlay, style]}>
+          <Text>{displayText}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  // Both layers are in the flow, so the taller one sets the height.
+  layers: { flexDirection: 'row' },
+  input: { width: '100%' },
+  overlay: { width: '100%', marginLeft: '-100%', pointerEvents: 'none', backgroundColor: colors.surface },
+}));
