@@ -40,8 +40,8 @@ export function UnbrokenInput({
         {...props}
       />
       {displayText !== value && (
-        <View aria-hidden style={[styles.overlay, style]}>
-          <Text>{displayText}</Text>
+        <View aria-hidden style={styles.overlay}>
+          <Text style={[styles.overlayText, style]}>{displayText}</Text>
         </View>
       )}
     </View>
@@ -52,5 +52,6 @@ const useStyles = createStyles((colors) => ({
   // Both layers are in the flow, so the taller one sets the height.
   layers: { flexDirection: 'row' },
   input: { width: '100%' },
-  overlay: { width: '100%', marginLeft: '-100%', pointerEvents: 'none', backgroundColor: colors.surface },
+  overlay: { width: '100%', marginLeft: '-100%', pointerEvents: 'none' },
+  overlayText: { flexGrow: 1, backgroundColor: colors.surface },
 }));
