@@ -7,7 +7,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import { EmptyState, LoadingState } from '../ui/empty-state';
-import { Screen, ScreenHeader } from '../ui/screen';
+import { Screen, ScreenHeader, ScreenScroll } from '../ui/screen';
 import { formatError } from './format-error';
 
 export function NotFoundState(): ReactNode {
@@ -55,7 +55,9 @@ export function RoleMissingScreen({ title, message }: { title: string; message: 
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <RoleMissingState message={message} />
+      <ScreenScroll>
+        <RoleMissingState message={message} />
+      </ScreenScroll>
     </Screen>
   );
 }
@@ -65,7 +67,9 @@ export function QueryFallbackScreen({ query, title }: { query: UseQueryResult; t
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <QueryFallback query={query} />
+      <ScreenScroll>
+        <QueryFallback query={query} />
+      </ScreenScroll>
     </Screen>
   );
 }

@@ -2,9 +2,13 @@ import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewProps,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
@@ -13,16 +17,29 @@ import { Text } from './text';
 import { createStyles, MAX_CONTENT_WIDTH, SCREEN_MARGIN, TYPOGRAPHY } from './theme';
 import { Touchable } from './touchable';
 
+const FOOTER_PADDING = 12;
+/** Keeps a focused field's error or hint in view too. */
+const KEYBOARD_CLEARANCE = 48;
+
+/** The height of the bottom bar above the open keyboard. */
+const KeyboardBarHeightContext = createContext(0);
+
 interface ScreenProps {
   children: ReactNode;
   /** The buttons of the bottom bar, in a row. Give the main one `flex: 1`. */
   footer?: ReactNode;
+  /** Moves the bottom bar up with the keyboard, which otherwise covers it. */
+  isFooterAboveKeyboard?: boolean;
 }
 
 /** The frame of every screen: background, safe area, a column of readable width and the bottom bar. */
-export function Screen({ children, footer }: ScreenProps): ReactNode {
+export function Screen({ children, footer, isFooterAboveKeyboard = false }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The open keyboard covers the bottom inset, so this part of the bar stays behind it.
+  const insetPadding = Math.max(insets.bottom - FOOTER_PADDING, 0);
+  const keyboardBarHeight = footer && isFooterAboveKeyboard ? Math.max(footerHeight - insetPadding, 0) : 0;
   return (
     <View
       style={[
@@ -30,11 +47,18 @@ export function Screen({ children, footer }: ScreenProps): ReactNode {
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={[styles.column, styles.body]}>{children}</View>
+      <View style={[styles.column, styles.body]}>
+        <KeyboardBarHeightContext value={keyboardBarHeight}>{children}</KeyboardBarHeightContext>
+      </View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}>
+        <KeyboardStickyView
+          enabled={isFooterAboveKeyboard}
+          offset={{ opened: insetPadding }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: FOOTER_PADDING + insetPadding }]}
+        >
           <View style={[styles.column, styles.footerRow]}>{footer}</View>
-        </View>
+        </KeyboardStickyView>
       ) : null}
     </View>
   );
@@ -139,9 +163,10 @@ export function TabHeader({
 export function ScreenScroll({ contentContainerStyle, ...props }: KeyboardAwareScrollViewProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
+  const keyboardBarHeight = useContext(KeyboardBarHeightContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={48}
+      bottomOffset={KEYBOARD_CLEARANCE + keyboardBarHeight}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentContainerStyle]}
@@ -154,7 +179,12 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   body: { flex: 1 },
-  footer: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  footer: {
+    paddingTop: FOOTER_PADDING,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   footerRow: { flexDirection: 'row', gap: 10, paddingHorizontal: SCREEN_MARGIN },
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   tabHeader: {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   View,
@@ -8,7 +8,7 @@ import {
 import { Text } from './text';
 import { createStyles, MAX_FONT_SCALE, RADII, TYPOGRAPHY, useTheme } from './theme';
 
-type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
+export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
 
 /** An input without a frame, in the body font. A multiline one grows with its text. It needs an `aria-label`. */
 export function TextInput({ style, ...props }: TextInputProps): ReactNode {
@@ -37,12 +37,15 @@ interface TextFieldProps extends TextInputProps {
   hint?: string;
   /** Replaces `hint`. */
   error?: string | null;
+  /** Replaces the plain input. */
+  Input?: ComponentType<TextInputProps>;
 }
 
 export function TextField({
   label,
   hint,
   error,
+  Input = TextInput,
   style,
   onFocus,
   onBlur,
@@ -55,7 +58,7 @@ export function TextField({
       <Text aria-hidden variant="captionStrong" color="textMuted">
         {label}
       </Text>
-      <TextInput
+      <Input
         aria-label={label}
         onFocus={(event) => {
           setIsFocused(true);

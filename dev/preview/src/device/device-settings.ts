@@ -7,6 +7,8 @@ const permissionSchema = z.enum(['undetermined', 'granted', 'denied', 'blocked']
 const deviceSettingsSchema = z.object({
   isOffline: z.boolean().default(false),
   isDiskFull: z.boolean().default(false),
+  /** "stalled" delays each `select` until the setting changes, and "failing" rejects it. */
+  storageReads: z.enum(['working', 'stalled', 'failing']).default('working'),
   cameraPermission: permissionSchema,
   microphonePermission: permissionSchema,
   /** "downloadable" is an Android phone that recognizes only online until it has the offline language. */

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { NotFoundState } from '../../data/query-fallback';
-import { Screen, ScreenHeader } from '../../ui/screen';
+import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 
 export function NotFoundScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader />
-      <NotFoundState />
+      <ScreenScroll>
+        <NotFoundState />
+      </ScreenScroll>
     </Screen>
   );
 }
