@@ -17,7 +17,7 @@ export default defineConfig({
         // These tests need a running PostgreSQL server.
         test: {
           name: 'server',
-          include: ['{apps,dev}/server/**/*.test.ts', 'test/{teams,faults}/**/*.test.ts'],
+          include: ['{apps,dev}/server/**/*.test.ts', 'test/{teams,faults,releases}/**/*.test.ts'],
           testTimeout: SERVER_TEST_TIMEOUT_MS,
           hookTimeout: SERVER_TEST_TIMEOUT_MS,
         },
