@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import { createRef } from 'react';
+import { isDiskFullError } from '../data/format-error';
 import { camera } from './camera';
 
 function renderCameraView() {
@@ -28,6 +29,13 @@ it('returns the URI of the picture', async () => {
   const { ref } = renderCameraView();
 
   expect(await ref.current.takePicture()).toBe('file:///photo.jpg');
+});
+
+it('reports a picture that was not written as a full disk', async () => {
+  jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue({ width: 4032, height: 3024 });
+  const { ref } = renderCameraView();
+
+  expect(await ref.current.takePicture().catch(isDiskFullError)).toBe(true);
 });
 
 it('rejects takePicture after the view unmounts', async () => {

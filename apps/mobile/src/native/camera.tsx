@@ -14,6 +14,8 @@ function NativeCameraView({ ref, style, isTorchOn, onReady, onError }: CameraVie
     async takePicture() {
       const picture = await viewRef.current?.takePictureAsync();
       if (picture === undefined) throw new Error('takePicture was called on an unmounted camera view');
+      // iOS resolves without a URI when it cannot write the file to the cache directory.
+      if (!picture.uri) throw new Error('takePictureAsync returned no uri: no space left for the picture');
       return picture.uri;
     },
   }));

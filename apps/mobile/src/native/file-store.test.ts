@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { isDiskFullError } from '../data/format-error';
 import { fileStore } from './file-store';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
@@ -31,6 +32,12 @@ it('replaces an existing file', async () => {
   await fileStore.writeFile(PATH, NEW_BYTES);
 
   expect(await fileStore.readFile(PATH)).toEqual(NEW_BYTES);
+});
+
+it('reports a truncated write as a full disk', async () => {
+  truncateNextWrite();
+
+  expect(await fileStore.writeFile(PATH, NEW_BYTES).catch(isDiskFullError)).toBe(true);
 });
 
 it('keeps the existing file when a write is truncated', async () => {

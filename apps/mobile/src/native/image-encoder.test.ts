@@ -1,6 +1,8 @@
 import UPNG from '@pdf-lib/upng';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
+import { isDiskFullError } from '../data/format-error';
 import { imageEncoder } from './image-encoder';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
@@ -118,4 +120,26 @@ it('decodes only a thumbnail of an opaque PNG', async () => {
   await imageEncoder.encodeJpeg(writeSourceFile('screenshot.png', encodePng([9, 9, 9, 255])).uri, 2048);
 
   expect(savedFormats).toEqual(['png', 'jpeg']);
+});
+
+describe('on Android', () => {
+  const jpeg = Uint8Array.of(0xff, 0xd8, 1, 0xff, 0xd9);
+
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+  afterEach(() => jest.restoreAllMocks());
+
+  it('accepts a complete JPEG', async () => {
+    const image = await imageEncoder.encodeJpeg(writeSourceFile('photo.jpg', jpeg).uri, 2048);
+
+    expect(image.bytes).toEqual(jpeg);
+  });
+
+  it.each([
+    ['photo.jpg', jpeg],
+    ['diagram.png', encodePng([0, 0, 0, 0])],
+  ])('reports a truncated %s as a full disk', async (fileName, bytes) => {
+    const { uri } = writeSourceFile(fileName, bytes.slice(0, -1));
+
+    expect(await imageEncoder.encodeJpeg(uri, 2048).catch(isDiskFullError)).toBe(true);
+  });
 });

@@ -1,5 +1,6 @@
 import { Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import type { ImageEncoder } from '../services';
 import { consumeTemporaryFile, deleteTemporaryEntry, writeTemporaryFile } from './temporary-files';
 
@@ -7,6 +8,11 @@ const JPEG_QUALITY = 0.85;
 const ALPHA_FORMAT_PATTERN = /\.(png|webp|gif)$/i;
 /** Decoding in JavaScript is slow, so a thumbnail decides whether an image has transparency. */
 const THUMBNAIL_EDGE_PX = 128;
+
+/** JPEG's end-of-image marker, and the checksum of PNG's IEND chunk. */
+const FILE_TRAILERS = { [SaveFormat.JPEG]: [0xff, 0xd9], [SaveFormat.PNG]: [0xae, 0x42, 0x60, 0x82] };
+
+type OutputFormat = keyof typeof FILE_TRAILERS;
 
 interface Size {
   width: number;
@@ -22,8 +28,19 @@ function computeScaledSize({ width, height }: Size, maxEdgePx: number): Size {
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
+/** On Android, `saveAsync` ignores the result of Bitmap.compress, so a full disk leaves half an image. */
+async function readSavedImage(uri: string, format: OutputFormat): Promise<Uint8Array> {
+  const bytes = await consumeTemporaryFile(uri);
+  const trailer = FILE_TRAILERS[format];
+  const isComplete = trailer.every((byte, index) => bytes[bytes.length - trailer.length + index] === byte);
+  if (Platform.OS === 'android' && !isComplete) {
+    throw new Error(`${uri} is truncated after ${bytes.length} bytes: no space left`);
+  }
+  return bytes;
+}
+
 /** Both platforms apply the EXIF orientation while loading, and save the pixels without the source's metadata. */
-async function encodeImage(uri: string, maxEdgePx: number, format: SaveFormat): Promise<EncodedImage> {
+async function encodeImage(uri: string, maxEdgePx: number, format: OutputFormat): Promise<EncodedImage> {
   const context = ImageManipulator.manipulate(uri);
   let image: ImageRef | undefined;
   try {
@@ -34,7 +51,7 @@ async function encodeImage(uri: string, maxEdgePx: number, format: SaveFormat): 
       image = scaledImage;
     }
     const { uri: outputUri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
-    return { bytes: await consumeTemporaryFile(outputUri), width, height };
+    return { bytes: await readSavedImage(outputUri, format), width, height };
   } finally {
     // A 12-megapixel bitmap takes 48 MB, which must not wait for garbage collection.
     image?.release();

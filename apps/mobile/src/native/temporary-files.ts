@@ -11,7 +11,7 @@ function writeAllBytes(file: File, bytes: Uint8Array): void {
   file.write(bytes);
   // Android makes a single write call and ignores its count, so a full disk can truncate without an error.
   if (file.size !== bytes.byteLength) {
-    throw new Error(`Wrote ${file.size} of ${bytes.byteLength} bytes to ${file.uri}`);
+    throw new Error(`Wrote ${file.size} of ${bytes.byteLength} bytes to ${file.uri}: no space left`);
   }
 }
 

@@ -254,7 +254,7 @@ describe('without recognition', () => {
 
   it('fails when a write fails', async () => {
     await startRecording(null);
-    jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    jest.spyOn(File.prototype, 'open').mockImplementationOnce(() => {
       throw new Error('ENOSPC');
     });
 

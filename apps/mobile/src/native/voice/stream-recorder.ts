@@ -1,5 +1,5 @@
 import { AudioModule, type AudioStreamBuffer } from 'expo-audio';
-import { File, type Directory } from 'expo-file-system';
+import { File, FileMode, type Directory } from 'expo-file-system';
 import { createDeferred } from './deferred';
 import { computeLevel, SAMPLE_RATE_HZ } from './pcm';
 import type { EndCause, Recorder } from './recorder';
@@ -7,6 +7,17 @@ import { getNextSegmentIndex } from './recording-files';
 
 /** Buffers come about every 100 ms. On iOS a call or a route change stops them without any event. */
 export const BUFFER_TIMEOUT_MS = 2000;
+
+/** On a full disk, `File.write` with `append` raises an Objective-C exception on iOS. A handle throws an Error. */
+function appendBytes(file: File, bytes: Uint8Array): void {
+  if (!file.exists) file.create();
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
 
 /** Records without recognition. Raw PCM is appended as it arrives, so the file is valid after a kill. */
 export async function startStreamRecorder(
@@ -49,7 +60,7 @@ export async function startStreamRecorder(
   function appendBuffer({ data }: AudioStreamBuffer): void {
     const pcm = new Uint8Array(data);
     try {
-      file.write(pcm, { append: true });
+      appendBytes(file, pcm);
     } catch (error) {
       console.warn(`Failed to append to ${file.uri}`, error);
       end('failed');
