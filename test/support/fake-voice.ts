@@ -21,6 +21,8 @@ export function createFakeVoice(readFileAt: (uri: string) => Uint8Array | undefi
     /** When set, speech lasts until `endSpeech`. */
     isSpeechHeld: false,
     endSpeech: () => {},
+    /** Speech whose text matches this ends early. */
+    failingTextPattern: null as RegExp | null,
     /** Puts `speech` in the audio, and gives the live recognizer `heardText`. */
     hear(speech: string, { heardText = speech, isFinal = true } = {}) {
       if (!voice.recording) throw new Error(`no recording is running to hear "${speech}"`);
@@ -70,6 +72,7 @@ export function createFakeVoice(readFileAt: (uri: string) => Uint8Array | undefi
       async speak(text) {
         voice.spokenTexts.push(text);
         if (voice.isSpeechHeld) await new Promise<void>((resolve) => (voice.endSpeech = resolve));
+        return !voice.failingTextPattern?.test(text);
       },
       play: async (uri) => void voice.playedUris.push(uri),
       stop: () => voice.endSpeech(),

@@ -64,8 +64,8 @@ export interface SpeechRecognizer {
 }
 
 export interface Speaker {
-  /** Resolves when the speech has ended or was stopped, and at once when the device cannot speak. */
-  speak(text: string): Promise<void>;
+  /** Resolves to true when all of `text` was spoken, and to false when it was stopped or the device cannot speak. */
+  speak(text: string): Promise<boolean>;
   /** Resolves when the audio at `uri` has ended or was stopped. Rejects when it cannot be played. */
   play(uri: string): Promise<void>;
   /** Stops speech and playback. `speak` and `play` do so too before they start. */

@@ -33,10 +33,10 @@ export const speaker: Speaker = {
     stopOutput();
     updateSettings({ spokenText: text });
     return new Promise((resolve) => {
-      const timer = setTimeout(resolve, text.length * SPEECH_MS_PER_CHARACTER);
+      const timer = setTimeout(() => resolve(true), text.length * SPEECH_MS_PER_CHARACTER);
       stopOutput = () => {
         clearTimeout(timer);
-        resolve();
+        resolve(false);
       };
     });
   },

@@ -1,8 +1,10 @@
 import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
+import { OUTPUT_TIMEOUT_MS } from './audio-output';
 import { acquireInputLock } from './input-lock';
-import { MAX_MS_PER_CHARACTER, OUTPUT_TIMEOUT_MS, speaker } from './speaker';
+import { speaker } from './speaker';
+import { MAX_MS_PER_CHARACTER } from './speech-synthesis';
 import { FakeEmitter, installFakeAppState } from './testing/fake-modules';
 
 let mockPlayer;
@@ -16,11 +18,11 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB
 const TEXT = 'What is the job?';
 const URI = 'file:///note.wav';
 
-/** Returns an object whose `status` follows the promise. */
+/** Returns an object whose `status` and `value` follow the promise. */
 async function trackPromise(promise) {
   const tracker = { status: 'pending' };
   promise.then(
-    () => (tracker.status = 'resolved'),
+    (value) => Object.assign(tracker, { status: 'resolved', value }),
     () => (tracker.status = 'rejected'),
   );
   await jest.advanceTimersByTimeAsync(0);
@@ -47,19 +49,20 @@ beforeEach(() => {
 afterEach(() => speaker.stop());
 
 it.each([
-  ['it is done', () => getSpeechOptions().onDone()],
-  ['the engine fails', () => getSpeechOptions().onError(new Error('no engine'))],
-  ['it is stopped', () => speaker.stop()],
-  ['playback starts', () => void speaker.play(URI)],
-  ['the app enters the background', () => setAppState('background')],
-  ['it never starts', () => jest.advanceTimersByTime(OUTPUT_TIMEOUT_MS)],
-])('resolves speech when %s', async (_title, act) => {
+  [true, 'it is done', () => getSpeechOptions().onDone()],
+  [false, 'the engine fails', () => getSpeechOptions().onError(new Error('no engine'))],
+  [false, 'the system stops it', () => getSpeechOptions().onStopped()],
+  [false, 'it is stopped', () => speaker.stop()],
+  [false, 'playback starts', () => void speaker.play(URI)],
+  [false, 'the app enters the background', () => setAppState('background')],
+  [false, 'it never starts', () => jest.advanceTimersByTime(OUTPUT_TIMEOUT_MS)],
+])('resolves speech to %s when %s', async (expectedValue, _title, act) => {
   const speech = await trackPromise(speaker.speak(TEXT));
 
   act();
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(speech.status).toBe('resolved');
+  expect(speech.value).toBe(expectedValue);
 });
 
 it('stays pending while speech is running', async () => {
@@ -77,7 +80,48 @@ it('resolves speech that never ends', async () => {
   getSpeechOptions().onStart();
   await jest.advanceTimersByTimeAsync(OUTPUT_TIMEOUT_MS + TEXT.length * MAX_MS_PER_CHARACTER);
 
-  expect(speech.status).toBe('resolved');
+  expect(speech.value).toBe(false);
+});
+
+it('does not cut slow speech short while its words advance', async () => {
+  const speech = await trackPromise(speaker.speak(TEXT));
+  getSpeechOptions().onStart();
+
+  for (const charIndex of [0, 5, 8, 12]) {
+    getSpeechOptions().onBoundary({ charIndex });
+    await jest.advanceTimersByTimeAsync(OUTPUT_TIMEOUT_MS);
+  }
+
+  expect(speech.status).toBe('pending');
+});
+
+describe('when stopped speech starts ahead of the active speech', () => {
+  async function startStoppedSpeech() {
+    await trackPromise(speaker.speak('Step 1'));
+    const stoppedOptions = getSpeechOptions();
+    const speech = await trackPromise(speaker.speak('Step 2'));
+    const droppedOptions = getSpeechOptions();
+    jest.clearAllMocks();
+    stoppedOptions.onStart();
+    return { speech, droppedOptions };
+  }
+
+  it('stops it and queues the active text again', async () => {
+    await startStoppedSpeech();
+
+    expect(Speech.stop).toHaveBeenCalledTimes(1);
+    expect(Speech.speak.mock.calls.map(([text]) => text)).toEqual(['Step 2']);
+  });
+
+  it('resolves the active speech by its repeated utterance', async () => {
+    const { speech, droppedOptions } = await startStoppedSpeech();
+
+    droppedOptions.onStopped();
+    getSpeechOptions().onDone();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(speech.value).toBe(true);
+  });
 });
 
 it('does not speak after an immediate stop', async () => {
