@@ -90,18 +90,16 @@ function getOutputDirectory(sizeName: string): string {
  * the test at its end.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const [sizeIndex, sizeName] of SCREEN_SIZE_NAMES.entries()) {
-    const outputDirectory = getOutputDirectory(sizeName);
-    await mkdir(outputDirectory, { recursive: true });
-    await setScreenSize(page, sizeName);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await setColorScheme(page, colorScheme);
-      const fileName = `${name}-${colorScheme}.png`;
-      await writeFile(path.join(outputDirectory, fileName), await takeStableScreenshot(page));
-      if (sizeIndex > 0) continue;
-      expect.soft(await findAccessibilityViolations(page), `Accessibility of ${fileName}`).toEqual([]);
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await setColorScheme(page, colorScheme);
+    const fileName = `${name}-${colorScheme}.png`;
+    for (const sizeName of SCREEN_SIZE_NAMES) {
+      await setScreenSize(page, sizeName);
+      await mkdir(getOutputDirectory(sizeName), { recursive: true });
+      await writeFile(path.join(getOutputDirectory(sizeName), fileName), await takeStableScreenshot(page));
     }
-    await setColorScheme(page, 'light');
+    await setScreenSize(page);
+    expect.soft(await findAccessibilityViolations(page), `Accessibility of ${fileName}`).toEqual([]);
   }
-  await setScreenSize(page);
+  await setColorScheme(page, 'light');
 }
