@@ -78,3 +78,22 @@ test('the Library with the longest title', async ({ page, device, capture }) => 
   await waitForText(page, /^Replacing the return-line filter/);
   await capture('library-longest-title');
 });
+
+for (const [storageReads, expectedRole, expectedName, name] of [
+  ['stalled', 'progressbar', 'Loading', 'loading'],
+  ['failing', 'button', 'Try again', 'load-failed'],
+] as const) {
+  test(`a screen whose reads are ${storageReads}`, async ({ page, device, capture }) => {
+    await device.launch('samples', '/settings');
+    await waitForText(page, 'Workspace name');
+    await page.evaluate(
+      (value) => window.previewDevice?.updateSettings({ storageReads: value }),
+      storageReads,
+    );
+
+    await press(page, /^Archive/);
+
+    await expect(page.getByRole(expectedRole, { name: expectedName })).toBeVisible();
+    await capture(name);
+  });
+}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { RADII, TONE_COLORS, useTheme, type Tone } from './theme';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface BadgeProps {
   label: string;
@@ -17,7 +18,7 @@ export function Badge({ label, icon, tone }: BadgeProps): ReactNode {
   const backgroundColor = useTheme().colors[background];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <Icon icon={icon} size={14} color={foreground} />
+      <Icon icon={icon} size={useIsLargeText() ? 22 : 14} color={foreground} />
       <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </Text>

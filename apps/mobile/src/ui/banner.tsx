@@ -29,7 +29,9 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
   );
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, { backgroundColor }]}>
-      <Icon icon={icon} size={20} color={foreground} />
+      <View style={isLargeText && styles.firstLineIcon}>
+        <Icon icon={icon} size={20} color={foreground} />
+      </View>
       <View style={styles.texts}>
         <Text variant={message ? 'labelStrong' : 'label'} color={foreground}>
           {title}
@@ -54,6 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADII.button,
   },
+  firstLineIcon: { alignSelf: 'flex-start', paddingTop: 20 },
   texts: { flex: 1, paddingVertical: 10 },
   stackedAction: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   stackedActionLabel: { textDecorationLine: 'underline' },

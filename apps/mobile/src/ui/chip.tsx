@@ -6,6 +6,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { createStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from './theme';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface ChipProps {
   /** A chip with only an icon needs `accessibilityLabel` instead. */
@@ -34,6 +35,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'background' : 'text';
+  const iconSize = useIsLargeText() ? 24 : 16;
   return (
     <Touchable
       role={role}
@@ -50,13 +52,13 @@ export function Chip({
         ]}
       >
         {leading}
-        {icon && <Icon icon={icon} size={16} color={color} />}
+        {icon && <Icon icon={icon} size={iconSize} color={color} />}
         {label === undefined ? null : (
           <Text variant="label" color={color} style={styles.label}>
             {label}
           </Text>
         )}
-        {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
+        {trailingIcon && <Icon icon={trailingIcon} size={iconSize} color={color} />}
       </View>
     </Touchable>
   );

@@ -14,6 +14,7 @@ import { highlightPlaceholders } from '../../ui/sop/placeholder-text';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { routes } from '../navigation/routes';
 import { locateChange, showLocation, useBuilderViewStore, type BuilderTab } from './builder-view';
@@ -45,9 +46,10 @@ function TitleAndCode(): ReactNode {
   const importedRevisionLabel = useDraftContent((content) => content.importedRevisionLabel);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   const hasSaveFailed = useEditorState((state) => state.saveStatus === 'failed');
   // The title gives up its space to the keyboard and to a save failure.
-  if ((isKeyboardVisible || hasSaveFailed) && isShortScreen) return null;
+  if ((isKeyboardVisible || hasSaveFailed) && (isShortScreen || isLargeText)) return null;
   return (
     <Touchable
       accessibilityHint="Edits the title"

@@ -1,13 +1,14 @@
 import type { Revision } from '@sop/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../ui/button';
 import { Screen, ScreenScroll } from '../../ui/screen';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { VoiceBanners } from '../voice/voice-banners';
 import { BuilderHeader } from './builder-header';
 import { useBuilderNotices } from './builder-notices';
@@ -23,16 +24,14 @@ import { StepList } from './steps/step-list';
 import { useStepActions } from './steps/use-step-actions';
 import { useSubmit } from './submit/use-submit';
 
-/** Below this width, both buttons fit on one line only with less padding. */
-const MIN_REGULAR_WIDTH = 360;
-
 function Footer({ revision }: { revision: Revision }): ReactNode {
   const { appendStep } = useStepActions();
   const submit = useSubmit();
   const isReturned = revision.state === 'returned';
   const submitLabel = isReturned ? 'Edit it to resubmit' : 'Submit for review';
+  const shortSubmitLabel = isReturned ? 'Edit it first' : 'Submit';
   const isLargeText = useIsLargeText();
-  const paddingHorizontal = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 12 : 20;
+  const paddingHorizontal = useIsNarrowScreen() ? 12 : 20;
   return (
     <>
       <Button
@@ -44,7 +43,7 @@ function Footer({ revision }: { revision: Revision }): ReactNode {
         style={{ paddingHorizontal }}
       />
       <Button
-        label={isLargeText && !isReturned ? 'Submit' : submitLabel}
+        label={isLargeText ? shortSubmitLabel : submitLabel}
         accessibilityLabel={submitLabel}
         isDisabled={isReturned}
         onPress={() => submit(revision)}

@@ -18,7 +18,8 @@ import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { showErrorToast, showToast } from '../../ui/toast';
 import { useDraftSession } from '../builder/draft/draft-session';
 import { editWithUndoToast, STEP_LIMIT_MESSAGE } from '../builder/draft/edit-toasts';
-import { chooseLevel, chooseNoteStep, formatExcerpt } from '../builder/safety/safety-note-actions';
+import { chooseLevel } from '../builder/safety/choose-level';
+import { chooseNoteStep, formatExcerpt } from '../builder/safety/safety-note-actions';
 import { removeParagraph } from './paragraphs';
 
 /** Returns a function that offers what can be done with the paragraph `text`, at `index` of the unassigned text. */

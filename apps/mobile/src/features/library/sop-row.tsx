@@ -13,6 +13,7 @@ import { PhotoThumbnail } from '../../ui/sop/photo';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { REVIEW_DUE_APPEARANCES, UNSIGNED_APPEARANCE } from '../control/control-badges';
 import { routes } from '../navigation/routes';
 import { isStatusEvent, UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
@@ -33,6 +34,7 @@ function Thumbnail({ row }: { row: LibraryRow }): ReactNode {
 export function SopRow({ row, timeText }: SopRowProps): ReactNode {
   const { categories, mode, member } = useWorkspace();
   const isLargeText = useIsLargeText();
+  const isTimeAfterRevision = useIsNarrowScreen() || isLargeText;
   const categoryName = categories.find(({ id }) => id === row.categoryId)?.name;
   const unsyncedEvent = useUnsyncedEvents()
     .filter((event) => event.sopId === row.sopId && isStatusEvent(event))
@@ -47,6 +49,11 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
   // The only member of a solo workspace approved the text, so nobody asks them to sign it.
   const isSignatureRequested = row.isUnsigned && mode === 'team' && !member.isReadOnly;
 
+  const timeLabel = timeText !== '' && (
+    <Text variant="caption" color="textMuted">
+      {timeText}
+    </Text>
+  );
   return (
     <Touchable onPress={() => router.navigate(routes.detail(row.sopId))} style={styles.row}>
       {!isLargeText && <Thumbnail row={row} />}
@@ -61,9 +68,7 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
             {row.code ? ' · ' : ''}
             {categoryName ?? DOCUMENT_TYPE_LABELS[row.documentType]}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {timeText}
-          </Text>
+          {!isTimeAfterRevision && timeLabel}
           {row.isFavourite && (
             <View role="img" aria-label="Favourite">
               <Icon icon={Star} size={15} color="primary" isFilled />
@@ -78,6 +83,7 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
           <Text variant="caption" color="textMuted">
             {`Rev ${row.revisionNumber}${inUseText}`}
           </Text>
+          {isTimeAfterRevision && timeLabel}
         </View>
         {hasOlderApproval && row.isSuspended && (
           <View style={styles.statusLine}>

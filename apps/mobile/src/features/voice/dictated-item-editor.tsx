@@ -32,6 +32,7 @@ export function DictatedItemEditor({
   useAndroidBack(useIsFocused(), onClose);
   return (
     <Screen
+      isFooterAboveKeyboard
       footer={
         <>
           <IconButton variant="large" icon={Trash2} label="Delete this item" onPress={onDelete} />

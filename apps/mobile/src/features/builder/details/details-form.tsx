@@ -22,6 +22,7 @@ import { RecordingsRow } from '../../voice/recordings-row';
 import { useBuilderViewStore } from '../builder-view';
 import { ContentField, DraftField, VERBATIM_INPUT_PROPS, WRAPPING_INPUT_PROPS } from '../draft/draft-field';
 import { useDraftContent, useDraftSession } from '../draft/draft-session';
+import { FieldGrid } from '../draft/field-grid';
 import { CodeField } from './code-field';
 import { PickerField } from './picker-field';
 import { ReferencesEditor } from './references-editor';
@@ -122,8 +123,10 @@ export function DetailsForm(): ReactNode {
     <>
       <TitleField />
       <DictationNotes itemPath="title" style={DICTATION_STYLE} />
-      <CodeField />
-      <DocumentTypeField />
+      <FieldGrid rowGap={16}>
+        <CodeField />
+        <DocumentTypeField />
+      </FieldGrid>
       <ContentField
         {...VERBATIM_INPUT_PROPS}
         {...WRAPPING_INPUT_PROPS}
@@ -136,9 +139,11 @@ export function DetailsForm(): ReactNode {
       <DictationNotes itemPath="purpose" style={DICTATION_STYLE} />
       <ContentField multiline name="scope" label="Scope" placeholder="Who it is for, and when it applies" />
       <DictationNotes itemPath="scope" style={DICTATION_STYLE} />
-      <CategoryField />
+      <FieldGrid rowGap={16}>
+        <CategoryField />
+        <ReviewIntervalField />
+      </FieldGrid>
       <TagsField />
-      <ReviewIntervalField />
       <ReferencesEditor />
       <RecordingsRow />
     </>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../../ui/text-field';
 import { PlaceholderChips } from '../placeholders/placeholder-chips';
 import { useDraftContent, useDraftSession, useFocusTarget } from './draft-session';
+import { UnbrokenInput } from './unbroken-input';
 
 type FieldProps = Omit<ComponentProps<typeof TextField>, 'ref' | 'onChangeText'>;
 
@@ -28,10 +29,12 @@ interface DraftFieldProps extends FieldProps {
 /** A labelled input that writes each keystroke to the draft. */
 export function DraftField({ inputKey, createUpdate, ...props }: DraftFieldProps): ReactNode {
   const { editor } = useDraftSession();
+  const isGrowing = props.multiline && !props.scrollEnabled;
   return (
     <View>
       <TextField
         ref={useFocusTarget(inputKey)}
+        Input={isGrowing ? UnbrokenInput : undefined}
         onChangeText={(text) => editor.edit(createUpdate(text), inputKey)}
         {...props}
       />

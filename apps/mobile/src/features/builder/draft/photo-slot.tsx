@@ -8,10 +8,12 @@ import { PhotoView } from '../../../ui/sop/photo';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { useIsLargeText } from '../../../ui/use-is-large-text';
+import { useIsWideScreen } from '../../../ui/use-is-wide-screen';
 import { PhotoUploadBadge } from './photo-upload-badge';
 
 /** Leaves room for the text and the tools around the photo. */
 const MAX_PHOTO_HEIGHT = 220;
+const MAX_TABLET_PHOTO_HEIGHT = 360;
 
 export function PhotoProgress(): ReactNode {
   return (
@@ -32,12 +34,13 @@ interface PhotoSlotProps {
 /** An item's whole photo, or the progress of the one that is being stored. */
 export function PhotoSlot({ photo, label, isStoring, onMarkUp }: PhotoSlotProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const maxHeight = useIsWideScreen() ? MAX_TABLET_PHOTO_HEIGHT : MAX_PHOTO_HEIGHT;
   if (isStoring) return <PhotoProgress />;
   if (!photo) return null;
   return (
     <>
       <View>
-        <PhotoView photo={photo} label={label} maxHeight={MAX_PHOTO_HEIGHT} />
+        <PhotoView photo={photo} label={label} maxHeight={maxHeight} />
         <View style={styles.markupButton}>
           <Chip
             icon={PenLine}

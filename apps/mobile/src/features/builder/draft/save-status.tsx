@@ -2,7 +2,7 @@ import type { DraftEditorState } from '@sop/client';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Loader from 'lucide-react-native/icons/loader';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -21,7 +21,7 @@ function describeSaveState(state: DraftEditorState): { label: string; icon: Luci
   if (state.codeConflict) return { label: 'Code taken', icon: CircleAlert, color: 'danger' };
   return state.saveStatus === 'saved'
     ? { label: 'Saved', icon: Check, color: 'textMuted' }
-    : { label: 'Saving', icon: Ellipsis, color: 'textMuted' };
+    : { label: 'Saving', icon: Loader, color: 'textMuted' };
 }
 
 export function SaveStatus(): ReactNode {

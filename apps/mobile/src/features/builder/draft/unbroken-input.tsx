@@ -1,22 +1,16 @@
-import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { preventLineBreaksInFacts } from '../../../ui/prevent-line-breaks';
 import { Text } from '../../../ui/text';
-import { TextInput } from '../../../ui/text-field';
+import { TextInput, type TextInputProps } from '../../../ui/text-field';
 import { createStyles } from '../../../ui/theme';
 
 /**
  * A multiline input that keeps each tag and quantity on one line while it has no focus. An overlay shows that
  * text, because no-break characters in the input's own value would be stored with the next keystroke.
  */
-export function UnbrokenInput({
-  value = '',
-  style,
-  onFocus,
-  onBlur,
-  ...props
-}: ComponentProps<typeof TextInput>): ReactNode {
+export function UnbrokenInput({ value = '', style, onFocus, onBlur, ...props }: TextInputProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const displayText = useMemo(

@@ -31,6 +31,7 @@ import { DictationNotes } from '../../voice/dictation-notes';
 import { DraftField, VERBATIM_INPUT_PROPS, WRAPPING_INPUT_PROPS } from '../draft/draft-field';
 import { requestFocus, useDraftContent, useDraftSession } from '../draft/draft-session';
 import { editWithUndoToast } from '../draft/edit-toasts';
+import { FieldGrid } from '../draft/field-grid';
 import { PhotoSlot } from '../draft/photo-slot';
 import { usePhotoMenu, type PhotoTarget } from '../draft/use-photo-menu';
 import { HintBadges } from '../hints/hint-badges';
@@ -115,18 +116,20 @@ const EnergySourceEditor = memo(function EnergySourceEditor({ source }: { source
         isShown={({ kind, subject }) => kind === 'source_not_isolated' && subject === sourceLabel}
         style={styles.hints}
       />
-      {TEXT_FIELDS.map(({ name, ...fieldProps }) => (
-        <DraftField
-          key={name}
-          {...VERBATIM_INPUT_PROPS}
-          {...WRAPPING_INPUT_PROPS}
-          {...fieldProps}
-          inputKey={`${source.id}.${name}`}
-          aria-label={`${fieldProps.label} of ${sourceLabel}`}
-          value={source[name]}
-          createUpdate={(text) => createUpdate({ [name]: text })}
-        />
-      ))}
+      <FieldGrid rowGap={10}>
+        {TEXT_FIELDS.map(({ name, ...fieldProps }) => (
+          <DraftField
+            key={name}
+            {...VERBATIM_INPUT_PROPS}
+            {...WRAPPING_INPUT_PROPS}
+            {...fieldProps}
+            inputKey={`${source.id}.${name}`}
+            aria-label={`${fieldProps.label} of ${sourceLabel}`}
+            value={source[name]}
+            createUpdate={(text) => createUpdate({ [name]: text })}
+          />
+        ))}
+      </FieldGrid>
       <DictationNotes itemPath={getItemPath('energySources', source.id)} />
       <PhotoSlot
         photo={source.photo}

@@ -12,17 +12,35 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useServices } from '../../../services/services-context';
 import { Chip, ChipGroup } from '../../../ui/chip';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
+import { Icon } from '../../../ui/icon';
 import { PpePictogram } from '../../../ui/sop/ppe';
 import { formatCount } from '../../../ui/text';
+import { createStyles, RADII } from '../../../ui/theme';
 import { useDraftContent, useDraftSession } from '../draft/draft-session';
 import { editWithUndoToast } from '../draft/edit-toasts';
 
 const COMMON_PPE_COUNT = 6;
 const NORMALIZED_STANDARD_NAMES = STANDARD_PPE_NAMES.map(normalizeName);
+
+/** The tick overlaps the pictogram, so that choosing an item moves no chip. */
+function PpeChoiceIcon({ name, isSelected }: { name: string; isSelected: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View>
+      <PpePictogram name={name} size={28} />
+      {isSelected && (
+        <View style={styles.tick}>
+          <Icon icon={Check} size={12} />
+        </View>
+      )}
+    </View>
+  );
+}
 
 export function PpeEditor(): ReactNode {
   const { editor, runAction } = useDraftSession();
@@ -78,7 +96,7 @@ export function PpeEditor(): ReactNode {
           key={name}
           role="checkbox"
           label={name}
-          leading={<PpePictogram name={name} size={28} />}
+          leading={<PpeChoiceIcon name={name} isSelected={hasPpeItem(ppeItems, name)} />}
           isSelected={hasPpeItem(ppeItems, name)}
           onPress={() => toggleItem(name)}
         />
@@ -107,3 +125,14 @@ export function PpeEditor(): ReactNode {
     </ChipGroup>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  tick: {
+    position: 'absolute',
+    right: -6,
+    bottom: -3,
+    padding: 2,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.background,
+  },
+}));

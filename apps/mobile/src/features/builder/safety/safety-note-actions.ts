@@ -2,10 +2,7 @@ import {
   appendItem,
   createSafetyNote,
   removeItem,
-  SAFETY_LEVEL_STYLES,
-  SAFETY_LEVELS,
   updateItem,
-  type SafetyLevel,
   type SafetyNote,
   type Step,
 } from '@sop/domain';
@@ -16,6 +13,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { Dialogs } from '../../../ui/dialogs/use-dialogs';
 import { requestFocus, type DraftSession } from '../draft/draft-session';
 import { editWithUndoToast } from '../draft/edit-toasts';
+import { chooseLevel } from './choose-level';
 
 const MAX_EXCERPT_LENGTH = 80;
 
@@ -42,18 +40,6 @@ export function chooseNoteStep(
         isSelected: isSelected(id),
       })),
     ],
-  });
-}
-
-export function chooseLevel(dialogs: Dialogs, currentLevel?: SafetyLevel): Promise<SafetyLevel | undefined> {
-  return dialogs.choose({
-    title: 'How serious is it?',
-    choices: SAFETY_LEVELS.map((level) => ({
-      value: level,
-      label: SAFETY_LEVEL_STYLES[level].label,
-      description: SAFETY_LEVEL_STYLES[level].meaning,
-      isSelected: currentLevel && level === currentLevel,
-    })),
   });
 }
 

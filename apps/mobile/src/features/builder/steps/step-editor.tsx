@@ -15,6 +15,7 @@ import { Text } from '../../../ui/text';
 import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useIsLargeText } from '../../../ui/use-is-large-text';
+import { useIsNarrowScreen } from '../../../ui/use-is-narrow-screen';
 import { DictationNotes } from '../../voice/dictation-notes';
 import { useBuilderViewStore } from '../builder-view';
 import { DraftStepComments } from '../draft-comments';
@@ -70,6 +71,7 @@ export const StepEditor = memo(function StepEditor({
   const isActive = useStore(viewStore, (view) => view.activeStepId === stepId);
   const actions = useStepActions();
   const isLargeText = useIsLargeText();
+  const isPhotoBelowHandle = useIsNarrowScreen() || isLargeText;
   if (!step) return null;
 
   function toggleDetails(): void {
@@ -103,12 +105,12 @@ export const StepEditor = memo(function StepEditor({
             <StepNumber value={stepNumber} />
           </Touchable>
           <StepText step={step} stepNumber={stepNumber} isActive={isActive} />
-          <View style={isLargeText ? styles.trailingColumn : styles.row}>
+          <View style={isPhotoBelowHandle ? styles.trailingColumn : styles.row}>
             {step.photo && !isActive && (
               <Touchable
                 aria-label={`Show photo of step ${stepNumber}`}
                 onPress={toggleDetails}
-                style={isLargeText ? styles.stackedThumbnail : styles.thumbnail}
+                style={isPhotoBelowHandle ? styles.stackedThumbnail : styles.thumbnail}
               >
                 <PhotoThumbnail photo={step.photo} size={MIN_TOUCH_SIZE} />
               </Touchable>
@@ -163,7 +165,7 @@ const useStyles = createStyles((colors) => ({
   dictation: { paddingHorizontal: 12, paddingBottom: 12 },
   thumbnail: { marginLeft: 8, paddingVertical: 10 },
   trailingColumn: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
-  stackedThumbnail: { paddingRight: 8, paddingBottom: 10 },
+  stackedThumbnail: { marginTop: -8, paddingLeft: 6, paddingRight: 8, paddingBottom: 10 },
   uploadBadge: { marginTop: -4, paddingLeft: STEP_ROW_HEIGHT, paddingRight: 12, paddingBottom: 12 },
   handle: { width: MIN_TOUCH_SIZE, height: STEP_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));
