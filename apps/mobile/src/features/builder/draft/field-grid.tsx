@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsWideScreen } from '../../../ui/use-is-wide-screen';
 
+const COLUMN_GAP = 12;
+
 /** Lays out short fields in two columns on a tablet, and in one on a phone. */
 export function FieldGrid({ rowGap, children }: { rowGap: number; children: ReactNode }): ReactNode {
   const width = useIsWideScreen() ? '50%' : '100%';
@@ -14,8 +16,6 @@ export function FieldGrid({ rowGap, children }: { rowGap: number; children: Reac
     </View>
   );
 }
-
-const COLUMN_GAP = 12;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -COLUMN_GAP / 2 },
