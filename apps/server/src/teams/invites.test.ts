@@ -4,7 +4,7 @@ import { afterAll, expect, it } from 'vitest';
 
 import { RATE_LIMITS } from '../auth/rate-limits';
 
-const { createInvite, listInvites, revokeInvite, removeMember } = TEAM_ENDPOINTS;
+const { createInvite, listInvites, revokeInvite, removeMember, setMemberRoles } = TEAM_ENDPOINTS;
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -162,4 +162,15 @@ it('lets a member who left back in with an earlier invite', async () => {
   await member.call(removeMember, { params: member });
 
   expect((await acceptInvite(member, invite.code)).memberId).toBe(member.memberId);
+});
+
+it('does not give a lost role back to a member who leaves and enters their earlier invite', async () => {
+  const { owner, invite } = await createTeamWithInvite();
+  const user = await server.signIn();
+  const params = await acceptInvite(user, invite.code);
+  await owner.call(setMemberRoles, { params, body: { roles: ['reader'] } });
+
+  await user.call(removeMember, { params });
+
+  await expect(acceptInvite(user, invite.code)).rejects.toMatchObject({ reason: 'invite_invalid' });
 });

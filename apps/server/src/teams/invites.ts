@@ -144,7 +144,10 @@ export async function acceptInvite(
       .executeTakeFirst();
     if (member?.removedAtMs === null) return createMembership(workspace, member);
     if (member && invite.createdVersion < member.minInviteVersion) {
-      throw new ApiError('invite_invalid', `the invite is older than the removal of member ${member.id}`);
+      throw new ApiError(
+        'invite_invalid',
+        `the invite predates the removal or role loss of member ${member.id}`,
+      );
     }
     return createMembership(workspace, await addMember(transaction, user, invite, timeMs));
   });

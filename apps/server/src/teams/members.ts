@@ -59,13 +59,15 @@ export function setMemberRoles(
     if (member.roles.join() === roles.join()) return;
     if (!roles.includes('owner')) requireOtherOwner(members, target);
 
+    const version = await advanceRosterVersion(transaction, workspaceId);
+    const hasLostRole = member.roles.some((role) => !roles.includes(role));
     await transaction
       .updateTable('members')
-      .set({ roles })
+      // The member could otherwise regain the role by leaving and entering their earlier invite code.
+      .set({ roles, ...(hasLostRole && { minInviteVersion: version }) })
       .where('workspaceId', '=', workspaceId)
       .where('id', '=', memberId)
       .execute();
-    await advanceRosterVersion(transaction, workspaceId);
     await appendMemberLog(transaction, workspaceId, {
       timeMs: clock.getTimeMs(),
       action: 'roles_changed',
