@@ -1,4 +1,4 @@
-import { loadSopState } from '@sop/client';
+import { listLibraryRows, loadSopState } from '@sop/client';
 import { buildSteps, createApprovedSop } from '@sop/fakes';
 
 import { openDraft, waitForAutosave } from '../support/authoring';
@@ -65,4 +65,20 @@ it('acceptance 8: after a step of a new revision is edited, the Library shows re
   const xml = readDocxPart(await waitForFile(device.state.sharedFiles), 'document.xml');
   expect(xml).toContain('Close valve V-31.');
   expect(xml).not.toContain('V-99');
+});
+
+it.each([
+  ['Voice interview', 'interview'],
+  ['Photo + voice', 'capture'],
+  ['Blank (text)', 'edit'],
+])('makes a draft with %s, and opens its %s screen', async (optionName, expectedScreenName) => {
+  const device = await createTestDevice();
+  await createApprovedSop(device.client);
+  await renderApp(device);
+  await press('New SOP');
+
+  await press(optionName);
+
+  const [draftRow] = await listLibraryRows(device.client, { status: 'draft' });
+  expect(screen).toHavePathname(`/sop/${draftRow.sopId}/${expectedScreenName}`);
 });

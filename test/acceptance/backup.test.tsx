@@ -19,3 +19,12 @@ it('acceptance 11: an edit on device 1 appears on device 2 after Sync now', asyn
 
   expect(await screen.findByRole('button', { name: 'Pump P-4 lockout' })).toBeOnTheScreen();
 });
+
+it('shows the time of the last sync in Settings', async () => {
+  const device = await createConnectedDevice(createFakeMicrosoft());
+  await device.sync();
+
+  await renderApp(device, '/settings');
+
+  expect(await screen.findByText(/Last sync: Just now/)).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { deleteSop } from '@sop/client';
 import { buildPhoto, buildStep, createApprovedSop, createDraftSop } from '@sop/fakes';
 import { unzipSync } from 'fflate';
 
@@ -63,4 +64,21 @@ it('acceptance 10: the DOCX of an approved SOP has its headings, PPE list, steps
   expect(listTextsWithStyle(xml, 'SOPStep')).toEqual(['Open disconnect DS-12.', 'Close valve V-31.']);
   expect(xml.match(/<wp:docPr [^>]*name="Photo"/g)).toHaveLength(2);
   expect(jpegParts.map(([, bytes]) => bytes)).toEqual([JPEG_BYTES, JPEG_BYTES]);
+});
+
+it('exports an approved revision from History while its SOP is in Trash', async () => {
+  const device = await createTestDevice();
+  const steps = [buildStep({ text: 'Close valve V-31.' })];
+  await deleteSop(device.client, await createApprovedSop(device.client, { title: 'Old press', steps }));
+  await renderApp(device, '/trash');
+  await press(/^LOTO-001/);
+  await press('History');
+  await press('Export rev 1');
+  await press(/DOCX/, 'radio');
+
+  await press('Share DOCX');
+
+  expect(readDocxPart(await waitForFile(device.state.sharedFiles), 'document.xml')).toContain(
+    'Close valve V-31.',
+  );
 });

@@ -1,5 +1,5 @@
 import { listShownStepTexts } from '../support/authoring';
-import { press, screen } from '../support/render-app';
+import { createTestDevice, press, renderApp, screen } from '../support/render-app';
 import { openVoiceDraft, runOnDevice } from '../support/voice';
 
 it('acceptance 4: an interview in airplane mode awaits transcription until the reconnect', async () => {
@@ -59,4 +59,34 @@ it('finishes an interview by voice commands alone', async () => {
     safetyNotes: [{ text: 'The casing is hot.' }],
     ppeItems: [{ name: 'Safety glasses' }],
   });
+});
+
+it('asks the questions of a lockout in their set order', async () => {
+  const { say, voice } = await openVoiceDraft('interview');
+
+  await say(...Array(8).fill('skip'));
+
+  expect(voice.spokenTexts).toEqual(
+    [
+      /procedure for/,
+      /when does it apply/,
+      /Which equipment/,
+      /hurt someone/,
+      /people wear/,
+      /energy sources/,
+      /steps/,
+      /prove that the equipment is isolated/,
+      /back in service/,
+    ].map((pattern) => expect.stringMatching(pattern)),
+  );
+});
+
+it('offers typing in place of each voice option while the microphone is denied', async () => {
+  const device = await createTestDevice();
+  device.state.voice.permission = 'blocked';
+
+  await renderApp(device);
+
+  expect(await screen.findByText('Microphone is off. Type the answers')).toBeOnTheScreen();
+  expect(screen.getByText('Microphone is off. Type the notes')).toBeOnTheScreen();
 });
