@@ -1,6 +1,8 @@
 import { createTeam, startTestServer } from '@sop/dev-server/testing';
+import { createChangedFields } from '@sop/domain';
 import { afterAll, expect, it } from 'vitest';
 
+import { serializeDraftPart } from '../sync/draft-parts';
 import { loadEquipmentTags } from './equipment-tags';
 
 const server = await startTestServer();
@@ -23,10 +25,11 @@ async function createWorkspace(sops, sopValues = {}) {
         ...sopValues,
       })
       .execute();
-    for (const [path, value] of Object.entries(fields)) {
-      const row = { workspaceId, sopId, path, version, fieldJson: JSON.stringify({ value }) };
-      await server.database.insertInto('draftFields').values(row).execute();
-    }
+    const entriesJson = serializeDraftPart(createChangedFields({}, fields, { deviceId: 'a', timeMs: 0 }));
+    await server.database
+      .insertInto('draftParts')
+      .values({ workspaceId, sopId, version, entriesJson })
+      .execute();
   }
   return workspaceId;
 }

@@ -7,6 +7,7 @@ import { SOP_TABLES } from './migrations/001-initial/sops';
 import { TEAM_TABLES } from './migrations/001-initial/teams';
 import { PHOTO_CLAIM_TABLES } from './migrations/002-photo-claims';
 import { MEDIA_USAGE_COLUMNS } from './migrations/003-media-usage';
+import { DRAFT_PART_TABLES } from './migrations/004-draft-parts';
 
 function createMigration(scripts: string[]): Migration {
   return {
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-initial': createMigration([ACCOUNT_TABLES, TEAM_TABLES, SOP_TABLES]),
   '002-photo-claims': createMigration([PHOTO_CLAIM_TABLES]),
   '003-media-usage': createMigration([MEDIA_USAGE_COLUMNS]),
+  '004-draft-parts': createMigration([DRAFT_PART_TABLES]),
 };
 
 /** Applies pending migrations in one transaction. Kysely's advisory lock makes a second instance wait. */

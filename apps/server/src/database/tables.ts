@@ -115,12 +115,13 @@ interface SopsTable {
   editorIds: string[];
 }
 
-interface DraftFieldsTable {
+/** The fields of a draft that one version wrote and no later version has replaced. */
+interface DraftPartsTable {
   workspaceId: string;
   sopId: string;
-  path: string;
   version: number;
-  fieldJson: string;
+  /** A FieldMap as JSON, without its braces. It is never empty. */
+  entriesJson: string;
 }
 
 interface SopCodesTable {
@@ -187,7 +188,7 @@ export interface Tables {
   invites: InvitesTable;
   shareLinks: ShareLinksTable;
   sops: SopsTable;
-  draftFields: DraftFieldsTable;
+  draftParts: DraftPartsTable;
   sopCodes: SopCodesTable;
   changeResults: ChangeResultsTable;
   events: EventsTable;

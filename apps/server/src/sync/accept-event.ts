@@ -1,6 +1,5 @@
 import {
   deriveSopState,
-  isVisibleToReader,
   isWorkflowEvent,
   listPhotos,
   parseContentJson,
@@ -9,26 +8,19 @@ import {
   type ChangeRejection,
   type Photo,
   type SopEvent,
-  type SopState,
   type WorkspaceMode,
 } from '@sop/domain';
 
 import { isTimestampAcceptable } from './accept-fields';
 import { isProblemStored, prepareRunEvent } from './accept-record';
+import { addEmptySop, addEvent, publishVisibleEvents } from './change-sop';
 import { isCodeTaken, updateCodes } from './codes';
 import { getMaxHistoryLength } from './history-limit';
+import { findEventRow, findSop } from './load-sops';
 import { claimPhotos } from './photo-claims';
 import { enqueueReviewMail } from './review-mail';
 import { enqueueRunMail } from './run-mail';
-import {
-  findEventRow,
-  findSopRow,
-  insertEvent,
-  insertSopRow,
-  loadWorkflow,
-  updateSopRow,
-  type MemberWrite,
-} from './sop-store';
+import type { MemberWrite } from './workspace-write';
 
 async function listSubmissionPhotos(write: MemberWrite, submissionId: string): Promise<Photo[]> {
   const contentJson = (await findEventRow(write, submissionId))?.contentJson;
@@ -62,26 +54,6 @@ async function approvePhotos(write: MemberWrite, sopId: string, submissionId: st
   return true;
 }
 
-/** Gives readers, at this version, those of `events` that `state` lets them see and that they have not had. */
-async function publishToReaders(
-  write: MemberWrite,
-  sopId: string,
-  state: SopState,
-  events: Pick<SopEvent, 'id' | 'kind'>[],
-): Promise<void> {
-  const { transaction, workspaceId, version } = write;
-  const visibleIds = events.filter((event) => isVisibleToReader(state, event)).map(({ id }) => id);
-  if (visibleIds.length === 0) return;
-  const { numUpdatedRows } = await transaction
-    .updateTable('events')
-    .set({ readerVersion: version })
-    .where('workspaceId', '=', workspaceId)
-    .where('id', 'in', visibleIds)
-    .where('readerVersion', 'is', null)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) await updateSopRow(write, sopId, { readerVersion: version });
-}
-
 /** The server, not the device, says who signed an event and who edited a submission. */
 async function signEvent(
   { transaction, workspaceId, member }: MemberWrite,
@@ -113,17 +85,17 @@ export async function acceptEvent(
   // `pushChanges` answers a member's repeat itself, so this id belongs to another event.
   if (await findEventRow(write, sentEvent.id)) return 'change_invalid';
   if (!isTimestampAcceptable(sentEvent.timestampMs, write.timeMs)) return 'change_invalid';
-  const sop = await findSopRow(write, sopId);
-  if (sop?.isPurged) return 'sop_purged';
+  const existingSop = await findSop(write, sopId);
+  if (existingSop?.row.isPurged) return 'sop_purged';
 
   const isPush = workspaceMode === 'team';
-  const event = isPush ? await signEvent(write, sentEvent, sop?.editorIds ?? []) : sentEvent;
-  const workflow = sop ? await loadWorkflow(write, sopId) : { events: [], state: deriveSopState([]) };
+  const event = isPush ? await signEvent(write, sentEvent, existingSop?.row.editorIds ?? []) : sentEvent;
+  const state = existingSop?.state ?? deriveSopState([]);
   const rejection = isPush
-    ? validateEvent(workflow.state, event, { ...write.member, workspaceMode })
-    : validateImportedEvent(workflow.state, event);
+    ? validateEvent(state, event, { ...write.member, workspaceMode })
+    : validateImportedEvent(state, event);
   if (rejection) return rejection;
-  if (sop && sop.byteCount >= getMaxHistoryLength(event.kind)) return 'history_full';
+  if (existingSop && existingSop.row.byteCount >= getMaxHistoryLength(event.kind)) return 'history_full';
   if (event.kind === 'reviewSubmitted') {
     const content = parseContentJson(event.contentJson);
     if (isPush && (await isCodeTaken(write, sopId, content.code))) return 'code_taken';
@@ -133,26 +105,21 @@ export async function acceptEvent(
     return 'media_missing';
   if (event.kind === 'problemResolved' && !(await isProblemStored(write, event))) return 'target_not_current';
   const preparedEvent =
-    event.kind === 'checklistRunEnded' ? await prepareRunEvent(write, workflow.state, event) : event;
+    event.kind === 'checklistRunEnded' ? await prepareRunEvent(write, state, event) : event;
   if (typeof preparedEvent === 'string') return preparedEvent;
 
-  if (!sop) await insertSopRow(write, sopId);
-  const storedEvent = await insertEvent(write, preparedEvent);
+  const sop = existingSop ?? addEmptySop(write, sopId);
+  const storedEvent = addEvent(write, sop, preparedEvent);
   if (!isWorkflowEvent(storedEvent)) {
-    await publishToReaders(write, sopId, workflow.state, [storedEvent]);
-    if (isPush && storedEvent.kind === 'checklistRunEnded')
-      await enqueueRunMail(write, workflow.state, storedEvent);
+    publishVisibleEvents(write, sop, [storedEvent]);
+    if (isPush && storedEvent.kind === 'checklistRunEnded') await enqueueRunMail(write, state, storedEvent);
     return null;
   }
 
-  const events = [...workflow.events, storedEvent];
-  const state = deriveSopState(events);
-  const deletedAtMs = state.deletion?.receivedAtMs ?? null;
-  if (deletedAtMs !== (sop?.deletedAtMs ?? null)) await updateSopRow(write, sopId, { deletedAtMs });
-  if (event.kind === 'reviewApproved') await updateSopRow(write, sopId, { editorIds: [] });
-  await publishToReaders(write, sopId, state, events);
-  // A new SOP has no field yet, and so no code.
-  if (sop) await updateCodes(write, sopId, state);
-  if (isPush) await enqueueReviewMail(write, state, storedEvent);
+  sop.row.deletedAtMs = sop.state.deletion?.receivedAtMs ?? null;
+  if (event.kind === 'reviewApproved') sop.row.editorIds = [];
+  publishVisibleEvents(write, sop, sop.workflowEvents);
+  await updateCodes(write, sop);
+  if (isPush) await enqueueReviewMail(write, sop.state, storedEvent);
   return null;
 }

@@ -13,11 +13,13 @@ import {
   type FieldMap,
 } from '@sop/domain';
 
+import { setFields } from './change-sop';
 import { updateCodes } from './codes';
 import { logConflicts } from './conflicts';
 import { MAX_HISTORY_LENGTH } from './history-limit';
+import { findSop } from './load-sops';
 import { claimPhotos, listFieldPhotos } from './photo-claims';
-import { findSopRowWithFields, loadWorkflow, storeFields, type MemberWrite } from './sop-store';
+import type { MemberWrite } from './workspace-write';
 
 /** Every device reads the settings with the member list, so they stay small. */
 const MAX_SETTINGS_LENGTH = 200_000;
@@ -47,24 +49,23 @@ export async function acceptDraftFields(
   if (!hasPermission(member, 'editDrafts')) return 'role_missing';
   if (!areFieldsValid(fields, sopContentSchema) || !hasAcceptableTimestamps(fields, write.timeMs))
     return 'change_invalid';
-  const sop = await findSopRowWithFields(write, sopId);
+  const sop = await findSop(write, sopId);
   if (!sop) return 'target_not_current';
-  if (sop.isPurged) return 'sop_purged';
-  if (sop.byteCount >= MAX_HISTORY_LENGTH) return 'history_full';
+  const { row, fields: storedFields } = sop;
+  if (row.isPurged) return 'sop_purged';
+  if (row.byteCount >= MAX_HISTORY_LENGTH) return 'history_full';
 
-  const storedFields = fieldMapSchema.parse(JSON.parse(sop.fieldsJson));
   const winningFields = selectWinningFields(storedFields, fields);
-  const storedLength = sop.fieldsJson.length;
+  const storedLength = JSON.stringify(storedFields).length;
   const mergedLength = JSON.stringify({ ...storedFields, ...winningFields }).length;
   if (mergedLength > Math.max(storedLength, MAX_CHANGE_LENGTH)) return 'too_large';
   if (!(await claimPhotos(write, sopId, listFieldPhotos(fields)))) return 'change_invalid';
 
-  await storeFields(write, sopId, winningFields, {
-    editorIds: [...new Set([...sop.editorIds, member.id])],
-    addedByteCount: mergedLength - storedLength,
-  });
-  await logConflicts(write, sopId, listFieldConflicts(storedFields, fields));
-  if (winningFields.code) await updateCodes(write, sopId, (await loadWorkflow(write, sopId)).state);
+  setFields(write, sop, winningFields);
+  row.editorIds = [...new Set([...row.editorIds, member.id])];
+  row.byteCount += mergedLength - storedLength;
+  await logConflicts(write, sop, listFieldConflicts(storedFields, fields));
+  if (winningFields.code) await updateCodes(write, sop);
   return null;
 }
 

@@ -14,8 +14,9 @@ import {
   type SopState,
 } from '@sop/domain';
 
+import { findEventRow } from './load-sops';
 import { claimProblemPhotos } from './photo-claims';
-import { findEventRow, type WorkspaceWrite } from './sop-store';
+import type { WorkspaceWrite } from './workspace-write';
 
 async function findRunEvent(write: WorkspaceWrite, sopId: string, runId: string): Promise<RunEvent | null> {
   const row = await findEventRow(write, runId);

@@ -5,5 +5,7 @@ const MAX_KEY_LENGTH = 100;
 
 /** Two codes are the same when their keys are. */
 export function createCodeKey(code: string): string {
-  return normalizeName(code).replaceAll('\0', '').slice(0, MAX_KEY_LENGTH);
+  const key = normalizeName(code).replaceAll('\0', '').slice(0, MAX_KEY_LENGTH);
+  // Encoding replaces a lone surrogate, as storing does, so that a key equals its stored copy.
+  return Buffer.from(key).toString();
 }

@@ -1,5 +1,4 @@
 import {
-  assembleFields,
   computeNextCode,
   createChangedFields,
   findContentReview,
@@ -7,92 +6,82 @@ import {
   SERVER_DEVICE_ID,
   sopContentSchema,
   type DocumentType,
-  type SopState,
 } from '@sop/domain';
 
+import { setFields } from './change-sop';
 import { createCodeKey } from './code-key';
 import { logConflicts } from './conflicts';
-import { loadFields, storeFields, type MemberWrite, type WorkspaceWrite } from './sop-store';
+import type { CodeRow, LoadedSop, MemberWrite, WorkspaceWrite } from './workspace-write';
 
-/** Returns true when an SOP other than `sopId` holds `code`. */
-export async function isCodeTaken(
-  { transaction, workspaceId }: WorkspaceWrite,
-  sopId: string,
-  code: string,
-): Promise<boolean> {
-  const holder = await transaction
-    .selectFrom('sopCodes')
-    .select('sopId')
-    .where('workspaceId', '=', workspaceId)
-    .where('codeKey', '=', createCodeKey(code))
-    .where('sopId', '!=', sopId)
-    .where('isReserved', '=', true)
-    .executeTakeFirst();
-  return holder !== undefined;
+/** Returns `storedRows` with the codes that `write` has changed in place of the stored ones. */
+function applyNewCodes({ sops }: WorkspaceWrite, storedRows: CodeRow[]): CodeRow[] {
+  return [
+    ...storedRows.filter(({ sopId }) => !sops.get(sopId)?.newCodeRows),
+    ...[...sops.values()].flatMap((sop) => sop?.newCodeRows ?? []),
+  ];
 }
 
-async function findNextCode(
-  { transaction, workspaceId }: WorkspaceWrite,
-  documentType: DocumentType,
-): Promise<string> {
-  const rows = await transaction
+/** Loads the stored holders of those of `codes` that `write` has not looked for yet, in one statement. */
+export async function loadCodeRows(write: WorkspaceWrite, codes: string[]): Promise<void> {
+  const newKeys = [...new Set(codes.map(createCodeKey))].filter((key) => !write.storedCodeRows.has(key));
+  if (newKeys.length === 0) return;
+  const rows = await write.transaction
     .selectFrom('sopCodes')
-    .select('codeKey')
-    .where('workspaceId', '=', workspaceId)
+    .select(['sopId', 'codeKey', 'isReserved'])
+    .where('workspaceId', '=', write.workspaceId)
+    .where('codeKey', 'in', newKeys)
+    .execute();
+  for (const key of newKeys) write.storedCodeRows.set(key, []);
+  for (const row of rows) write.storedCodeRows.get(row.codeKey)?.push(row);
+}
+
+/** Returns true when an SOP other than `sopId` holds `code`. */
+export async function isCodeTaken(write: WorkspaceWrite, sopId: string, code: string): Promise<boolean> {
+  await loadCodeRows(write, [code]);
+  const codeKey = createCodeKey(code);
+  return applyNewCodes(write, write.storedCodeRows.get(codeKey) ?? []).some(
+    (row) => row.codeKey === codeKey && row.sopId !== sopId && row.isReserved,
+  );
+}
+
+async function findNextCode(write: WorkspaceWrite, documentType: DocumentType): Promise<string> {
+  const storedRows = await write.transaction
+    .selectFrom('sopCodes')
+    .select(['sopId', 'codeKey', 'isReserved'])
+    .where('workspaceId', '=', write.workspaceId)
     .where('codeKey', 'like', `${createCodeKey(getCodePrefix(documentType))}%`)
     .execute();
   return computeNextCode(
     documentType,
-    rows.map((row) => row.codeKey),
+    applyNewCodes(write, storedRows).map((row) => row.codeKey),
   );
 }
 
 /** Returns the draft's code. If another SOP holds it, the draft gets the next free one, and a conflict is logged. */
-async function claimDraftCode(write: MemberWrite, sopId: string): Promise<string> {
-  const fields = await loadFields(write, sopId, ['code', 'documentType']);
-  const { code, documentType } = sopContentSchema.parse(assembleFields(fields));
-  if (!fields.code || !(await isCodeTaken(write, sopId, code))) return code;
+async function claimDraftCode(write: MemberWrite, sop: LoadedSop): Promise<string> {
+  const { code: codeField, documentType: typeField } = sop.fields;
+  if (!codeField) return '';
+  const { code, documentType } = sopContentSchema.parse({
+    code: codeField.value,
+    documentType: typeField?.value,
+  });
+  if (!(await isCodeTaken(write, sop.row.id, code))) return code;
 
   const freeCode = await findNextCode(write, documentType);
-  await storeFields(
-    write,
-    sopId,
-    createChangedFields(fields, { code: freeCode }, { deviceId: SERVER_DEVICE_ID, timeMs: write.timeMs }),
-  );
-  await logConflicts(write, sopId, [{ path: 'code', losingField: fields.code, cause: 'code_taken' }]);
+  const writer = { deviceId: SERVER_DEVICE_ID, timeMs: write.timeMs };
+  setFields(write, sop, createChangedFields(sop.fields, { code: freeCode }, writer));
+  await logConflicts(write, sop, [{ path: 'code', losingField: codeField, cause: 'code_taken' }]);
   return freeCode;
 }
 
-/** Rewrites the codes that `sopId` holds: those of its approved revision, its pending submission and its open draft. */
-export async function updateCodes(
-  write: MemberWrite,
-  sopId: string,
-  { approvedRevision, openRevision }: SopState,
-): Promise<void> {
-  const { transaction, workspaceId } = write;
-  const submissionIds = [approvedRevision, openRevision].flatMap(
-    (revision) => (revision && findContentReview(revision)?.submission.id) ?? [],
-  );
-  const submissions =
-    submissionIds.length === 0
-      ? []
-      : await transaction
-          .selectFrom('events')
-          .select('codeKey')
-          .where('workspaceId', '=', workspaceId)
-          .where('id', 'in', submissionIds)
-          .execute();
-  const draftKey = openRevision ? createCodeKey(await claimDraftCode(write, sopId)) : '';
-  const codeKeys = [...new Set([draftKey, ...submissions.map((row) => row.codeKey ?? '')])].filter(Boolean);
-
-  await transaction
-    .deleteFrom('sopCodes')
-    .where('workspaceId', '=', workspaceId)
-    .where('sopId', '=', sopId)
-    .execute();
-  if (codeKeys.length > 0)
-    await transaction
-      .insertInto('sopCodes')
-      .values(codeKeys.map((codeKey) => ({ workspaceId, sopId, codeKey, isReserved: true })))
-      .execute();
+/** Replaces the codes that `sop` holds with those of its approved revision, its pending submission and its open draft. */
+export async function updateCodes(write: MemberWrite, sop: LoadedSop): Promise<void> {
+  const { approvedRevision, openRevision } = sop.state;
+  const submissionKeys = [approvedRevision, openRevision]
+    .flatMap((revision) => (revision && findContentReview(revision)?.submission.id) ?? [])
+    .map((submissionId) => sop.submissionCodeKeys.get(submissionId) ?? '');
+  const draftKey = openRevision ? createCodeKey(await claimDraftCode(write, sop)) : '';
+  sop.newCodeRows = [...new Set([draftKey, ...submissionKeys])]
+    .filter((codeKey) => codeKey !== '')
+    .map((codeKey) => ({ sopId: sop.row.id, codeKey, isReserved: true }));
 }

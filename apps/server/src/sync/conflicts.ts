@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 
 import type { ConflictEvent, Field } from '@sop/domain';
 
-import { findEventRow, insertEvent, loadWorkflow, type MemberWrite } from './sop-store';
+import { addEvent } from './change-sop';
+import { findEventRow } from './load-sops';
+import type { LoadedSop, MemberWrite } from './workspace-write';
 
 interface LostValue {
   path: string;
@@ -13,12 +15,12 @@ interface LostValue {
 /** Keeps each losing value in an event. Its id derives from the value, so a repeated merge logs nothing new. */
 export async function logConflicts(
   write: MemberWrite,
-  sopId: string,
+  sop: LoadedSop,
   lostValues: LostValue[],
 ): Promise<void> {
-  if (lostValues.length === 0) return;
   const { member, timeMs } = write;
-  const { openRevision, approvedRevision } = (await loadWorkflow(write, sopId)).state;
+  const sopId = sop.row.id;
+  const { openRevision, approvedRevision } = sop.state;
   const revisionId = (openRevision ?? approvedRevision)?.id ?? sopId;
 
   for (const { path, losingField, cause } of lostValues) {
@@ -27,7 +29,7 @@ export async function logConflicts(
       .update(JSON.stringify([sopId, path, deviceId, timestampMs, value]))
       .digest('hex');
     if (await findEventRow(write, id)) continue;
-    await insertEvent(write, {
+    addEvent(write, sop, {
       kind: 'conflictLogged',
       id,
       sopId,

@@ -1,6 +1,7 @@
 import {
   compareEvents,
   isFormerMemberId,
+  type Change,
   type ChangeRejection,
   type Member,
   type SopChanges,
@@ -15,16 +16,16 @@ import { requireMember } from '../teams/require-member';
 import { advanceWorkspaceVersion, lockWorkspace } from '../teams/workspace-version';
 import { acceptEvent } from './accept-event';
 import { acceptDraftFields, acceptSettingsFields, isTimestampAcceptable } from './accept-fields';
+import { addEmptySop } from './change-sop';
 import { isJsonTooDeep } from './json-depth';
-import { storeTombstone } from './purge';
-import {
-  findEventRow,
-  findSopRow,
-  insertSopRow,
-  loadWorkflow,
-  updateSopRow,
-  type MemberWrite,
-} from './sop-store';
+import { findEventRow, findSop } from './load-sops';
+import { preloadChanges } from './preload-changes';
+import { addTombstone } from './purge';
+import { saveWrite } from './save-write';
+import { createWrite, type MemberWrite } from './workspace-write';
+
+/** The number of SOPs that are held in memory and saved together. */
+const BATCH_SOP_COUNT = 100;
 
 function assertAccepted(rejection: ChangeRejection | null, subject: string): void {
   if (rejection) throw new ApiError('import_invalid', `${subject} was rejected: ${rejection}`);
@@ -38,20 +39,31 @@ async function importSop(write: MemberWrite, { sopId, fields, events }: SopChang
       (event.actor.memberId === write.member.id || isFormerMemberId(event.actor.memberId)) &&
       isTimestampAcceptable(event.timestampMs, write.timeMs),
   );
-  if (!isConsistent || (await findSopRow(write, sopId))) assertAccepted('change_invalid', `sopId ${sopId}`);
+  if (!isConsistent || (await findSop(write, sopId))) assertAccepted('change_invalid', `sopId ${sopId}`);
 
   const tombstone = events.find((event) => event.kind === 'sopPurged');
   if (tombstone) {
     if (await findEventRow(write, tombstone.id)) assertAccepted('change_invalid', `event ${tombstone.id}`);
-    await insertSopRow(write, sopId);
-    return storeTombstone(write, tombstone);
+    return addTombstone(write, addEmptySop(write, sopId), tombstone);
   }
   for (const event of [...events].sort(compareEvents))
     assertAccepted(await acceptEvent(write, event, 'solo'), `event ${event.id}`);
   assertAccepted(await acceptDraftFields(write, sopId, fields), `the draft of sopId ${sopId}`);
   // Otherwise the owner would be named as an editor of the next revision of an approved SOP.
-  if (!(await loadWorkflow(write, sopId)).state.openRevision)
-    await updateSopRow(write, sopId, { editorIds: [] });
+  const sop = await findSop(write, sopId);
+  if (sop && !sop.state.openRevision) sop.row.editorIds = [];
+}
+
+async function importSops(write: MemberWrite, sops: SopChanges[]): Promise<void> {
+  await preloadChanges(
+    write,
+    sops.flatMap(({ sopId, fields, events }): Change[] => [
+      { id: sopId, kind: 'draft', sopId, fields },
+      ...events.map((event): Change => ({ id: event.id, kind: 'event', event })),
+    ]),
+  );
+  for (const sop of sops) await importSop(write, sop);
+  await saveWrite(write);
 }
 
 /** Returns the user's member, if they own `workspaceId` and it waits for its import. */
@@ -81,16 +93,13 @@ export function importWorkspace(
     await lockWorkspace(transaction, workspaceId);
     const member = await requireAwaitingImport(transaction, workspaceId, userId);
 
-    const write = {
-      transaction,
-      workspaceId,
-      member,
-      timeMs: clock.getTimeMs(),
-      version: await advanceWorkspaceVersion(transaction, workspaceId),
-    };
+    const version = await advanceWorkspaceVersion(transaction, workspaceId);
+    const target = { transaction, workspaceId, version, timeMs: clock.getTimeMs() };
+    const createMemberWrite = (): MemberWrite => ({ ...createWrite(target), member });
     if (isJsonTooDeep({ settingsFields, sops })) assertAccepted('change_invalid', 'a nested value');
-    assertAccepted(await acceptSettingsFields(write, settingsFields), 'settingsFields');
-    for (const sop of sops) await importSop(write, sop);
+    assertAccepted(await acceptSettingsFields(createMemberWrite(), settingsFields), 'settingsFields');
+    for (let start = 0; start < sops.length; start += BATCH_SOP_COUNT)
+      await importSops(createMemberWrite(), sops.slice(start, start + BATCH_SOP_COUNT));
     await transaction
       .updateTable('workspaces')
       .set({ isAwaitingImport: false })

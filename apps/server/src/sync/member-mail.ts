@@ -1,7 +1,7 @@
 import type { Member } from '@sop/domain';
 
 import { enqueueMail } from '../mail/outbox';
-import type { WorkspaceWrite } from './sop-store';
+import type { WorkspaceWrite } from './workspace-write';
 
 type Recipient = Pick<Member, 'id' | 'roles'> & { email: string };
 

@@ -1,6 +1,6 @@
 import { isProblemMediaId, photoSchema, type FieldMap, type Photo } from '@sop/domain';
 
-import type { WorkspaceWrite } from './sop-store';
+import type { WorkspaceWrite } from './workspace-write';
 
 /** Includes the photos of removed items. */
 export function listFieldPhotos(fields: FieldMap): Photo[] {

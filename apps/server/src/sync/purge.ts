@@ -20,27 +20,28 @@ import type { Tables } from '../database/tables';
 import { deletePurgedMedia } from '../media/media-cleanup';
 import { registerPeriodicTask } from '../periodic-task';
 import { advanceWorkspaceVersion, lockWorkspace } from '../teams/workspace-version';
+import { addEmptySop, addEvent, publishEvent } from './change-sop';
 import { createCodeKey } from './code-key';
-import {
-  findEventRow,
-  findSopRow,
-  insertEvent,
-  loadFields,
-  loadWorkflow,
-  updateSopRow,
-  type WorkspaceWrite,
-} from './sop-store';
+import { findEventRow, findSop } from './load-sops';
+import { saveWrite } from './save-write';
+import { createWrite, type LoadedSop, type WorkspaceWrite } from './workspace-write';
 
 const PURGE_INTERVAL_MS = 60 * MS_PER_MINUTE;
 
-/** Replaces everything of an SOP with `tombstone`. Readers receive it only if they had the SOP. */
-export async function storeTombstone(
+/** Marks `sop`, which has no field and no event, as purged. Readers receive `tombstone` only if they had the SOP. */
+export function addTombstone(
   write: WorkspaceWrite,
+  sop: LoadedSop,
   tombstone: WorkflowEventOf<'sopPurged'>,
-): Promise<void> {
-  const { transaction, workspaceId, version } = write;
-  const { sopId } = tombstone;
-  for (const table of ['events', 'draftFields', 'sopCodes', 'shareLinks'] as const) {
+): void {
+  sop.row.isPurged = true;
+  sop.newCodeRows = [{ sopId: sop.row.id, codeKey: createCodeKey(tombstone.code), isReserved: false }];
+  addEvent(write, sop, tombstone);
+  if (sop.row.readerVersion !== null) publishEvent(write, sop, tombstone.id);
+}
+
+async function deleteSopData({ transaction, workspaceId }: WorkspaceWrite, sopId: string): Promise<void> {
+  for (const table of ['events', 'draftParts', 'shareLinks'] as const) {
     await transaction
       .deleteFrom(table)
       .where('workspaceId', '=', workspaceId)
@@ -53,31 +54,23 @@ export async function storeTombstone(
     .where('workspaceId', '=', workspaceId)
     .where('sopId', '=', sopId)
     .execute();
-  const readerVersion = (await findSopRow(write, sopId))?.readerVersion === null ? null : version;
-  await updateSopRow(write, sopId, { isPurged: true, byteCount: 0, editorIds: [], readerVersion });
-  await insertEvent(write, tombstone);
-  await transaction
-    .updateTable('events')
-    .set({ readerVersion })
-    .where('workspaceId', '=', workspaceId)
-    .where('id', '=', tombstone.id)
-    .execute();
-  await transaction
-    .insertInto('sopCodes')
-    .values({ workspaceId, sopId, codeKey: createCodeKey(tombstone.code), isReserved: false })
-    .execute();
 }
 
 async function purgeSop(write: WorkspaceWrite, sopId: string): Promise<void> {
-  const { approvedRevision, deletion } = (await loadWorkflow(write, sopId)).state;
-  if (!deletion) throw new Error(`sopId ${sopId} has deletedAtMs and no deletion event`);
+  const sop = await findSop(write, sopId);
+  if (!sop?.state.deletion) throw new Error(`sopId ${sopId} has deletedAtMs and no deletion event`);
+  const { approvedRevision, deletion } = sop.state;
   // Readers may receive the tombstone, so it has the approved code and title rather than a draft's.
   const submissionId = approvedRevision && findContentReview(approvedRevision)?.submission.id;
   const contentJson = submissionId && (await findEventRow(write, submissionId))?.contentJson;
   const content = contentJson
     ? parseContentJson(contentJson)
-    : sopContentSchema.parse(assembleFields(await loadFields(write, sopId, ['code', 'title'])));
-  await storeTombstone(write, {
+    : sopContentSchema.parse(assembleFields(sop.fields));
+
+  await deleteSopData(write, sopId);
+  const emptySop = addEmptySop(write, sopId);
+  emptySop.row = { ...sop.row, byteCount: 0, editorIds: [] };
+  addTombstone(write, emptySop, {
     kind: 'sopPurged',
     id: randomUUID(),
     sopId,
@@ -87,6 +80,7 @@ async function purgeSop(write: WorkspaceWrite, sopId: string): Promise<void> {
     code: content.code,
     title: formatTitle(content),
   });
+  await saveWrite(write);
 }
 
 /** Purges the SOPs that have been in Trash for TRASH_RETENTION_DAYS by the server's clock, with their photos. */
@@ -114,15 +108,8 @@ export async function purgeExpiredSops(context: ServerContext): Promise<void> {
           .executeTakeFirst())
       )
         return;
-      await purgeSop(
-        {
-          transaction,
-          workspaceId,
-          timeMs,
-          version: await advanceWorkspaceVersion(transaction, workspaceId),
-        },
-        id,
-      );
+      const version = await advanceWorkspaceVersion(transaction, workspaceId);
+      await purgeSop(createWrite({ transaction, workspaceId, version, timeMs }), id);
     });
   }
   await deletePurgedMedia(context);

@@ -1,6 +1,7 @@
 import {
   changeSchema,
   MAX_CHANGE_LENGTH,
+  type Change,
   type ChangeRejection,
   type ChangeResult,
   type SYNC_ENDPOINTS,
@@ -15,19 +16,23 @@ import { acceptEvent } from './accept-event';
 import { acceptDraftFields, acceptSettingsFields } from './accept-fields';
 import { parseCursor } from './cursor';
 import { isJsonTooDeep } from './json-depth';
-import type { MemberWrite } from './sop-store';
+import { preloadChanges } from './preload-changes';
+import { saveWrite } from './save-write';
 import { readSyncHead } from './sync-head';
+import { createWrite, type MemberWrite } from './workspace-write';
 
 interface Sender {
   workspaceId: string;
   memberId: string;
 }
 
-async function acceptChange(write: MemberWrite, unparsedChange: unknown): Promise<ChangeRejection | null> {
+function parseChange(unparsedChange: unknown): Change | ChangeRejection {
   if (isJsonTooDeep(unparsedChange)) return 'change_invalid';
   if (JSON.stringify(unparsedChange).length > MAX_CHANGE_LENGTH) return 'too_large';
-  const { data: change } = changeSchema.safeParse(unparsedChange);
-  if (!change) return 'change_invalid';
+  return changeSchema.safeParse(unparsedChange).data ?? 'change_invalid';
+}
+
+async function acceptChange(write: MemberWrite, change: Change): Promise<ChangeRejection | null> {
   if (change.kind === 'draft') return acceptDraftFields(write, change.sopId, change.fields);
   if (change.kind === 'settings') return acceptSettingsFields(write, change.fields);
   return change.id === change.event.id ? acceptEvent(write, change.event, 'team') : 'change_invalid';
@@ -95,6 +100,7 @@ export async function pushChanges(
   if (head.reset || changes.length === 0) return [];
   const sender = { workspaceId, memberId: head.member.id };
   const changeIds = changes.map(({ id }) => id);
+  const parsedChanges = changes.map((change) => ({ id: change.id, change: parseChange(change) }));
 
   return database.transaction().execute(async (transaction) => {
     const newIds = await claimChangeIds(transaction, sender, changeIds);
@@ -109,13 +115,19 @@ export async function pushChanges(
         rosterVersion === head.rosterVersion
           ? head.member
           : await requireMember(transaction, workspaceId, userId);
-      const write = { transaction, workspaceId, member, version, timeMs: clock.getTimeMs() };
-      for (const change of changes) {
-        if (rejectionsById.has(change.id)) continue;
-        const rejection = await acceptChange(write, change);
-        rejectionsById.set(change.id, rejection);
-        if (rejection) await storeRejection(transaction, sender, { id: change.id, rejection });
+      const timeMs = clock.getTimeMs();
+      const write = { ...createWrite({ transaction, workspaceId, version, timeMs }), member };
+      await preloadChanges(
+        write,
+        parsedChanges.map(({ change }) => change).filter((change) => typeof change !== 'string'),
+      );
+      for (const { id, change } of parsedChanges) {
+        if (rejectionsById.has(id)) continue;
+        const rejection = typeof change === 'string' ? change : await acceptChange(write, change);
+        rejectionsById.set(id, rejection);
+        if (rejection) await storeRejection(transaction, sender, { id, rejection });
       }
+      await saveWrite(write);
     }
     return changeIds.map((id) => ({ id, rejection: rejectionsById.get(id) ?? null }));
   });

@@ -9,7 +9,6 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/database';
 import { formatCursor, parseCursor, type Cursor } from './cursor';
-import { selectFieldsJson } from './sop-store';
 import { readSyncHead, type SyncHead, type SyncRequest } from './sync-head';
 
 const MAX_PAGE_SOP_COUNT = 500;
@@ -42,7 +41,9 @@ function getVersionColumn({ canReadDrafts }: Position): RawBuilder<number> {
 /** The changes of the row `sop`. Ids are validated as word characters and hyphens, so they need no escaping. */
 function selectSopJson(position: Position): RawBuilder<string> {
   const { canReadDrafts, baseVersion } = position;
-  const fieldsJson = canReadDrafts ? selectFieldsJson('sop', baseVersion) : sql`'{}'`;
+  const entriesJson = sql`
+    select string_agg(entries_json, ',') from draft_parts
+    where workspace_id = sop.workspace_id and sop_id = sop.id and version > ${baseVersion}`;
   const eventsJson = sql`
     select string_agg(
       case when content_json is null then event_json
@@ -55,8 +56,8 @@ function selectSopJson(position: Position): RawBuilder<string> {
       ${canReadDrafts ? sql`` : sql`and starts_with(media_id, ${PROBLEM_MEDIA_ID_PREFIX})`}
       and not exists (
         select from media where workspace_id = sop.workspace_id and sop_id = sop.id and id = claim.media_id)`;
-  return sql`concat('{"sopId":"', sop.id, '","fields":', ${fieldsJson}, ',"events":[', (${eventsJson}), ']',
-    (${missingMediaJson}), '}')`;
+  return sql`concat('{"sopId":"', sop.id, '","fields":{', (${canReadDrafts ? entriesJson : sql`''`}), '},"events":[',
+    (${eventsJson}), ']', (${missingMediaJson}), '}')`;
 }
 
 function selectChangedSops(workspaceId: string, position: Position): RawBuilder<SopsRow> {

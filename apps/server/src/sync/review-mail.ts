@@ -1,7 +1,8 @@
 import { findReview, listAskedApprovers, parseContentJson, type SopEvent, type SopState } from '@sop/domain';
 
+import { findEventRow } from './load-sops';
 import { enqueueMemberMail, formatRevisionName, listMemberAddresses } from './member-mail';
-import { findEventRow, type WorkspaceWrite } from './sop-store';
+import type { WorkspaceWrite } from './workspace-write';
 
 /** Tells the asked approvers of a submission, and the submitter of a decision. `state` includes `event`. */
 export async function enqueueReviewMail(

@@ -16,7 +16,7 @@ import {
 
 import { loadRunRevision } from './accept-record';
 import { enqueueMemberMail, formatRevisionName, listMemberAddresses } from './member-mail';
-import type { WorkspaceWrite } from './sop-store';
+import type { WorkspaceWrite } from './workspace-write';
 
 function formatCheckLine(item: ChecklistItem, answer: CheckAnswer | undefined): string {
   const limitsText = item.reading ? ` (${formatReadingLimits(item.reading)})` : '';

@@ -30,8 +30,8 @@ export async function recordAcceptedKeys({ server: { database }, workspaceId, le
     .where('workspaceId', '=', workspaceId)
     .execute();
   const fields = await database
-    .selectFrom('draftFields')
-    .select('fieldJson')
+    .selectFrom('draftParts')
+    .select('entriesJson')
     .where('workspaceId', '=', workspaceId)
     .execute();
   const settings = await database
