@@ -33,7 +33,7 @@ async function syncStoredDevices(releaseName: string, server: TestServer) {
 function omitMemberIds(contents) {
   return JSON.parse(
     JSON.stringify(contents, (key, value) =>
-      /(member|approver|editor)Ids?$|authorName/i.test(key) ? undefined : value,
+      /(member|approver|editor)Ids?$/i.test(key) ? undefined : value,
     ),
   );
 }

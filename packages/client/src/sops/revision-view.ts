@@ -41,8 +41,10 @@ function summarizeRevision(
   revision: Revision,
   { mode, member }: Workspace,
 ): RevisionSummary {
-  // A solo member may have started the revision before giving a name.
-  const starterName = mode === 'solo' ? member.displayName : revision.start.actor.name;
+  const { actor } = revision.start;
+  // A solo member may have started the revision before giving a name. A team's backup has other authors.
+  const isOwn = mode === 'solo' && (actor.memberId === member.id || actor.name === '');
+  const starterName = isOwn ? member.displayName : actor.name;
   const submission = findContentReview(revision)?.submission;
   return {
     revision,
