@@ -29,6 +29,10 @@ test('connecting and syncing', async ({ page, device, capture, microsoftAccount 
   await openBackup(page);
   await expectBackupState(page, 'Keep a copy in OneDrive');
   await capture('backup-disconnected');
+  await device.setOffline(true);
+  await expect(page.getByRole('button', { name: 'Connect when online' })).toBeVisible();
+  await capture('backup-disconnected-offline');
+  await device.setOffline(false);
 
   let uploadCount = 0;
   await page.route('**/media/*:/content*', (route) => (++uploadCount > 3 ? undefined : route.fallback()));

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { MS_PER_DAY } from '@sop/domain';
 
 import { acknowledgeSop, chooseSopAction, fillInspection } from '../browser/support/control-actions';
 import { expect, test } from '../browser/support/fixtures';
@@ -15,12 +15,8 @@ import {
   waitUntilSaved,
   writeDraft,
 } from '../browser/support/review-actions';
+import { scrollToEnd } from '../browser/support/scroll-actions';
 import { openTab, pressButton } from '../browser/support/team-actions';
-
-async function scrollToEnd(page: Page) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 20_000);
-}
 
 test('a lockout that is due, and its inspection', async ({ page, device, capture }) => {
   const phone = { page, device };
@@ -52,6 +48,34 @@ test('a lockout that is due, and its inspection', async ({ page, device, capture
   await pressButton(page, 'Sign and record');
   await expect(page.getByRole('button', { name: /^Share certificate/ })).toBeVisible();
   await capture('control-reviews-recorded');
+});
+
+test('an overdue review of a procedure that is not a lockout', async ({ page, device, capture }) => {
+  const phone = { page, device };
+  await device.launch('samples');
+  await page.clock.setSystemTime(Date.now() + 400 * MS_PER_DAY);
+  await device.restart(`/sop/${device.getSopId('SAF-001')}`);
+  await expectText(phone, 'Review overdue');
+  await capture('control-detail-overdue');
+  await page.getByRole('button', { name: 'Review', exact: true }).click();
+  await expectText(phone, 'Past reviews');
+  await capture('control-reviews-overdue');
+  await pressButton(page, 'Record review');
+  await page.getByRole('radio', { name: /^Needs a revision/ }).click();
+  await capture('control-review-form-plain');
+  await pressButton(page, 'Close');
+  await expectText(phone, 'Discard this review?');
+  await capture('control-review-discard');
+});
+
+test('a procedure that is out of use', async ({ page, device, capture }) => {
+  await device.launch('samples');
+  await device.restart(`/sop/${device.getSopId('OPS-001')}/periodic-reviews`);
+  await expectText({ page, device }, /no review is due/);
+  await capture('control-reviews-archived');
+  await device.restart(`/sop/${device.getSopId('LOTO-002')}/acknowledge`);
+  await expectText({ page, device }, /nothing to sign/);
+  await capture('control-sign-suspended');
 });
 
 test('the trail, the audit report and the master list', async ({ page, device, capture }) => {

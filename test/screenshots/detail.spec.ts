@@ -1,4 +1,8 @@
+import { chooseSopAction } from '../browser/support/control-actions';
 import { expect, test } from '../browser/support/fixtures';
+import { expectText, waitUntilSynced } from '../browser/support/review-actions';
+import { scrollToTop } from '../browser/support/scroll-actions';
+import { convertToTeam, pressButton, signIn } from '../browser/support/team-actions';
 
 test.beforeEach(({ device }) => device.launch('samples'));
 
@@ -13,17 +17,17 @@ test('each status', async ({ page, device, capture }) => {
     ['OPS-001', 'archived'],
     ['MNT-003', 'deleted'],
   ]) {
-    await device.restart(`/sop/${await device.getSopId(code)}`);
+    await device.restart(`/sop/${device.getSopId(code)}`);
     await expect(page.getByText(`${code} · Rev`)).toBeVisible();
     await capture(`detail-${name}`);
   }
 });
 
 test('steps and the photo viewer', async ({ page, device, capture }) => {
-  await device.restart(`/sop/${await device.getSopId('LOTO-003')}`);
+  await device.restart(`/sop/${device.getSopId('LOTO-003')}`);
   await page.getByRole('button', { name: 'Photo of energy source E-1' }).scrollIntoViewIfNeeded();
   await capture('detail-energy-sources');
-  await page.getByRole('heading', { name: 'Steps' }).evaluate((heading) => heading.scrollIntoView());
+  await scrollToTop(page.getByRole('heading', { name: 'Steps' }));
   await capture('detail-steps');
   await page
     .getByRole('button', { name: /^Photo of step/ })
@@ -34,7 +38,7 @@ test('steps and the photo viewer', async ({ page, device, capture }) => {
 });
 
 test('the menu and its questions', async ({ page, device, capture }) => {
-  await device.restart(`/sop/${await device.getSopId('LOTO-001')}`);
+  await device.restart(`/sop/${device.getSopId('LOTO-001')}`);
   await page.getByRole('button', { name: 'More actions' }).click();
   await expect(page.getByText('Start new revision')).toBeVisible();
   await capture('detail-menu');
@@ -50,4 +54,34 @@ test('the menu and its questions', async ({ page, device, capture }) => {
   await expect(page.getByText('Moved to the Archive')).toBeVisible();
   await expect(page.getByText('Pump P-3 lockout')).toBeVisible();
   await capture('library-undo-toast');
+});
+
+test('an old revision, and an SOP that does not exist', async ({ page, device, capture }) => {
+  await device.restart(`/sop/${device.getSopId('LOTO-003')}/history`);
+  await page.getByRole('button', { name: /^Open rev 1/i }).click();
+  await expectText({ page, device }, 'This is an old revision');
+  await capture('detail-superseded');
+  await device.restart('/sop/unknown');
+  await expectText({ page, device }, 'Nothing here');
+  await capture('detail-not-found');
+});
+
+test('a restore that waits to sync', async ({ page, device, capture }) => {
+  const phone = { page, device };
+  const path = `/sop/${device.getSopId('SAF-001')}`;
+  await device.restart(path);
+  await chooseSopAction(phone, 'Delete');
+  await pressButton(page, 'Move to Trash');
+  await expectText(phone, 'Moved to Trash');
+  await signIn(phone, 'Plant Manager');
+  await convertToTeam(phone);
+  await waitUntilSynced(phone);
+  await device.setOffline(true);
+  await device.restart(path);
+  await pressButton(page, 'Restore');
+  await expectText(phone, 'Restore from Trash waiting to sync');
+  await capture('detail-restore-unsynced');
+  await device.restart(`/sop/${device.getSopId('LOTO-001')}/late-edits`);
+  await expectText(phone, 'No edits are left over');
+  await capture('detail-later-edits-empty');
 });

@@ -76,6 +76,10 @@ test.describe('with the samples', () => {
     await page.getByRole('button', { name: 'Close' }).click();
     await expect(page.getByText('Leave this run?')).toBeVisible();
     await capture('run-leave');
+    await page.getByRole('button', { name: /^Hand over to the next shift/ }).click();
+    await page.getByRole('button', { name: 'Hand over', exact: true }).click();
+    await expect(page.getByText('Say how you are leaving the equipment.')).toBeVisible();
+    await capture('run-handover-note-missing');
     await device.restart('/records');
     await expect(page.getByText('To finish')).toBeVisible();
     await capture('records');
@@ -124,5 +128,12 @@ test.describe('with the samples', () => {
     await page.mouse.move(160, 300);
     await page.mouse.wheel(0, 1400);
     await capture('record-steps');
+    await page.route('**/preview/pdf', (route) => route.abort());
+    await pressRunButton(page, 'Export PDF record');
+    await expect(page.getByText('Nothing was exported')).toBeVisible({ timeout: 60_000 });
+    await capture('record-export-failed');
+    await device.restart(`/sop/${device.getSopId('SAF-002')}/records`);
+    await expect(page.getByText('No runs yet')).toBeVisible();
+    await capture('records-of-sop-empty');
   });
 });

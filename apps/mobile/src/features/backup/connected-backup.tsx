@@ -18,7 +18,7 @@ import { ListGroup, ListRow } from '../../ui/list';
 import { StatusCard } from '../../ui/status-card';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
-import { TotalRow } from '../records/run-totals';
+import { ValueRow } from '../../ui/value-row';
 import { BackupFrame } from './backup-frame';
 import { describeBackup, useBackupProgress } from './backup-state';
 import { TransferProgress } from './transfer-progress';
@@ -44,7 +44,7 @@ function BackupSummary({ status, account, actions }: BackupProps): ReactNode {
         <Text>If this is a work or school account, ask its administrator to allow SOP Builder.</Text>
       )}
       {isEnabled && (
-        <TotalRow
+        <ValueRow
           label="Last sync"
           value={lastSyncedAtMs === null ? 'Not yet' : formatRelativeTime(lastSyncedAtMs, now)}
         />

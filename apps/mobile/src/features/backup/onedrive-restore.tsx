@@ -81,7 +81,7 @@ export function OneDriveRestoreRow({
     });
   }
 
-  async function restore(reportProgress: ReportProgress): Promise<void> {
+  async function restoreFromOneDrive(reportProgress: ReportProgress): Promise<void> {
     if (!(await ensureAccount())) return;
     reportProgress(INITIAL_PROGRESS);
     const backups = await fetchBackups();
@@ -98,7 +98,7 @@ export function OneDriveRestoreRow({
       icon={Cloud}
       title="From OneDrive"
       description="Sign in with your Microsoft account"
-      onPress={() => runTransfer(restore)}
+      onPress={() => runTransfer(restoreFromOneDrive)}
     />
   );
 }

@@ -130,3 +130,17 @@ describe('from a file', () => {
     expect(await screen.findByRole('button', { name: 'Use on this device only' })).toBeOnTheScreen();
   });
 });
+
+it('reports a transfer that fails after its screen was closed', async () => {
+  const device = await createTestDevice();
+  let rejectShare;
+  device.services.sharing.shareZip = () => new Promise((_resolve, reject) => (rejectShare = reject));
+  await renderApp(device, '/settings');
+  await press(/^Backup/);
+  await press('Export workspace');
+  await press('Back');
+
+  rejectShare(new Error('ENOSPC'));
+
+  expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+});

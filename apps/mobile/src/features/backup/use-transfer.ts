@@ -1,6 +1,8 @@
 import type { BackupProgress } from '@sop/client';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { formatError } from '../../data/format-error';
+import { showErrorToast } from '../../ui/toast';
 import { useFormAction, type FormFailure } from '../account/use-form-action';
 
 export type ReportProgress = (progress: BackupProgress) => void;
@@ -18,9 +20,24 @@ export interface Transfer {
 export function useTransfer(): Transfer {
   const { submitForm, failure } = useFormAction();
   const [progress, setProgress] = useState<BackupProgress | null>(null);
-  return {
-    runTransfer: (transfer) => submitForm(() => transfer(setProgress).finally(() => setProgress(null))),
-    progress,
-    failure,
-  };
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => void (isMountedRef.current = false);
+  }, []);
+
+  const runTransfer: Transfer['runTransfer'] = (transfer) =>
+    submitForm(async () => {
+      try {
+        await transfer(setProgress);
+      } catch (error) {
+        // A transfer goes on after its screen has closed, where `failure` is no longer rendered.
+        if (!isMountedRef.current) showErrorToast(formatError(error));
+        throw error;
+      } finally {
+        setProgress(null);
+      }
+    });
+
+  return { runTransfer, progress, failure };
 }

@@ -22,13 +22,13 @@ import { Card } from '../../ui/card';
 import { navigateBack, Screen, ScreenHeader } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { ContentList } from '../../ui/sop/content-list';
+import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { useRequireName } from '../identity/use-require-name';
 import { ChangeList } from '../reviews/change-list';
 import { UnsyncedBadge } from '../sync/unsynced-events';
-import { ViewHeading } from './view-heading';
 
 const TITLE = 'Read and sign';
 
@@ -90,7 +90,7 @@ function AcknowledgementBody({ view, acknowledgement, sinceSigned }: Acknowledge
     : 'Read the procedure, then sign at the end.';
   const header = (
     <View style={styles.header}>
-      <ViewHeading view={view} />
+      <RevisionHeading view={view} />
       <SuspensionBanner revision={view.revision} />
       {acknowledgement ? (
         <SignedBanner {...acknowledgement} />

@@ -14,8 +14,8 @@ import { GroupedList } from '../../ui/grouped-list';
 import { ListRow } from '../../ui/list';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen, ScreenHeader } from '../../ui/screen';
+import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { Text } from '../../ui/text';
-import { ViewHeading } from './view-heading';
 
 const TITLE = 'Who has signed';
 
@@ -50,7 +50,7 @@ function AcknowledgementList({ sopId }: { sopId: string }): ReactNode {
         )}
         header={
           <View style={styles.header}>
-            <ViewHeading view={view} />
+            <RevisionHeading view={view} />
             <Card>
               <Text variant="heading">{`${signedRows.length} of ${rows.length} signed rev ${view.revision.number}`}</Text>
               <ProgressBar label="Members who have signed" value={signedRows.length} total={rows.length} />

@@ -10,14 +10,14 @@ import { useClientQuery, useWorkspace } from '../../data/use-client-query';
 import { Button, IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Screen, ScreenHeader } from '../../ui/screen';
+import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { Text } from '../../ui/text';
+import { ExportScroll } from '../export/export-body';
 import { useExport } from '../export/use-export';
 import { usePaperSize } from '../settings/use-paper-size';
 import { CountCard } from './count-card';
-import { ExportScroll } from './export-scroll';
-import { StaleRecordsBanner } from './stale-records-banner';
 import { createAuditReportFile } from './record-files';
-import { ViewHeading } from './view-heading';
+import { StaleRecordsBanner } from './stale-records-banner';
 
 const TITLE = 'Audit report';
 
@@ -62,7 +62,7 @@ export function AuditReportScreen(): ReactNode {
     >
       <ScreenHeader title={TITLE} />
       <ExportScroll fileExport={fileExport}>
-        <ViewHeading view={view} />
+        <RevisionHeading view={view} />
         <StaleRecordsBanner />
         <Section title="In this report">
           <CountCard

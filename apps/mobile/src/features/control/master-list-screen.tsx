@@ -10,11 +10,11 @@ import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { ExportScroll } from '../export/export-body';
 import { useExport } from '../export/use-export';
 import { CountCard } from './count-card';
-import { ExportScroll } from './export-scroll';
-import { StaleRecordsBanner } from './stale-records-banner';
 import { createMasterListFile } from './record-files';
+import { StaleRecordsBanner } from './stale-records-banner';
 
 const TITLE = 'Master list';
 

@@ -21,6 +21,7 @@ import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { ChoiceList, type Choice } from '../../ui/dialogs/choice-list';
 import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
+import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
@@ -30,7 +31,6 @@ import { startNewRevision } from '../sop-detail/revision-actions';
 import { useActionContext } from '../sop-detail/use-action-context';
 import { InspectionFields } from './inspection-fields';
 import { createErrors, createPeriodicReview, type PeriodicReviewValues } from './periodic-review-values';
-import { ViewHeading } from './view-heading';
 
 const TITLE = 'Record review';
 
@@ -110,7 +110,7 @@ function PeriodicReviewForm({ view }: { view: RevisionView }): ReactNode {
       <Stack.Screen options={{ gestureEnabled: !isEdited }} />
       <ScreenHeader title={TITLE} backKind="close" onBack={() => runAction(closeForm)} />
       <ScreenScroll>
-        <ViewHeading view={view} />
+        <RevisionHeading view={view} />
         <SuspensionBanner revision={revision} />
         {isLockout && (
           <InspectionFields

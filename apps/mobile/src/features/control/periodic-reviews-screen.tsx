@@ -21,17 +21,17 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
 import { Screen, ScreenHeader } from '../../ui/screen';
-import { LabelledValue } from '../../ui/sop/energy-source-card';
+import { LabelledValue } from '../../ui/sop/labelled-value';
+import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { formatCount, Text } from '../../ui/text';
+import { ExportScroll } from '../export/export-body';
 import { useExport } from '../export/use-export';
 import { routes } from '../navigation/routes';
 import { usePaperSize } from '../settings/use-paper-size';
 import { UnsyncedBadge } from '../sync/unsynced-events';
 import { REVIEW_DUE_APPEARANCES } from './control-badges';
-import { ExportScroll } from './export-scroll';
 import { createCertificateFile } from './record-files';
 import { useNextReview, type NextReviewSummary } from './use-next-review';
-import { ViewHeading } from './view-heading';
 
 const TITLE = 'Periodic review';
 
@@ -139,7 +139,7 @@ function PeriodicReviews({ view }: { view: RevisionView }): ReactNode {
     >
       <ScreenHeader title={TITLE} />
       <ExportScroll fileExport={fileExport}>
-        <ViewHeading view={view} />
+        <RevisionHeading view={view} />
         {nextReview ? (
           <NextReviewCard view={view} nextReview={nextReview} />
         ) : (

@@ -1,5 +1,5 @@
 import { getRevisionView, type RevisionView } from '@sop/client';
-import { findContentReview, formatTitle, isSopActive, type PaperSize } from '@sop/domain';
+import { findContentReview, isSopActive, type PaperSize } from '@sop/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -16,17 +16,14 @@ import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { ChoiceList, type Choice } from '../../ui/dialogs/choice-list';
 import { ListGroup, ListRow } from '../../ui/list';
-import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
-import { StatusBadge } from '../../ui/sop/badges';
-import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
+import { Screen, ScreenHeader } from '../../ui/screen';
+import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { useRequireName } from '../identity/use-require-name';
 import { routes } from '../navigation/routes';
 import { ShareLinkSection } from '../share/share-link-section';
 import { UnsyncedBanner } from '../sync/unsynced-events';
-import { ExportFailureBanner } from './export-failure-banner';
+import { ExportScroll } from './export-body';
 import { canExportPlacard, ExportKindSection } from './export-kind-section';
-import { getExportMark } from './export-mark';
-import { ExportProgressView } from './export-progress';
 import { createRevisionFile, type ExportFormat, type ExportKind } from './export-revision';
 import { PaperSizeControl, usePaperSizeChoice } from './paper-size-choice';
 import { RevisionSummaryCard } from './revision-summary-card';
@@ -70,15 +67,15 @@ function ExportForm({
 }: ExportFormProps): ReactNode {
   const { kind, format } = resolveChoice(choice, view);
   const formatChoices = FORMAT_CHOICES.filter(({ value }) => kind === 'procedure' || value !== 'docx');
-  const { sopId, revision, status, content } = view;
+  const { sopId, revision, content } = view;
   const requireName = useRequireName();
   const { runAction } = useAction();
-  const { progress, failure, startExport, cancelExport } = useExport();
+  const fileExport = useExport();
 
   async function exportRevision(): Promise<void> {
     // A submission has its author's name. A draft prints the name of this device's member.
     if (!findContentReview(revision) && !(await requireName())) return;
-    startExport({
+    fileExport.startExport({
       destination: format === 'print' ? 'print' : 'share',
       createFile: (context) =>
         createRevisionFile(context, { sopId, revisionId: revision.id, kind, format, paperSize }),
@@ -91,57 +88,43 @@ function ExportForm({
         <Button
           label={ACTION_LABELS[format]}
           icon={format === 'print' ? Printer : Share}
-          isBusy={progress !== null}
+          isBusy={fileExport.progress !== null}
           onPress={() => runAction(exportRevision)}
           style={styles.primaryButton}
         />
       }
     >
       <ScreenHeader title={TITLE} />
-      {progress ? (
-        <ExportProgressView
-          progress={progress}
-          watermark={getExportMark(view).watermark}
-          onCancel={cancelExport}
+      <ExportScroll fileExport={fileExport} view={view}>
+        <RevisionHeading view={view} />
+        <UnsyncedBanner state={view.state} revision={revision} />
+        <RevisionSummaryCard view={view} />
+        <ExportKindSection
+          content={content}
+          kind={kind}
+          onChange={(nextKind) => onChangeChoice({ kind: nextKind, format })}
         />
-      ) : (
-        // The key scrolls to the top, where the banner is, when the share sheet or the printer fails.
-        <ScreenScroll key={failure?.message}>
-          {failure && <ExportFailureBanner failure={failure} view={view} />}
-          <SopHeading
-            reference={formatRevisionReference(content.code, revision.number)}
-            title={formatTitle(content)}
-            badge={<StatusBadge status={status} />}
+        <Section title="Format">
+          <ChoiceList
+            choices={formatChoices.map((option) => ({ ...option, isSelected: option.value === format }))}
+            onChoose={(nextFormat) => onChangeChoice({ kind, format: nextFormat })}
           />
-          <UnsyncedBanner state={view.state} revision={revision} />
-          <RevisionSummaryCard view={view} />
-          <ExportKindSection
-            content={content}
-            kind={kind}
-            onChange={(nextKind) => onChangeChoice({ kind: nextKind, format })}
-          />
-          <Section title="Format">
-            <ChoiceList
-              choices={formatChoices.map((option) => ({ ...option, isSelected: option.value === format }))}
-              onChoose={(nextFormat) => onChangeChoice({ kind, format: nextFormat })}
+        </Section>
+        <Section title="Paper size">
+          <PaperSizeControl value={paperSize} onChange={onChangePaperSize} />
+        </Section>
+        <ShareLinkSection view={view} />
+        {isSopActive(view.state) && (
+          <ListGroup>
+            <ListRow
+              icon={QrCode}
+              title="QR label"
+              description="Opens the current revision at the machine"
+              onPress={() => router.navigate(routes.labels(sopId))}
             />
-          </Section>
-          <Section title="Paper size">
-            <PaperSizeControl value={paperSize} onChange={onChangePaperSize} />
-          </Section>
-          <ShareLinkSection view={view} />
-          {isSopActive(view.state) && (
-            <ListGroup>
-              <ListRow
-                icon={QrCode}
-                title="QR label"
-                description="Opens the current revision at the machine"
-                onPress={() => router.navigate(routes.labels(sopId))}
-              />
-            </ListGroup>
-          )}
-        </ScreenScroll>
-      )}
+          </ListGroup>
+        )}
+      </ExportScroll>
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export interface ExportFailure {
   isPhotoUnreadable: boolean;
 }
 
-interface Export {
+export interface FileExport {
   /** Null unless a file is being made. */
   progress: ExportProgress | null;
   failure: ExportFailure | null;
@@ -27,7 +27,7 @@ interface Export {
 }
 
 /** Makes one file at a time and hands it to the share sheet or the printer. Leaving the screen cancels it. */
-export function useExport(): Export {
+export function useExport(): FileExport {
   const client = useClient();
   const services = useServices();
   const [progress, setProgress] = useState<ExportProgress | null>(null);

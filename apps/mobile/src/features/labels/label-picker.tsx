@@ -29,11 +29,11 @@ export function LabelPicker({ selectedSopIds, onChange, header }: LabelPickerPro
   const { runAction } = useAction();
   const [searchText, setSearchText] = useState('');
   const libraryQuery = { searchText, sort: 'code' } as const;
-  const { query, loadMore } = usePagedQuery(['labelRows', searchText], (reader, limit) =>
-    listLibraryRows(reader, libraryQuery, limit),
+  const { query, loadMore } = usePagedQuery(['labelRows', searchText], (_client, limit) =>
+    listLibraryRows(client, libraryQuery, limit),
   );
 
-  async function select(addedSopIds: string[]): Promise<void> {
+  async function selectSops(addedSopIds: string[]): Promise<void> {
     const sopIds = Array.from(new Set([...selectedSopIds, ...addedSopIds]));
     if (sopIds.length > MAX_LABEL_COUNT)
       throw new UserFacingError(
@@ -42,14 +42,14 @@ export function LabelPicker({ selectedSopIds, onChange, header }: LabelPickerPro
     onChange(sopIds);
   }
 
-  async function selectAll(): Promise<void> {
+  async function selectAllSops(): Promise<void> {
     const rows = await listLibraryRows(client, libraryQuery, MAX_LABEL_COUNT + 1);
-    await select(rows.map(({ sopId }) => sopId));
+    await selectSops(rows.map(({ sopId }) => sopId));
   }
 
-  function toggle(sopId: string): void {
+  function toggleSop(sopId: string): void {
     if (selectedSopIds.includes(sopId)) onChange(selectedSopIds.filter((other) => other !== sopId));
-    else runAction(() => select([sopId]));
+    else runAction(() => selectSops([sopId]));
   }
 
   return (
@@ -61,7 +61,7 @@ export function LabelPicker({ selectedSopIds, onChange, header }: LabelPickerPro
             {`${selectedSopIds.length} selected`}
           </Text>
           {selectedSopIds.length > 0 && <Button variant="text" label="Clear" onPress={() => onChange([])} />}
-          <Button variant="text" label="Select all" onPress={() => runAction(selectAll)} />
+          <Button variant="text" label="Select all" onPress={() => runAction(selectAllSops)} />
         </View>
       </View>
       {query.isSuccess ? (
@@ -72,7 +72,7 @@ export function LabelPicker({ selectedSopIds, onChange, header }: LabelPickerPro
             <LabelRow
               row={row}
               isChecked={selectedSopIds.includes(row.sopId)}
-              onToggle={() => toggle(row.sopId)}
+              onToggle={() => toggleSop(row.sopId)}
             />
           )}
           onEndReached={loadMore}

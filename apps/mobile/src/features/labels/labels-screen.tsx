@@ -7,9 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../ui/button';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { formatCount, Text } from '../../ui/text';
-import { SCREEN_MARGIN } from '../../ui/theme';
-import { ExportFailureBanner } from '../export/export-failure-banner';
-import { ExportProgressView } from '../export/export-progress';
+import { ExportListFrame } from '../export/export-body';
 import { PaperSizeControl, usePaperSizeChoice } from '../export/paper-size-choice';
 import { useExport } from '../export/use-export';
 import { createLabelsFile } from './create-labels-file';
@@ -20,11 +18,15 @@ export function LabelsScreen(): ReactNode {
   const { sopId } = useLocalSearchParams<{ sopId?: string }>();
   const [sopIds, setSopIds] = useState(sopId ? [sopId] : []);
   const [paperSize, choosePaperSize] = usePaperSizeChoice();
-  const { progress, failure, startExport, cancelExport } = useExport();
+  const fileExport = useExport();
+  const isBusy = fileExport.progress !== null;
   const isEmpty = sopIds.length === 0;
 
   function exportSheet(destination: 'share' | 'print'): void {
-    startExport({ destination, createFile: (context) => createLabelsFile(context, sopIds, paperSize) });
+    fileExport.startExport({
+      destination,
+      createFile: (context) => createLabelsFile(context, sopIds, paperSize),
+    });
   }
 
   const header = (
@@ -42,7 +44,7 @@ export function LabelsScreen(): ReactNode {
         label={isEmpty ? 'Select procedures' : `Print ${formatCount(sopIds.length, 'label')}`}
         icon={Printer}
         isDisabled={isEmpty}
-        isBusy={progress !== null}
+        isBusy={isBusy}
         onPress={() => exportSheet('print')}
         style={styles.primaryButton}
       />
@@ -50,7 +52,7 @@ export function LabelsScreen(): ReactNode {
         variant="large"
         icon={Share}
         label="Share as PDF"
-        isDisabled={isEmpty || progress !== null}
+        isDisabled={isEmpty || isBusy}
         onPress={() => exportSheet('share')}
       />
     </>
@@ -58,22 +60,14 @@ export function LabelsScreen(): ReactNode {
   return (
     <Screen footer={footer}>
       <ScreenHeader title="QR labels" />
-      {failure && (
-        <View style={styles.failure}>
-          <ExportFailureBanner failure={failure} />
-        </View>
-      )}
-      {progress ? (
-        <ExportProgressView progress={progress} onCancel={cancelExport} />
-      ) : (
+      <ExportListFrame fileExport={fileExport}>
         <LabelPicker selectedSopIds={sopIds} onChange={setSopIds} header={header} />
-      )}
+      </ExportListFrame>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingBottom: 12 },
-  failure: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   primaryButton: { flex: 1 },
 });

@@ -24,13 +24,18 @@ export function ScanButton(): ReactNode {
         : 'That QR code is not from a SOP Builder label or page.',
   });
 
-  async function scan(): Promise<void> {
+  async function openScannedLink(): Promise<void> {
     const link = await scanSopLink();
     if (link) router.push(routes.scan(link));
   }
 
   return (
-    <IconButton variant="filled" icon={ScanQrCode} label="Scan a QR code" onPress={() => runAction(scan)} />
+    <IconButton
+      variant="filled"
+      icon={ScanQrCode}
+      label="Scan a QR code"
+      onPress={() => runAction(openScannedLink)}
+    />
   );
 }
 

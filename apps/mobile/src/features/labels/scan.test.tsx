@@ -38,13 +38,13 @@ async function formatPageLink(client, sopId) {
   return formatSopLink({ sopId, copy: createPrintedCopy(revision.number, revision.approval) });
 }
 
-async function scan({ state }, text) {
+async function scanCode({ state }, text) {
   state.qrCodeText = text;
   await press('Scan a QR code');
   await advanceTime(100);
 }
 
-async function deleteForGood(client, sopId) {
+async function purgeSop(client, sopId) {
   await deleteSop(client, sopId);
   client.clock.advance((TRASH_RETENTION_DAYS + 1) * MS_PER_DAY);
   await purgeExpiredSops(client);
@@ -56,7 +56,7 @@ it('opens the approved revision from a label, not the draft after it', async () 
   await reviseSop(device.client, sopId, { title: 'Unapproved title' });
   await renderApp(device);
 
-  await scan(device, formatLabelLink(sopId));
+  await scanCode(device, formatLabelLink(sopId));
 
   expect(await screen.findByText('LOTO-001 · Rev 1')).toBeOnTheScreen();
   expect(screen).toHavePathname(`/sop/${sopId}`);
@@ -66,7 +66,7 @@ it('returns to the Library from the SOP that a label opened', async () => {
   const device = await createTestDevice();
   const sopId = await createApprovedSop(device.client);
   await renderApp(device);
-  await scan(device, formatLabelLink(sopId));
+  await scanCode(device, formatLabelLink(sopId));
 
   await press('Back');
 
@@ -79,7 +79,7 @@ it.each([
   ['This copy is suspended', createApprovedSop, suspendApprovedRevision],
   ['This procedure is archived', createApprovedSop, archiveSop],
   ['This procedure is in Trash', createApprovedSop, deleteSop],
-  ['This procedure was deleted', createApprovedSop, deleteForGood],
+  ['This procedure was deleted', createApprovedSop, purgeSop],
   ['This copy is a draft', createDraftSop, async () => {}],
 ])('says "%s" of a printed page', async (expectedTitle, createSop, changeSop) => {
   const device = await createTestDevice();
@@ -88,7 +88,7 @@ it.each([
   await changeSop(device.client, sopId);
   await renderApp(device);
 
-  await scan(device, link);
+  await scanCode(device, link);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
@@ -111,7 +111,7 @@ it('gives the reason when a label leads to a suspended revision', async () => {
   await suspendApprovedRevision(device.client, sopId);
   await renderApp(device);
 
-  await scan(device, formatLabelLink(sopId));
+  await scanCode(device, formatLabelLink(sopId));
 
   expect(await screen.findByText('This procedure is suspended')).toBeOnTheScreen();
   expect(screen.getByText(/Wrong breaker/)).toBeOnTheScreen();
@@ -121,7 +121,7 @@ it('says that an unknown SOP is not on this phone', async () => {
   const device = await createTestDevice();
   await renderApp(device);
 
-  await scan(device, formatLabelLink('unknown'));
+  await scanCode(device, formatLabelLink('unknown'));
 
   expect(await screen.findByText('This procedure is not on this phone')).toBeOnTheScreen();
 });
@@ -136,7 +136,7 @@ it('keeps scanning after a foreign code', async () => {
   const device = await createTestDevice();
   await renderApp(device);
 
-  await scan(device, 'https://example.com/menu');
+  await scanCode(device, 'https://example.com/menu');
 
   expect(await screen.findByText('That QR code is not from a SOP Builder label or page.')).toBeOnTheScreen();
   expect(screen.getByTestId('qr-scanner')).toBeOnTheScreen();
@@ -161,7 +161,7 @@ describe('in a team', () => {
     reader.setServerReachable(false);
     await openApp(reader);
 
-    await scan(reader, link);
+    await scanCode(reader, link);
 
     expect(await screen.findByText('This copy is current')).toBeOnTheScreen();
     expect(screen.getByText(/This phone last synced/)).toBeOnTheScreen();
@@ -179,7 +179,7 @@ describe('in a team', () => {
     const link = await formatPageLink(approver.client, sopId);
     reader.setServerReachable(false);
     await openApp(reader);
-    await scan(reader, link);
+    await scanCode(reader, link);
     await screen.findByText('This copy is newer than this phone');
 
     reader.setServerReachable(true);
@@ -195,7 +195,7 @@ describe('in a team', () => {
     await setDisplayName(client, 'Operator');
     const sopId = await createApprovedSop(client, { title: 'Home workshop lockout' });
     await openApp(reader);
-    await scan(reader, formatLabelLink(sopId));
+    await scanCode(reader, formatLabelLink(sopId));
 
     await press('Switch workspace');
 

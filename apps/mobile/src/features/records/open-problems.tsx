@@ -14,6 +14,8 @@ import { useResolveActions } from './use-resolve-actions';
 /** More would push the procedure itself far down the screen. */
 const COLLAPSED_PROBLEM_COUNT = 2;
 const PROBLEM_COUNT_INCREMENT = 10;
+/** The run's record has the whole note. */
+const MAX_NOTE_LINE_COUNT = 6;
 
 /** The unresolved problems that runs of `sopId` have reported, newest first. Shows nothing when there is none. */
 export function OpenProblems({ sopId }: { sopId: string }): ReactNode {
@@ -40,6 +42,7 @@ export function OpenProblems({ sopId }: { sopId: string }): ReactNode {
             key={`${runId}/${problemId}`}
             problem={problem}
             stepNumber={problem.stepNumber}
+            maxNoteLineCount={MAX_NOTE_LINE_COUNT}
             caption={`${reporterName} · Rev ${revisionNumber} · ${timeText}`}
             actions={[
               ...listResolveActions(problem),

@@ -14,6 +14,8 @@ const PHOTO_WIDTH = 96;
 interface ProblemCardProps {
   problem: Pick<Problem, 'note' | 'photo'>;
   stepNumber: number | null;
+  /** Without it, the note is shown whole. */
+  maxNoteLineCount?: number;
   caption: string;
   actions: { label: string; onPress(): void }[];
   /** Shown above the actions. */
@@ -23,6 +25,7 @@ interface ProblemCardProps {
 export function ProblemCard({
   problem,
   stepNumber,
+  maxNoteLineCount,
   caption,
   actions,
   children,
@@ -37,7 +40,7 @@ export function ProblemCard({
             icon={Flag}
             tone="attention"
           />
-          <Text>{note}</Text>
+          <Text numberOfLines={maxNoteLineCount}>{note}</Text>
           <Text variant="caption" color="textMuted">
             {caption}
           </Text>

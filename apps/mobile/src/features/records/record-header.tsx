@@ -20,13 +20,14 @@ import { StatusBadge } from '../../ui/sop/badges';
 import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { formatCount } from '../../ui/text';
+import { ValueRow } from '../../ui/value-row';
 import { routes } from '../navigation/routes';
 import { UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
 import { DoneSteps } from './done-steps';
 import { Handovers } from './handovers';
 import { ProblemCard } from './problem-card';
 import { RUN_APPEARANCES } from './run-badges';
-import { RunTotals, TotalRow } from './run-totals';
+import { RunTotals } from './run-totals';
 import { useResolveActions } from './use-resolve-actions';
 
 function OutcomeBanner({ event: { run }, content }: RunRecord): ReactNode {
@@ -128,9 +129,9 @@ export function RecordHeader({ record }: { record: RunRecord }): ReactNode {
       <Handovers run={run} time={time} />
       <RelatedRuns {...record} />
       <RunTotals run={run} steps={content.steps}>
-        <TotalRow label="Run by" value={actor.name} />
-        <TotalRow label="Started" value={formatDateTime({ ...time, timeMs: run.startedAtMs })} />
-        <TotalRow label="Ended" value={formatDateTime(time)} />
+        <ValueRow label="Run by" value={actor.name} />
+        <ValueRow label="Started" value={formatDateTime({ ...time, timeMs: run.startedAtMs })} />
+        <ValueRow label="Ended" value={formatDateTime(time)} />
       </RunTotals>
       <RecordedProblems {...record} />
       <Section title="Steps" detail={`Times are ${formatUtcOffset(time)}`} />

@@ -1,4 +1,4 @@
-import { RUN_OUTCOME_LABELS, type RunOutcome } from '@sop/domain';
+import { formatRunTime, RUN_OUTCOME_LABELS, type RunOutcome, type ZonedTime } from '@sop/domain';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
@@ -41,4 +41,17 @@ export function RunBadges({
       )}
     </>
   );
+}
+
+interface StepDoneBadgeProps {
+  completionTimeMs: number;
+  /** Gives the zone, and the day whose times need no date. */
+  time: ZonedTime;
+  /** Omitted where only one person can be meant. */
+  memberName?: string;
+}
+
+export function StepDoneBadge({ completionTimeMs, time, memberName }: StepDoneBadgeProps): ReactNode {
+  const label = `Done ${formatRunTime(completionTimeMs, time)}${memberName ? ` by ${memberName}` : ''}`;
+  return <Badge label={label} icon={CircleCheck} tone="success" />;
 }

@@ -1,35 +1,14 @@
 import { countCheckResults, isStepCompleted, type ChecklistRun, type Step } from '@sop/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Card, Section } from '../../ui/card';
-import { Text } from '../../ui/text';
-import type { ColorName } from '../../ui/theme';
+import { ValueRow } from '../../ui/value-row';
 import { CHECK_APPEARANCES, CheckResultLine } from './check-result';
-
-export function TotalRow({
-  label,
-  value,
-  color = 'text',
-}: {
-  label: string;
-  value: string | number;
-  color?: ColorName;
-}): ReactNode {
-  return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.row}>
-      <Text color="textMuted">{label}</Text>
-      <Text variant="labelStrong" color={color} style={styles.value}>
-        {value}
-      </Text>
-    </View>
-  );
-}
 
 interface RunTotalsProps {
   run: ChecklistRun;
   steps: Step[];
-  /** TotalRows that come first, for who and when. */
+  /** ValueRows that come first, for who and when. */
   children: ReactNode;
 }
 
@@ -50,11 +29,11 @@ export function RunTotals({ run, steps, children }: RunTotalsProps): ReactNode {
     <>
       <Card>
         {children}
-        <TotalRow label="Steps done" value={`${doneCount} of ${steps.length}`} />
+        <ValueRow label="Steps done" value={`${doneCount} of ${steps.length}`} />
         {(['passed', 'failed', 'not_applicable', 'unanswered'] as const)
           .filter((result) => counts[result] > 0)
           .map((result) => (
-            <TotalRow
+            <ValueRow
               key={result}
               label={`Checks ${CHECK_APPEARANCES[result].label.toLowerCase()}`}
               value={counts[result]}
@@ -89,7 +68,4 @@ export function RunTotals({ run, steps, children }: RunTotalsProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
-});
+export { ValueRow as TotalRow };

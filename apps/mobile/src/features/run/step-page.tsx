@@ -2,8 +2,6 @@ import type { UnfinishedRun } from '@sop/client';
 import {
   countCheckResults,
   findStepBlocker,
-  findStepHandover,
-  formatRunTime,
   isStepCompleted,
   listStepSafetyNotes,
   type CheckResult,
@@ -13,7 +11,6 @@ import {
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
@@ -22,23 +19,18 @@ import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCurrentTime } from '../../data/use-current-time';
-import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { ListGroup } from '../../ui/list';
-import { CriticalBadge } from '../../ui/sop/badges';
 import { PhotoView } from '../../ui/sop/photo';
 import { SafetyNoteCard } from '../../ui/sop/safety-note-card';
 import { formatCount, Text } from '../../ui/text';
-import { CheckResultLine } from '../records/check-result';
 import { DoneSteps } from '../records/done-steps';
 import { FAILURE_TIMEOUT_MINUTES } from './abandoned-runs';
-import { CheckRow } from './check-row';
 import { GuardedButton, ReadRestButton } from './guarded-button';
 import { ReportedProblems, ReportProblemButton } from './report-problem';
 import { RunFrame, type RunContext } from './run-frame';
+import { StepChecks } from './step-checks';
+import { StepInstruction } from './step-instruction';
 import { useScrollEnd } from './use-scroll-end';
 
 /** This much stays in view above the warning, for the check that failed. */
@@ -60,74 +52,10 @@ interface StepPageProps {
   onFail(): void;
 }
 
-/** Returns the title of the section that the step at `stepIndex` belongs to, or an empty string. */
-function findSectionTitle(steps: Step[], stepIndex: number): string {
-  const sectionStarts = steps.slice(0, stepIndex + 1).filter((step) => step.sectionTitle !== '');
-  return sectionStarts.at(-1)?.sectionTitle ?? '';
-}
-
-function StepLabels({ context, unfinishedRun: { run }, step, stepIndex }: StepPageProps): ReactNode {
-  const now = useCurrentTime();
-  const sectionTitle = findSectionTitle(context.view.content.steps, stepIndex);
-  const completionTimeMs = run.stepCompletionTimesMs[step.id];
-  const handover = findStepHandover(run, stepIndex);
-  if (!sectionTitle && !step.isCritical && completionTimeMs === undefined) return null;
-  return (
-    <View style={styles.labels}>
-      {step.isCritical && <CriticalBadge />}
-      {completionTimeMs !== undefined && (
-        <Badge
-          label={`Done ${formatRunTime(completionTimeMs, now)}${handover ? ` by ${handover.memberName}` : ''}`}
-          icon={CircleCheck}
-          tone="success"
-        />
-      )}
-      {sectionTitle ? (
-        <Text variant="labelStrong" color="primary" style={styles.sectionTitle}>
-          {sectionTitle}
-        </Text>
-      ) : null}
-    </View>
-  );
-}
-
-function StepChecks({
-  unfinishedRun: { run },
-  step,
-  stepIndex,
-  onAnswer,
-  onReading,
-}: StepPageProps): ReactNode {
-  // An earlier shift has signed for these answers.
-  if (findStepHandover(run, stepIndex)) {
-    return (
-      <Card>
-        {step.checklist.map((item) => (
-          <CheckResultLine key={item.id} item={item} answer={run.answers[item.id]} detail={null} />
-        ))}
-      </Card>
-    );
-  }
-  return (
-    <ListGroup>
-      {step.checklist.map((item) => (
-        <CheckRow
-          key={item.id}
-          run={run}
-          step={step}
-          item={item}
-          onAnswer={(result) => onAnswer(item.id, result)}
-          onReading={(reading) => onReading(item.id, reading)}
-        />
-      ))}
-    </ListGroup>
-  );
-}
-
 /** One step. Give it the step's id as its key, which resets the scroll position and the tap guard. */
 export function StepPage(props: StepPageProps): ReactNode {
   const { context, unfinishedRun, step, stepIndex, isReadingAloud } = props;
-  const { onNext, onBack, onShowOverview, onFail, onToggleReadAloud } = props;
+  const { onAnswer, onReading, onNext, onBack, onShowOverview, onFail, onToggleReadAloud } = props;
   const { run, content } = unfinishedRun;
   const [actionsHeight, setActionsHeight] = useState(0);
   const { scrollProps, hasReachedEnd, scrollDown, scrollToOffset } = useScrollEnd(actionsHeight);
@@ -145,9 +73,7 @@ export function StepPage(props: StepPageProps): ReactNode {
     if (isStepCompleted(run, step.id))
       return <GuardedButton label="Next" icon={ArrowRight} onPress={onNext} />;
     // Checks stand below the text, so answering them shows it. Without checks, the text can be off the screen.
-    if (!hasChecks && !hasReachedEnd) {
-      return <ReadRestButton onPress={scrollDown} />;
-    }
+    if (!hasChecks && !hasReachedEnd) return <ReadRestButton onPress={scrollDown} />;
     return <GuardedButton label="Done, next" icon={Check} onPress={onNext} />;
   }
 
@@ -181,11 +107,10 @@ export function StepPage(props: StepPageProps): ReactNode {
         <SafetyNoteCard key={note.id} note={note} />
       ))}
       {step.photo && <PhotoView photo={step.photo} label={`Photo of step ${stepNumber}`} />}
-      <View style={styles.instruction}>
-        <StepLabels {...props} />
-        <Text variant="title">{step.text}</Text>
-      </View>
-      {hasChecks && <StepChecks {...props} />}
+      <StepInstruction unfinishedRun={unfinishedRun} step={step} stepIndex={stepIndex} />
+      {hasChecks && (
+        <StepChecks run={run} step={step} stepIndex={stepIndex} onAnswer={onAnswer} onReading={onReading} />
+      )}
       {blocker === 'critical_check_not_passed' && (
         <View
           onLayout={({ nativeEvent }) => scrollToOffset(nativeEvent.layout.y - FAILED_CHECK_HEIGHT)}
@@ -226,9 +151,6 @@ export function StepPage(props: StepPageProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  instruction: { gap: 8 },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  sectionTitle: { flexShrink: 1 },
   group: { gap: 12 },
   actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8 },
   hint: { textAlign: 'center' },

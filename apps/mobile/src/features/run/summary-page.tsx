@@ -9,8 +9,9 @@ import { useCurrentTime } from '../../data/use-current-time';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';
+import { ValueRow } from '../../ui/value-row';
 import { Handovers } from '../records/handovers';
-import { RunTotals, TotalRow } from '../records/run-totals';
+import { RunTotals } from '../records/run-totals';
 import { GuardedButton } from './guarded-button';
 import { ReportedProblems, ReportProblemButton } from './report-problem';
 import { RunFrame, type RunContext } from './run-frame';
@@ -48,7 +49,7 @@ export function SummaryPage({ context, unfinishedRun, onBack, onFinish }: Summar
         message="Check your answers. Finishing puts them on record, and they can no longer be changed."
       />
       <RunTotals run={run} steps={steps}>
-        <TotalRow label="Started" value={formatDateTime({ ...now, timeMs: run.startedAtMs })} />
+        <ValueRow label="Started" value={formatDateTime({ ...now, timeMs: run.startedAtMs })} />
       </RunTotals>
       <Handovers run={run} time={now} />
       <ReportedProblems unfinishedRun={unfinishedRun} problems={run.problems} />

@@ -13,7 +13,7 @@ import { usePermission } from '../../data/use-permission';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Screen, ScreenHeader } from '../../ui/screen';
+import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { routes } from '../navigation/routes';
 import { ChangeList } from '../reviews/change-list';
 import { describeLateEdits, findLateEdits, type LateEdits } from './late-edits';
@@ -72,13 +72,15 @@ export function LateEditsScreen(): ReactNode {
           header={<Banner tone="attention" icon={FileClock} {...describeLateEdits(lateEdits)} />}
         />
       ) : (
-        <EmptyState
-          icon={Equal}
-          tone="neutral"
-          title="No edits are left over"
-          message="Any that arrived late are in the draft now."
-          action={{ label: 'Open procedure', onPress: () => router.dismissTo(routes.detail(sopId)) }}
-        />
+        <ScreenScroll>
+          <EmptyState
+            icon={Equal}
+            tone="neutral"
+            title="No edits are left over"
+            message="Any that arrived late are in the draft now."
+            action={{ label: 'Open procedure', onPress: () => router.dismissTo(routes.detail(sopId)) }}
+          />
+        </ScreenScroll>
       )}
     </Screen>
   );

@@ -9,7 +9,7 @@ import type { Choice } from '../../ui/dialogs/choice-list';
 import { navigateBack } from '../../ui/screen';
 import { showErrorToast, showToast, showUndoToast } from '../../ui/toast';
 import { routes } from '../navigation/routes';
-import type { ActionContext } from './revision-actions';
+import type { ActionContext } from './use-action-context';
 
 function leaveWithUndo(message: string, undo: () => Promise<void>): void {
   navigateBack();

@@ -11,7 +11,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Stamp from 'lucide-react-native/icons/stamp';
 
 import { routes } from '../navigation/routes';
-import { startNewRevision, type ActionContext } from './revision-actions';
+import { startNewRevision } from './revision-actions';
+import type { ActionContext } from './use-action-context';
 
 interface PrimaryAction {
   label: string;
@@ -23,13 +24,14 @@ function createLink(label: string, icon: LucideIcon, href: Href): PrimaryAction 
   return { label, icon, run: async () => router.navigate(href) };
 }
 
-/** Returns the next thing to do with the revision in `view`, or null when the member's roles leave none. */
+/** Returns the next thing to do with the revision in `view`, or null when the roles or a pending sync leave none. */
 export function getPrimaryAction(
   { view: { sopId, state, revision }, member }: ActionContext,
   hasUnfinishedRun: boolean,
 ): PrimaryAction | null {
   const { approvedRevision, openRevision } = state;
   const canEditDrafts = hasPermission(member, 'editDrafts');
+  if (state.unsyncedReactivations.length > 0) return null;
   if (state.deletion && !canDeleteSop(state, member)) return null;
   if (state.deletion)
     return { label: 'Restore', icon: RotateCcw, run: ({ client }) => restoreSop(client, sopId) };

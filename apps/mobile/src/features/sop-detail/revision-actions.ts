@@ -4,28 +4,17 @@ import {
   reinstateRevision,
   startRevision,
   suspendRevision,
-  type Client,
-  type RevisionView,
 } from '@sop/client';
-import type { Member, Revision } from '@sop/domain';
+import type { Revision } from '@sop/domain';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import History from 'lucide-react-native/icons/history';
 
-import type { Dialogs } from '../../ui/dialogs/use-dialogs';
 import { formatCount } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { routes } from '../navigation/routes';
 import { findFrozenRevision } from './late-edits';
-
-export interface ActionContext {
-  client: Client;
-  dialogs: Dialogs;
-  view: RevisionView;
-  member: Member;
-  isTeam: boolean;
-  requireName(): Promise<boolean>;
-}
+import type { ActionContext } from './use-action-context';
 
 const MAX_NAMED_CHANGE_COUNT = 4;
 
@@ -77,7 +66,7 @@ export async function startNewRevision(context: ActionContext): Promise<void> {
   router.push(routes.builder(view.sopId));
 }
 
-export async function confirmDiscard({
+export async function confirmDraftDiscard({
   client,
   dialogs,
   view: { sopId, state },

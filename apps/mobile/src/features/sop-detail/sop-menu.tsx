@@ -31,12 +31,12 @@ import { canExportPlacard } from '../export/export-kind-section';
 import { routes } from '../navigation/routes';
 import { confirmDeletion, moveToArchive, openDuplicate } from './lifecycle-actions';
 import {
-  confirmDiscard,
+  confirmDraftDiscard,
   promptForReinstatement,
   promptForSuspension,
   startNewRevision,
-  type ActionContext,
 } from './revision-actions';
+import type { ActionContext } from './use-action-context';
 
 type MenuAction = (context: ActionContext) => Promise<void> | void;
 
@@ -142,7 +142,7 @@ function listLifecycleChoices({ view, member }: ActionContext): MenuGroup {
     hasPermission(member, 'editDrafts') &&
       canEditDraft(state) &&
       state.approvedRevision !== null && {
-        value: confirmDiscard,
+        value: confirmDraftDiscard,
         icon: Eraser,
         label: `Discard draft rev ${state.openRevision?.number}`,
         isDestructive: true,

@@ -1,4 +1,11 @@
-import { approveReview, loadSopState, submitForReview, suspendRevision } from '@sop/client';
+import {
+  approveReview,
+  archiveSop,
+  deleteSop,
+  loadSopState,
+  submitForReview,
+  suspendRevision,
+} from '@sop/client';
 import { createDraftSop, reviseSop, suspendApprovedRevision } from '@sop/fakes';
 
 import { enterText, press, screen } from '../../../../../test/support/render-app';
@@ -97,6 +104,22 @@ it('keeps a revision out of use while its reinstatement waits to sync', async ()
 
   expect(await screen.findByText('Reinstatement waiting to sync')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Run checklist' })).toBeNull();
+});
+
+it.each([
+  ['Restore', deleteSop],
+  ['Move to Library', archiveSop],
+])('does not offer "%s" again while it waits to sync', async (label, takeOutOfUse) => {
+  const { sopId } = await team.approveSop();
+  await takeOutOfUse(team.owner.client, sopId);
+  await team.owner.sync();
+  team.owner.setServerReachable(false);
+  await openApp(team.owner, `/sop/${sopId}`);
+
+  await press(label);
+
+  expect(await screen.findByText(/waiting to sync$/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: label })).toBeNull();
 });
 
 it('warns that other phones do not know of an unsynced suspension', async () => {

@@ -4,22 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../card';
 import { Text } from '../text';
+import { LabelledValue } from './labelled-value';
 import { PhotoView } from './photo';
 import { highlightPlaceholders } from './placeholder-text';
 import { StepNumber } from './step-number';
-
-/** A caption above its value. It renders nothing for an empty `value`. */
-export function LabelledValue({ label, value }: { label: string; value: string }): ReactNode {
-  if (value === '') return null;
-  return (
-    <View>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      <Text>{highlightPlaceholders(value)}</Text>
-    </View>
-  );
-}
 
 export function EnergySourceCard({ source }: { source: EnergySource }): ReactNode {
   const label = formatEnergySourceLabel(source);

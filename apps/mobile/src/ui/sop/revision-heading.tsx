@@ -2,10 +2,10 @@ import type { RevisionView } from '@sop/client';
 import { formatTitle } from '@sop/domain';
 import type { ReactNode } from 'react';
 
-import { StatusBadge } from '../../ui/sop/badges';
-import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
+import { StatusBadge } from './badges';
+import { formatRevisionReference, SopHeading } from './sop-heading';
 
-export function ViewHeading({ view: { content, revision, status } }: { view: RevisionView }): ReactNode {
+export function RevisionHeading({ view: { content, revision, status } }: { view: RevisionView }): ReactNode {
   return (
     <SopHeading
       reference={formatRevisionReference(content.code, revision.number)}
