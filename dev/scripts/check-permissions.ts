@@ -20,6 +20,7 @@ const EXPECTED_IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
   'NSSpeechRecognitionUsageDescription',
 ];
 
