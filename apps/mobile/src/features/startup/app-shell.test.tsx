@@ -1,3 +1,6 @@
+import { render } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
 import {
   createFakeServices,
   createTestDevice,
@@ -5,6 +8,39 @@ import {
   renderApp,
   screen,
 } from '../../../../../test/support/render-app';
+import { AppShell } from './app-shell';
+
+function renderShell(createServices) {
+  render(
+    <AppShell createServices={createServices}>
+      <Text>Started</Text>
+    </AppShell>,
+  );
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it('keeps its session when it is mounted again', async () => {
+  const createServices = jest.fn(async () => createFakeServices().services);
+  renderShell(createServices);
+  await screen.findByText('Started');
+
+  screen.unmount();
+  renderShell(createServices);
+  await screen.findByText('Started');
+
+  expect(createServices).toHaveBeenCalledTimes(1);
+});
+
+it('starts again after a failed start', async () => {
+  const createServices = jest.fn(async () => createFakeServices().services);
+  createServices.mockRejectedValueOnce(new Error('ENOSPC'));
+  renderShell(createServices);
+
+  await press('Try again');
+
+  expect(await screen.findByText('Started')).toBeOnTheScreen();
+});
 
 it('asks for an update when the database is from a newer release', async () => {
   const device = await createTestDevice();

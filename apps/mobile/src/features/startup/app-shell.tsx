@@ -12,7 +12,15 @@ type StartupState =
   | { phase: 'failed'; error: unknown }
   | { phase: 'ready'; services: Services; session: Session };
 
-async function startApp(createServices: () => Promise<Services>): Promise<StartupState> {
+type CreateServices = () => Promise<Services>;
+
+/**
+ * Android mounts the app again in the same JavaScript runtime when it recreates the activity, for example
+ * after a change of font size. A second session would interleave its transactions with those of the first.
+ */
+const startups = new WeakMap<CreateServices, Promise<StartupState>>();
+
+async function startApp(createServices: CreateServices): Promise<StartupState> {
   let services: Services | undefined;
   try {
     services = await createServices();
@@ -24,16 +32,25 @@ async function startApp(createServices: () => Promise<Services>): Promise<Startu
   }
 }
 
+/** Repeats only a start that has failed. */
+async function startAppOnce(createServices: CreateServices): Promise<StartupState> {
+  const startup = startups.get(createServices) ?? startApp(createServices);
+  startups.set(createServices, startup);
+  const state = await startup;
+  if (state.phase === 'failed') startups.delete(createServices);
+  return state;
+}
+
 /** Opens the services and the database behind the splash screen, then gives them to `children`. */
 export function AppShell({
   createServices,
   children,
 }: {
-  createServices(): Promise<Services>;
+  createServices: CreateServices;
   children: ReactNode;
 }): ReactNode {
   const [state, setState] = useState<StartupState>({ phase: 'loading' });
-  const start = useCallback(() => void startApp(createServices).then(setState), [createServices]);
+  const start = useCallback(() => void startAppOnce(createServices).then(setState), [createServices]);
   useEffect(start, [start]);
 
   if (state.phase === 'loading') return null;
