@@ -1,1 +1,1 @@
-export { redirectSystemPath } from '../features/backup/redirect-system-path';
+export { redirectSystemPath } from '../features/navigation/redirect-system-path';
