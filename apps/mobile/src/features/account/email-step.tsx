@@ -14,7 +14,7 @@ import { Button } from '../../ui/button';
 import { TextField } from '../../ui/text-field';
 import { useRootNavigation } from '../navigation/use-root-navigation';
 import { getJoinRoute } from '../teams/join/invite-link';
-import { useInviteScanner } from '../teams/join/scanner-dialog';
+import { useInviteScanner } from '../teams/join/use-invite-scanner';
 import { FormScreen } from './form-screen';
 import { formatServerUrl, HTTPS_REQUIRED_MESSAGE, isHttpsUrl } from './server-address';
 import { UnavailableBanner } from './server-failure';
@@ -44,8 +44,9 @@ export function EmailStep({ initialAddress, canScanInvite, onCodeSent }: EmailSt
   const scanInvite = useInviteScanner();
   const { runAction } = useAction();
   const { submitForm, isBusy, failure } = useFormAction();
+  const initialServerText = formatServerUrl(initialAddress.serverUrl);
   const [emailText, setEmailText] = useState(initialAddress.email);
-  const [serverText, setServerText] = useState(formatServerUrl(initialAddress.serverUrl));
+  const [serverText, setServerText] = useState(initialServerText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const email = emailSchema.safeParse(emailText).data;
@@ -87,6 +88,7 @@ export function EmailStep({ initialAddress, canScanInvite, onCodeSent }: EmailSt
           ? 'Your work is safe on this phone, and syncs once you are signed in.'
           : 'We email you a six-digit code. There is no password.'
       }
+      hasChanges={emailText !== initialAddress.email || serverText !== initialServerText}
     >
       <TextField
         {...inputProps}

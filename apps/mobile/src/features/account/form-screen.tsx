@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GuardedHeader } from '../../ui/guarded-header';
 import { IconTile } from '../../ui/icon';
-import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
+import { Screen, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { useRootNavigation } from '../navigation/use-root-navigation';
@@ -11,22 +12,34 @@ import { useRootNavigation } from '../navigation/use-root-navigation';
 /** Keeps the hint and the button below the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
 
-interface FormScreenProps {
+export interface FormHeading {
   icon: LucideIcon;
   title: string;
   message: ReactNode;
+}
+
+interface FormScreenProps extends FormHeading {
+  /** When true, going back asks first. */
+  hasChanges?: boolean;
   onBack?(): void;
   /** The fields, then the buttons. A bottom bar would be under the keyboard. */
   children: ReactNode;
 }
 
 /** One step of signing in, or of joining or creating a team. */
-export function FormScreen({ icon, title, message, onBack, children }: FormScreenProps): ReactNode {
+export function FormScreen({
+  icon,
+  title,
+  message,
+  hasChanges = false,
+  onBack,
+  children,
+}: FormScreenProps): ReactNode {
   const { leaveScreen } = useRootNavigation();
   const isShortScreen = useIsShortScreen();
   return (
     <Screen>
-      <ScreenHeader onBack={onBack ?? leaveScreen} />
+      <GuardedHeader hasChanges={hasChanges} onBack={onBack ?? leaveScreen} />
       <ScreenScroll bottomOffset={KEYBOARD_CLEARANCE} contentContainerStyle={styles.content}>
         {!isShortScreen && <IconTile icon={icon} size={56} />}
         <View style={styles.texts}>

@@ -7,6 +7,7 @@ import {
 } from '@sop/client';
 import { formatRelativeTime } from '@sop/domain';
 import { router } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Send from 'lucide-react-native/icons/send';
 import Stamp from 'lucide-react-native/icons/stamp';
 import { useState, type ReactNode } from 'react';
@@ -25,6 +26,7 @@ import { SCREEN_MARGIN } from '../../ui/theme';
 import { routes } from '../navigation/routes';
 import { SyncBanner } from '../sync/sync-banner';
 import { UnsyncedBadge, useUnsyncedEvents } from '../sync/unsynced-events';
+import { useIsAwaitingFirstSync } from '../sync/use-sync-status';
 import { ReviewBadge } from './review-badge';
 
 const LISTS = {
@@ -62,9 +64,29 @@ function RowBadge({ row }: { row: WithSuspension<ReviewRow> }): ReactNode {
   return <ReviewBadge reviewState={row.state} approvedStatus={row.isSuspended ? 'suspended' : 'approved'} />;
 }
 
-function ReviewList({ listName }: { listName: ListName }): ReactNode {
-  const { listReviews, emptyState, permission, roleMissingMessage } = LISTS[listName];
+function EmptyReviewList({ listName }: { listName: ListName }): ReactNode {
+  const { emptyState, permission, roleMissingMessage } = LISTS[listName];
   const isPermitted = usePermission(permission);
+  if (useIsAwaitingFirstSync() && isPermitted)
+    return (
+      <EmptyState
+        icon={CloudDownload}
+        tone="neutral"
+        title="Not loaded yet"
+        message="Reviews appear once this phone has reached the team server."
+      />
+    );
+  return (
+    <EmptyState
+      {...emptyState}
+      message={isPermitted ? emptyState.message : roleMissingMessage}
+      action={{ label: 'Go to the Library', onPress: () => router.navigate('/') }}
+    />
+  );
+}
+
+function ReviewList({ listName }: { listName: ListName }): ReactNode {
+  const { listReviews } = LISTS[listName];
   const now = useCurrentTime();
   const { query, loadMore } = usePagedQuery(['reviewRows', listName], async (client, limit) =>
     markSuspendedRows(client, await listReviews(client, limit)),
@@ -86,13 +108,7 @@ function ReviewList({ listName }: { listName: ListName }): ReactNode {
         />
       )}
       onEndReached={loadMore}
-      empty={
-        <EmptyState
-          {...emptyState}
-          message={isPermitted ? emptyState.message : roleMissingMessage}
-          action={{ label: 'Go to the Library', onPress: () => router.navigate('/') }}
-        />
-      }
+      empty={<EmptyReviewList listName={listName} />}
     />
   );
 }

@@ -109,8 +109,8 @@ describe('changes', () => {
   it('marks removed and added words by lines, not only by colour', async () => {
     await openSecondRevisionReview({ title: 'Pump P-4 lockout' });
 
-    expect(await screen.findByText('P-3')).toHaveStyle({ textDecorationLine: 'line-through' });
-    expect(screen.getByText('P-4')).toHaveStyle({ textDecorationLine: 'underline' });
+    expect(await screen.findByText('P-\u20603')).toHaveStyle({ textDecorationLine: 'line-through' });
+    expect(screen.getByText('P-\u20604')).toHaveStyle({ textDecorationLine: 'underline' });
   });
 
   it('gives the old number of a moved step', async () => {

@@ -1,4 +1,4 @@
-import { getSyncStatus, listMembers, type SyncStatus } from '@sop/client';
+import type { SyncStatus } from '@sop/client';
 import { formatRelativeTime, hasPermission, type ZonedTime } from '@sop/domain';
 import { router } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -11,12 +11,14 @@ import type { ReactNode } from 'react';
 
 import { useSessionState } from '../../data/client-provider';
 import { useAction } from '../../data/use-action';
-import { useClientQuery, useWorkspace } from '../../data/use-client-query';
+import { useWorkspace } from '../../data/use-client-query';
 import { useCurrentTime } from '../../data/use-current-time';
 import { Section } from '../../ui/card';
 import { ListGroup, ListRow } from '../../ui/list';
 import { formatCount } from '../../ui/text';
+import { useIsAwaitingFirstSync, useSyncStatus } from '../sync/use-sync-status';
 import { formatRoles } from '../teams/roles';
+import { useMembersQuery } from '../teams/use-members-query';
 import { useTeamExit } from '../teams/use-team-exit';
 import { formatUnsyncedWork } from '../teams/workspace-summaries';
 import { WorkspaceNameRow } from './workspace-name-row';
@@ -32,8 +34,9 @@ function formatSyncSummary(syncStatus: SyncStatus, now: ZonedTime): string {
 export function TeamSettings(): ReactNode {
   const { member } = useWorkspace();
   const now = useCurrentTime();
-  const { data: members } = useClientQuery(['members'], listMembers);
-  const { data: syncStatus } = useClientQuery(['syncStatus'], getSyncStatus);
+  const { data: members } = useMembersQuery();
+  const { data: syncStatus } = useSyncStatus();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const isOwner = hasPermission(member, 'manageWorkspace');
   const isRemoved = syncStatus?.isMemberRemoved === true;
   return (
@@ -47,7 +50,9 @@ export function TeamSettings(): ReactNode {
           <ListRow
             icon={UsersRound}
             title="Members"
-            description={members && formatCount(members.length, 'member')}
+            description={
+              isAwaitingFirstSync ? 'Not loaded yet' : members && formatCount(members.length, 'member')
+            }
             onPress={() => router.navigate('/members')}
           />
         )}
@@ -82,7 +87,7 @@ export function TeamExitRow(): ReactNode {
   const { client, workspaces } = useSessionState();
   const { runAction } = useAction();
   const { confirmLeave, confirmForget } = useTeamExit();
-  const { data: syncStatus } = useClientQuery(['syncStatus'], getSyncStatus);
+  const { data: syncStatus } = useSyncStatus();
   const team = workspaces.find((entry) => entry.client === client);
   if (!team || !syncStatus) return null;
   const { icon, title, action } = syncStatus.isMemberRemoved

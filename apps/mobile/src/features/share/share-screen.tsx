@@ -17,7 +17,8 @@ import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
-import { EmptyState, LoadingState } from '../../ui/empty-state';
+import { LoadingState } from '../../ui/empty-state';
+import { EmptyStateScreen } from '../../ui/empty-state-screen';
 import { ListGroup, ListRow } from '../../ui/list';
 import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -150,20 +151,18 @@ export function ShareScreen(): ReactNode {
   if (!query.isSuccess) return <QueryFallbackScreen query={query} title={TITLE} />;
   if (canShareByLink && isShareable(query.data)) return <ShareForm view={query.data} />;
   return (
-    <Screen>
-      <ScreenHeader title={TITLE} />
-      <EmptyState
-        icon={Link2Off}
-        tone="neutral"
-        title="No link can be made"
-        message={
-          canShareByLink
-            ? 'Only an approved revision that is not in Trash can be shared by link.'
-            : 'Only a team’s approvers and owners share by link. You can export a file instead.'
-        }
-        action={{ label: 'Go back', onPress: navigateBack }}
-      />
-    </Screen>
+    <EmptyStateScreen
+      headerTitle={TITLE}
+      icon={Link2Off}
+      tone="neutral"
+      title="No link can be made"
+      message={
+        canShareByLink
+          ? 'Only an approved revision that is not in Trash can be shared by link.'
+          : 'Only a team’s approvers and owners share by link. You can export a file instead.'
+      }
+      action={{ label: 'Go back', onPress: navigateBack }}
+    />
   );
 }
 

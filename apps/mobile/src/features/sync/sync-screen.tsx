@@ -22,7 +22,7 @@ import { useAction } from '../../data/use-action';
 import { useIsTeam, useTeamQuery } from '../../data/use-team-query';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
+import { EmptyStateScreen } from '../../ui/empty-state-screen';
 import { GroupedList } from '../../ui/grouped-list';
 import { ListRow } from '../../ui/list';
 import { Screen, ScreenHeader } from '../../ui/screen';
@@ -119,15 +119,13 @@ export function SyncScreen(): ReactNode {
       <QueryFallbackScreen query={query} title={TITLE} />
     );
   return (
-    <Screen>
-      <ScreenHeader title={TITLE} />
-      <EmptyState
-        icon={Smartphone}
-        title="Nothing to sync"
-        message="This workspace is on this phone only. Create or join a team to share procedures."
-        action={{ label: 'Open Settings', onPress: () => router.dismissTo('/settings') }}
-      />
-    </Screen>
+    <EmptyStateScreen
+      headerTitle={TITLE}
+      icon={Smartphone}
+      title="Nothing to sync"
+      message="This workspace is on this phone only. Create or join a team to share procedures."
+      action={{ label: 'Open Settings', onPress: () => router.dismissTo('/settings') }}
+    />
   );
 }
 

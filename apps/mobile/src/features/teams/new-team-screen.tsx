@@ -4,9 +4,8 @@ import { useState, type ReactNode } from 'react';
 
 import { useSession } from '../../data/client-provider';
 import { useServices } from '../../services/services-context';
-import { FormScreen } from '../account/form-screen';
 import { useRootNavigation } from '../navigation/use-root-navigation';
-import { TeamNameForm } from './team-name-form';
+import { TeamNameScreen } from './team-name-screen';
 
 export function NewTeamScreen(): ReactNode {
   const session = useSession();
@@ -22,12 +21,13 @@ export function NewTeamScreen(): ReactNode {
   }
 
   return (
-    <FormScreen
+    <TeamNameScreen
       icon={Factory}
       title="Create a team"
       message="You are its owner. Invite authors, approvers and readers from Settings."
-    >
-      <TeamNameForm initialName="" submitLabel="Create team" onSubmit={submitTeam} />
-    </FormScreen>
+      initialName=""
+      submitLabel="Create team"
+      onSubmit={submitTeam}
+    />
   );
 }

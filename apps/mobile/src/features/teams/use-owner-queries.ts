@@ -1,12 +1,13 @@
-import { getServerApi, listMembers } from '@sop/client';
+import { getServerApi } from '@sop/client';
 import { hasPermission, TEAM_ENDPOINTS, type Invite } from '@sop/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { z } from 'zod';
 
 import { useSession } from '../../data/client-provider';
-import { useClientQuery, useWorkspace } from '../../data/use-client-query';
+import { useWorkspace } from '../../data/use-client-query';
 import { useServerQuery } from '../account/use-server-query';
+import { useMembersQuery } from './use-members-query';
 
 export type Roster = z.infer<typeof TEAM_ENDPOINTS.listMembers.response>;
 
@@ -17,7 +18,7 @@ function useOwnerQuery<Result>(
 ): UseQueryResult<Result> {
   const { id: workspaceId, member } = useWorkspace();
   const isOwner = hasPermission(member, 'manageWorkspace');
-  const { data: members } = useClientQuery(['members'], listMembers);
+  const { data: members } = useMembersQuery();
   const query = useServerQuery([name, workspaceId], () => read({ workspaceId }), { isEnabled: isOwner });
   const { refetch } = query;
   useEffect(() => {

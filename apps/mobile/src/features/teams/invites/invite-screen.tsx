@@ -15,7 +15,8 @@ import { useKeepAwake } from '../../../services/use-keep-awake';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
-import { EmptyState, LoadingState } from '../../../ui/empty-state';
+import { LoadingState } from '../../../ui/empty-state';
+import { EmptyStateScreen } from '../../../ui/empty-state-screen';
 import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
@@ -117,16 +118,14 @@ export function InviteScreen(): ReactNode {
   if (invite && account) return <InviteDetails invite={invite} serverUrl={account.serverUrl} />;
   if (!query.isSuccess || query.isFetching) return <ServerFallbackScreen query={query} title="Invite" />;
   return (
-    <Screen>
-      <ScreenHeader title="Invite" />
-      <EmptyState
-        icon={Ban}
-        tone="neutral"
-        title="This invite has ended"
-        message="It has expired or was revoked."
-        action={{ label: 'New invite', onPress: () => router.replace('/new-invite') }}
-      />
-    </Screen>
+    <EmptyStateScreen
+      headerTitle="Invite"
+      icon={Ban}
+      tone="neutral"
+      title="This invite has ended"
+      message="It has expired or was revoked."
+      action={{ label: 'New invite', onPress: () => router.replace('/new-invite') }}
+    />
   );
 }
 

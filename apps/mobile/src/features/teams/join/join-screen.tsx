@@ -17,22 +17,27 @@ import { FailureBanner } from '../../account/server-failure';
 import { useFormAction } from '../../account/use-form-action';
 import { InviteConfirmation } from './invite-confirmation';
 import { inviteCodeSchema, parseInviteLink, parseInviteParams, type InviteLink } from './invite-link';
-import { useInviteScanner } from './scanner-dialog';
+import { useInviteScanner } from './use-invite-scanner';
 import { useJoinTeam } from './use-join-team';
 
 function openInvite(invite: InviteLink): void {
   router.setParams({ ...invite });
 }
 
-function InviteCodeForm({ serverUrl }: { serverUrl: string }): ReactNode {
+interface InviteCodeFormProps {
+  serverUrl: string;
+  text: string;
+  onChangeText(text: string): void;
+}
+
+function InviteCodeForm({ serverUrl, text, onChangeText }: InviteCodeFormProps): ReactNode {
   const joinWithCode = useJoinTeam();
   const { submitForm, isBusy, failure, clearFailure } = useFormAction();
-  const [text, setText] = useState('');
 
   function handleChange(newText: string): void {
     const pastedInvite = parseInviteLink(newText);
     if (pastedInvite) return openInvite(pastedInvite);
-    setText(newText);
+    onChangeText(newText);
     clearFailure();
   }
 
@@ -69,6 +74,7 @@ export function JoinScreen(): ReactNode {
   const params = useLocalSearchParams();
   const scanInvite = useInviteScanner();
   const { runAction } = useAction();
+  const [codeText, setCodeText] = useState('');
   const invite = parseInviteParams(params);
   if (invite) return <InviteConfirmation key={invite.code} invite={invite} />;
 
@@ -82,6 +88,7 @@ export function JoinScreen(): ReactNode {
       icon={UsersRound}
       title="Join a team"
       message="Ask the team’s owner for an invite. Scan its QR code, or type its code."
+      hasChanges={codeText.trim() !== ''}
     >
       {(params.server ?? params.code) !== undefined && (
         <Banner tone="danger" icon={Link2Off} title="That invite link is damaged or incomplete." />
@@ -93,7 +100,7 @@ export function JoinScreen(): ReactNode {
         onPress={() => runAction(openScannedInvite)}
       />
       {account ? (
-        <InviteCodeForm serverUrl={account.serverUrl} />
+        <InviteCodeForm serverUrl={account.serverUrl} text={codeText} onChangeText={setCodeText} />
       ) : (
         <Button
           variant="secondary"

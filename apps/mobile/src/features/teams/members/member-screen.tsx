@@ -12,8 +12,9 @@ import { useCurrentTime } from '../../../data/use-current-time';
 import { Button } from '../../../ui/button';
 import { Section } from '../../../ui/card';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
-import { EmptyState } from '../../../ui/empty-state';
-import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../../ui/screen';
+import { EmptyStateScreen } from '../../../ui/empty-state-screen';
+import { GuardedHeader } from '../../../ui/guarded-header';
+import { navigateBack, Screen, ScreenScroll } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
 import { QueryFailureBanner, ServerFallbackScreen } from '../../account/server-failure';
@@ -33,6 +34,7 @@ function MemberEditor({
   const workspace = useWorkspace();
   const now = useCurrentTime();
   const { runAction, isBusy } = useAction();
+  const removal = useAction();
   const [roles, setRoles] = useState(member.roles);
   const { id: memberId, displayName, email, joinedAtMs } = member;
   const params = { workspaceId: workspace.id, memberId };
@@ -51,6 +53,16 @@ function MemberEditor({
       title: 'Stop being an owner?',
       message: 'You can no longer manage members or invites. Only another owner can give the role back.',
       confirmLabel: 'Stop being an owner',
+      isDestructive: true,
+    });
+  }
+
+  function confirmDiscard(): Promise<boolean> {
+    return dialogs.confirm({
+      title: 'Discard the new roles?',
+      message: `${displayName} stays ${formatRoles(member.roles)}.`,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
       isDestructive: true,
     });
   }
@@ -87,7 +99,11 @@ function MemberEditor({
   );
   return (
     <Screen footer={saveButton}>
-      <ScreenHeader title="Member" />
+      <GuardedHeader
+        title="Member"
+        hasChanges={formatRoles(roles) !== formatRoles(member.roles)}
+        confirmDiscard={confirmDiscard}
+      />
       <ScreenScroll>
         {banner}
         <View style={styles.identity}>
@@ -107,7 +123,8 @@ function MemberEditor({
             variant="danger"
             icon={UserRoundX}
             label="Remove from team"
-            onPress={() => runAction(confirmRemoval)}
+            isBusy={removal.isBusy}
+            onPress={() => removal.runAction(confirmRemoval)}
           />
         )}
       </ScreenScroll>
@@ -126,16 +143,14 @@ export function MemberScreen(): ReactNode {
     );
   if (!query.isSuccess || query.isFetching) return <ServerFallbackScreen query={query} title="Member" />;
   return (
-    <Screen>
-      <ScreenHeader title="Member" />
-      <EmptyState
-        icon={UserRoundX}
-        tone="neutral"
-        title="No longer a member"
-        message="This person has left the team or was removed."
-        action={{ label: 'Go back', onPress: navigateBack }}
-      />
-    </Screen>
+    <EmptyStateScreen
+      headerTitle="Member"
+      icon={UserRoundX}
+      tone="neutral"
+      title="No longer a member"
+      message="This person has left the team or was removed."
+      action={{ label: 'Go back', onPress: navigateBack }}
+    />
   );
 }
 

@@ -1,4 +1,3 @@
-import { listMembers } from '@sop/client';
 import { hasPermission, type Member } from '@sop/domain';
 import { router } from 'expo-router';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -6,21 +5,24 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryFallbackScreen } from '../../../data/query-fallback';
-import { useClientQuery, useWorkspace } from '../../../data/use-client-query';
+import { useWorkspace } from '../../../data/use-client-query';
 import { Button } from '../../../ui/button';
 import { GroupedList } from '../../../ui/grouped-list';
 import { ListRow } from '../../../ui/list';
 import { Screen, ScreenHeader } from '../../../ui/screen';
 import { formatCount, Text } from '../../../ui/text';
 import { QueryFailureBanner } from '../../account/server-failure';
+import { useIsAwaitingFirstSync } from '../../sync/use-sync-status';
 import { formatRoles, getRolesIcon } from '../roles';
+import { useMembersQuery } from '../use-members-query';
 import { useRosterQuery } from '../use-owner-queries';
 
 export function MembersScreen(): ReactNode {
   const { member: ownMember } = useWorkspace();
   const isOwner = hasPermission(ownMember, 'manageWorkspace');
-  const membersQuery = useClientQuery(['members'], listMembers);
+  const membersQuery = useMembersQuery();
   const rosterQuery = useRosterQuery();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   if (!membersQuery.isSuccess) return <QueryFallbackScreen query={membersQuery} title="Members" />;
 
   const emailsById = new Map(isOwner ? rosterQuery.data?.members.map(({ id, email }) => [id, email]) : []);
@@ -39,6 +41,7 @@ export function MembersScreen(): ReactNode {
     );
   }
 
+  const hint = isOwner ? 'Choose one to change their roles.' : 'An owner invites people and assigns roles.';
   const inviteButton = (
     <Button
       label="Invite people"
@@ -58,8 +61,9 @@ export function MembersScreen(): ReactNode {
           <View style={styles.header}>
             {isOwner && <QueryFailureBanner query={rosterQuery} />}
             <Text variant="caption" color="textMuted">
-              {formatCount(rows.length, 'member')}.{' '}
-              {isOwner ? 'Choose one to change their roles.' : 'An owner invites people and assigns roles.'}
+              {isAwaitingFirstSync
+                ? 'The members appear once this phone has reached the team server.'
+                : `${formatCount(rows.length, 'member')}. ${hint}`}
             </Text>
           </View>
         }

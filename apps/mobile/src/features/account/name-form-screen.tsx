@@ -1,23 +1,36 @@
-import { MAX_NAME_LENGTH } from '@sop/domain';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/text-field';
-import { FailureBanner } from '../account/server-failure';
-import { useFormAction } from '../account/use-form-action';
-import { useRequireAccountName } from '../identity/use-require-name';
+import { FormScreen, type FormHeading } from './form-screen';
+import { FailureBanner } from './server-failure';
+import { useFormAction } from './use-form-action';
 
-interface TeamNameFormProps {
+export interface NameFormScreenProps extends FormHeading {
   initialName: string;
+  fieldProps: ComponentProps<typeof TextField>;
+  /** The error for an empty name. */
+  requiredMessage: string;
   submitLabel: string;
   /** Its failure is shown in the form, which then offers another try. */
   onSubmit(name: string): Promise<void>;
   /** Shown above the button while `onSubmit` runs. */
   progress?: ReactNode;
+  /** Shown above the field. */
+  children?: ReactNode;
 }
 
-export function TeamNameForm({ initialName, submitLabel, onSubmit, progress }: TeamNameFormProps): ReactNode {
-  const requireAccountName = useRequireAccountName();
+/** A form that sends one name to the server. */
+export function NameFormScreen({
+  initialName,
+  fieldProps,
+  requiredMessage,
+  submitLabel,
+  onSubmit,
+  progress,
+  children,
+  ...heading
+}: NameFormScreenProps): ReactNode {
   const { submitForm, isBusy, failure } = useFormAction();
   const [name, setName] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -25,26 +38,24 @@ export function TeamNameForm({ initialName, submitLabel, onSubmit, progress }: T
 
   function submitName(): void {
     setHasSubmitted(true);
-    if (!isEmpty) submitForm(async () => (await requireAccountName()) && onSubmit(name));
+    if (!isEmpty) submitForm(() => onSubmit(name));
   }
 
   return (
-    <>
+    <FormScreen {...heading} hasChanges={name !== initialName && !isEmpty && !isBusy}>
+      {children}
       <TextField
-        label="Team name"
-        hint="Your plant, site or company. It is printed on exports."
-        autoCapitalize="words"
-        maxLength={MAX_NAME_LENGTH}
+        {...fieldProps}
         returnKeyType="done"
         readOnly={isBusy}
         value={name}
         onChangeText={setName}
         onSubmitEditing={submitName}
-        error={hasSubmitted && isEmpty ? 'Enter a name.' : null}
+        error={hasSubmitted && isEmpty ? requiredMessage : null}
       />
       {isBusy && progress}
       <FailureBanner failure={failure} />
       <Button label={failure ? 'Try again' : submitLabel} isBusy={isBusy} onPress={submitName} />
-    </>
+    </FormScreen>
   );
 }
