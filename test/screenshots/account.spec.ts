@@ -1,4 +1,5 @@
 import { expect, test } from '../browser/support/fixtures';
+import { scrollToTop } from '../browser/support/scroll-actions';
 import {
   getVisibleText,
   launchOwner,
@@ -41,6 +42,12 @@ test('signing in', async ({ page, device, capture, createEmail, readSignInCode }
   await capture('onboarding-signed-in');
 });
 
+test('the account without a sign-in', async ({ page, device, capture }) => {
+  await device.launch('empty', '/account');
+  await expect(page.getByText('Sign in to continue')).toBeVisible();
+  await capture('account-signed-out');
+});
+
 test('the account', async ({ page, device, capture }) => {
   await launchOwner({ page, device });
   await openAccount({ page, device });
@@ -58,6 +65,7 @@ test('the account', async ({ page, device, capture }) => {
   }
   await device.setOffline(true);
   await expect(getVisibleText(page, 'Team features unavailable')).toBeVisible();
+  await scrollToTop(getVisibleText(page, 'Team features unavailable'));
   await capture('account-offline');
 });
 

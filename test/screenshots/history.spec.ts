@@ -1,4 +1,5 @@
 import { expect, test } from '../browser/support/fixtures';
+import { pressButton } from '../browser/support/team-actions';
 
 test.beforeEach(({ device }) => device.launch('samples'));
 
@@ -29,4 +30,21 @@ test('comparison', async ({ page, device, capture }) => {
   await page.getByRole('button', { name: 'Compare rev 2' }).click();
   await expect(page.getByText(/changes since rev 1/)).toBeVisible();
   await capture('history-compare');
+});
+
+test('comparison without a change', async ({ page, device, capture }) => {
+  await device.restart(`/sop/${device.getSopId('SAF-001')}`);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Start new revision');
+  await expect(page.getByRole('button', { name: 'Submit for review' })).toBeVisible();
+  await device.restart(`/sop/${device.getSopId('SAF-001')}/history`);
+  await pressButton(page, 'Compare rev 2');
+  await expect(page.getByText('Nothing differs from rev 1.')).toBeVisible();
+  await capture('history-compare-empty');
+});
+
+test('unknown procedure', async ({ page, device, capture }) => {
+  await device.restart('/sop/unknown/history');
+  await expect(page.getByText('Nothing here')).toBeVisible();
+  await capture('history-not-found');
 });

@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../browser/support/fixtures';
+import { scrollToEnd, scrollToTop } from '../browser/support/scroll-actions';
+import { pressButton } from '../browser/support/team-actions';
 
 async function openReview(page: Page, name: RegExp, listName = 'Pending for me') {
   await page.getByRole('tab', { name: listName }).click();
   await page.getByRole('button', { name }).first().click();
   await expect(page.getByRole('heading', { name: 'Review', exact: true })).toBeVisible();
-}
-
-async function scrollBy(page: Page, distance: number) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, distance);
 }
 
 test('empty lists', async ({ page, device, capture }) => {
@@ -33,14 +30,22 @@ test.describe('with the samples', () => {
     await capture('reviews-submitted');
   });
 
-  test('changes and the full procedure', async ({ page, capture }) => {
+  test('changes and the full procedure', async ({ page, device, capture }) => {
     await openReview(page, /Pump P-3 lockout/);
     await expect(page.getByText('PPE · Removed')).toBeVisible();
     await capture('review-changes');
-    await scrollBy(page, 620);
+    await scrollToTop(page.getByText('PPE · Removed'));
     await capture('review-changes-steps');
-    await scrollBy(page, 5000);
+    await scrollToEnd(page);
     await capture('review-comments');
+    await pressButton(page, 'Add a comment');
+    await page.getByRole('textbox', { name: 'Comment' }).fill('The manual for the new drive says 5 minutes.');
+    await device.setDiskFull(true);
+    await pressButton(page, 'Add comment');
+    await expect(page.getByText(/out of storage/)).toBeVisible();
+    await capture('review-comment-failed');
+    await device.setDiskFull(false);
+    await pressButton(page, 'Add comment');
     await page.getByRole('tab', { name: 'Full procedure' }).click();
     await expect(page.getByText('Required PPE')).toBeVisible();
     await capture('review-full');
@@ -68,6 +73,21 @@ test.describe('with the samples', () => {
     await openReview(page, /Replacing the return-line filter/);
     await expect(page.getByText(/Returned earlier by/)).toBeVisible();
     await capture('review-resubmitted');
+    await scrollToTop(page.getByRole('tab', { name: 'Full procedure' }));
+    await capture('review-resubmitted-fixes');
+  });
+
+  test('withdrawn and archived', async ({ page, device, capture }) => {
+    await openReview(page, /Air receiver weekly check/);
+    const { pathname, search } = new URL(page.url());
+    await pressButton(page, 'Withdraw');
+    await pressButton(page, 'Withdraw from review');
+    await pressButton(page, 'More actions');
+    await pressButton(page, 'Archive');
+    await expect(page.getByText('Moved to the Archive')).toBeVisible();
+    await device.restart(pathname + search);
+    await expect(page.getByText(/^Withdrawn by/)).toBeVisible();
+    await capture('review-withdrawn-archived');
   });
 
   for (const [name, title, expectedText] of [
@@ -84,7 +104,7 @@ test.describe('with the samples', () => {
   test('suspended revision', async ({ page, capture }) => {
     await page.getByRole('tab', { name: 'Submitted by me' }).click();
     await expect(page.getByText('Conveyor belt tensioning')).toBeVisible();
-    await scrollBy(page, 5000);
+    await scrollToEnd(page);
     await page.getByRole('button', { name: /Cardboard baler/ }).click();
     await expect(page.getByText('Do not use rev 1')).toBeVisible();
     await capture('review-suspended');

@@ -1,3 +1,5 @@
+import { API_ERROR_STATUSES } from '@sop/domain';
+
 import { test } from '../browser/support/fixtures';
 import {
   expectText,
@@ -8,8 +10,9 @@ import {
   waitUntilSynced,
   writeDraft,
 } from '../browser/support/review-actions';
+import { scrollToEnd } from '../browser/support/scroll-actions';
 import { getServices } from '../browser/support/services';
-import { launchOwner, pressButton, removeMember, signIn } from '../browser/support/team-actions';
+import { launchOwner, openTab, pressButton, removeMember, signIn } from '../browser/support/team-actions';
 
 test.slow();
 
@@ -26,6 +29,19 @@ test('first sync', async ({ page, device, capture }) => {
   await device.setOffline(true);
   await expectText(phone, 'Not loaded yet');
   await capture('sync-library-not-loaded');
+  await openTab(page, 'Reviews');
+  await expectText(phone, /^Reviews appear once/);
+  await capture('sync-reviews-not-loaded');
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Members');
+  await expectText(phone, /^The members appear once/);
+  await capture('sync-members-not-loaded');
+});
+
+test('a device-only workspace', async ({ page, device, capture }) => {
+  await device.launch('empty', '/sync');
+  await expectText({ page, device }, 'Nothing to sync');
+  await capture('sync-solo');
 });
 
 test('offline, unreachable, synced and signed out', async ({ page, device, capture, serverUrl }) => {
@@ -52,6 +68,19 @@ test('offline, unreachable, synced and signed out', async ({ page, device, captu
   await capture('sync-library-unreachable');
 
   await page.unrouteAll();
+  await page.route('**/sync/**', (route) =>
+    route.fulfill({
+      status: API_ERROR_STATUSES.storage_full,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { reason: 'storage_full', message: '' },
+    }),
+  );
+  await pressButton(page, 'View');
+  await pressButton(page, 'Sync now');
+  await expectText(phone, /^Sync is not working$/);
+  await capture('sync-failed');
+
+  await page.unrouteAll();
   await waitUntilSynced(phone);
   await capture('sync-up-to-date');
 
@@ -60,6 +89,9 @@ test('offline, unreachable, synced and signed out', async ({ page, device, captu
   await device.restart();
   await expectText(phone, 'Sign in again to sync.');
   await capture('sync-library-signed-out');
+  await device.restart('/sync');
+  await expectText(phone, /^Your sign-in has ended/);
+  await capture('sync-signed-out');
 });
 
 test('a removed member and their recovered work', async ({ createDevice }) => {
@@ -78,8 +110,7 @@ test('a removed member and their recovered work', async ({ createDevice }) => {
   await pressButton(teammate.page, SOP_TITLE);
   await expectText(teammate, 'What was edited');
   await teammate.capture('sync-recovered-item');
-  await teammate.page.mouse.move(160, 300);
-  await teammate.page.mouse.wheel(0, 5000);
+  await scrollToEnd(teammate.page);
   await teammate.capture('sync-recovered-steps');
   await pressButton(teammate.page, 'Dismiss');
   await expectText(teammate, 'Dismiss this for good?');

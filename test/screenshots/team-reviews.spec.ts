@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from '../browser/support/fixtures';
 import {
   approveReview,
@@ -18,16 +16,19 @@ import {
   takeStepPhoto,
   waitUntilSaved,
   waitUntilSynced,
+  withdrawReview,
   writeDraft,
 } from '../browser/support/review-actions';
-import { launchMember, launchOwner, openTab, pressButton } from '../browser/support/team-actions';
+import { scrollToEnd, scrollToTop } from '../browser/support/scroll-actions';
+import {
+  getVisibleText,
+  launchMember,
+  launchOwner,
+  openTab,
+  pressButton,
+} from '../browser/support/team-actions';
 
 test.slow();
-
-async function scrollToEnd(page: Page) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 5000);
-}
 
 test('a review, its photos, comments and return', async ({ createDevice }) => {
   const { author, teammate: approver } = await launchPair(createDevice);
@@ -102,12 +103,20 @@ test('an offline approval, share links and a reader', async ({ createDevice }) =
   await approver.page.getByText('Share by link').scrollIntoViewIfNeeded();
   await approver.capture('team-export');
   await pressButton(approver.page, 'Share by link');
+  await expectText(approver, 'This procedure has none.');
+  await approver.capture('share-empty');
   await pressButton(approver.page, 'Create link');
   await approver.device.readSharedText();
   await expectText(approver, 'Link to rev 1');
+  await scrollToEnd(approver.page);
   await approver.capture('share-links');
+  await pressButton(approver.page, 'Revoke link to rev 1');
+  await expectText(approver, 'Revoke this link to rev 1?');
+  await approver.capture('share-revoke');
+  await pressButton(approver.page, 'Cancel');
   await approver.device.setOffline(true);
   await expectText(approver, 'Needs a connection');
+  await scrollToTop(getVisibleText(approver.page, /^Creating and revoking/));
   await approver.capture('share-offline');
 
   await pressButton(author.page, 'Open procedure');
@@ -119,9 +128,16 @@ test('an offline approval, share links and a reader', async ({ createDevice }) =
   await pressButton(reader.page, 'History');
   await expectText(reader, 'You can open it once it is approved.');
   await reader.capture('team-history-reader');
-  await reader.device.restart(new URL(reader.page.url()).pathname.replace('history', 'edit'));
+  const historyPath = new URL(reader.page.url()).pathname;
+  await reader.device.restart(historyPath.replace('history', 'edit'));
   await expectText(reader, 'Not open to your role');
   await reader.capture('team-role-missing');
+  await reader.device.restart(historyPath.replace('history', 'share'));
+  await expectText(reader, 'No link can be made');
+  await reader.capture('share-denied');
+  await reader.device.restart('/reviews');
+  await expectText(reader, /and you are not one/);
+  await reader.capture('team-reviews-reader');
 });
 
 test('conflicts and later edits', async ({ createDevice }) => {
@@ -180,4 +196,29 @@ test('a code that a teammate took first', async ({ createDevice }) => {
   await pressButton(teammate.page, 'View');
   await expectText(teammate, /^Another procedure took this code first/);
   await teammate.capture('team-conflict-code');
+});
+
+test('an approval that comes after a withdrawal', async ({ createDevice }) => {
+  const { author, teammate: approver } = await launchPair(createDevice);
+  await writeDraft(author);
+  await submitDraft(author);
+  await openPendingReview(approver);
+  const { pathname, search } = new URL(approver.page.url());
+  await approver.device.setOffline(true);
+  await approveReview(approver);
+  await withdrawReview(author);
+  await author.page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await submitDraft(author);
+  await waitUntilSynced(author);
+  await approver.device.setOffline(false);
+  await expectText(approver, 'Approval did not reach the team');
+  await approver.device.restart(pathname + search);
+  await expectText(approver, 'It has been submitted again since.');
+  await approver.capture('team-review-rejected-approval');
+  await pressButton(approver.page, 'View');
+  await expectText(approver, 'What was done');
+  await approver.capture('sync-recovered-decision');
+  await approver.device.restart('/reviews');
+  await expectText(approver, '1 item did not reach the team.');
+  await approver.capture('team-reviews-recovered');
 });

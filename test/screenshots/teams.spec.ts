@@ -2,11 +2,9 @@ import { expect, test } from '../browser/support/fixtures';
 import {
   createTeam,
   getVisibleText,
-  launchMember,
   launchOwner,
   openTab,
   pressButton,
-  removeMember,
   signIn,
 } from '../browser/support/team-actions';
 
@@ -44,6 +42,9 @@ test('joining', async ({ page, device, capture }) => {
   await device.launch('none', '/join?server=sop.example.com&code=K7MQ2-XW9RD&role=author');
   await expect(page.getByText('Invited as Author')).toBeVisible();
   await capture('join-link');
+  await device.restart('/join?server=sop.example.com');
+  await expect(page.getByText(/damaged or incomplete/)).toBeVisible();
+  await capture('join-link-damaged');
   await signIn({ page, device }, 'Maintenance Tech');
   await pressButton(page, 'Join a team');
   await page.getByLabel('Invite code').fill('K7MQ2-XW9RD');
@@ -81,41 +82,38 @@ test('invites', async ({ page, device, capture }) => {
   await device.setOffline(true);
   await expect(getVisibleText(page, 'Team features unavailable')).toBeVisible();
   await capture('invites-offline');
+  await device.restart('/new-invite');
+  await pressButton(page, 'Create invite');
+  await expect(page.getByText(/cannot be reached/)).toBeVisible();
+  await capture('invite-new-failed');
+  await device.setOffline(false);
+  await device.restart('/invite/unknown');
+  await expect(page.getByText('This invite has ended')).toBeVisible();
+  await capture('invite-ended');
+  await page.route('**/workspaces/*/invites', () => {});
+  await device.restart('/invites');
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await capture('invites-loading');
 });
 
-test('members', async ({ page, device, capture, createDevice }) => {
-  const owner = { page, device };
-  const reader = await createDevice();
-  await launchOwner(owner);
-  await launchMember(owner, await createDevice(), 'Shift Supervisor', 'Approver');
-  await launchMember(owner, reader, 'Line Operator', 'Reader');
-  await openTab(reader.page, 'Settings');
-  await expect(reader.page.getByText('3 members')).toBeVisible();
-  await reader.capture('settings-reader');
-  await pressButton(reader.page, 'Leave team');
-  await expect(reader.page.getByText('Leave North Plant?')).toBeVisible();
-  await reader.capture('team-leave');
-  await reader.device.restart('/teams');
-
-  await openTab(page, 'Settings');
-  await capture('settings-owner');
-  await pressButton(page, 'Members');
-  await expect(page.getByText(/line-operator-/)).toBeVisible();
-  await capture('members');
-  await pressButton(page, 'Shift Supervisor');
-  await page.getByRole('checkbox', { name: /^Author/ }).click();
-  await capture('member');
-  await pressButton(page, 'Remove from team');
-  await expect(page.getByText('Remove Shift Supervisor?')).toBeVisible();
-  await capture('member-remove');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Save roles');
-  await expect(page.getByText(/Shift Supervisor is now/)).toBeVisible();
-  await device.restart();
-  await removeMember(owner, 'Line Operator');
-  await device.restart('/member-log');
-  await expect(page.getByText('Plant Manager removed Line Operator')).toBeVisible();
-  await capture('member-log');
-  await expect(reader.page.getByText('You are no longer a member')).toBeVisible();
-  await reader.capture('workspaces-removed');
+test('a new team that cannot be created', async ({ page, device, capture }) => {
+  await device.launch('none');
+  await signIn({ page, device }, 'Plant Manager');
+  await pressButton(page, 'Create a team');
+  await page.getByLabel('Team name').fill('North Plant');
+  await device.setOffline(true);
+  await pressButton(page, 'Create team');
+  await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
+  await capture('team-new-failed');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
+  await expect(getVisibleText(page, 'Add a workspace')).toBeVisible();
+  await capture('workspaces-offline');
+  await page.route('**/account', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), canCreateTeam: false } });
+  });
+  await device.setOffline(false);
+  await page.getByText(/cannot create teams/).scrollIntoViewIfNeeded();
+  await capture('workspaces-restricted');
 });

@@ -13,8 +13,10 @@ interface FakeClock extends Clock {
 /** Stands still at Jan 10, 2027, 09:00 in UTC-5 until it is advanced. */
 function createFakeClock(): FakeClock {
   let timeMs = Date.UTC(2027, 0, 10, 14);
+  const getLocalTime: Clock['getLocalTime'] = (instantMs) => ({ timeMs: instantMs, utcOffsetMinutes: -300 });
   return {
-    getTime: () => ({ timeMs, utcOffsetMinutes: -300 }),
+    getTime: () => getLocalTime(timeMs),
+    getLocalTime,
     advance(durationMs) {
       timeMs += durationMs;
     },

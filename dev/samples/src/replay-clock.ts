@@ -16,6 +16,7 @@ export function createReplayClock(presentClock: Clock): ReplayClock {
 
   return {
     getTime: () => ({ timeMs, utcOffsetMinutes }),
+    getLocalTime: presentClock.getLocalTime,
     setMoment({ daysAgo, time }) {
       timeMs = midnightMs - daysAgo * MS_PER_DAY + Date.parse(`1970-01-01T${time}Z`);
     },

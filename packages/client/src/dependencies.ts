@@ -25,6 +25,8 @@ export interface FileStore {
 
 export interface Clock {
   getTime(): ZonedTime;
+  /** Returns `timeMs` with the UTC offset that the device's zone has at that instant. */
+  getLocalTime(timeMs: number): ZonedTime;
 }
 
 export interface ClientDependencies {

@@ -1,9 +1,10 @@
+import type { ZonedTime } from '@sop/domain';
+
 import type { Clock } from './dependencies';
 
-export const systemClock: Clock = {
-  getTime() {
-    const now = new Date();
-    // Subtraction avoids the -0 that negation gives in UTC.
-    return { timeMs: now.getTime(), utcOffsetMinutes: 0 - now.getTimezoneOffset() };
-  },
-};
+function getLocalTime(timeMs: number): ZonedTime {
+  // Subtraction avoids the -0 that negation gives in UTC.
+  return { timeMs, utcOffsetMinutes: 0 - new Date(timeMs).getTimezoneOffset() };
+}
+
+export const systemClock: Clock = { getTime: () => getLocalTime(Date.now()), getLocalTime };

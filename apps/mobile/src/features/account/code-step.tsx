@@ -86,7 +86,8 @@ export function CodeStep({ address: { email, serverUrl }, onSubmit, onBack }: Co
       title="Check your email"
       message={
         <>
-          Enter the code that we sent to <Text variant="labelStrong">{email}</Text>
+          Enter the code that we sent to{'\n'}
+          <Text variant="labelStrong">{email}</Text>
         </>
       }
       onBack={onBack}

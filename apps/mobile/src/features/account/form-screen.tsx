@@ -6,6 +6,7 @@ import { GuardedHeader } from '../../ui/guarded-header';
 import { IconTile } from '../../ui/icon';
 import { Screen, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { useRootNavigation } from '../navigation/use-root-navigation';
 
@@ -37,11 +38,12 @@ export function FormScreen({
 }: FormScreenProps): ReactNode {
   const { leaveScreen } = useRootNavigation();
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   return (
     <Screen>
       <GuardedHeader hasChanges={hasChanges} onBack={onBack ?? leaveScreen} />
       <ScreenScroll bottomOffset={KEYBOARD_CLEARANCE} contentContainerStyle={styles.content}>
-        {!isShortScreen && <IconTile icon={icon} size={56} />}
+        {!isShortScreen && !isLargeText && <IconTile icon={icon} size={56} />}
         <View style={styles.texts}>
           <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
             {title}

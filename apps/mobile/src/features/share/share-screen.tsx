@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
 import { useClientQuery } from '../../data/use-client-query';
-import { useCurrentTime } from '../../data/use-current-time';
+import { useServices } from '../../services/services-context';
 import { useIsOnline } from '../../services/use-is-online';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
@@ -41,7 +41,7 @@ const LIFETIME_OPTIONS = [1, DEFAULT_LIFETIME_DAYS, 30, MAX_SHARE_LINK_LIFETIME_
 function ShareForm({ view }: { view: RevisionView }): ReactNode {
   const { content, revision, status } = view;
   const dialogs = useDialogs();
-  const now = useCurrentTime();
+  const { clock } = useServices();
   const isOnline = useIsOnline();
   const creation = useAction();
   const { runAction } = useAction();
@@ -66,7 +66,7 @@ function ShareForm({ view }: { view: RevisionView }): ReactNode {
       <ListRow
         key={link.id}
         title={`Link to rev ${link.revisionNumber}`}
-        description={`Until ${formatDateTime({ ...now, timeMs: link.expiresAtMs })}\nCreated by ${link.creatorName}`}
+        description={`Until ${formatDateTime(clock.getLocalTime(link.expiresAtMs))}\nCreated by ${link.creatorName}`}
         trailing={
           <View style={styles.linkButtons}>
             <IconButton

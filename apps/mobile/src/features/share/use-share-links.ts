@@ -37,7 +37,7 @@ export function useShareLinks({ sopId, revision, content }: RevisionView): Share
         .call(TEAM_ENDPOINTS.createShareLink, { params, body: { revisionId: revision.id, lifetimeDays } })
         .finally(reloadLinks),
     sendLink({ path, revisionNumber, expiresAtMs }) {
-      const expiryText = formatDate({ ...clock.getTime(), timeMs: expiresAtMs });
+      const expiryText = formatDate(clock.getLocalTime(expiresAtMs));
       return sharing.shareText(
         `${content.code} rev ${revisionNumber}, ${content.title}. This link works until ${expiryText}:\n${account?.serverUrl}${path}`,
       );

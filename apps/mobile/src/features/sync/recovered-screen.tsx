@@ -18,9 +18,9 @@ import { useClient, useSession } from '../../data/client-provider';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
 import { useClientQuery } from '../../data/use-client-query';
-import { useCurrentTime } from '../../data/use-current-time';
 import { usePermission } from '../../data/use-permission';
 import { useIsTeam } from '../../data/use-team-query';
+import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
@@ -115,7 +115,7 @@ function getBannerTitle({ isOwn }: RecoveredItem, isTeam: boolean): string {
 
 export function RecoveredScreen(): ReactNode {
   const { changeId } = useLocalSearchParams<{ changeId: string }>();
-  const now = useCurrentTime();
+  const { clock } = useServices();
   const isTeam = useIsTeam();
   const query = useClientQuery(['recoveredItem', changeId], (client) => getRecoveredView(client, changeId));
   if (!query.isSuccess) return <QueryFallbackScreen query={query} title={TITLE} />;
@@ -141,7 +141,7 @@ export function RecoveredScreen(): ReactNode {
         header={
           <>
             <SopHeading
-              reference={formatDateTime({ ...now, timeMs: item.recoveredAtMs })}
+              reference={formatDateTime(clock.getLocalTime(item.recoveredAtMs))}
               title={formatRecoveredTitle(item)}
             />
             <Banner

@@ -1,9 +1,10 @@
-import { formatDateTime, type Invite, type ZonedTime } from '@sop/domain';
+import type { Clock } from '@sop/client';
+import { formatDateTime, type Invite } from '@sop/domain';
 
 import { formatCount } from '../../../ui/text';
 
-export function formatExpiry({ expiresAtMs }: Invite, now: ZonedTime): string {
-  return `Expires ${formatDateTime({ ...now, timeMs: expiresAtMs })}`;
+export function formatExpiry({ expiresAtMs }: Invite, clock: Clock): string {
+  return `Expires ${formatDateTime(clock.getLocalTime(expiresAtMs))}`;
 }
 
 export function formatUseCount({ useCount }: Invite): string {

@@ -5,7 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useCurrentTime } from '../../../data/use-current-time';
+import { useServices } from '../../../services/services-context';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { GroupedList } from '../../../ui/grouped-list';
@@ -17,12 +17,13 @@ import { useInvitesQuery } from '../use-owner-queries';
 import { formatExpiry, formatUseCount } from './format-invite';
 
 function InviteRow({ invite }: { invite: Invite }): ReactNode {
+  const { clock } = useServices();
   const { label, icon } = ROLE_APPEARANCES[invite.role];
   return (
     <ListRow
       icon={icon}
       title={`${label} invite`}
-      description={`${invite.code} · ${formatUseCount(invite)}\n${formatExpiry(invite, useCurrentTime())}`}
+      description={`${invite.code} · ${formatUseCount(invite)}\n${formatExpiry(invite, clock)}`}
       onPress={() => router.navigate({ pathname: '/invite/[inviteId]', params: { inviteId: invite.id } })}
     />
   );

@@ -7,7 +7,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 
-import { useCurrentTime } from '../../../data/use-current-time';
+import { useServices } from '../../../services/services-context';
 import { GroupedList } from '../../../ui/grouped-list';
 import { ListRow } from '../../../ui/list';
 import { Screen, ScreenHeader } from '../../../ui/screen';
@@ -74,14 +74,14 @@ function describeEntry({
 }
 
 export function MemberLogScreen(): ReactNode {
-  const now = useCurrentTime();
+  const { clock } = useServices();
   const query = useRosterQuery();
   if (!query.isSuccess) return <ServerFallbackScreen query={query} title="Member log" />;
 
   function renderEntry(entry: MemberLogEntry): ReactNode {
     const { detail, ...rowProps } = describeEntry(entry);
     return (
-      <ListRow {...rowProps} description={`${detail}\n${formatDateTime({ ...now, timeMs: entry.timeMs })}`} />
+      <ListRow {...rowProps} description={`${detail}\n${formatDateTime(clock.getLocalTime(entry.timeMs))}`} />
     );
   }
 

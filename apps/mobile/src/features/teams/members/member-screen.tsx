@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../../data/client-provider';
 import { useAction } from '../../../data/use-action';
 import { useWorkspace } from '../../../data/use-client-query';
-import { useCurrentTime } from '../../../data/use-current-time';
+import { useServices } from '../../../services/services-context';
 import { Button } from '../../../ui/button';
 import { Section } from '../../../ui/card';
 import { useDialogs } from '../../../ui/dialogs/use-dialogs';
@@ -32,7 +32,7 @@ function MemberEditor({
   const session = useSession();
   const dialogs = useDialogs();
   const workspace = useWorkspace();
-  const now = useCurrentTime();
+  const { clock } = useServices();
   const { runAction, isBusy } = useAction();
   const removal = useAction();
   const [roles, setRoles] = useState(member.roles);
@@ -112,7 +112,7 @@ function MemberEditor({
           </Text>
           <Text color="textMuted">{email}</Text>
           <Text variant="caption" color="textMuted">
-            Joined {formatDate({ ...now, timeMs: joinedAtMs })}
+            Joined {formatDate(clock.getLocalTime(joinedAtMs))}
           </Text>
         </View>
         <Section title="Roles" detail="Choose one or more">
