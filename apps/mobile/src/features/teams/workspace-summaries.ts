@@ -16,6 +16,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useEffect } from 'react';
 
 import { useSession, useSessionState } from '../../data/client-provider';
+import { reloadQueries } from '../../data/reload-queries';
 import { formatWorkspaceName } from '../../data/use-client-query';
 import { formatCount } from '../../ui/text';
 import { formatRoles } from './roles';
@@ -70,11 +71,7 @@ export function useWorkspaceSummaries(): UseQueryResult<WorkspaceSummary[]> {
   const { account, workspaces } = useSessionState();
   const queryClient = useQueryClient();
   useEffect(() => {
-    function reload(): void {
-      // Invalidation alone would let a first read that began before the change finish as fresh.
-      void queryClient.cancelQueries({ queryKey: SUMMARIES_QUERY_KEY });
-      void queryClient.invalidateQueries({ queryKey: SUMMARIES_QUERY_KEY });
-    }
+    const reload = (): void => reloadQueries(queryClient, SUMMARIES_QUERY_KEY);
     reload();
     const unsubscribers = workspaces.map(({ client }) => subscribeToCommits(client, reload));
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
