@@ -1,5 +1,6 @@
-import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import {
+  AccessibilityInfo,
   TextInput as NativeTextInput,
   View,
   type TextInputProps as NativeTextInputProps,
@@ -53,6 +54,10 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  // On a phone, the "alert" role alone is not spoken when it appears.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="captionStrong" color="textMuted">
