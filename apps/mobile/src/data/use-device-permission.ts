@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { Camera, PermissionStatus } from '../services';
 import { showErrorToast } from '../ui/toast';
 import { formatError } from './format-error';
+import { subscribeToForeground } from './subscribe-to-foreground';
 
 interface DevicePermission {
   /** Null until the system has answered. */
@@ -30,10 +30,7 @@ export function useDevicePermission(
         .getPermission()
         .then((found) => (shouldAsk && found === 'undetermined' ? source.requestPermission() : found)),
     );
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') updateStatus(source.getPermission());
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(() => updateStatus(source.getPermission()));
   }, [source, shouldAsk, updateStatus]);
 
   return { status, requestPermission: () => updateStatus(source.requestPermission()) };

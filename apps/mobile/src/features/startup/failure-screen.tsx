@@ -40,5 +40,6 @@ export function RouteErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactN
 
 const useStyles = createStyles((colors) => ({
   screen: { backgroundColor: colors.background },
-  content: { flexGrow: 1, justifyContent: 'center', paddingBottom: 64 },
+  // There is no safe area provider here, so the padding clears the system bars.
+  content: { flexGrow: 1, justifyContent: 'center', paddingTop: 24, paddingBottom: 88 },
 }));

@@ -1,5 +1,4 @@
-import { AppState } from 'react-native';
-
+import { subscribeToForeground } from '../../data/subscribe-to-foreground';
 import type { Network } from '../../services';
 
 /** Calls `listener` on a reconnect and on a return to the foreground. Returns the unsubscribe function. */
@@ -9,11 +8,9 @@ export function subscribeToResume(network: Network, listener: () => void): () =>
     if (isOnline && !wasOnline) listener();
     wasOnline = isOnline;
   });
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') listener();
-  });
+  const unsubscribeFromForeground = subscribeToForeground(listener);
   return () => {
     unsubscribeFromNetwork();
-    subscription.remove();
+    unsubscribeFromForeground();
   };
 }

@@ -1,8 +1,8 @@
 import { purgeExpiredSops } from '@sop/client';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useClient } from '../../data/client-provider';
+import { subscribeToForeground } from '../../data/subscribe-to-foreground';
 
 /** Purges expired SOPs at start and at each return to the foreground. */
 export function useTrashPurge(): void {
@@ -11,9 +11,6 @@ export function useTrashPurge(): void {
     // A failed purge loses nothing and is repeated at the next return, so the user is not interrupted.
     const purge = (): void => void purgeExpiredSops(client).catch(console.warn);
     purge();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') purge();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(purge);
   }, [client]);
 }
