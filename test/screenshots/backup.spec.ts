@@ -6,7 +6,7 @@ import {
   startOneDriveRestore,
 } from '../browser/support/backup-actions';
 import { expect, test } from '../browser/support/fixtures';
-import { returnToLibrary } from '../browser/support/review-actions';
+import { openSop, returnToLibrary } from '../browser/support/review-actions';
 import {
   convertToTeam,
   expectLibrary,
@@ -160,6 +160,10 @@ test('a workspace that becomes a team', async ({ page, device, createDevice, cap
   await expect(page.locator('img[src^="blob:"]').filter({ visible: true }).first()).toBeVisible();
   await expect(page.getByLabel('Photo not on this phone yet')).toHaveCount(0, { timeout: 30_000 });
   await capture('backup-copy-library');
+  await openSop({ page, device });
+  await expect(getVisibleText(page, 'From a read-only backup')).toBeVisible();
+  await capture('backup-copy-detail');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Options');
   await capture('backup-copy-settings');
   await pressButton(page, 'Start a new team from it');

@@ -1,3 +1,5 @@
+import { MS_PER_DAY } from '@sop/domain';
+
 import { chooseSopAction } from '../browser/support/control-actions';
 import { expect, test } from '../browser/support/fixtures';
 import { expectText, waitUntilSynced } from '../browser/support/review-actions';
@@ -66,7 +68,7 @@ test('an old revision, and an SOP that does not exist', async ({ page, device, c
   await capture('detail-not-found');
 });
 
-test('a restore that waits to sync', async ({ page, device, capture }) => {
+test('an offline team phone', async ({ page, device, capture }) => {
   const phone = { page, device };
   const path = `/sop/${device.getSopId('SAF-001')}`;
   await device.restart(path);
@@ -84,4 +86,8 @@ test('a restore that waits to sync', async ({ page, device, capture }) => {
   await device.restart(`/sop/${device.getSopId('LOTO-001')}/late-edits`);
   await expectText(phone, 'No edits are left over');
   await capture('detail-later-edits-empty');
+  await page.clock.setSystemTime(Date.now() + 3 * MS_PER_DAY);
+  await device.restart(`/sop/${device.getSopId('LOTO-003')}`);
+  await expectText(phone, /^This phone last synced/);
+  await capture('detail-stale');
 });

@@ -65,7 +65,7 @@ const APPEARANCES = {
   },
   synced: {
     title: 'Backed up',
-    message: 'OneDrive has everything in this workspace.',
+    message: 'OneDrive has your procedures, their history and every finished run.',
     icon: CloudCheck,
     tone: 'success',
   },

@@ -58,7 +58,7 @@ export function WorkspaceFileSection(): ReactNode {
           <ListRow
             icon={FileUp}
             title="Export workspace"
-            description="Everything in one file, with photos and recordings"
+            description="Procedures, records, photos and recordings in one file"
             onPress={() => runTransfer(exportFile)}
           />
           <ListRow

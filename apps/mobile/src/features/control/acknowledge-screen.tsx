@@ -51,7 +51,7 @@ function SignatureCard({ view: { sopId, revision, content } }: { view: RevisionV
 
   return (
     <Card>
-      <Text variant="heading">{`I have read and understood rev ${revision.number} of ${content.code}.`}</Text>
+      <Text variant="heading">{`I have read and understood rev\u00A0${revision.number} of ${content.code}.`}</Text>
       <View>
         {displayName ? <Text>{`Signing as ${displayName}`}</Text> : null}
         <Text variant="caption" color="textMuted">

@@ -1,5 +1,6 @@
 import { formatCalendarDate, type CalendarDate } from '@sop/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '../../data/use-action';
 import { Section } from '../../ui/card';
@@ -40,43 +41,49 @@ export function InspectionFields({
       <Text color="textMuted">
         Watch the procedure in use, and go over each employee’s responsibilities with them.
       </Text>
-      <TextField
-        {...VERBATIM_INPUT_PROPS}
-        {...WRAPPING_INPUT_PROPS}
-        label="Machine or equipment"
-        value={values.machine}
-        error={errors.machine}
-        onChangeText={(machine) => onChange({ machine })}
-      />
-      <PickerField
-        label="Date of inspection"
-        value={formatCalendarDate(values.date)}
-        onPress={() => runAction(chooseDate)}
-      />
-      {errors.date && (
-        <Text role="alert" variant="caption" color="danger">
-          {errors.date}
-        </Text>
-      )}
-      <TextField
-        multiline
-        autoCapitalize="words"
-        autoCorrect={false}
-        label="Employees included"
-        hint="One name on each line."
-        value={values.employeeNames}
-        error={errors.employeeNames}
-        onChangeText={(employeeNames) => onChange({ employeeNames })}
-      />
-      <TextField
-        autoCapitalize="words"
-        autoCorrect={false}
-        label="Inspector"
-        hint="An authorized employee who is not one of those using the procedure."
-        value={values.inspectorName}
-        error={errors.inspectorName}
-        onChangeText={(inspectorName) => onChange({ inspectorName })}
-      />
+      <View style={styles.fields}>
+        <TextField
+          {...VERBATIM_INPUT_PROPS}
+          {...WRAPPING_INPUT_PROPS}
+          label="Machine or equipment"
+          value={values.machine}
+          error={errors.machine}
+          onChangeText={(machine) => onChange({ machine })}
+        />
+        <PickerField
+          label="Date of inspection"
+          value={formatCalendarDate(values.date)}
+          onPress={() => runAction(chooseDate)}
+        />
+        {errors.date && (
+          <Text role="alert" variant="caption" color="danger">
+            {errors.date}
+          </Text>
+        )}
+        <TextField
+          multiline
+          autoCapitalize="words"
+          autoCorrect={false}
+          label="Employees included"
+          hint="One name on each line."
+          value={values.employeeNames}
+          error={errors.employeeNames}
+          onChangeText={(employeeNames) => onChange({ employeeNames })}
+        />
+        <TextField
+          autoCapitalize="words"
+          autoCorrect={false}
+          label="Inspector"
+          hint="An authorized employee who is not one of those using the procedure."
+          value={values.inspectorName}
+          error={errors.inspectorName}
+          onChangeText={(inspectorName) => onChange({ inspectorName })}
+        />
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: 16, marginVertical: 4 },
+});

@@ -57,7 +57,7 @@ export function MasterListScreen(): ReactNode {
               ['In the Library', library],
               ['Archived', archive],
               ['In Trash', trash],
-              ['Purged from Trash', purged],
+              ['Erased from Trash', purged],
             ]}
           />
           <Text variant="caption" color="textMuted">

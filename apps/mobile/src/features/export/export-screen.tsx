@@ -21,6 +21,7 @@ import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { useRequireName } from '../identity/use-require-name';
 import { routes } from '../navigation/routes';
 import { ShareLinkSection } from '../share/share-link-section';
+import { StaleApprovalBanner } from '../sop-detail/stale-approval-banner';
 import { UnsyncedBanner } from '../sync/unsynced-events';
 import { ExportScroll } from './export-body';
 import { canExportPlacard, ExportKindSection } from './export-kind-section';
@@ -98,6 +99,7 @@ function ExportForm({
       <ExportScroll fileExport={fileExport} view={view}>
         <RevisionHeading view={view} />
         <UnsyncedBanner state={view.state} revision={revision} />
+        <StaleApprovalBanner view={view} />
         <RevisionSummaryCard view={view} />
         <ExportKindSection
           content={content}

@@ -5,25 +5,30 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import type { ReactNode } from 'react';
 
 import { QueryFallbackScreen } from '../../data/query-fallback';
-import { useClientQuery } from '../../data/use-client-query';
+import { useClientQuery, useWorkspace } from '../../data/use-client-query';
 import { Card } from '../../ui/card';
 import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { routes } from '../navigation/routes';
 import { SCAN_TITLE, ScanFrame, type ScanAction } from './scan-frame';
-import { describeScan } from './scan-texts';
+import { BACKUP_COPY_NOTICE, describeScan } from './scan-texts';
 import { UnknownSop } from './unknown-sop';
 
-function getScanAction(sopId: string, { verdict, usableRevision }: ScanResult): ScanAction | null {
+function getScanAction(
+  sopId: string,
+  { verdict, usableRevision }: ScanResult,
+  isBackupCopy: boolean,
+): ScanAction | null {
   if (verdict === 'purged' || verdict === 'newer_copy') return null;
   return {
-    label: usableRevision ? `Open current Rev ${usableRevision.number}` : 'View details',
+    label: usableRevision && !isBackupCopy ? `Open current Rev ${usableRevision.number}` : 'View details',
     onPress: () => router.replace(routes.detail(sopId)),
   };
 }
 
 function ScannedSop({ link }: { link: SopLink }): ReactNode {
   const { sopId, copy } = link;
+  const { isReadOnly = false } = useWorkspace().member;
   const query = useClientQuery(['scan', link], (client) => resolveScan(client, link));
   if (!query.isSuccess) return <QueryFallbackScreen query={query} title={SCAN_TITLE} />;
   const result = query.data;
@@ -31,8 +36,13 @@ function ScannedSop({ link }: { link: SopLink }): ReactNode {
   if (!copy && result.verdict === 'current') return <Redirect href={routes.detail(sopId)} />;
 
   const { code, title, revision, state } = result;
+  const notice = isReadOnly && result.verdict === 'current' ? BACKUP_COPY_NOTICE : describeScan(result, copy);
   return (
-    <ScanFrame notice={describeScan(result, copy)} action={getScanAction(sopId, result)}>
+    <ScanFrame
+      notice={notice}
+      action={getScanAction(sopId, result, isReadOnly)}
+      isLastSyncHidden={isReadOnly}
+    >
       <Card>
         <SopHeading
           reference={copy ? formatRevisionReference(code, copy.revisionNumber) : code}

@@ -6,6 +6,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import History from 'lucide-react-native/icons/history';
+import Lock from 'lucide-react-native/icons/lock';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -18,6 +19,14 @@ export interface ScanNotice {
   title: string;
   message: string;
 }
+
+/** Replaces the verdict "current" in a team's backup, which never syncs. */
+export const BACKUP_COPY_NOTICE: ScanNotice = {
+  icon: Lock,
+  tone: 'attention',
+  title: 'A backup cannot check this copy',
+  message: 'It matches the read-only backup on screen, but may have been replaced or suspended since.',
+};
 
 /** `copy` is null for a label. */
 export function describeScan({ verdict, revision, state }: ScanResult, copy: PrintedCopy | null): ScanNotice {

@@ -1,7 +1,7 @@
 import { createSafetyNote } from '@sop/domain';
 import { approveNextRevision, buildStep } from '@sop/fakes';
 
-import { press, renderApp } from '../../../../../test/support/render-app';
+import { press, renderApp, screen } from '../../../../../test/support/render-app';
 import { createRun, DRAIN_STEP, openRun, pressAfterGuard } from '../../../../../test/support/runs';
 
 describe('reading aloud', () => {
@@ -16,6 +16,17 @@ describe('reading aloud', () => {
       'Step 1 of 1. Open drain V-33.',
       'Reading: Sump level. At most 100 mm',
     ]);
+  });
+
+  it('stops before the action when its warning cannot be spoken, and says so', async () => {
+    const note = createSafetyNote({ id: 'arc', level: 'danger', text: 'Arc flash.', stepId: 'drain' });
+    const { state } = await openRun([DRAIN_STEP], { safetyNotes: [note] });
+    state.voice.failingTextPattern = /Danger/;
+
+    await press('Read aloud');
+
+    expect(state.voice.spokenTexts).toEqual(['Danger. Arc flash.']);
+    expect(await screen.findByText(/^Reading aloud stopped/)).toBeOnTheScreen();
   });
 
   it('goes on with the next step', async () => {

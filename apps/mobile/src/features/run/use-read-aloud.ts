@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../services/services-context';
+import { showErrorToast } from '../../ui/toast';
 import { getOutOfUseWarning } from './run-frame';
 
 function listUtterances(view: RevisionView, stepIndex: number | null): string[] {
@@ -29,7 +30,15 @@ export function useReadAloud(
     let isCancelled = false;
     // Android refuses an utterance above 4,000 characters, so each line is spoken separately.
     async function speakLines(): Promise<void> {
-      for (const line of script.split('\n').filter(Boolean)) if (!isCancelled) await speaker.speak(line);
+      for (const line of script.split('\n').filter(Boolean)) {
+        const isSpoken = await speaker.speak(line);
+        if (isCancelled) return;
+        // The action must not be read without the warning before it.
+        if (!isSpoken) {
+          setIsReadingAloud(false);
+          return showErrorToast('Reading aloud stopped. Read this step on the screen.');
+        }
+      }
     }
     void speakLines();
     return () => {

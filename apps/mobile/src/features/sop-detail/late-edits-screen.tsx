@@ -12,8 +12,8 @@ import { useClientQuery } from '../../data/use-client-query';
 import { usePermission } from '../../data/use-permission';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
+import { ScrollingEmptyState } from '../../ui/empty-state';
+import { Screen, ScreenHeader } from '../../ui/screen';
 import { routes } from '../navigation/routes';
 import { ChangeList } from '../reviews/change-list';
 import { describeLateEdits, findLateEdits, type LateEdits } from './late-edits';
@@ -72,15 +72,13 @@ export function LateEditsScreen(): ReactNode {
           header={<Banner tone="attention" icon={FileClock} {...describeLateEdits(lateEdits)} />}
         />
       ) : (
-        <ScreenScroll>
-          <EmptyState
-            icon={Equal}
-            tone="neutral"
-            title="No edits are left over"
-            message="Any that arrived late are in the draft now."
-            action={{ label: 'Open procedure', onPress: () => router.dismissTo(routes.detail(sopId)) }}
-          />
-        </ScreenScroll>
+        <ScrollingEmptyState
+          icon={Equal}
+          tone="neutral"
+          title="No edits are left over"
+          message="Any that arrived late are in the draft now."
+          action={{ label: 'Open procedure', onPress: () => router.dismissTo(routes.detail(sopId)) }}
+        />
       )}
     </Screen>
   );

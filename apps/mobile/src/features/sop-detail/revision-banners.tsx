@@ -1,10 +1,9 @@
 import { computeDaysUntilPurge, type RevisionView } from '@sop/client';
-import { formatDateTime, isSopActive } from '@sop/domain';
+import { isSopActive } from '@sop/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
 import History from 'lucide-react-native/icons/history';
-import OctagonX from 'lucide-react-native/icons/octagon-x';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -14,6 +13,7 @@ import { useCurrentTime } from '../../data/use-current-time';
 import { usePermission } from '../../data/use-permission';
 import { useIsTeam } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
+import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { formatCount } from '../../ui/text';
 import { MergeBanners } from '../merge/merge-banners';
 import { routes } from '../navigation/routes';
@@ -24,6 +24,7 @@ import { useConflicts } from '../sync/use-conflicts';
 import { ApprovalCard } from './approval-card';
 import { LateEditsBanner } from './late-edits';
 import { createOpenAction } from './revision-actions';
+import { StaleApprovalBanner } from './stale-approval-banner';
 
 function LocationBanner({ state: { deletion, archival } }: RevisionView): ReactNode {
   const { timeMs } = useCurrentTime();
@@ -52,19 +53,12 @@ function LocationBanner({ state: { deletion, archival } }: RevisionView): ReactN
 
 function ApprovedRevisionBanners(view: RevisionView): ReactNode {
   const { state, revision } = view;
-  const { suspension } = revision;
   const { approvedRevision, openRevision } = state;
   const isLatestApproved = approvedRevision?.id === revision.id;
   return (
     <>
-      {suspension && (
-        <Banner
-          tone="danger"
-          icon={OctagonX}
-          title="Do not use"
-          message={`${suspension.reason}\nSuspended by ${suspension.actor.name}, ${formatDateTime(suspension.time)}`}
-        />
-      )}
+      <SuspensionBanner revision={revision} />
+      <StaleApprovalBanner view={view} />
       <UnsyncedBanner state={state} revision={revision} />
       {approvedRevision && !isLatestApproved && (
         <Banner
@@ -91,14 +85,7 @@ function OpenRevisionBanners({ sopId, state, revision }: RevisionView): ReactNod
   const isApprovedInUse = isSopActive(state) && !approvedRevision?.suspension;
   return (
     <>
-      {approvedRevision?.suspension && (
-        <Banner
-          tone="danger"
-          icon={OctagonX}
-          title={`Do not use rev ${approvedRevision.number}`}
-          message={approvedRevision.suspension.reason}
-        />
-      )}
+      <SuspensionBanner revision={approvedRevision} />
       {decision?.kind === 'reviewReturned' && (
         <Banner
           tone="attention"

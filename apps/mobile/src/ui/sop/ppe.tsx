@@ -5,6 +5,12 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from '../text';
 
+/** A word of this length does not fit a quarter of a small phone's width. */
+const LONG_WORD_PATTERN = /[^\s-]{11}/;
+const MAX_SINGLE_COLUMN_FONT_SCALE = 1.2;
+/** Keeps the pictograms together on a tablet. */
+const MAX_COLUMN_WIDTH = 98;
+
 export function PpePictogram({ name, size }: { name: string; size: number }): ReactNode {
   return (
     <View aria-hidden>
@@ -21,14 +27,17 @@ export function PpeGrid({
 }: {
   content: Pick<SopContent, 'ppeItems' | 'isPpeNotRequired'>;
 }): ReactNode {
-  const width = useWindowDimensions().fontScale > 1.2 ? '50%' : '25%';
+  const { fontScale } = useWindowDimensions();
+  const hasLongWord = content.ppeItems.some(({ name }) => LONG_WORD_PATTERN.test(name));
+  const columnSpan = hasLongWord || fontScale > MAX_SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
+  const itemSize = { width: `${25 * columnSpan}%`, maxWidth: MAX_COLUMN_WIDTH * columnSpan } as const;
   if (content.ppeItems.length === 0) {
     return <Text color="textMuted">{content.isPpeNotRequired ? 'No PPE required' : 'Not chosen yet'}</Text>;
   }
   return (
     <View style={styles.grid}>
       {content.ppeItems.map(({ id, name }) => (
-        <View key={id} style={[styles.item, { width }]}>
+        <View key={id} style={[styles.item, itemSize]}>
           <PpePictogram name={name} size={48} />
           <Text variant="caption" style={styles.name}>
             {name}
