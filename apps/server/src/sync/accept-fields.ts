@@ -1,11 +1,11 @@
 import {
   areFieldsValid,
-  fieldMapSchema,
   hasPermission,
   listFieldConflicts,
   MAX_CHANGE_LENGTH,
   MAX_TIME_MS,
   mergeDraftFields,
+  parseStoredFields,
   selectWinningFields,
   sopContentSchema,
   workspaceSettingsSchema,
@@ -83,9 +83,7 @@ export async function acceptSettingsFields(
     .select('fieldsJson')
     .where('id', '=', workspaceId)
     .executeTakeFirstOrThrow();
-  const fieldsJson = JSON.stringify(
-    mergeDraftFields(fieldMapSchema.parse(JSON.parse(stored.fieldsJson)), fields),
-  );
+  const fieldsJson = JSON.stringify(mergeDraftFields(parseStoredFields(stored.fieldsJson), fields));
   if (fieldsJson.length > MAX_SETTINGS_LENGTH) return 'too_large';
   await transaction
     .updateTable('workspaces')

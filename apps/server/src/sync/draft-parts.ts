@@ -1,4 +1,4 @@
-import { fieldMapSchema, type FieldMap } from '@sop/domain';
+import { parseStoredFields, type FieldMap } from '@sop/domain';
 
 /** A part is stored without its braces, so that PostgreSQL can join several into one object. */
 export function serializeDraftPart(fields: FieldMap): string {
@@ -6,5 +6,5 @@ export function serializeDraftPart(fields: FieldMap): string {
 }
 
 export function parseDraftPart(entriesJson: string): FieldMap {
-  return fieldMapSchema.parse(JSON.parse(`{${entriesJson}}`));
+  return parseStoredFields(`{${entriesJson}}`);
 }

@@ -1,6 +1,6 @@
 import {
-  fieldMapSchema,
   hasPermission,
+  parseStoredFields,
   PROBLEM_MEDIA_ID_PREFIX,
   type Member,
   type SyncPage,
@@ -100,7 +100,7 @@ async function readRoster(
     .select('fieldsJson')
     .where('id', '=', workspaceId)
     .executeTakeFirstOrThrow();
-  return { memberId: member.id, members, settingsFields: fieldMapSchema.parse(JSON.parse(fieldsJson)) };
+  return { memberId: member.id, members, settingsFields: parseStoredFields(fieldsJson) };
 }
 
 async function readSops(

@@ -59,11 +59,18 @@ export function computeWaitMs(job: Job, timeMs: number): number {
   return waitMs > longestWaitMs ? 0 : Math.max(0, waitMs);
 }
 
+/** Returns true when the last run of `job` succeeded and asked for another, and nothing has made it due since. */
+export function isJobRepeating({ failureCount, dueAtMs }: Job): boolean {
+  return failureCount === 0 && dueAtMs > 0;
+}
+
 export type JobOutcome =
   { status: 'done' } | { status: 'repeat'; delayMs: number } | { status: 'failed'; reason: JobFailureReason };
 
 /** It has no effect on a job that was queued again during its run, which therefore runs again. */
-export function recordJobOutcome(client: Client, job: Job, outcome: JobOutcome): Promise<void> {
+export async function recordJobOutcome(client: Client, job: Job, outcome: JobOutcome): Promise<void> {
+  // The sync repeats after every page. Its runner keeps the pause, which spares a flush and a refresh of each screen.
+  if (outcome.status === 'repeat' && isJobRepeating(job)) return;
   return runTransaction(client, async ({ database, clock }) => {
     if (outcome.status === 'done') {
       await database

@@ -4,6 +4,7 @@ import { ServerError } from '../server/server-error';
 import {
   computeRetryDelay,
   computeWaitMs,
+  isJobRepeating,
   listJobs,
   recordJobOutcome,
   type Job,
@@ -16,7 +17,8 @@ export type JobHandler = (
   signal: AbortSignal,
 ) => Promise<{ repeatAfterMs: number } | { failureReason: JobFailureReason } | void>;
 
-async function runJob(client: Client, job: Job, handler: JobHandler, signal: AbortSignal): Promise<void> {
+/** Returns the pause before a job that repeats may run again, and otherwise 0. */
+async function runJob(client: Client, job: Job, handler: JobHandler, signal: AbortSignal): Promise<number> {
   let outcome: JobOutcome;
   try {
     const result = await handler(job.subjectId, signal);
@@ -24,11 +26,12 @@ async function runJob(client: Client, job: Job, handler: JobHandler, signal: Abo
     else if ('failureReason' in result) outcome = { status: 'failed', reason: result.failureReason };
     else outcome = { status: 'repeat', delayMs: result.repeatAfterMs };
   } catch (error) {
-    if (signal.aborted) return;
+    if (signal.aborted) return 0;
     if (!(error instanceof ServerError)) console.warn(error);
     outcome = { status: 'failed', reason: error instanceof ServerError ? error.reason : 'device_error' };
   }
   await recordJobOutcome(client, job, outcome);
+  return outcome.status === 'repeat' ? outcome.delayMs : 0;
 }
 
 /** Runs each job of `kind` once, whether or not it is due. With `skipFailed`, only those that have not failed. */
@@ -51,6 +54,8 @@ export async function runJobsUntilAborted(
   signal: AbortSignal,
 ): Promise<void> {
   let wake = (): void => {};
+  let pauseEndMs = 0;
+  const getTimeMs = (): number => client.clock.getTime().timeMs;
   const unsubscribe = subscribeToCommits(client, () => wake());
   signal.addEventListener('abort', () => wake());
 
@@ -60,8 +65,13 @@ export async function runJobsUntilAborted(
     let waitMs: number | null;
     try {
       const [job] = await listJobs(client, kind, 1);
-      waitMs = job ? computeWaitMs(job, client.clock.getTime().timeMs) : null;
-      if (job && waitMs === 0) await runJob(client, job, handler, signal);
+      waitMs = job
+        ? computeWaitMs(isJobRepeating(job) ? { ...job, dueAtMs: pauseEndMs } : job, getTimeMs())
+        : null;
+      if (job && waitMs === 0) {
+        const pauseMs = await runJob(client, job, handler, signal);
+        pauseEndMs = getTimeMs() + pauseMs;
+      }
     } catch (error) {
       // The queue itself cannot be written, as on a full disk.
       console.warn(error);

@@ -24,7 +24,7 @@ import { copyContentPhotos } from '../media/photos';
 import { findLatestWriteMs } from '../sync/latest-writes';
 import { enqueueDraftFields } from '../sync/outbox';
 import { storeRecoveredChanges } from '../sync/recovered-store';
-import { assertPermission, getWorkspace } from '../workspace/workspace';
+import { assertPermission, getWorkspace, type Workspace } from '../workspace/workspace';
 import { appendEvent } from './append-event';
 import { findCodeHolder, suggestCode } from './codes';
 import {
@@ -125,12 +125,12 @@ export function getDraftContent(client: Client, sopId: string): Promise<SopConte
 
 async function writeDraftChanges(
   client: Client,
+  { deviceId, mode, member, categories }: Workspace,
   sopId: string,
   state: SopState,
   changes: FieldChanges,
   seenContent?: SopContent,
 ): Promise<SopContent> {
-  const { deviceId, mode, member, categories } = await getWorkspace(client);
   const { fields } = await loadDraftFields(client, sopId);
   const { code, ...otherChanges } = changes;
   const isCodeTaken = typeof code === 'string' && (await findCodeHolder(client, code, sopId)) !== null;
@@ -174,11 +174,12 @@ async function writeDraftChanges(
  */
 export function saveDraftChanges(client: Client, sopId: string, changes: FieldChanges): Promise<SopContent> {
   return runTransaction(client, async (transaction) => {
-    assertPermission(await getWorkspace(transaction), 'editDrafts');
+    const workspace = await getWorkspace(transaction);
+    assertPermission(workspace, 'editDrafts');
     const state = await loadSopState(transaction, sopId);
     if (!canEditDraft(state))
       throw new ClientError('draft_locked', `sopId ${sopId} has no editable revision`);
-    return writeDraftChanges(transaction, sopId, state, changes);
+    return writeDraftChanges(transaction, workspace, sopId, state, changes);
   });
 }
 
@@ -193,11 +194,12 @@ export function saveTypedChanges(
   seenContent: SopContent,
 ): Promise<unknown> {
   return runTransaction(client, async (transaction) => {
-    const { mode, member, deviceId } = await getWorkspace(transaction);
+    const workspace = await getWorkspace(transaction);
+    const { mode, member, deviceId } = workspace;
     const state = await loadSopState(transaction, sopId);
     const canEdit = hasPermission(member, 'editDrafts');
     if (canEdit && state.revisions.length > 0)
-      return writeDraftChanges(transaction, sopId, state, changes, seenContent);
+      return writeDraftChanges(transaction, workspace, sopId, state, changes, seenContent);
 
     const fields = createChangedFields({}, changes, { deviceId, timeMs: transaction.clock.getTime().timeMs });
     const change = { id: transaction.generateId(), kind: 'draft', sopId, fields } as const;

@@ -1,10 +1,10 @@
 import {
   assembleFields,
   deriveSopState,
-  fieldMapSchema,
   findContentReview,
   normalizeContent,
   parseContentJson,
+  parseStoredFields,
   sopContentSchema,
   workflowEventSchema,
   type FieldMap,
@@ -44,7 +44,7 @@ export async function loadDraftFields(
     .where('sopId', '=', sopId)
     .executeTakeFirst();
   const { fieldsJson, updatedAtMs } = requireFound(row, `draft of sopId ${sopId}`);
-  return { fields: fieldMapSchema.parse(JSON.parse(fieldsJson)), updatedAtMs };
+  return { fields: parseStoredFields(fieldsJson), updatedAtMs };
 }
 
 export async function loadDraft(client: Client, sopId: string): Promise<StoredDraft> {

@@ -13,13 +13,8 @@ import type { ReconcileContext } from './reconcile';
 import { storeRecoveredChanges } from './recovered-store';
 import { getSyncState, updateSyncState } from './sync-state';
 
-interface AnsweredChanges {
-  accepted: Change[];
-  rejected: Change[];
-}
-
-/** Removes the answered changes from the outbox, and keeps the rejected ones under Recovered. */
-async function applyResults(client: Client, results: ChangeResult[]): Promise<AnsweredChanges> {
+/** Keeps the rejected changes under Recovered, undoes their events, and returns them. */
+async function applyRejections(client: Client, results: ChangeResult[]): Promise<Change[]> {
   const rejected: Change[] = [];
   for (const { id, rejection } of results) {
     const change = rejection && (await findOutboxChange(client, id));
@@ -28,24 +23,25 @@ async function applyResults(client: Client, results: ChangeResult[]): Promise<An
     await storeRecoveredChanges(client, [change], { reason: rejection, isOwn: true });
     if (change.kind === 'event') await deleteEvents(client, [id]);
   }
-  const answered = await deleteOutboxChanges(
-    client,
-    results.map(({ id }) => id),
-  );
-  return { accepted: answered.filter(({ id }) => !rejected.some((change) => change.id === id)), rejected };
+  return rejected;
 }
 
-/**
- * Only a pull from the start brings back the values that a rejected field had replaced. It also removes
- * what the server had accepted from a member who is now a reader, and so will not be sent it.
- */
-function needsPullFromStart({ accepted, rejected }: AnsweredChanges, member: Member): boolean {
-  const isReaderRecord = (change: Change): boolean =>
-    change.kind === 'event' && ['checklistRunEnded', 'revisionAcknowledged'].includes(change.event.kind);
-  return (
-    rejected.some((change) => change.kind !== 'event') ||
-    (!hasPermission(member, 'readDrafts') && !accepted.every(isReaderRecord))
-  );
+function isReaderRecord(change: Change): boolean {
+  return change.kind === 'event' && ['checklistRunEnded', 'revisionAcknowledged'].includes(change.event.kind);
+}
+
+/** Returns true when the server accepted a queued change from `member` that it will not send to them, a reader now. */
+async function hasHiddenAcceptance(
+  client: Client,
+  results: ChangeResult[],
+  member: Member,
+): Promise<boolean> {
+  if (hasPermission(member, 'readDrafts')) return false;
+  for (const { id, rejection } of results) {
+    const change = rejection ? null : await findOutboxChange(client, id);
+    if (change && !isReaderRecord(change)) return true;
+  }
+  return false;
 }
 
 async function beginReconciliation(client: Client, reset: SyncPage['reset']): Promise<void> {
@@ -103,16 +99,27 @@ export function applySyncPage(
     const { cursor, isMemberRemoved, isRestoring } = await getSyncState(transaction);
     if (cursor !== requestCursor || isMemberRemoved) return false;
 
-    const answered = await applyResults(transaction, results);
+    const rejected = await applyRejections(transaction, results);
     if (page.roster) await applyMembers(transaction, page.roster);
+    const workspace = await getWorkspace(transaction);
+    // Only a pull from the start brings back the values that a rejected field had replaced, and removes
+    // what a reader may no longer see.
+    const needsPullFromStart =
+      rejected.some((change) => change.kind !== 'event') ||
+      (await hasHiddenAcceptance(transaction, results, workspace.member));
+    await deleteOutboxChanges(
+      transaction,
+      results.map(({ id }) => id),
+    );
+
     if (page.reset) await beginReconciliation(transaction, page.reset);
     const context = {
       client: transaction,
-      workspace: await getWorkspace(transaction),
+      workspace,
       isRestoring: Boolean(isRestoring) || page.reset === 'restored',
     };
     if (page.roster) await applySettings(context, page.roster.settingsFields, page.reset !== undefined);
-    if (page.roster && hasPermission(context.workspace.member, 'editDrafts'))
+    if (page.roster && hasPermission(workspace.member, 'editDrafts'))
       await requeueRefusedUploads(transaction);
     if (page.sops.length > 0) await applySopChanges(context, page.sops);
 
@@ -123,11 +130,9 @@ export function applySyncPage(
         absentRows.map(({ sopId }) => sopId),
       );
     }
-    await refreshSops(context, [
-      ...new Set(answered.rejected.flatMap((change) => getChangeSopId(change) ?? [])),
-    ]);
+    await refreshSops(context, [...new Set(rejected.flatMap((change) => getChangeSopId(change) ?? []))]);
     await updateSyncState(transaction, {
-      cursor: needsPullFromStart(answered, context.workspace.member) ? null : page.cursor,
+      cursor: needsPullFromStart ? null : page.cursor,
       ...(!page.hasMore && { isRestoring: 0, lastSyncedAtMs: transaction.clock.getTime().timeMs }),
     });
     return true;

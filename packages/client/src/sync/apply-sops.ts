@@ -1,10 +1,10 @@
 import {
-  fieldMapSchema,
   hasPermission,
   isSameWrite,
   isWorkflowEvent,
   listPhotos,
   mergeDraftFields,
+  parseStoredFields,
   type FieldMap,
   type SopChanges,
   type SopEvent,
@@ -55,7 +55,7 @@ export async function loadFieldMaps({ database }: Client, sopIds: string[]): Pro
     .select(['sopId', 'fieldsJson'])
     .where('sopId', 'in', sopIds)
     .execute();
-  return new Map(rows.map((row) => [row.sopId, fieldMapSchema.parse(JSON.parse(row.fieldsJson))]));
+  return new Map(rows.map((row) => [row.sopId, parseStoredFields(row.fieldsJson)]));
 }
 
 /** Returns true when `sop` holds nothing but fields that this device has, as the answer to its own edit does. */

@@ -7,6 +7,7 @@ import {
   type ChangeResult,
   type SyncPage,
 } from '@sop/domain';
+import type { SqlBool } from 'kysely';
 
 import { subscribeToCommits, type Client } from '../client';
 import { flushDraftEditors, reloadDraftEditors } from '../editor/editor-registry';
@@ -14,12 +15,10 @@ import { listJobs } from '../jobs/job-queue';
 import { deleteOrphanedMedia } from '../media/photos';
 import type { ServerApi } from '../server/server-api';
 import { isServerError } from '../server/server-error';
-import { getWorkspace } from '../workspace/workspace';
 import { applySyncPage } from './apply-page';
 import { clearWorkspace } from './clear-workspace';
 import { isOutboxEmpty, parseChangeRow } from './outbox';
 import { createPagePuller, type PagePuller } from './page-puller';
-import { getSyncState } from './sync-state';
 
 /** A batch stops after the change that takes it past this length, so that a slow link can finish it. */
 const TARGET_BATCH_LENGTH = 500_000;
@@ -28,6 +27,27 @@ interface Batch {
   changes: Change[];
   /** The answers for changes that the server would refuse as too large, together with the rest of their batch. */
   localResults: ChangeResult[];
+}
+
+interface SyncProgress {
+  workspaceId: string;
+  cursor: string | null;
+  isMemberRemoved: number;
+  hasUnreconciledSops: SqlBool;
+  hasQueuedChanges: SqlBool;
+}
+
+function getSyncProgress({ database }: Client): Promise<SyncProgress> {
+  return database
+    .selectFrom(['syncState', 'workspace'])
+    .select(({ exists, selectFrom }) => [
+      'workspace.id as workspaceId',
+      'cursor',
+      'isMemberRemoved',
+      exists(selectFrom('unreconciledSops').select('sopId')).as('hasUnreconciledSops'),
+      exists(selectFrom('outbox').select('sequence')).as('hasQueuedChanges'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 async function loadBatch({ database }: Client): Promise<Batch> {
@@ -82,8 +102,8 @@ async function waitForPage(
 }
 
 interface ExchangeResult {
-  /** True when nothing was left to push or to pull. */
-  isSettled: boolean;
+  /** True when the device has stored the server's last page. */
+  isUpToDate: boolean;
   /** True when a change went either way. */
   hasChanges: boolean;
 }
@@ -92,29 +112,23 @@ async function exchangeOnce(
   client: Client,
   api: ServerApi,
   pullPage: PagePuller,
-  signal: AbortSignal,
-  mayWait: boolean,
+  { workspaceId, cursor, hasUnreconciledSops, hasQueuedChanges }: SyncProgress,
+  { signal, mayWait }: { signal: AbortSignal; mayWait: boolean },
 ): Promise<ExchangeResult> {
-  const { id: workspaceId } = await getWorkspace(client);
-  const { cursor } = await getSyncState(client);
-  const isReconciling =
-    cursor === null ||
-    (await client.database.selectFrom('unreconciledSops').select('sopId').limit(1).executeTakeFirst()) !==
-      undefined;
+  const isReconciling = cursor === null || hasUnreconciledSops;
   // Nothing is pushed during a pull from the start, which may yet queue older changes.
-  const { changes, localResults } = isReconciling
-    ? { changes: [], localResults: [] }
-    : await loadBatch(client);
+  const { changes, localResults } =
+    hasQueuedChanges && !isReconciling ? await loadBatch(client) : { changes: [], localResults: [] };
   const target = { workspaceId, since: cursor ?? undefined };
 
   let answer: (SyncPage & { results?: ChangeResult[] }) | null;
   if (changes.length > 0)
     answer = await api.call(SYNC_ENDPOINTS.push, { body: { ...target, changes }, signal });
-  else if (mayWait && (await isOutboxEmpty(client))) answer = await waitForPage(client, api, target, signal);
+  else if (mayWait && !hasQueuedChanges) answer = await waitForPage(client, api, target, signal);
   else answer = await pullPage(target);
 
   if (!answer || !(await applySyncPage(client, cursor, answer, [...localResults, ...(answer.results ?? [])])))
-    return { isSettled: false, hasChanges: false };
+    return { isUpToDate: false, hasChanges: false };
   const editedSops = answer.sops.filter((sop) => Object.keys(sop.fields).length > 0);
   await reloadDraftEditors(
     client,
@@ -127,11 +141,7 @@ async function exchangeOnce(
     await flushDraftEditors(client);
     await deleteOrphanedMedia(client);
   }
-  return {
-    isSettled:
-      !answer.hasMore && (await getSyncState(client)).cursor !== null && (await isOutboxEmpty(client)),
-    hasChanges: changes.length + answer.sops.length > 0,
-  };
+  return { isUpToDate: !answer.hasMore, hasChanges: changes.length + answer.sops.length > 0 };
 }
 
 /**
@@ -147,10 +157,15 @@ export async function exchangeChanges(
   const pullPage = createPagePuller(api, signal);
   let hasChanges = false;
   try {
-    for (let isFirst = true; !(await getSyncState(client)).isMemberRemoved; isFirst = false) {
-      const result = await exchangeOnce(client, api, pullPage, signal, mayWait && isFirst);
+    let progress = await getSyncProgress(client);
+    for (let isFirst = true; !progress.isMemberRemoved; isFirst = false) {
+      const result = await exchangeOnce(client, api, pullPage, progress, {
+        signal,
+        mayWait: mayWait && isFirst,
+      });
       hasChanges ||= result.hasChanges;
-      if (result.isSettled) return { hasChanges };
+      progress = await getSyncProgress(client);
+      if (result.isUpToDate && progress.cursor !== null && !progress.hasQueuedChanges) return { hasChanges };
     }
   } catch (error) {
     if (!isServerError(error, 'member_removed')) throw error;

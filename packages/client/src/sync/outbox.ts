@@ -112,13 +112,6 @@ export async function isOutboxEmpty({ database }: Client): Promise<boolean> {
   return (await database.selectFrom('outbox').select('id').limit(1).executeTakeFirst()) === undefined;
 }
 
-/** Returns the changes that were still queued. */
-export async function deleteOutboxChanges({ database }: Client, changeIds: string[]): Promise<Change[]> {
-  if (changeIds.length === 0) return [];
-  const rows = await database
-    .deleteFrom('outbox')
-    .where('id', 'in', changeIds)
-    .returning('changeJson')
-    .execute();
-  return rows.map(parseChangeRow);
+export async function deleteOutboxChanges({ database }: Client, changeIds: string[]): Promise<void> {
+  if (changeIds.length > 0) await database.deleteFrom('outbox').where('id', 'in', changeIds).execute();
 }

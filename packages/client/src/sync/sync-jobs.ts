@@ -1,5 +1,5 @@
 import type { Client } from '../client';
-import { listJobs, makeJobsDue } from '../jobs/job-queue';
+import { isJobRepeating, listJobs, makeJobsDue } from '../jobs/job-queue';
 import { runJobsOnce, runJobsUntilAborted, type JobHandler } from '../jobs/job-runner';
 import { downloadMedia, uploadMedia } from '../media/media-transfer';
 import type { ServerApi } from '../server/server-api';
@@ -45,8 +45,7 @@ export async function runSyncJobsUntilAborted(
   // On a full disk the jobs keep their times, and the runners report the error themselves.
   await makeJobsDue(client).catch(console.warn);
   // The first pull, and one after a failure, answers at once, so that the status on screen is soon true.
-  const mayWait = async (): Promise<boolean> =>
-    (await listJobs(client, 'sync')).every((job) => job.failureCount === 0 && job.dueAtMs > 0);
+  const mayWait = async (): Promise<boolean> => (await listJobs(client, 'sync')).every(isJobRepeating);
   const { upload, download } = createMediaHandlers(client, api);
   await Promise.all([
     runJobsUntilAborted(client, 'sync', createSyncHandler(client, api, mayWait), signal),

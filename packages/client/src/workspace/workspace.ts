@@ -2,9 +2,9 @@ import {
   assembleFields,
   computeFieldChanges,
   createChangedFields,
-  fieldMapSchema,
   hasPermission,
   MAX_NAME_LENGTH,
+  parseStoredFields,
   rolesSchema,
   workspaceSettingsSchema,
   type FieldMap,
@@ -106,7 +106,7 @@ export async function findWorkspace(client: Client): Promise<Workspace | null> {
     .executeTakeFirst();
   if (!row) return null;
 
-  const fields = fieldMapSchema.parse(JSON.parse(row.fieldsJson));
+  const fields = parseStoredFields(row.fieldsJson);
   const member = parseMemberRow({ ...row, id: row.memberId });
   return {
     id: row.id,

@@ -13,6 +13,12 @@ export type Field = z.infer<typeof fieldSchema>;
 export const fieldMapSchema = z.record(z.string(), fieldSchema);
 export type FieldMap = z.infer<typeof fieldMapSchema>;
 
+/** Reads fields that were validated before they were stored. A draft is read at each edit, so they are not validated again. */
+export function parseStoredFields(fieldsJson: string): FieldMap {
+  const fields: FieldMap = JSON.parse(fieldsJson);
+  return fields;
+}
+
 /** Maps a field path to its new JSON value. */
 export type FieldChanges = Record<string, unknown>;
 

@@ -27,7 +27,7 @@ function compareFields(left: Field, right: Field): number {
   return (
     left.timestampMs - right.timestampMs ||
     compareText(left.deviceId, right.deviceId) ||
-    compareText(JSON.stringify(left.value), JSON.stringify(right.value))
+    (left.value === right.value ? 0 : compareText(JSON.stringify(left.value), JSON.stringify(right.value)))
   );
 }
 
@@ -67,7 +67,13 @@ function listConcurrentEdits(fields: FieldMap, incoming: FieldMap): FieldConflic
   });
 }
 
-function listEditsToRemovedItems(merged: FieldMap, incoming: FieldMap): FieldConflict[] {
+function hasRemoval(fields: FieldMap): boolean {
+  return Object.keys(fields).some((path) => getRemovedItemPrefix(path) !== null);
+}
+
+function listEditsToRemovedItems(fields: FieldMap, incoming: FieldMap): FieldConflict[] {
+  if (!hasRemoval(fields) && !hasRemoval(incoming)) return [];
+  const merged = mergeDraftFields(fields, incoming);
   const changedPrefixes = new Set(Object.keys(incoming).flatMap(listItemPrefixes));
   return Object.entries(merged)
     .filter(([path, field]) => getRemovedItemPrefix(path) === null && !isEmptyValue(field.value))
@@ -81,8 +87,7 @@ function listEditsToRemovedItems(merged: FieldMap, incoming: FieldMap): FieldCon
 
 /** Returns the values that merging `incoming` into `fields` hides, and that no writer chose to replace. */
 export function listFieldConflicts(fields: FieldMap, incoming: FieldMap): FieldConflict[] {
-  return [
-    ...listConcurrentEdits(fields, incoming),
-    ...listEditsToRemovedItems(mergeDraftFields(fields, incoming), incoming),
-  ].filter(({ path }) => !path.startsWith(DICTATION_MARK_PREFIX));
+  return [...listConcurrentEdits(fields, incoming), ...listEditsToRemovedItems(fields, incoming)].filter(
+    ({ path }) => !path.startsWith(DICTATION_MARK_PREFIX),
+  );
 }
