@@ -82,7 +82,7 @@ export async function acceptEvent(
   workspaceMode: WorkspaceMode,
 ): Promise<ChangeRejection | null> {
   const { sopId } = sentEvent;
-  // `pushChanges` answers a member's repeat itself, so this id belongs to another event.
+  // `acceptPushes` answers a member's repeat itself, so this id belongs to another event.
   if (await findEventRow(write, sentEvent.id)) return 'change_invalid';
   if (!isTimestampAcceptable(sentEvent.timestampMs, write.timeMs)) return 'change_invalid';
   const existingSop = await findSop(write, sopId);

@@ -1,6 +1,7 @@
 import {
   changeSchema,
   MAX_CHANGE_LENGTH,
+  MAX_PUSH_CHANGE_COUNT,
   type Change,
   type ChangeRejection,
   type ChangeResult,
@@ -9,21 +10,31 @@ import {
 import type { z } from 'zod';
 
 import type { ServerContext } from '../context';
-import type { DatabaseTransaction } from '../database/database';
+import { isDatabaseUnavailable } from '../database/database';
 import { requireMember } from '../teams/require-member';
 import { lockAndAdvanceWorkspace } from '../teams/workspace-version';
 import { acceptEvent } from './accept-event';
 import { acceptDraftFields, acceptSettingsFields } from './accept-fields';
+import { createBatchQueue } from './batch-queue';
+import {
+  claimChanges,
+  getResultKey,
+  storeRejection,
+  type ChangeResults,
+  type SentChange,
+} from './change-results';
 import { parseCursor } from './cursor';
 import { isJsonTooDeep } from './json-depth';
 import { preloadChanges } from './preload-changes';
 import { saveWrite } from './save-write';
-import { readSyncHead } from './sync-head';
+import { readSyncHead, type SyncHead } from './sync-head';
 import { createWrite, type MemberWrite } from './workspace-write';
 
-interface Sender {
-  workspaceId: string;
-  memberId: string;
+interface Push {
+  userId: string;
+  /** Read before the lock. */
+  head: SyncHead;
+  changes: (SentChange & { parsed: Change | ChangeRejection })[];
 }
 
 function parseChange(unparsedChange: unknown): Change | ChangeRejection {
@@ -38,97 +49,75 @@ async function acceptChange(write: MemberWrite, change: Change): Promise<ChangeR
   return change.id === change.event.id ? acceptEvent(write, change.event, 'team') : 'change_invalid';
 }
 
-/**
- * Records `changeIds` as accepted, and returns those that the member has not sent before. A repeat that
- * arrives while the first request is running waits here until that one has ended.
- */
-async function claimChangeIds(
-  transaction: DatabaseTransaction,
-  sender: Sender,
-  changeIds: string[],
-): Promise<Set<string>> {
-  const rows = await transaction
-    .insertInto('changeResults')
-    // Sorted, so that two requests with the same ids cannot each wait for the other.
-    .values([...changeIds].sort().map((id) => ({ ...sender, id, rejection: null })))
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .execute();
-  return new Set(rows.map(({ id }) => id));
-}
-
-async function storeRejection(
-  transaction: DatabaseTransaction,
-  { workspaceId, memberId }: Sender,
-  { id, rejection }: ChangeResult,
-): Promise<void> {
-  await transaction
-    .updateTable('changeResults')
-    .set({ rejection })
-    .where('workspaceId', '=', workspaceId)
-    .where('memberId', '=', memberId)
-    .where('id', '=', id)
-    .execute();
-}
-
-async function loadResults(
-  transaction: DatabaseTransaction,
-  { workspaceId, memberId }: Sender,
-  changeIds: string[],
-): Promise<ChangeResult[]> {
-  if (changeIds.length === 0) return [];
-  return transaction
-    .selectFrom('changeResults')
-    .select(['id', 'rejection'])
-    .where('workspaceId', '=', workspaceId)
-    .where('memberId', '=', memberId)
-    .where('id', 'in', changeIds)
-    .execute();
-}
-
-/**
- * Answers each change, in order, under the workspace lock. A change that the member has sent before gets
- * the same answer. With a cursor that is no longer valid, none is answered: the device must reconcile first.
- */
-export async function pushChanges(
+/** Answers each change of `pushes`, in order, in one transaction under the workspace lock. */
+function acceptPushes(
   { database, clock }: ServerContext,
-  userId: string,
-  { workspaceId, since, changes }: z.infer<typeof SYNC_ENDPOINTS.push.body>,
-): Promise<ChangeResult[]> {
-  // All that can be done before the lock is, so that an outsider cannot hold it and a member holds it briefly.
-  const head = await readSyncHead(database, { workspaceId, userId, cursor: parseCursor(since ?? '') });
-  if (head.reset || changes.length === 0) return [];
-  const sender = { workspaceId, memberId: head.member.id };
-  const changeIds = changes.map(({ id }) => id);
-  const parsedChanges = changes.map((change) => ({ id: change.id, change: parseChange(change) }));
-
+  workspaceId: string,
+  pushes: Push[],
+): Promise<ChangeResults> {
+  const allChanges = pushes.flatMap(({ changes }) => changes);
   return database.transaction().execute(async (transaction) => {
-    const newIds = await claimChangeIds(transaction, sender, changeIds);
-    const repeatedIds = changeIds.filter((id) => !newIds.has(id));
-    const earlierResults = await loadResults(transaction, sender, repeatedIds);
-    const rejectionsById = new Map(earlierResults.map(({ id, rejection }) => [id, rejection]));
+    const results = await claimChanges(transaction, workspaceId, allChanges);
+    const newChanges = allChanges.filter((change) => !results.has(getResultKey(change)));
+    if (newChanges.length === 0) return results;
 
-    if (newIds.size > 0) {
-      const { version, rosterVersion } = await lockAndAdvanceWorkspace(transaction, workspaceId);
+    const { version, rosterVersion } = await lockAndAdvanceWorkspace(transaction, workspaceId);
+    const write = createWrite({ transaction, workspaceId, version, timeMs: clock.getTimeMs() });
+    await preloadChanges(
+      write,
+      newChanges.map(({ parsed }) => parsed).filter((parsed) => typeof parsed !== 'string'),
+    );
+    for (const { userId, head, changes } of pushes) {
       // Every change to a member advances `rosterVersion` under this lock.
       const member =
         rosterVersion === head.rosterVersion
           ? head.member
           : await requireMember(transaction, workspaceId, userId);
-      const timeMs = clock.getTimeMs();
-      const write = { ...createWrite({ transaction, workspaceId, version, timeMs }), member };
-      await preloadChanges(
-        write,
-        parsedChanges.map(({ change }) => change).filter((change) => typeof change !== 'string'),
-      );
-      for (const { id, change } of parsedChanges) {
-        if (rejectionsById.has(id)) continue;
-        const rejection = typeof change === 'string' ? change : await acceptChange(write, change);
-        rejectionsById.set(id, rejection);
-        if (rejection) await storeRejection(transaction, sender, { id, rejection });
+      for (const change of changes) {
+        if (results.has(getResultKey(change))) continue;
+        const { parsed } = change;
+        const rejection =
+          typeof parsed === 'string' ? parsed : await acceptChange({ ...write, member }, parsed);
+        results.set(getResultKey(change), rejection);
+        if (rejection) await storeRejection(transaction, workspaceId, change, rejection);
       }
-      await saveWrite(write);
     }
-    return changeIds.map((id) => ({ id, rejection: rejectionsById.get(id) ?? null }));
+    await saveWrite(write);
+    return results;
   });
+}
+
+type PushHandler = (
+  userId: string,
+  body: z.infer<typeof SYNC_ENDPOINTS.push.body>,
+) => Promise<ChangeResult[]>;
+
+/**
+ * Returns the function that answers a push. With a cursor that is no longer valid, no change is answered: the
+ * device must reconcile first. A workspace's waiting pushes hold no connection, and share the next commit.
+ */
+export function createPushHandler(context: ServerContext): PushHandler {
+  const enqueuePush = createBatchQueue({
+    processBatch: (workspaceId, pushes: Push[]) => acceptPushes(context, workspaceId, pushes),
+    getItemSize: ({ changes }) => changes.length,
+    maxBatchSize: MAX_PUSH_CHANGE_COUNT,
+    isSharedError: isDatabaseUnavailable,
+  });
+
+  return async (userId, { workspaceId, since, changes: unparsedChanges }) => {
+    // All that can be done before the lock is, so that an outsider cannot hold it and a member holds it briefly.
+    const head = await readSyncHead(context.database, {
+      workspaceId,
+      userId,
+      cursor: parseCursor(since ?? ''),
+    });
+    if (head.reset || unparsedChanges.length === 0) return [];
+    const changes = unparsedChanges.map((change) => ({
+      memberId: head.member.id,
+      id: change.id,
+      parsed: parseChange(change),
+    }));
+    const results = await enqueuePush(workspaceId, { userId, head, changes });
+    return changes.map((change) => ({ id: change.id, rejection: results.get(getResultKey(change)) ?? null }));
+  };
 }

@@ -13,7 +13,7 @@ import { registerChangeListener } from './change-listener';
 import { importWorkspace, requireAwaitingImport } from './import-workspace';
 import { waitForPage } from './long-poll';
 import { registerTrashPurge } from './purge';
-import { pushChanges } from './push';
+import { createPushHandler } from './push';
 import { readPage, serializePage } from './read-page';
 
 function sendPage(reply: FastifyReply, page: Parameters<typeof serializePage>[0]): FastifyReply {
@@ -23,13 +23,14 @@ function sendPage(reply: FastifyReply, page: Parameters<typeof serializePage>[0]
 export function registerSyncRoutes(app: FastifyInstance, context: ServerContext): void {
   const { database } = context;
   const listener = registerChangeListener(app, context.config.databaseUrl);
+  const pushChanges = createPushHandler(context);
   registerTrashPurge(app, context);
 
   registerEndpoint(
     app,
     SYNC_ENDPOINTS.push,
     async ({ userId, body }, reply) => {
-      const results = await pushChanges(context, userId, body);
+      const results = await pushChanges(userId, body);
       return sendPage(reply, {
         ...(await readPage(database, body.workspaceId, userId, body.since)),
         results,

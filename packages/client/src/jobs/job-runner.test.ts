@@ -1,7 +1,7 @@
 import { createFakeDependencies, createTestClient } from '@sop/fakes';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { runTransaction } from '../client';
+import { runTransaction, subscribeToCommits } from '../client';
 import { ServerError } from '../server/server-error';
 import { enqueueJobs, listJobs, makeJobsDue } from './job-queue';
 import { runJobsUntilAborted } from './job-runner';
@@ -84,6 +84,38 @@ it('does not wait for a clock that has gone back', async () => {
 
   vi.setSystemTime(Date.now() - 86_400_000);
   await vi.advanceTimersByTimeAsync(30_000);
+
+  expect(handler).toHaveBeenCalledTimes(2);
+});
+
+it('pauses between the runs of a job that repeats', async () => {
+  const handler = vi.fn(async () => ({ repeatAfterMs: 500 }));
+  await enqueue('photo');
+  await startRunner(handler);
+
+  await vi.advanceTimersByTimeAsync(1900);
+
+  expect(handler).toHaveBeenCalledTimes(4);
+});
+
+it('commits nothing for a job that keeps repeating', async () => {
+  await enqueue('photo');
+  await startRunner(async () => ({ repeatAfterMs: 500 }));
+  const onCommit = vi.fn();
+  subscribeToCommits(client, onCommit);
+
+  await vi.advanceTimersByTimeAsync(2000);
+
+  expect(onCommit).not.toHaveBeenCalled();
+});
+
+it('ends the pause of a repeating job when the jobs are made due', async () => {
+  const handler = vi.fn(async () => ({ repeatAfterMs: 500 }));
+  await enqueue('photo');
+  await startRunner(handler);
+
+  await makeJobsDue(client);
+  await vi.advanceTimersByTimeAsync(0);
 
   expect(handler).toHaveBeenCalledTimes(2);
 });
