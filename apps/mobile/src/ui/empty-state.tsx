@@ -7,6 +7,7 @@ import { Button } from './button';
 import { IconTile } from './icon';
 import { Text } from './text';
 import { useTheme, type Tone } from './theme';
+import { useIsLargeText } from './use-is-large-text';
 import { useIsShortScreen } from './use-is-short-screen';
 import { useIsWideScreen } from './use-is-wide-screen';
 
@@ -19,17 +20,18 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
-  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsShortScreen() || isLargeText;
   const isWideScreen = useIsWideScreen();
   return (
     <View
       style={[
         styles.emptyState,
         isWideScreen && styles.tabletEmptyState,
-        isShortScreen && styles.shortEmptyState,
+        isCompact && styles.compactEmptyState,
       ]}
     >
-      <IconTile icon={icon} tone={tone} size={isShortScreen ? 56 : 84} />
+      <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 84} />
       <Text role="heading" variant="title" style={[styles.text, styles.title]}>
         {title}
       </Text>
@@ -64,7 +66,7 @@ export function LoadingState(): ReactNode {
 const styles = StyleSheet.create({
   emptyState: { alignItems: 'center', gap: 8, paddingTop: 48, paddingBottom: 20, paddingHorizontal: 16 },
   tabletEmptyState: { paddingTop: 120 },
-  shortEmptyState: { paddingTop: 12, paddingBottom: 8 },
+  compactEmptyState: { paddingTop: 16, paddingBottom: 8 },
   text: { textAlign: 'center', maxWidth: 360 },
   title: { marginTop: 10 },
   action: { marginTop: 12, paddingHorizontal: 24 },

@@ -20,7 +20,7 @@ import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { navigateBack, Screen, ScreenHeader } from '../../ui/screen';
 import { formatCount } from '../../ui/text';
 import { ForcedDarkTheme, MIN_TOUCH_SIZE } from '../../ui/theme';
-import { showErrorToast } from '../../ui/toast';
+import { showErrorToast, useToastClearance } from '../../ui/toast';
 import { useAndroidBack } from '../../ui/use-android-back';
 import { DraftGate } from '../builder/draft/draft-gate';
 import { useDraftContent, useDraftSession } from '../builder/draft/draft-session';
@@ -34,6 +34,9 @@ import { StepNotePanel } from './step-note-panel';
 import { StepStrip } from './step-strip';
 import { useStorePhoto } from './use-store-photo';
 import { VoiceNotePanel } from './voice-note-panel';
+
+/** The shutter's row is this much taller than a screen's bottom bar. */
+const SHUTTER_TOAST_CLEARANCE = 28;
 
 type StepView = 'voice' | 'text' | 'retake';
 
@@ -57,6 +60,7 @@ function Capture(): ReactNode {
   const closeStep = (): void => openNote(isRetaking ? step.id : undefined);
   const finishCapture = (): void => router.replace(routes.builder(editor.sopId));
   useAndroidBack(useIsFocused() && step !== undefined, closeStep);
+  useToastClearance(SHUTTER_TOAST_CLEARANCE);
 
   async function promptForNote(id: string | undefined, shouldType = prefersTyping): Promise<void> {
     setPrefersTyping(shouldType);

@@ -1,4 +1,4 @@
-import { buildStep, createDraftSop } from '@sop/fakes';
+import { buildPhoto, buildStep, createDraftSop } from '@sop/fakes';
 import { useEffect } from 'react';
 
 import {
@@ -54,6 +54,17 @@ it('leads to the Builder with the notes in order', async () => {
 
   expect(await screen.findByText('Draft · Rev 1')).toBeOnTheScreen();
   expect(listShownStepTexts()).toEqual(['Open DS-12.', 'Wait 5 minutes.']);
+});
+
+it('says that a retake replaces the markup of the old photo', async () => {
+  const annotations = [{ id: 'box', shape: 'box', start: { x: 0.2, y: 0.2 }, end: { x: 0.6, y: 0.7 } }];
+  await openDraft({ steps: [buildStep({ photo: buildPhoto({ annotations }) })] }, 'capture');
+  await press('Edit step 1');
+
+  await press('Retake photo');
+  await press('Take photo');
+
+  expect(await screen.findByText('Photo and its markup replaced')).toBeOnTheScreen();
 });
 
 it('keeps the note when the photo is retaken', async () => {

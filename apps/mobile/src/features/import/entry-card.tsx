@@ -16,6 +16,7 @@ import { Icon, IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { routes } from '../navigation/routes';
 import type { ImportEntry } from './import-batch';
 import {
@@ -36,11 +37,12 @@ interface EntryFrameProps {
 }
 
 function EntryFrame({ icon, tone, caption, title, onPress, children }: EntryFrameProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const card = (
     <Card style={styles.card}>
-      <IconTile icon={icon} tone={tone} size={44} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={44} />}
       <View style={styles.texts}>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
           {caption}
         </Text>
         <Text variant="heading" numberOfLines={3}>

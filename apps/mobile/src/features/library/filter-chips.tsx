@@ -1,6 +1,7 @@
 import { countLibraryTasks, listTags, type Client, type LibraryTask, type StatusFilter } from '@sop/client';
 import { hasPermission, REVIEW_DUE_LABELS, REVIEW_NOTICE_DAYS, STATUS_LABELS } from '@sop/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import List from 'lucide-react-native/icons/list';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
@@ -75,7 +76,8 @@ function FilterChip<Value>({
 
   async function chooseValue(): Promise<void> {
     const choices = await listChoices();
-    const allChoices: Choice<Value | null>[] = [{ value: null, label: anyLabel }, ...choices];
+    const anyIcon = choices.some(({ icon }) => icon) ? List : undefined;
+    const allChoices: Choice<Value | null>[] = [{ value: null, label: anyLabel, icon: anyIcon }, ...choices];
     const chosenValue = await dialogs.choose({
       title: name,
       message: choices.length === 0 ? emptyMessage : undefined,

@@ -44,16 +44,12 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
   const isOlderApprovalInUse =
     hasOlderApproval && !row.isSuspended && row.status !== 'archived' && row.deletedAtMs === null;
   const inUseText = isOlderApprovalInUse ? ` · Rev ${row.approvedRevisionNumber} in use` : '';
+  const trailingTimeText = isTimeAfterRevision && timeText ? ` · ${timeText}` : '';
   const reviewAppearance =
     row.reviewStatus && row.reviewStatus !== 'scheduled' && REVIEW_DUE_APPEARANCES[row.reviewStatus];
   // The only member of a solo workspace approved the text, so nobody asks them to sign it.
   const isSignatureRequested = row.isUnsigned && mode === 'team' && !member.isReadOnly;
 
-  const timeLabel = timeText !== '' && (
-    <Text variant="caption" color="textMuted">
-      {timeText}
-    </Text>
-  );
   return (
     <Touchable onPress={() => router.navigate(routes.detail(row.sopId))} style={styles.row}>
       {!isLargeText && <Thumbnail row={row} />}
@@ -68,7 +64,11 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
             {row.code ? ' · ' : ''}
             {categoryName ?? DOCUMENT_TYPE_LABELS[row.documentType]}
           </Text>
-          {!isTimeAfterRevision && timeLabel}
+          {!isTimeAfterRevision && (
+            <Text variant="caption" color="textMuted">
+              {timeText}
+            </Text>
+          )}
           {row.isFavourite && (
             <View role="img" aria-label="Favourite">
               <Icon icon={Star} size={15} color="primary" isFilled />
@@ -81,9 +81,8 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
         <View style={styles.statusLine}>
           <StatusBadge status={row.status} />
           <Text variant="caption" color="textMuted">
-            {`Rev ${row.revisionNumber}${inUseText}`}
+            {`Rev ${row.revisionNumber}${inUseText}${trailingTimeText}`}
           </Text>
-          {isTimeAfterRevision && timeLabel}
         </View>
         {hasOlderApproval && row.isSuspended && (
           <View style={styles.statusLine}>

@@ -3,7 +3,7 @@ import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 
 import { FONTS } from '../../ui/theme';
 
-/** A locked-out disconnect switch. It fills its parent, which should have the shape 3:2. */
+/** A locked-out disconnect switch, marked with a circle. It fills its parent, which should have the shape 3:2. */
 export function DisconnectDrawing(): ReactNode {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">
@@ -20,6 +20,7 @@ export function DisconnectDrawing(): ReactNode {
       <Rect x={134} y={120} width={78} height={18} rx={8} fill="#E4474E" />
       <Path d="M190 172v-24a10 10 0 0 1 20 0v24" fill="none" stroke="#EEF1F2" strokeWidth={5} />
       <Rect x={183} y={168} width={34} height={38} rx={5} fill="#B3202C" />
+      <Circle cx={175} cy={137} r={66} fill="none" stroke="#FF3B30" strokeWidth={4} />
     </Svg>
   );
 }

@@ -97,7 +97,7 @@ const useStyles = createStyles((colors) => ({
   shortIntroduction: { gap: 8, paddingBottom: 0 },
   example: { width: '84%', alignSelf: 'center', marginTop: 24, marginBottom: 60 },
   smallExample: { width: '64%', marginTop: 16, marginBottom: 48 },
-  card: { padding: 12, paddingBottom: 20, transform: [{ rotate: '-3deg' }], boxShadow: SOFT_SHADOW },
+  card: { padding: 12, paddingBottom: 26, transform: [{ rotate: '-3deg' }], boxShadow: SOFT_SHADOW },
   drawing: { aspectRatio: 3 / 2, borderRadius: RADII.photo, overflow: 'hidden' },
   stepRow: { flexDirection: 'row', gap: 10 },
   stepText: { flex: 1 },

@@ -22,5 +22,5 @@ export function BadgeButton({ accessibilityLabel, onPress, ...badgeProps }: Badg
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', paddingVertical: 8, justifyContent: 'center' },
 });

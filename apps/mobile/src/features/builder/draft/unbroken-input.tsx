@@ -2,19 +2,20 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { preventLineBreaksInFacts } from '../../../ui/prevent-line-breaks';
+import { highlightPlaceholders } from '../../../ui/sop/placeholder-text';
 import { Text } from '../../../ui/text';
 import { TextInput, type TextInputProps } from '../../../ui/text-field';
 import { createStyles } from '../../../ui/theme';
 
 /**
- * A multiline input that keeps each tag and quantity on one line while it has no focus. An overlay shows that
- * text, because no-break characters in the input's own value would be stored with the next keystroke.
+ * A multiline input that, without the focus, keeps each tag and quantity on one line and highlights placeholders.
+ * An overlay shows that text, because no-break characters in the input's value would be stored with the next edit.
  */
 export function UnbrokenInput({ value = '', style, onFocus, onBlur, ...props }: TextInputProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const displayText = useMemo(
-    () => (isFocused ? value : preventLineBreaksInFacts(value)),
+    () => (isFocused ? value : highlightPlaceholders(preventLineBreaksInFacts(value))),
     [isFocused, value],
   );
   return (

@@ -21,7 +21,7 @@ function PlaceholderChip({ name }: { name: string }): ReactNode {
   );
 }
 
-/** Stands under an input, which cannot highlight a part of its own text: a button for each placeholder. */
+/** Stands under an input: a button for each of its placeholders. */
 export function PlaceholderChips({
   texts,
   style,

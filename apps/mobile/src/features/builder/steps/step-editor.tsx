@@ -165,7 +165,7 @@ const useStyles = createStyles((colors) => ({
   dictation: { paddingHorizontal: 12, paddingBottom: 12 },
   thumbnail: { marginLeft: 8, paddingVertical: 10 },
   trailingColumn: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
-  stackedThumbnail: { marginTop: -8, paddingLeft: 6, paddingRight: 8, paddingBottom: 10 },
+  stackedThumbnail: { marginTop: -8, paddingLeft: 8, paddingRight: 8, paddingBottom: 10 },
   uploadBadge: { marginTop: -4, paddingLeft: STEP_ROW_HEIGHT, paddingRight: 12, paddingBottom: 12 },
   handle: { width: MIN_TOUCH_SIZE, height: STEP_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 }));

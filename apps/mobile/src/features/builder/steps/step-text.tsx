@@ -39,7 +39,7 @@ function StepInput({ step, stepNumber }: Omit<StepTextProps, 'isActive'>): React
   );
 }
 
-/** An input cannot highlight its placeholders, so a step that has some is plain text until it is active. */
+/** A tap on a step that has placeholders opens their buttons, and not the keyboard. */
 export function StepText({ step, stepNumber, isActive }: StepTextProps): ReactNode {
   const viewStore = useBuilderViewStore();
   if (isActive || !hasPlaceholderBracket(step.text)) return <StepInput step={step} stepNumber={stepNumber} />;
