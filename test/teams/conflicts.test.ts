@@ -67,6 +67,21 @@ it('shows both members the text that lost', async () => {
   ]);
 });
 
+it('keeps the text that had won when the one that lost is brought back', async () => {
+  await setWaitText(owner, 'Wait 10 minutes.');
+  await setWaitText(author, 'Wait 5 minutes.');
+  await syncAll(author, owner);
+  const [conflict] = await listOpenConflicts(owner);
+
+  await restoreConflictValue(owner.client, conflict.event);
+  await syncAll(owner, author);
+
+  expect(await listOpenConflicts(author)).toMatchObject([
+    { losingText: 'Wait 10 minutes.', isRestored: true },
+    { losingText: 'Wait 5 minutes.', isRestored: false },
+  ]);
+});
+
 it('brings back a removed step with the edit that it hid', async () => {
   await setWaitText(owner, 'Wait 10 minutes.');
   await updateDraft(author.client, sopId, (content) => ({ ...content, steps: content.steps.slice(1) }));

@@ -63,7 +63,6 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** react-native-web loses a change event if a render comes in the same frame, so each change waits for two. */
 async function waitForFrames(page: Page): Promise<void> {
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),

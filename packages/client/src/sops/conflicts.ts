@@ -59,7 +59,10 @@ export function markConflictSeen(client: Client, { id, sopId }: ConflictEvent): 
   });
 }
 
-/** Writes the losing value back to the draft, and brings back the step or item that holds it. */
+/**
+ * Writes the losing value back to the draft, and brings back the step or item that holds it. The other
+ * device's value that it replaces becomes a conflict in turn, so that its writer learns of it.
+ */
 export async function restoreConflictValue(
   client: Client,
   { sopId, fieldPath, losingValue }: ConflictEvent,
@@ -71,5 +74,5 @@ export async function restoreConflictValue(
   const restorations = Object.fromEntries(
     itemPaths.map((itemPath) => [`${itemPath}.${REMOVED_FIELD_NAME}`, false]),
   );
-  await saveDraftChanges(client, sopId, { ...restorations, [fieldPath]: losingValue });
+  await saveDraftChanges(client, sopId, { ...restorations, [fieldPath]: losingValue }, [fieldPath]);
 }

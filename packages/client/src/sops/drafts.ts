@@ -125,22 +125,19 @@ export function getDraftContent(client: Client, sopId: string): Promise<SopConte
 
 async function writeDraftChanges(
   client: Client,
-  { deviceId, mode, member, categories }: Workspace,
+  { deviceId, mode, member }: Workspace,
   sopId: string,
   state: SopState,
   changes: FieldChanges,
-  seenContent?: SopContent,
+  listUnseenPaths: (fields: FieldMap) => string[],
 ): Promise<SopContent> {
   const { fields } = await loadDraftFields(client, sopId);
   const { code, ...otherChanges } = changes;
   const isCodeTaken = typeof code === 'string' && (await findCodeHolder(client, code, sopId)) !== null;
-  const unseenChanges =
-    seenContent &&
-    computeFieldChanges(seenContent, resolveCategory(createStoredDraft(fields, 0).content, categories));
   const writer = {
     deviceId,
     timeMs: client.clock.getTime().timeMs,
-    unseenPaths: new Set(Object.keys(unseenChanges ?? {})),
+    unseenPaths: new Set(listUnseenPaths(fields)),
     latestWriteMs: await findLatestWriteMs(client, sopId),
   };
   const { draft, changedFields } = await writeDraftFields(
@@ -170,16 +167,21 @@ async function writeDraftChanges(
 /**
  * Writes `changes`, from `computeFieldChanges`, and returns the stored content. The first change to a
  * returned revision makes it a draft again. A code that another SOP uses is left out, and the other
- * changes are still written.
+ * changes are still written. Another device's value at one of `contestedPaths` is kept as a conflict.
  */
-export function saveDraftChanges(client: Client, sopId: string, changes: FieldChanges): Promise<SopContent> {
+export function saveDraftChanges(
+  client: Client,
+  sopId: string,
+  changes: FieldChanges,
+  contestedPaths: string[] = [],
+): Promise<SopContent> {
   return runTransaction(client, async (transaction) => {
     const workspace = await getWorkspace(transaction);
     assertPermission(workspace, 'editDrafts');
     const state = await loadSopState(transaction, sopId);
     if (!canEditDraft(state))
       throw new ClientError('draft_locked', `sopId ${sopId} has no editable revision`);
-    return writeDraftChanges(transaction, workspace, sopId, state, changes);
+    return writeDraftChanges(transaction, workspace, sopId, state, changes, () => contestedPaths);
   });
 }
 
@@ -195,11 +197,14 @@ export function saveTypedChanges(
 ): Promise<unknown> {
   return runTransaction(client, async (transaction) => {
     const workspace = await getWorkspace(transaction);
-    const { mode, member, deviceId } = workspace;
+    const { mode, member, deviceId, categories } = workspace;
     const state = await loadSopState(transaction, sopId);
     const canEdit = hasPermission(member, 'editDrafts');
     if (canEdit && state.revisions.length > 0)
-      return writeDraftChanges(transaction, workspace, sopId, state, changes, seenContent);
+      return writeDraftChanges(transaction, workspace, sopId, state, changes, (fields) => {
+        const storedContent = resolveCategory(createStoredDraft(fields, 0).content, categories);
+        return Object.keys(computeFieldChanges(seenContent, storedContent));
+      });
 
     const fields = createChangedFields({}, changes, { deviceId, timeMs: transaction.clock.getTime().timeMs });
     const change = { id: transaction.generateId(), kind: 'draft', sopId, fields } as const;
