@@ -54,6 +54,8 @@ test.describe('with the samples', () => {
 
   test('summary with a failed check', async ({ page, device, capture }) => {
     await openRun(device, 'INSP-001');
+    await expect(page.getByText('A run failed a critical step')).toBeVisible();
+    await capture('run-after-failure');
     await startRun(page);
     await capture('run-step-first');
     await answerFirstCheck(page, 'Failed');

@@ -23,6 +23,7 @@ import { useIsTeam } from '../../data/use-team-query';
 import { IconButton } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { IconTile } from '../../ui/icon';
+import { preventLineBreaksInFacts } from '../../ui/prevent-line-breaks';
 import { Text } from '../../ui/text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -79,7 +80,7 @@ export function CheckRow({ run, step, item, onAnswer, onReading }: CheckRowProps
         value === 'unanswered' || isAnswerValid(step, item, { result: value, answeredAtMs: now.timeMs }),
     );
     const chosenResult = await dialogs.choose({
-      title: item.text,
+      title: preventLineBreaksInFacts(item.text),
       message: step.isCritical
         ? 'This is a critical step. You can go on only if this check passes.'
         : undefined,
@@ -118,7 +119,7 @@ export function CheckRow({ run, step, item, onAnswer, onReading }: CheckRowProps
           <CheckMark result={result} size={32} />
         )}
         <View style={styles.texts}>
-          <Text style={styles.text}>{item.text}</Text>
+          <Text style={styles.text}>{preventLineBreaksInFacts(item.text)}</Text>
           {limitsText !== null && (
             <Text variant="label" color="textMuted">
               {limitsText}

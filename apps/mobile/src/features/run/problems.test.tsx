@@ -45,6 +45,16 @@ describe('a problem', () => {
     expect(await listOpenProblems(client, sopId, 10)).toEqual([]);
   });
 
+  it('is shown before the next run starts', async () => {
+    const device = await createRun([DRAIN_STEP]);
+    await reportProblem(device.client, device.sopId, { stepId: null, note: 'V-33 leaks.', jpeg: null });
+    await stopRun(device.client, device.sopId, '');
+
+    await renderApp(device, `/sop/${device.sopId}/run`);
+
+    expect(await screen.findByText('V-33 leaks.')).toBeOnTheScreen();
+  });
+
   it('is listed for a reader without "Resolve"', async () => {
     const { reader, approveSop } = await createTestTeam();
     const { sopId } = await approveSop();

@@ -19,7 +19,9 @@ import { formatCount } from '../../ui/text';
 import { NAME_INPUT_PROPS, useRequireName } from '../identity/use-require-name';
 import { routes } from '../navigation/routes';
 import { DoneSteps } from '../records/done-steps';
+import { FailedRunBanner } from '../records/failed-run-banner';
 import { Handovers } from '../records/handovers';
+import { OpenProblems } from '../records/open-problems';
 import { LastSyncBanner } from '../sync/last-sync-banner';
 import { GuardedButton, ReadRestButton } from './guarded-button';
 import { OverviewPage } from './overview-page';
@@ -53,6 +55,7 @@ function StartPage({ view, writeError, startLabel, onStart, children }: StartPag
     >
       <LastSyncBanner />
       {children}
+      <OpenProblems sopId={view.sopId} />
     </OverviewPage>
   );
 }
@@ -92,6 +95,7 @@ export function RunStart({ view }: { view: RevisionView }): ReactNode {
       startLabel={`Start · ${formatCount(view.content.steps.length, 'step')}`}
       onStart={beginRun}
     >
+      <FailedRunBanner sopId={view.sopId} />
       <WaitingHandoverBanner sopId={view.sopId} />
     </StartPage>
   );

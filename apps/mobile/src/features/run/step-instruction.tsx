@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '../../data/use-current-time';
+import { preventLineBreaksInFacts } from '../../ui/prevent-line-breaks';
 import { CriticalBadge } from '../../ui/sop/badges';
 import { Text } from '../../ui/text';
 import { StepDoneBadge } from '../records/run-badges';
@@ -49,7 +50,7 @@ export function StepInstruction({
           )}
         </View>
       )}
-      <Text variant="title">{step.text}</Text>
+      <Text variant="title">{preventLineBreaksInFacts(step.text)}</Text>
     </View>
   );
 }

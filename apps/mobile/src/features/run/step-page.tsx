@@ -8,6 +8,7 @@ import {
   type RecordedReading,
   type Step,
 } from '@sop/domain';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
@@ -17,7 +18,7 @@ import OctagonX from 'lucide-react-native/icons/octagon-x';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
@@ -35,6 +36,8 @@ import { useScrollEnd } from './use-scroll-end';
 
 /** This much stays in view above the warning, for the check that failed. */
 const FAILED_CHECK_HEIGHT = 160;
+/** A taller photo would push the step's text and checks off the screen. */
+const MAX_PHOTO_HEIGHT_FRACTION = 0.4;
 
 interface StepPageProps {
   context: RunContext;
@@ -59,6 +62,7 @@ export function StepPage(props: StepPageProps): ReactNode {
   const { run, content } = unfinishedRun;
   const [actionsHeight, setActionsHeight] = useState(0);
   const { scrollProps, hasReachedEnd, scrollDown, scrollToOffset } = useScrollEnd(actionsHeight);
+  const maxPhotoHeight = useWindowDimensions().height * MAX_PHOTO_HEIGHT_FRACTION;
   const stepNumber = stepIndex + 1;
   const blocker = findStepBlocker(run, step);
   const hasChecks = step.checklist.length > 0;
@@ -68,7 +72,8 @@ export function StepPage(props: StepPageProps): ReactNode {
       return <GuardedButton variant="danger" label="Stop the run" icon={CircleStop} onPress={onFail} />;
     if (blocker === 'checks_unanswered') {
       const label = `${formatCount(countCheckResults(run, [step]).unanswered, 'check')} left`;
-      return <GuardedButton isDisabled label={label} onPress={onNext} />;
+      if (hasReachedEnd) return <GuardedButton isDisabled label={label} onPress={onNext} />;
+      return <GuardedButton variant="secondary" label={label} icon={ArrowDown} onPress={scrollDown} />;
     }
     if (isStepCompleted(run, step.id))
       return <GuardedButton label="Next" icon={ArrowRight} onPress={onNext} />;
@@ -106,7 +111,9 @@ export function StepPage(props: StepPageProps): ReactNode {
       {listStepSafetyNotes(content, step.id).map((note) => (
         <SafetyNoteCard key={note.id} note={note} />
       ))}
-      {step.photo && <PhotoView photo={step.photo} label={`Photo of step ${stepNumber}`} />}
+      {step.photo && (
+        <PhotoView photo={step.photo} label={`Photo of step ${stepNumber}`} maxHeight={maxPhotoHeight} />
+      )}
       <StepInstruction unfinishedRun={unfinishedRun} step={step} stepIndex={stepIndex} />
       {hasChecks && (
         <StepChecks run={run} step={step} stepIndex={stepIndex} onAnswer={onAnswer} onReading={onReading} />

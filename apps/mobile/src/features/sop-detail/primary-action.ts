@@ -8,10 +8,11 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stamp from 'lucide-react-native/icons/stamp';
 
 import { routes } from '../navigation/routes';
-import { startNewRevision } from './revision-actions';
+import { canReinstate, promptForReinstatement, startNewRevision } from './revision-actions';
 import type { ActionContext } from './use-action-context';
 
 interface PrimaryAction {
@@ -25,10 +26,9 @@ function createLink(label: string, icon: LucideIcon, href: Href): PrimaryAction 
 }
 
 /** Returns the next thing to do with the revision in `view`, or null when the roles or a pending sync leave none. */
-export function getPrimaryAction(
-  { view: { sopId, state, revision }, member }: ActionContext,
-  hasUnfinishedRun: boolean,
-): PrimaryAction | null {
+export function getPrimaryAction(context: ActionContext, hasUnfinishedRun: boolean): PrimaryAction | null {
+  const { view, member } = context;
+  const { sopId, state, revision } = view;
   const { approvedRevision, openRevision } = state;
   const canEditDrafts = hasPermission(member, 'editDrafts');
   if (state.unsyncedReactivations.length > 0) return null;
@@ -64,7 +64,9 @@ export function getPrimaryAction(
     openRevision?.state === 'draft' ? undefined : openRevision?.reviews.at(-1)?.submission.id;
   if (submissionId && hasPermission(member, 'readDrafts'))
     return createLink('Open review', Stamp, routes.review({ sopId, submissionId }));
-  return canEditDrafts && !openRevision
-    ? { label: 'Start new revision', icon: FilePlus, run: startNewRevision }
+  if (canEditDrafts && !openRevision)
+    return { label: 'Start new revision', icon: FilePlus, run: startNewRevision };
+  return canReinstate(context)
+    ? { label: 'Reinstate', icon: ShieldCheck, run: promptForReinstatement }
     : null;
 }

@@ -5,7 +5,7 @@ import {
   startRevision,
   suspendRevision,
 } from '@sop/client';
-import type { Revision } from '@sop/domain';
+import { findUnsyncedDecision, hasPermission, isSopActive, type Revision } from '@sop/domain';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import History from 'lucide-react-native/icons/history';
@@ -104,6 +104,12 @@ export async function promptForSuspension({
     inputProps: { multiline: true },
     onSubmit: (reason) => suspendRevision(client, sopId, revision.id, reason),
   });
+}
+
+export function canReinstate({ view: { state, revision }, member }: ActionContext): boolean {
+  const { suspension } = revision;
+  if (!suspension || !isSopActive(state) || revision.id !== state.approvedRevision?.id) return false;
+  return hasPermission(member, 'approve') && !findUnsyncedDecision(state, suspension.id);
 }
 
 export async function promptForReinstatement({

@@ -17,6 +17,7 @@ import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { formatCount } from '../../ui/text';
 import { MergeBanners } from '../merge/merge-banners';
 import { routes } from '../navigation/routes';
+import { FailedRunBanner } from '../records/failed-run-banner';
 import { ConflictBanner } from '../sync/conflict-list';
 import { RecoveredBanners } from '../sync/recovered-items';
 import { UnsyncedBanner, useUnsyncedKind } from '../sync/unsynced-events';
@@ -59,6 +60,7 @@ function ApprovedRevisionBanners(view: RevisionView): ReactNode {
     <>
       <SuspensionBanner revision={revision} />
       <StaleApprovalBanner view={view} />
+      {view.status === 'approved' && <FailedRunBanner sopId={view.sopId} />}
       <UnsyncedBanner state={state} revision={revision} />
       {approvedRevision && !isLatestApproved && (
         <Banner

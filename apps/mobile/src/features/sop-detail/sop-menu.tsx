@@ -1,12 +1,5 @@
 import { setFavourite, type RevisionView } from '@sop/client';
-import {
-  canDeleteSop,
-  canEditDraft,
-  findUnsyncedDecision,
-  formatTitle,
-  hasPermission,
-  isSopActive,
-} from '@sop/domain';
+import { canDeleteSop, canEditDraft, formatTitle, hasPermission, isSopActive } from '@sop/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -31,6 +24,7 @@ import { canExportPlacard } from '../export/export-kind-section';
 import { routes } from '../navigation/routes';
 import { confirmDeletion, moveToArchive, openDuplicate } from './lifecycle-actions';
 import {
+  canReinstate,
   confirmDraftDiscard,
   promptForReinstatement,
   promptForSuspension,
@@ -118,20 +112,15 @@ function listPrintChoices({ view }: ActionContext): MenuGroup {
   ];
 }
 
-function listLifecycleChoices({ view, member }: ActionContext): MenuGroup {
+function listLifecycleChoices(context: ActionContext): MenuGroup {
+  const { view, member } = context;
   const { state, revision } = view;
   const canApprove = hasPermission(member, 'approve');
-  const canChangeSuspension = canApprove && isShowingLatestApproved(view);
   return [
-    canChangeSuspension &&
-      revision.suspension !== null &&
-      !findUnsyncedDecision(state, revision.suspension.id) && {
-        value: promptForReinstatement,
-        icon: ShieldCheck,
-        label: 'Reinstate',
-      },
+    canReinstate(context) && { value: promptForReinstatement, icon: ShieldCheck, label: 'Reinstate' },
     isSopActive(state) && canApprove && { value: moveToArchive, icon: Archive, label: 'Archive' },
-    canChangeSuspension &&
+    canApprove &&
+      isShowingLatestApproved(view) &&
       !revision.suspension && {
         value: promptForSuspension,
         icon: OctagonX,

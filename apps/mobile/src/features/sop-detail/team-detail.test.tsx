@@ -90,6 +90,20 @@ describe('for a reader, a revision in progress', () => {
   );
 });
 
+it.each([
+  ['approver', 1],
+  ['reader', 0],
+])('gives the %s %i buttons to reinstate a suspended revision', async (role, expectedCount) => {
+  const { sopId } = await team.approveSop();
+  await suspendApprovedRevision(team.approver.client, sopId);
+  await team.syncTeam();
+
+  await openApp(team[role], `/sop/${sopId}`);
+
+  await screen.findByText('Do not use rev 1');
+  expect(screen.queryAllByRole('button', { name: 'Reinstate' })).toHaveLength(expectedCount);
+});
+
 it('keeps a revision out of use while its reinstatement waits to sync', async () => {
   const { sopId } = await team.approveSop();
   await suspendApprovedRevision(team.approver.client, sopId);

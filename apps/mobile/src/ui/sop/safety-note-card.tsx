@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { preventLineBreaksInFacts } from '../prevent-line-breaks';
 import { Text } from '../text';
 import { createStyles, FONTS } from '../theme';
 import { highlightPlaceholders } from './placeholder-text';
@@ -35,7 +36,7 @@ export function SafetyNoteFrame({ level, headerControls, children }: SafetyNoteF
 export function SafetyNoteCard({ note }: { note: SafetyNote }): ReactNode {
   return (
     <SafetyNoteFrame level={note.level}>
-      <Text>{highlightPlaceholders(note.text)}</Text>
+      <Text>{highlightPlaceholders(preventLineBreaksInFacts(note.text))}</Text>
     </SafetyNoteFrame>
   );
 }
