@@ -21,7 +21,7 @@ import { runSnapshot, runTransaction, type Client } from '../client';
 import { ClientError, requireFound } from '../client-error';
 import { updateLibraryProjection } from '../library/library-projection';
 import { copyContentPhotos } from '../media/photos';
-import { findLatestWriteMs } from '../sync/latest-writes';
+import { findLatestWriteMs, recordLatestWrite } from '../sync/latest-writes';
 import { enqueueDraftFields } from '../sync/outbox';
 import { storeRecoveredChanges } from '../sync/recovered-store';
 import { assertPermission, getWorkspace, type Workspace } from '../workspace/workspace';
@@ -206,7 +206,13 @@ export function saveTypedChanges(
         return Object.keys(computeFieldChanges(seenContent, storedContent));
       });
 
-    const fields = createChangedFields({}, changes, { deviceId, timeMs: transaction.clock.getTime().timeMs });
+    // Recovered merges this change with the earlier ones, which it must follow even if the clock has gone back.
+    const fields = createChangedFields({}, changes, {
+      deviceId,
+      timeMs: transaction.clock.getTime().timeMs,
+      latestWriteMs: await findLatestWriteMs(transaction, sopId),
+    });
+    await recordLatestWrite(transaction, sopId, fields);
     const change = { id: transaction.generateId(), kind: 'draft', sopId, fields } as const;
     return storeRecoveredChanges(transaction, [change], {
       reason: canEdit ? 'sop_purged' : 'role_missing',
