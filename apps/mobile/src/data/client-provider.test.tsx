@@ -3,7 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../test/support/fake-services';
-import { ClientProvider, getClientQueryKey } from './client-provider';
+import { ClientProvider, COVERED_RELOAD_DELAY_MS, getClientQueryKey } from './client-provider';
+import { COVERABLE_QUERY_META } from './reload-queries';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -15,7 +16,7 @@ async function runStep(step) {
 }
 
 /** Observes a query whose reads stay pending until the test settles them. */
-async function renderQuery() {
+async function renderQuery({ meta, isInitiallyEnabled = true } = {}) {
   const session = await openSession(createFakeServices().services);
   const client = await startSoloWorkspace(session);
   const reads = [];
@@ -25,10 +26,11 @@ async function renderQuery() {
         queryKey: [...getClientQueryKey(client), 'status'],
         queryFn: () => new Promise((resolve, reject) => reads.push({ resolve, reject })),
         enabled: isEnabled,
+        meta,
       }),
     }),
     {
-      initialProps: { isEnabled: true },
+      initialProps: { isEnabled: isInitiallyEnabled },
       wrapper: ({ children }) => <ClientProvider session={session}>{children}</ClientProvider>,
     },
   );
@@ -105,4 +107,56 @@ it('repeats the overlapped read of a disabled query only when it is enabled agai
   await setEnabled(true);
 
   expect([disabledReadCount, reads.length]).toEqual([1, 2]);
+});
+
+describe('a covered screen', () => {
+  async function renderCoveredQuery(meta) {
+    const query = await renderQuery({ meta });
+    await query.resolveRead(0, 'approved');
+    await query.setEnabled(false);
+    return query;
+  }
+
+  function advanceTime(durationMs) {
+    return runStep(() => jest.advanceTimersByTimeAsync(durationMs));
+  }
+
+  it('has the new state before it gets the focus again', async () => {
+    const { result, commit, resolveRead } = await renderCoveredQuery(COVERABLE_QUERY_META);
+
+    await commit();
+    await advanceTime(COVERED_RELOAD_DELAY_MS);
+    await resolveRead(1, 'suspended');
+
+    expect(result.current.data).toBe('suspended');
+  });
+
+  it('is not read while commits continue', async () => {
+    const { reads, commit } = await renderCoveredQuery(COVERABLE_QUERY_META);
+
+    for (let commitCount = 0; commitCount < 4; commitCount += 1) {
+      await commit();
+      await advanceTime(COVERED_RELOAD_DELAY_MS / 2);
+    }
+
+    expect(reads).toHaveLength(1);
+  });
+
+  it('does not read a query that is disabled for another reason', async () => {
+    const { reads, commit } = await renderCoveredQuery(undefined);
+
+    await commit();
+    await advanceTime(COVERED_RELOAD_DELAY_MS);
+
+    expect(reads).toHaveLength(1);
+  });
+
+  it('does not read a query that was never enabled', async () => {
+    const { reads, commit } = await renderQuery({ meta: COVERABLE_QUERY_META, isInitiallyEnabled: false });
+
+    await commit();
+    await advanceTime(COVERED_RELOAD_DELAY_MS);
+
+    expect(reads).toHaveLength(0);
+  });
 });

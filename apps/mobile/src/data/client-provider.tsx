@@ -3,7 +3,10 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { reloadQueries } from './reload-queries';
+import { reloadCoveredQueries, reloadQueries } from './reload-queries';
+
+/** Longer than the gaps between autosaves, so that typing does not reload the screens behind the Builder. */
+export const COVERED_RELOAD_DELAY_MS = 1000;
 
 const SessionContext = createContext<Session | null>(null);
 const ClientContext = createContext<Client | null>(null);
@@ -37,12 +40,27 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** Reloads the visible queries at each commit, and the covered ones once commits pause. Returns the stop function. */
+function startQueryReloads(client: Client, queryClient: QueryClient): () => void {
+  const queryKey = getClientQueryKey(client);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = subscribeToCommits(client, () => {
+    reloadQueries(queryClient, queryKey);
+    clearTimeout(timer);
+    timer = setTimeout(() => reloadCoveredQueries(queryClient, queryKey), COVERED_RELOAD_DELAY_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
 export function ClientProvider({ session, children }: { session: Session; children: ReactNode }): ReactNode {
   const client = useStore(session.store, (state) => state.client);
   const [queryClient] = useState(createQueryClient);
   useEffect(() => {
     if (!client) return;
-    return subscribeToCommits(client, () => reloadQueries(queryClient, getClientQueryKey(client)));
+    return startQueryReloads(client, queryClient);
   }, [client, queryClient]);
   return (
     <SessionContext value={session}>

@@ -24,3 +24,14 @@ async function reloadQuery(query: Query): Promise<void> {
 export function reloadQueries(queryClient: QueryClient, queryKey: QueryKey): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) void reloadQuery(query);
 }
+
+/** The `meta` of a query that is disabled only while another screen covers its own. */
+export const COVERABLE_QUERY_META = { isCoverable: true };
+
+/** Reads the outdated queries of covered screens, which `reloadQueries` leaves until they have the focus. */
+export function reloadCoveredQueries(queryClient: QueryClient, queryKey: QueryKey): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey, type: 'inactive' })) {
+    const isOutdated = query.isFetched() && query.state.isInvalidated;
+    if (query.meta === COVERABLE_QUERY_META && isOutdated) void waitForRead(query);
+  }
+}

@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { getClientQueryKey, useClient } from './client-provider';
+import { COVERABLE_QUERY_META } from './reload-queries';
 
 const PAGE_SIZE = 40;
 
@@ -13,8 +14,8 @@ type Read<Arguments extends unknown[], Result> = (
 ) => Promise<Result>;
 
 /**
- * Observes `read(client, ...)`, again after each commit. A covered screen waits until it has the focus
- * again, so an autosave does not reload the screens behind the Builder. `key` names the read and its arguments.
+ * Observes `read(client, ...)`, again after each commit. A covered screen waits until commits pause or it has
+ * the focus again. `key` names the read and its arguments.
  */
 export function useClientQuery<Result>(key: unknown[], read: Read<[], Result>): UseQueryResult<Result> {
   const client = useClient();
@@ -22,6 +23,7 @@ export function useClientQuery<Result>(key: unknown[], read: Read<[], Result>): 
     queryKey: [...getClientQueryKey(client), ...key],
     queryFn: () => read(client),
     enabled: useIsFocused(),
+    meta: COVERABLE_QUERY_META,
   });
 }
 
@@ -38,6 +40,7 @@ export function usePagedQuery<Row>(
     queryKey: [...getClientQueryKey(client), ...key, limit],
     queryFn: () => read(client, limit),
     enabled: useIsFocused(),
+    meta: COVERABLE_QUERY_META,
     placeholderData: keepPreviousData,
   });
   return {

@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { getClientQueryKey, useClient } from './client-provider';
+import { COVERABLE_QUERY_META } from './reload-queries';
 import { useWorkspace } from './use-client-query';
 
 export function useIsTeam(): boolean {
@@ -21,5 +22,6 @@ export function useTeamQuery<Result>(
     queryKey: [...getClientQueryKey(client), ...key],
     queryFn: () => read(client),
     enabled: isTeam && isFocused,
+    meta: COVERABLE_QUERY_META,
   });
 }
