@@ -18,7 +18,8 @@ export function createLoadedSop({ row, parts, events }: StoredSop): LoadedSop {
     isPublished,
   }));
   const workflowEvents = entries.map(({ event }) => event);
-  const fields: FieldMap = Object.assign({}, ...draftParts.values());
+  const fields: FieldMap = {};
+  for (const part of draftParts.values()) Object.assign(fields, part);
   return {
     row,
     fields,

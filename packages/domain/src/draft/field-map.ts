@@ -15,8 +15,7 @@ export type FieldMap = z.infer<typeof fieldMapSchema>;
 
 /** Reads fields that were validated before they were stored. A draft is read at each edit, so they are not validated again. */
 export function parseStoredFields(fieldsJson: string): FieldMap {
-  const fields: FieldMap = JSON.parse(fieldsJson);
-  return fields;
+  return JSON.parse(fieldsJson) as FieldMap;
 }
 
 /** Maps a field path to its new JSON value. */
