@@ -22,7 +22,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
   const isLargeText = useIsLargeText();
   const actionButton = action && (
     <Touchable onPress={() => action.onPress()} style={isLargeText ? styles.stackedAction : styles.action}>
-      <Text variant="labelStrong" color={foreground} style={isLargeText && styles.stackedActionLabel}>
+      <Text variant="labelStrong" color={foreground} style={styles.actionLabel}>
         {action.label}
       </Text>
     </Touchable>
@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
   firstLineIcon: { alignSelf: 'flex-start', paddingTop: 20 },
   texts: { flex: 1, paddingVertical: 10 },
   stackedAction: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  stackedActionLabel: { textDecorationLine: 'underline' },
+  // The action has the text's colour, so only the underline sets it apart.
+  actionLabel: { textDecorationLine: 'underline' },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

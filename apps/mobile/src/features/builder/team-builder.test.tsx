@@ -58,6 +58,15 @@ it.each([
   expect((await getDraftContent(team.author.client, sopId)).steps[1].text).toBe('Lock and tag DS-12.');
 });
 
+it('says so when the author is removed from the team', async () => {
+  await openBuilder();
+
+  team.author.remove();
+  await waitForSync();
+
+  expect(screen.getByText('You are no longer in this team')).toBeOnTheScreen();
+});
+
 it('keeps unsaved text under Recovered when the author role is taken away', async () => {
   await openBuilder();
   await enterText('Step 2', 'Lock and tag DS-12.');

@@ -1,19 +1,22 @@
 import { findAnswer, type InterviewAnswer } from '@sop/client';
 import { appendText, MAX_ANSWER_LENGTH, MAX_VOICE_NOTE_MS } from '@sop/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-field';
-import { createStyles, RECORDING_COLOR } from '../../ui/theme';
+import { createStyles, MAX_FONT_SCALE, RECORDING_COLOR } from '../../ui/theme';
 import { AwaitingBadge } from '../voice/awaiting-badge';
 import { describeMissingText } from '../voice/capture-status';
 import { LiveTimer, TranscriptView } from '../voice/live-parts';
 import { useCanTranscribe } from '../voice/use-can-transcribe';
 import type { InterviewController, InterviewState } from './interview-controller';
+
+const LINE_HEIGHT = 26;
+const MIN_TRANSCRIPT_LINE_COUNT = 3;
 
 /** The stored transcript of a running recording lags behind the recorder's, which takes its position. */
 function joinLiveText(
@@ -43,6 +46,8 @@ function describePhase(
 
 export function SpokenAnswerCard({ controller }: { controller: InterviewController }): ReactNode {
   const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minTranscriptHeight = MIN_TRANSCRIPT_LINE_COUNT * LINE_HEIGHT * fontScale;
   const { recorder } = controller;
   const { phase, interview, question } = useStore(controller.store);
   const [voiceCaptureId, finalText, partialText, recognition] = useStore(
@@ -71,7 +76,9 @@ export function SpokenAnswerCard({ controller }: { controller: InterviewControll
         text={joinLiveText(answer, voiceCaptureId, finalText)}
         partialText={partialText}
         placeholder={answer?.isIncomplete && !isListening ? `Recorded. ${missingText}` : placeholder}
-        style={phase === 'paused' ? styles.wholeTranscript : styles.transcript}
+        style={
+          phase === 'paused' ? styles.wholeTranscript : [styles.transcript, { height: minTranscriptHeight }]
+        }
         textStyle={styles.text}
       />
       {isAwaiting && phase !== 'paused' && <AwaitingBadge />}
@@ -110,8 +117,8 @@ const useStyles = createStyles((colors) => ({
   recordingDot: { backgroundColor: RECORDING_COLOR },
   label: { flex: 1 },
   // The card takes the free height, and a longer answer scrolls inside it.
-  transcript: { flexGrow: 1, height: 78 },
+  transcript: { flexGrow: 1 },
   wholeTranscript: { flexShrink: 0 },
-  text: { fontSize: 18, lineHeight: 26 },
+  text: { fontSize: 18, lineHeight: LINE_HEIGHT },
   input: { minHeight: 156 },
 }));

@@ -20,6 +20,7 @@ import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/scree
 import { Text } from '../../ui/text';
 import { BUTTON_HEIGHT, ForcedDarkTheme, SCREEN_MARGIN } from '../../ui/theme';
 import { useAndroidBack } from '../../ui/use-android-back';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { DraftGate } from '../builder/draft/draft-gate';
 import { useDraftSession } from '../builder/draft/draft-session';
@@ -103,7 +104,8 @@ function Interview(): ReactNode {
   const { controller, isMicrophoneOff } = useInterview();
   const { phase, question, interview, unsavedText, endCause, error } = useStore(controller.store);
   const dialogs = useDialogs();
-  const isCompact = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsShortScreen() || isLargeText;
   const questionCount = controller.answerKeys.length;
   const index = controller.answerKeys.indexOf(question.answerKey);
   const hasUnsavedAnswer = unsavedText !== null && error !== null;
@@ -168,7 +170,7 @@ function Interview(): ReactNode {
         <Text
           role="heading"
           variant={isCompact ? 'title' : 'display'}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.5}
           style={!isCompact && styles.question}
         >
           {question.text}
@@ -200,7 +202,7 @@ export function InterviewScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  counter: { paddingHorizontal: 8 },
+  counter: { paddingHorizontal: 12 },
   progress: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
   question: { fontSize: 27, lineHeight: 33 },
   content: { paddingTop: 16, paddingBottom: 16 },

@@ -4,9 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useSessionState } from '../../data/client-provider';
 import { QueryFallback } from '../../data/query-fallback';
-import { useAction } from '../../data/use-action';
 import { usePermission } from '../../data/use-permission';
 import { useIsTeam } from '../../data/use-team-query';
 import { Button } from '../../ui/button';
@@ -19,8 +17,8 @@ import { SyncBanner } from '../sync/sync-banner';
 import { useSyncPhase } from '../sync/sync-phase';
 import { PHASE_APPEARANCES } from '../sync/sync-texts';
 import { useSyncStatus } from '../sync/use-sync-status';
-import { useTeamExit } from '../teams/use-team-exit';
 import { OfflineBanner } from './offline-banner';
+import { RemovedMemberState } from './removed-member-state';
 
 interface EmptyLibraryProps {
   sopCounts: Record<SopLocation, number>;
@@ -86,29 +84,6 @@ function FirstSyncState({ status }: { status: SyncStatus }): ReactNode {
     <>
       <EmptyState icon={icon} title={title} message="Once they have arrived, they open without a signal." />
       <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />
-    </>
-  );
-}
-
-function RemovedMemberState(): ReactNode {
-  const { client, workspaces } = useSessionState();
-  const { confirmForget } = useTeamExit();
-  const { runAction } = useAction();
-  const team = workspaces.find((workspace) => workspace.client === client);
-  return (
-    <>
-      <EmptyState
-        {...PHASE_APPEARANCES.removed}
-        message="Its procedures were cleared from this phone. To come back, ask a team owner for a new invite."
-        action={{ label: 'Open Settings', onPress: () => router.navigate('/settings') }}
-      />
-      {team && (
-        <Button
-          variant="text"
-          label="Remove from this phone"
-          onPress={() => runAction(() => confirmForget(team))}
-        />
-      )}
     </>
   );
 }

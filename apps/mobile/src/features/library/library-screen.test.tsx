@@ -22,6 +22,14 @@ beforeEach(async () => {
 
 const findRow = (title: string) => screen.findByRole('button', { name: title });
 
+it('shows a placeholder in a title as other screens do', async () => {
+  await createDraftSop(device.client, { title: '⟦equipment name⟧ lockout' });
+
+  await renderApp(device);
+
+  expect(await screen.findByText('[equipment name] lockout')).toBeOnTheScreen();
+});
+
 it('narrows the list as the user types', async () => {
   await createDraftSop(device.client, { title: 'Boiler startup' });
   await renderApp(device);

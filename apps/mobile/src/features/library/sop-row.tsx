@@ -10,6 +10,7 @@ import { Badge } from '../../ui/badge';
 import { Icon, IconTile } from '../../ui/icon';
 import { DOCUMENT_TYPE_ICONS, StatusBadge } from '../../ui/sop/badges';
 import { PhotoThumbnail } from '../../ui/sop/photo';
+import { highlightPlaceholders } from '../../ui/sop/placeholder-text';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { useIsLargeText } from '../../ui/use-is-large-text';
@@ -76,7 +77,7 @@ export function SopRow({ row, timeText }: SopRowProps): ReactNode {
           )}
         </View>
         <Text variant="heading" numberOfLines={3}>
-          {row.title}
+          {highlightPlaceholders(row.title)}
         </Text>
         <View style={styles.statusLine}>
           <StatusBadge status={row.status} />

@@ -11,9 +11,11 @@ import { useWorkspace } from '../../../data/use-client-query';
 import { EmptyState } from '../../../ui/empty-state';
 import { Screen, ScreenHeader, ScreenScroll } from '../../../ui/screen';
 import { STATUS_APPEARANCES } from '../../../ui/sop/badges';
+import { RemovedMemberState } from '../../library/removed-member-state';
 import { routes } from '../../navigation/routes';
 import { LateEditsBanner } from '../../sop-detail/late-edits';
 import { RecoveredBanners } from '../../sync/recovered-items';
+import { useSyncStatus } from '../../sync/use-sync-status';
 
 const KEPT_MESSAGE = 'Anything you typed is kept in its draft.';
 
@@ -22,6 +24,7 @@ export function LockedDraftScreen({ sopId, state }: { sopId: string; state: SopS
   const client = useClient();
   const { runAction } = useAction();
   const { member } = useWorkspace();
+  const isMemberRemoved = useSyncStatus().data?.isMemberRemoved;
   const openAction = { label: 'Open procedure', onPress: () => router.dismissTo(routes.detail(sopId)) };
 
   function formatTeammateNote({ actor }: EventStamp, verb: string): string {
@@ -89,6 +92,7 @@ export function LockedDraftScreen({ sopId, state }: { sopId: string; state: SopS
   }
 
   function renderState(): ReactNode {
+    if (isMemberRemoved) return <RemovedMemberState />;
     if (!hasPermission(member, 'editDrafts'))
       return <RoleMissingState message="Only authors edit procedures." />;
     return state.revisions.length === 0 ? <NotFoundState /> : <EmptyState {...describeLock()} />;
