@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE, RADII, TONE_COLORS, useTheme, type Tone } from './theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, TONE_COLORS, useTheme, type Tone } from './theme';
 import { Touchable } from './touchable';
 import { useIsLargeText } from './use-is-large-text';
 
@@ -14,15 +14,29 @@ interface BannerProps {
   title: string;
   message?: string;
   action?: { label: string; onPress(): void };
+  /** Limits the text size of a banner that cannot scroll away. */
+  maxFontScale?: number;
 }
 
-export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+  maxFontScale = MAX_FONT_SCALE,
+}: BannerProps): ReactNode {
   const { foreground, background } = TONE_COLORS[tone];
   const backgroundColor = useTheme().colors[background];
   const isLargeText = useIsLargeText();
   const actionButton = action && (
     <Touchable onPress={() => action.onPress()} style={isLargeText ? styles.stackedAction : styles.action}>
-      <Text variant="labelStrong" color={foreground} style={styles.actionLabel}>
+      <Text
+        variant="labelStrong"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.actionLabel}
+      >
         {action.label}
       </Text>
     </Touchable>
@@ -33,11 +47,15 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
         <Icon icon={icon} size={20} color={foreground} />
       </View>
       <View style={styles.texts}>
-        <Text variant={message ? 'labelStrong' : 'label'} color={foreground}>
+        <Text
+          variant={message ? 'labelStrong' : 'label'}
+          color={foreground}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {title}
         </Text>
         {message ? (
-          <Text variant="label" color={foreground}>
+          <Text variant="label" color={foreground} maxFontSizeMultiplier={maxFontScale}>
             {message}
           </Text>
         ) : null}

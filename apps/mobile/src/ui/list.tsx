@@ -5,9 +5,10 @@ import { View } from 'react-native';
 
 import { Icon, IconTile } from './icon';
 import { Text } from './text';
-import { createStyles, RADII, type Tone } from './theme';
+import { createStyles, MAX_FONT_SCALE, RADII, type Tone } from './theme';
 import { Touchable } from './touchable';
 import { useIsLargeText } from './use-is-large-text';
+import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 /** One row's part of a rounded group, for lists that render each row separately. */
 export function ListCell({
@@ -59,11 +60,15 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  // A long word, such as "Startup/shutdown", then needs the whole row.
+  const isCrowded = useIsNarrowScreen() && isLargeText;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={isLargeText ? 32 : 44} />}
+      {icon && !isCrowded && <IconTile icon={icon} tone={tone} size={isLargeText ? 32 : 44} />}
       <View style={styles.texts}>
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={isCrowded ? 1.5 : MAX_FONT_SCALE}>
+          {title}
+        </Text>
         {description ? (
           <Text variant="caption" color="textMuted">
             {description}

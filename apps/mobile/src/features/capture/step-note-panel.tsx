@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   photo: { flex: 1, borderRadius: 0, backgroundColor: 'transparent' },
   form: { flexShrink: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
   fields: { gap: 8 },
-  note: { maxHeight: 120 },
+  note: { maxHeight: 164 },
   buttons: { flexDirection: 'row', gap: 10 },
 });

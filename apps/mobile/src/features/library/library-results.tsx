@@ -12,11 +12,17 @@ import { SopRow } from './sop-row';
 
 interface LibraryResultsProps {
   libraryQuery: LibraryQuery;
+  header?: ReactElement | null;
   empty: ReactElement;
   bottomClearance?: number;
 }
 
-export function LibraryResults({ libraryQuery, empty, bottomClearance }: LibraryResultsProps): ReactNode {
+export function LibraryResults({
+  libraryQuery,
+  header,
+  empty,
+  bottomClearance,
+}: LibraryResultsProps): ReactNode {
   const now = useCurrentTime();
   const isWideScreen = useIsWideScreen();
   const isLargeText = useIsLargeText();
@@ -31,6 +37,7 @@ export function LibraryResults({ libraryQuery, empty, bottomClearance }: Library
       renderItem={(row) => <SopRow row={row} timeText={formatRelativeTime(row.updatedAtMs, now)} />}
       onEndReached={loadMore}
       scrollResetKey={JSON.stringify(libraryQuery)}
+      header={header}
       empty={empty}
       columnCount={isWideScreen && !isLargeText ? 2 : 1}
       bottomClearance={bottomClearance}

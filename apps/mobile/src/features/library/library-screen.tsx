@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen, TabHeader } from '../../ui/screen';
 import { BUTTON_HEIGHT, FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '../../ui/theme';
 import { useToastClearance } from '../../ui/toast';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useCreateSop } from '../create/use-create-sop';
 import { PrintLabelsButton, ScanButton } from '../labels/library-buttons';
 import { SyncBanner } from '../sync/sync-banner';
@@ -31,11 +32,22 @@ async function getLibraryOverview(client: Client): Promise<LibraryOverview> {
   return { sopCounts: await countSops(client), sort: (await getPreferences(client)).librarySort };
 }
 
+/** They stay above the list, unless large text would make them fill the screen. */
+function Banners(): ReactNode {
+  return (
+    <>
+      <OfflineBanner style={styles.offlineBanner} />
+      <SyncBanner />
+    </>
+  );
+}
+
 function SearchableLibrary({ sopCounts, sort }: LibraryOverview): ReactNode {
   const createSop = useCreateSop();
   const canEditDrafts = usePermission('editDrafts');
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
+  const isLargeText = useIsLargeText();
   const buttonClearance = canEditDrafts ? BUTTON_HEIGHT + SCREEN_MARGIN : 0;
   useToastClearance(buttonClearance);
 
@@ -49,11 +61,17 @@ function SearchableLibrary({ sopCounts, sort }: LibraryOverview): ReactNode {
       <View style={styles.controls}>
         <SearchField value={searchText} onChange={setSearchText} />
         <FilterChips sopCount={sopCounts.library} filters={filters} onChange={setFilters} />
-        <OfflineBanner />
       </View>
-      <SyncBanner />
+      {!isLargeText && <Banners />}
       <LibraryResults
         libraryQuery={{ ...filters, searchText, sort }}
+        header={
+          isLargeText ? (
+            <View style={styles.scrollingBanners}>
+              <Banners />
+            </View>
+          ) : null
+        }
         bottomClearance={buttonClearance}
         empty={
           <EmptyState
@@ -91,6 +109,9 @@ export function LibraryScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  offlineBanner: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  // The banners bring the screen margin, which the list has too.
+  scrollingBanners: { marginHorizontal: -SCREEN_MARGIN },
   newButton: {
     position: 'absolute',
     right: SCREEN_MARGIN,

@@ -52,6 +52,7 @@ export function SaveFailureBanner(): ReactNode {
   return (
     <View style={styles.banner}>
       <Banner
+        maxFontScale={1.3}
         tone="danger"
         icon={CircleAlert}
         title="Not saved. Keep the app open."

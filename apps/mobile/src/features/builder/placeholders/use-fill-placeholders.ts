@@ -46,7 +46,7 @@ export function useFillPlaceholders(): (names?: string[]) => Promise<void> {
         label: formatPlaceholderName(name),
         submitLabel: index < names.length - 1 ? 'Next' : 'Done',
         inputProps: {
-          placeholder: names.length > 1 ? 'Leave empty to skip' : undefined,
+          placeholder: names.length > 1 ? 'Empty to skip' : undefined,
           // The keyboard must not rewrite a tag or a unit.
           autoCapitalize: 'none',
           autoCorrect: false,
