@@ -9,7 +9,7 @@ import {
 
 import { runTransaction, type Client } from '../client';
 import { flushDraftEditors, reloadDraftEditors } from '../editor/editor-registry';
-import { deleteOrphanedMedia } from '../media/photos';
+import { deleteOrphanedMedia } from '../media/media-cleanup';
 import { createFieldChanges } from '../sync/outbox';
 import { storeRecoveredChanges } from '../sync/recovered-store';
 import { getWorkspace, type Workspace } from '../workspace/workspace';

@@ -1,20 +1,10 @@
-import {
-  hasPermission,
-  isProblemMediaId,
-  listPhotos,
-  PROBLEM_MEDIA_ID_PREFIX,
-  type Photo,
-  type SopContent,
-} from '@sop/domain';
-import { sql } from 'kysely';
+import { listPhotos, type Photo, type SopContent } from '@sop/domain';
 
 import { runTransaction, type Client } from '../client';
 import { ClientError } from '../client-error';
 import type { MediaState } from '../database/tables';
 import { writeInChunks } from '../database/write-in-chunks';
-import { enqueueJobs } from '../jobs/job-queue';
-import { deleteOrphanedVoiceData } from '../voice/audio-files';
-import { getWorkspace } from '../workspace/workspace';
+import { enqueueUploads } from './transfer-queue';
 
 export function getMediaPath(mediaId: string): string {
   return `media/${mediaId}.jpg`;
@@ -31,16 +21,6 @@ async function storeLocalPhotoRows(client: Client, sopId: string, photos: Photo[
     state: 'local' as const,
   }));
   await writeInChunks(rows, (chunk) => client.database.insertInto('media').values(chunk).execute());
-}
-
-/** Does nothing in a solo workspace. */
-export async function enqueueUploads(client: Client, photos: Photo[]): Promise<void> {
-  if ((await getWorkspace(client)).mode === 'solo') return;
-  await enqueueJobs(
-    client,
-    'upload',
-    photos.map((photo) => photo.mediaId),
-  );
 }
 
 /** Runs `write`, and deletes the files of `mediaIds` if it fails: a purge finds a file only by its row. */
@@ -98,13 +78,6 @@ export function storePhoto(client: Client, sopId: string, jpeg: EncodedJpeg): Pr
   );
 }
 
-/** Marks photos that nothing refers to any more, for `deleteOrphanedMedia`. */
-export async function releasePhotos({ database }: Client, mediaIds: string[]): Promise<void> {
-  await writeInChunks(mediaIds, (ids) =>
-    database.updateTable('media').set({ isReleased: 1 }).where('id', 'in', ids).execute(),
-  );
-}
-
 export function mapContentPhotos(content: SopContent, replace: (photo: Photo) => Photo | null): SopContent {
   const replacePhoto = <Item extends { photo: Photo | null }>(item: Item): Item => ({
     ...item,
@@ -147,81 +120,6 @@ export async function copyContentPhotos<Result>(
   });
 }
 
-/** Queues the download of every photo of `sops` that this device lacks, at once even if an earlier try failed. */
-export async function registerRemotePhotos(
-  client: Client,
-  sops: { sopId: string; photos: Photo[] }[],
-): Promise<void> {
-  const rows = sops.flatMap(({ sopId, photos }) =>
-    photos.map(({ mediaId: id, sha256, width, height }) => ({
-      id,
-      sopId,
-      sha256,
-      width,
-      height,
-      state: 'remote' as const,
-    })),
-  );
-  if (sops.length === 0 || (await getWorkspace(client)).mode === 'solo') return;
-  await writeInChunks(rows, (chunk) =>
-    client.database
-      .insertInto('media')
-      .values(chunk)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet({ isReleased: 0 }))
-      .execute(),
-  );
-  await writeInChunks([...new Set(sops.map(({ sopId }) => sopId))], async (sopIds) => {
-    const remoteRows = await client.database
-      .selectFrom('media')
-      .select('id')
-      .where('state', '=', 'remote')
-      .where('sopId', 'in', sopIds)
-      .where('isReleased', '=', 0)
-      .execute();
-    await enqueueJobs(
-      client,
-      'download',
-      remoteRows.map(({ id }) => id),
-    );
-  });
-}
-
-/** Queues the upload of those of `mediaIds` that this device holds, may upload and is not already sending. */
-export async function requeueUploads(client: Client, mediaIds: string[]): Promise<void> {
-  if (mediaIds.length === 0) return;
-  const canEditDrafts = hasPermission((await getWorkspace(client)).member, 'editDrafts');
-  await writeInChunks(canEditDrafts ? mediaIds : mediaIds.filter(isProblemMediaId), async (ids) => {
-    const rows = await client.database
-      .updateTable('media')
-      .set({ state: 'local' })
-      .where('id', 'in', ids)
-      .where('state', 'in', ['uploaded', 'failed'])
-      .where('id', 'not in', (builder) => builder.selectFrom('jobs').select('subjectId'))
-      .returning('id')
-      .execute();
-    await enqueueJobs(
-      client,
-      'upload',
-      rows.map(({ id }) => id),
-    );
-  });
-}
-
-/** Queues the uploads that ended because the server refused them. */
-export async function requeueRefusedUploads(client: Client): Promise<void> {
-  const rows = await client.database
-    .selectFrom('media')
-    .select('id')
-    .where('state', '=', 'failed')
-    .where('id', 'not in', (builder) => builder.selectFrom('jobs').select('subjectId'))
-    .execute();
-  await enqueueJobs(
-    client,
-    'upload',
-    rows.map(({ id }) => id),
-  );
-}
-
 /** Returns null for a photo that this device does not know. */
 export async function findMediaState({ database }: Client, mediaId: string): Promise<MediaState | null> {
   return (
@@ -246,42 +144,4 @@ export async function assertPhotosOnDevice(client: Client, content: SopContent):
   const missingIds = await listMissingMediaIds(client, content);
   if (missingIds.length > 0)
     throw new ClientError('media_missing', `mediaIds ${missingIds.join(', ')} are not downloaded`);
-}
-
-/**
- * The team's draft may refer to a photo that was never uploaded, although this member can no longer see that
- * draft. A problem's photo in that state is released only when its problem is gone.
- */
-const IS_ONLY_COPY = sql<boolean>`(
-  state not in ('uploaded', 'remote')
-  and not (is_released and instr(id, ${PROBLEM_MEDIA_ID_PREFIX}) = 1)
-  and exists (select 1 from sync_state where not is_member_removed)
-  and not exists (select 1 from events where sop_id = media.sop_id and kind = 'sopPurged'))`;
-
-/**
- * Deletes the photos and recordings of SOPs that are gone and the photos that the member may no longer see,
- * except those that the team, an unfinished run, or a queued or recovered change needs. Each row goes after its file, so an
- * interrupted call can be repeated.
- */
-export async function deleteOrphanedMedia(client: Client): Promise<void> {
-  const { database, fileStore } = client;
-  await deleteOrphanedVoiceData(client);
-  const rows = await database
-    .selectFrom('media')
-    .select('id')
-    .where((builder) =>
-      builder.or([
-        builder('isReleased', '=', 1),
-        builder('sopId', 'not in', builder.selectFrom('drafts').select('drafts.sopId')),
-      ]),
-    )
-    .where(sql<boolean>`not exists (select 1 from recovered_changes where instr(change_json, media.id) > 0)`)
-    .where((builder) => builder.not(IS_ONLY_COPY))
-    .where(sql<boolean>`not exists (select 1 from outbox where instr(change_json, media.id) > 0)`)
-    .where(sql<boolean>`not exists (select 1 from unfinished_runs where instr(run_json, media.id) > 0)`)
-    .execute();
-  for (const { id } of rows) {
-    await fileStore.deleteFile(getMediaPath(id));
-    await database.deleteFrom('media').where('id', '=', id).execute();
-  }
 }

@@ -9,7 +9,7 @@ import {
 
 import { runTransaction, type Client } from '../client';
 import { ClientError } from '../client-error';
-import { enqueueUploads } from '../media/photos';
+import { enqueueUploads } from '../media/transfer-queue';
 import { appendEvent } from '../sops/append-event';
 import type { UnfinishedRun } from './run-queries';
 import { assertNotSuspended, getUnfinishedRun, normalizeNote, requireNote } from './unfinished-run-store';

@@ -1,7 +1,7 @@
 import { buildRunSteps, createApprovedSop, createFakeDependencies, createTestClient } from '@sop/fakes';
 import { beforeEach, expect, it } from 'vitest';
 
-import { deleteOrphanedMedia } from '../media/photos';
+import { deleteOrphanedMedia } from '../media/media-cleanup';
 import { deleteEvents } from '../sops/event-store';
 import { stopRun } from './end-run';
 import { listOpenProblems, removeProblem, reportProblem, resolveProblem } from './problems';

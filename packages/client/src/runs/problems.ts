@@ -2,7 +2,8 @@ import { MAX_PROBLEM_COUNT, PROBLEM_MEDIA_ID_PREFIX, type Photo } from '@sop/dom
 
 import { runTransaction, type Client } from '../client';
 import { ClientError, requireFound } from '../client-error';
-import { deleteOrphanedMedia, releasePhotos, writePhoto, type EncodedJpeg } from '../media/photos';
+import { deleteOrphanedMedia, releasePhotos } from '../media/media-cleanup';
+import { writePhoto, type EncodedJpeg } from '../media/photos';
 import { appendEvent } from '../sops/append-event';
 import { parseProblemPhoto } from './run-projection';
 import type { RunTables } from './run-tables';

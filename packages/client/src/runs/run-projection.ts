@@ -15,7 +15,7 @@ import { sql } from 'kysely';
 
 import type { Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
-import { releasePhotos } from '../media/photos';
+import { releasePhotos } from '../media/media-cleanup';
 import { loadRevisionContent } from '../sops/stored-sop';
 import type { RunTables } from './run-tables';
 

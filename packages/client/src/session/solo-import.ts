@@ -30,7 +30,7 @@ async function loadAllSops(client: Client): Promise<SopChanges[]> {
   return sops;
 }
 
-/** Uploads the photos of a solo workspace, then all its SOPs in one request.  After a failure, the workspace is still a solo one. */
+/** Uploads the photos of a solo workspace, then all its SOPs in one request. After a failure, the workspace is still a solo one. */
 export async function importSoloWorkspace(
   client: Client,
   api: ServerApi,

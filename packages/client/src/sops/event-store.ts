@@ -10,7 +10,7 @@ import {
 
 import type { Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
-import { registerRemotePhotos } from '../media/photos';
+import { registerRemotePhotos } from '../media/transfer-queue';
 import { deleteRunProjection } from '../runs/run-projection';
 
 /** Stores `events`, replacing any with the same id: the server's copy replaces the one that this device created. */

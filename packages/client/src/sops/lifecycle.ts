@@ -2,7 +2,7 @@ import { MS_PER_DAY, TRASH_RETENTION_DAYS } from '@sop/domain';
 
 import { recordPurgeCoverage } from '../backup/coverage';
 import { runTransaction, type Client } from '../client';
-import { deleteOrphanedMedia } from '../media/photos';
+import { deleteOrphanedMedia } from '../media/media-cleanup';
 import { findWorkspace } from '../workspace/workspace';
 import { appendEvent } from './append-event';
 import { loadSopState } from './stored-sop';

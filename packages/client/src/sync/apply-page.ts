@@ -2,7 +2,7 @@ import { hasPermission, type Change, type ChangeResult, type Member, type SyncPa
 
 import { runTransaction, type Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
-import { requeueRefusedUploads, requeueUploads } from '../media/photos';
+import { requeueRefusedUploads, requeueUploads } from '../media/transfer-queue';
 import { deleteTombstones } from '../sops/erase-sop';
 import { deleteEvents } from '../sops/event-store';
 import { getWorkspace, toMemberRow } from '../workspace/workspace';

@@ -13,7 +13,7 @@ import {
 import type { Client } from '../client';
 import { writeInChunks } from '../database/write-in-chunks';
 import { updateLibraryProjection } from '../library/library-projection';
-import { registerRemotePhotos, requeueUploads } from '../media/photos';
+import { registerRemotePhotos, requeueUploads } from '../media/transfer-queue';
 import { updateReviewProjection } from '../reviews/review-projection';
 import { eraseSop, hideSop, replaceSopWithTombstone } from '../sops/erase-sop';
 import { storeEvents } from '../sops/event-store';

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { deleteCache } from '../backup/snapshot';
 import { runTransaction, type Client } from '../client';
 import { flushDraftEditors } from '../editor/editor-registry';
-import { deleteOrphanedMedia } from '../media/photos';
+import { deleteOrphanedMedia } from '../media/media-cleanup';
 import { SOP_TABLES } from '../sops/erase-sop';
 import { getWorkspace, toMemberRow } from '../workspace/workspace';
 import { listOutboxChanges } from './outbox';

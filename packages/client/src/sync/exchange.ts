@@ -12,7 +12,7 @@ import type { SqlBool } from 'kysely';
 import { subscribeToCommits, type Client } from '../client';
 import { flushDraftEditors, reloadDraftEditors } from '../editor/editor-registry';
 import { listJobs } from '../jobs/job-queue';
-import { deleteOrphanedMedia } from '../media/photos';
+import { deleteOrphanedMedia } from '../media/media-cleanup';
 import type { ServerApi } from '../server/server-api';
 import { isServerError } from '../server/server-error';
 import { applySyncPage } from './apply-page';

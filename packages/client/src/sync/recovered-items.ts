@@ -14,7 +14,8 @@ import {
 import { runTransaction, type Client } from '../client';
 import type { RecoveryReason } from '../database/tables';
 import { writeInChunks } from '../database/write-in-chunks';
-import { deleteOrphanedMedia, listMissingMediaIds, mapContentPhotos } from '../media/photos';
+import { deleteOrphanedMedia } from '../media/media-cleanup';
+import { listMissingMediaIds, mapContentPhotos } from '../media/photos';
 import { copyContentToNewSop } from '../sops/drafts';
 import { parseChangeRow } from './outbox';
 
