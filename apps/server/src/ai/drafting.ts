@@ -14,7 +14,7 @@ interface DraftRequest {
 function requireSameFacts(answers: Answers, draft: GeneratedContent): void {
   const differenceCount = findFactDifferences(answers, draft).length;
   if (differenceCount > 0) {
-    throw new Error(`the draft adds or drops ${differenceCount} quantities, tags or negations`);
+    throw new Error(`the draft changes ${differenceCount} quantities, tags, negations or opposites`);
   }
   if (answers.steps?.trim() && !draft.steps.some(({ text }) => text.trim())) {
     throw new Error('the draft has no steps, although answers.steps is not empty');
