@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { Button } from '../button';
 import { createStyles, FLOATING_SHADOW, SCREEN_MARGIN, SCRIM_COLOR } from '../theme';
 import { useAndroidBack } from '../use-android-back';
 import type { DialogControls } from './dialog-provider';
+import { PromptScroll } from './prompt-scroll';
 import { DialogHeading, type DialogTexts } from './sheet';
 
 interface PromptFormOptions {
@@ -84,14 +85,10 @@ export function PromptCard({
         onAccessibilityEscape={form.cancel}
         style={[styles.card, { marginTop: insets.top + 8, marginBottom: insets.bottom + 8 }]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="always"
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
+        <PromptScroll>
           <DialogHeading title={title} message={message} />
           {children}
-        </ScrollView>
+        </PromptScroll>
         <View style={styles.buttons}>
           <Button variant="secondary" label="Cancel" onPress={form.cancel} />
           <Button
@@ -120,8 +117,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
     boxShadow: FLOATING_SHADOW,
   },
-  scroll: { flexGrow: 0 },
-  content: { gap: 16, padding: SCREEN_MARGIN, paddingTop: 20 },
   buttons: { flexDirection: 'row', gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
   submitButton: { flex: 1 },
 }));
