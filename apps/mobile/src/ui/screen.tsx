@@ -16,6 +16,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { createStyles, MAX_CONTENT_WIDTH, SCREEN_MARGIN, TYPOGRAPHY } from './theme';
 import { Touchable } from './touchable';
+import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 const FOOTER_PADDING = 12;
 /** Keeps a focused field's error or hint in view too. */
@@ -146,11 +147,13 @@ export function TabHeader({
   children?: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  // A larger title would break in mid-word beside its buttons.
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View style={styles.tabHeader}>
       <View style={styles.body}>
         <TabCaption caption={caption} />
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={isNarrowScreen ? 1 : 1.3}>
           {title}
         </Text>
       </View>
