@@ -50,6 +50,8 @@ test('running the longest SOP', async ({ page, device, capture }) => {
   await capture('longest-run-start');
   await startRun(page);
   await capture('longest-run-step');
+  const title = page.getByRole('heading', { name: 'Step 1 of 200' });
+  expect(await title.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
   await page.getByRole('button', { name: /Enter the reading$/ }).click();
   await expect(page.getByRole('textbox', { name: /^Reading/ })).toBeVisible();
   await capture('longest-run-reading-prompt');

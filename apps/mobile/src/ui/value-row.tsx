@@ -23,6 +23,12 @@ export function ValueRow({ label, value, color = 'text' }: ValueRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  value: { flexShrink: 1 },
 });

@@ -55,7 +55,7 @@ function SignatureCard({ view: { sopId, revision, content } }: { view: RevisionV
       <View>
         {displayName ? <Text>{`Signing as ${displayName}`}</Text> : null}
         <Text variant="caption" color="textMuted">
-          {`${formatZonedDateTime(now)} · A signature cannot be withdrawn`}
+          {`${formatZonedDateTime(now)}\nA signature cannot be withdrawn.`}
         </Text>
       </View>
       <Button

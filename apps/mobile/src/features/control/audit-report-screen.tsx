@@ -70,7 +70,7 @@ export function AuditReportScreen(): ReactNode {
               ['Revisions', view.state.revisions.length],
               ['Approvals', counts.reviewApproved ?? 0],
               [
-                'Acknowledgements',
+                'Signatures',
                 canSeeAllAcknowledgements(member) ? (counts.revisionAcknowledged ?? 0) : 'Your own',
               ],
               ['Periodic reviews', counts.periodicReviewRecorded ?? 0],

@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '../../ui/list';
-import { Text } from '../../ui/text';
+import { ValueRow } from '../../ui/value-row';
 
 /** Says what an export will contain. */
 export function CountCard({ rows }: { rows: [label: string, count: number | string][] }): ReactNode {
   return (
     <ListGroup>
       {rows.map(([label, count]) => (
-        <View key={label} accessible aria-label={`${label}: ${count}`} style={styles.row}>
-          <Text style={styles.label}>{label}</Text>
-          <Text variant="heading">{count}</Text>
+        <View key={label} style={styles.row}>
+          <ValueRow label={label} value={count} />
         </View>
       ))}
     </ListGroup>
@@ -19,6 +18,5 @@ export function CountCard({ rows }: { rows: [label: string, count: number | stri
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
-  label: { flex: 1 },
+  row: { paddingHorizontal: 14, paddingVertical: 12 },
 });

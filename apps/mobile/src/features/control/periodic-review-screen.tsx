@@ -6,7 +6,7 @@ import {
   listPeriodicReviewProblems,
   type PeriodicReview,
 } from '@sop/domain';
-import { Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -20,17 +20,17 @@ import { usePermission } from '../../data/use-permission';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { ChoiceList, type Choice } from '../../ui/dialogs/choice-list';
-import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
+import { GuardedHeader } from '../../ui/guarded-header';
+import { navigateBack, Screen, ScreenScroll } from '../../ui/screen';
 import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
-import { useAndroidBack } from '../../ui/use-android-back';
 import { startNewRevision } from '../sop-detail/revision-actions';
 import { useActionContext } from '../sop-detail/use-action-context';
 import { InspectionFields } from './inspection-fields';
-import { createErrors, createPeriodicReview, type PeriodicReviewValues } from './periodic-review-values';
+import { createFormErrors, createPeriodicReview, type PeriodicReviewValues } from './periodic-review-values';
 
 const TITLE = 'Record review';
 
@@ -76,25 +76,20 @@ function PeriodicReviewForm({ view }: { view: RevisionView }): ReactNode {
 
   const isLockout = content.documentType === 'lockout_tagout';
   const review = createPeriodicReview(values, isLockout);
-  const errors = createErrors(values, listPeriodicReviewProblems(review, currentDate));
+  const errors = createFormErrors(values, listPeriodicReviewProblems(review, currentDate));
   const shownErrors = isSubmitAttempted ? errors : {};
   const isEdited = !isJsonEqual(values, initialValues);
   const isStartingRevision =
     values.outcome === 'revision_needed' && !state.openRevision && hasPermission(member, 'editDrafts');
 
-  async function closeForm(): Promise<void> {
-    const canClose =
-      !isEdited ||
-      (await dialogs.confirm({
-        title: 'Discard this review?',
-        message: 'Nothing has been recorded yet.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep writing',
-        isDestructive: true,
-      }));
-    if (canClose) navigateBack();
-  }
-  useAndroidBack(useIsFocused() && isEdited, () => runAction(closeForm));
+  const confirmDiscard = (): Promise<boolean> =>
+    dialogs.confirm({
+      title: 'Discard this review?',
+      message: 'Nothing has been recorded yet.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep writing',
+      isDestructive: true,
+    });
 
   async function submitReview(): Promise<void> {
     setIsSubmitAttempted(true);
@@ -107,8 +102,7 @@ function PeriodicReviewForm({ view }: { view: RevisionView }): ReactNode {
 
   return (
     <Screen>
-      <Stack.Screen options={{ gestureEnabled: !isEdited }} />
-      <ScreenHeader title={TITLE} backKind="close" onBack={() => runAction(closeForm)} />
+      <GuardedHeader title={TITLE} backKind="close" hasChanges={isEdited} confirmDiscard={confirmDiscard} />
       <ScreenScroll>
         <RevisionHeading view={view} />
         <SuspensionBanner revision={revision} />
@@ -150,7 +144,7 @@ function PeriodicReviewForm({ view }: { view: RevisionView }): ReactNode {
             {`${member.displayName && `Signing as ${member.displayName}. `}The record cannot be changed later.`}
           </Text>
         )}
-        {/* A bottom bar would be under the keyboard. */}
+        {/* The signature follows what it signs, as on paper. */}
         <Button
           label={isStartingRevision ? 'Sign and start revision' : 'Sign and record'}
           icon={CalendarCheck}

@@ -57,7 +57,7 @@ export function createPeriodicReview(values: PeriodicReviewValues, isLockout: bo
   };
 }
 
-export function createErrors(
+export function createFormErrors(
   { outcome }: PeriodicReviewValues,
   problems: PeriodicReviewProblem[],
 ): PeriodicReviewErrors {

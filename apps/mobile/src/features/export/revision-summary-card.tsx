@@ -11,6 +11,7 @@ import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { ListGroup, ListRow } from '../../ui/list';
 import { STATUS_APPEARANCES } from '../../ui/sop/badges';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { getExportMark } from './export-mark';
 import { PageDrawing } from './page-drawing';
 
@@ -19,6 +20,7 @@ export function RevisionSummaryCard({ view }: { view: RevisionView }): ReactNode
   const client = useClient();
   const dialogs = useDialogs();
   const { runAction } = useAction();
+  const isLargeText = useIsLargeText();
   const { watermark, explanation } = getExportMark(view);
   const { revisions, approvedRevision } = view.state;
   const canReadDrafts = usePermission('readDrafts');
@@ -50,7 +52,7 @@ export function RevisionSummaryCard({ view }: { view: RevisionView }): ReactNode
   return (
     <ListGroup>
       <View style={styles.mark}>
-        <PageDrawing watermark={watermark} width={76} />
+        {!isLargeText && <PageDrawing watermark={watermark} width={76} />}
         <View style={styles.texts}>
           <Text variant="labelStrong" color={watermark ? 'danger' : 'success'}>
             {watermark ? `Every page is marked\n${watermark}` : 'Approved copy'}

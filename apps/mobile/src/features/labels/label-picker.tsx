@@ -57,7 +57,13 @@ export function LabelPicker({ selectedSopIds, onChange, header }: LabelPickerPro
       <View style={styles.controls}>
         <SearchField value={searchText} onChange={setSearchText} />
         <View style={styles.selection}>
-          <Text variant="label" color="textMuted" aria-live="polite" style={styles.count}>
+          <Text
+            variant="label"
+            color="textMuted"
+            aria-live="polite"
+            maxFontSizeMultiplier={1.3}
+            style={styles.count}
+          >
             {`${selectedSopIds.length} selected`}
           </Text>
           {selectedSopIds.length > 0 && <Button variant="text" label="Clear" onPress={() => onChange([])} />}

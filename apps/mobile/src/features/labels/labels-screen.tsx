@@ -35,6 +35,9 @@ export function LabelsScreen(): ReactNode {
         Cut a label out and fix it to the machine. It always opens the current approved revision, so it never
         needs reprinting.
       </Text>
+      <Text variant="captionStrong" color="textMuted">
+        Paper size
+      </Text>
       <PaperSizeControl value={paperSize} onChange={choosePaperSize} />
     </View>
   );

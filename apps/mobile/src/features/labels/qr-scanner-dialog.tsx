@@ -67,7 +67,9 @@ function Viewfinder<Result>({ options, controls }: ScannerProps<Result>): ReactN
   return (
     <>
       <camera.QrScanner style={StyleSheet.absoluteFill} onScan={handleScan} onError={handleError} />
-      <View style={styles.target} />
+      <View style={styles.targetArea}>
+        <View style={styles.target} />
+      </View>
       <View style={styles.hint}>
         {mismatchMessage ? (
           <Banner tone="danger" icon={ScanQrCode} title={mismatchMessage} />
@@ -115,13 +117,13 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
+  targetArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   target: {
-    alignSelf: 'center',
     width: 232,
     height: 232,
     borderRadius: 28,
     borderWidth: 3,
     borderColor: colors.text,
   },
-  hint: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, bottom: SCREEN_MARGIN },
+  hint: { margin: SCREEN_MARGIN, marginTop: 0 },
 }));

@@ -48,7 +48,7 @@ export function describeScan({ verdict, revision, state }: ScanResult, copy: Pri
         icon: History,
         tone,
         title: 'This copy is superseded',
-        message: `${revisionText} has been replaced by Rev ${successor?.number}${dateText}. ${warning}`,
+        message: `${revisionText} has been replaced by Rev ${successor?.number}${dateText}.\n${warning}`,
       };
     }
     case 'suspended':
@@ -56,28 +56,28 @@ export function describeScan({ verdict, revision, state }: ScanResult, copy: Pri
         icon: OctagonX,
         tone,
         title: copy ? 'This copy is suspended' : 'This procedure is suspended',
-        message: `${revisionText} has been taken out of use. ${warning}`,
+        message: `${revisionText} has been taken out of use.\n${warning}`,
       };
     case 'archived':
       return {
         icon: Archive,
         tone,
         title: 'This procedure is archived',
-        message: `It is no longer in use. ${warning}`,
+        message: `It is no longer in use.\n${warning}`,
       };
     case 'in_trash':
       return {
         icon: Trash2,
         tone,
         title: 'This procedure is in Trash',
-        message: `It is no longer in use. ${warning}`,
+        message: `It is no longer in use.\n${warning}`,
       };
     case 'purged':
       return {
         icon: Trash2,
         tone,
         title: 'This procedure was deleted',
-        message: `It has been removed for good. ${warning}`,
+        message: `It has been removed for good.\n${warning}`,
       };
     case 'not_approved':
       return {
@@ -91,7 +91,7 @@ export function describeScan({ verdict, revision, state }: ScanResult, copy: Pri
         icon: PencilLine,
         tone,
         title: 'This copy is a draft',
-        message: `It was printed while ${revisionText} was not approved, and its text may have changed. ${warning}`,
+        message: `It was printed while ${revisionText} was not approved, and its text may have changed.\n${warning}`,
       };
     case 'newer_copy':
       return {
@@ -105,7 +105,7 @@ export function describeScan({ verdict, revision, state }: ScanResult, copy: Pri
         icon: FileExclamationPoint,
         tone,
         title: 'This copy does not match',
-        message: `It differs from the ${revisionText} on this phone. ${warning}`,
+        message: `It differs from the ${revisionText} on this phone.\n${warning}`,
       };
   }
 }

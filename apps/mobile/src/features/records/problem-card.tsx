@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { PhotoView } from '../../ui/sop/photo';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 const PHOTO_WIDTH = 96;
 
@@ -31,10 +32,11 @@ export function ProblemCard({
   children,
 }: ProblemCardProps): ReactNode {
   const { note, photo } = problem;
+  const isLargeText = useIsLargeText();
   return (
     <Card>
-      <View style={styles.row}>
-        <View style={styles.texts}>
+      <View style={isLargeText ? styles.column : styles.row}>
+        <View style={[styles.texts, !isLargeText && styles.rowTexts]}>
           <Badge
             label={stepNumber === null ? 'Problem' : `Problem at step ${stepNumber}`}
             icon={Flag}
@@ -71,7 +73,9 @@ export function ProblemCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
-  texts: { flex: 1, gap: 6 },
+  column: { gap: 12 },
+  texts: { gap: 6 },
+  rowTexts: { flex: 1 },
   photo: { width: PHOTO_WIDTH },
   // The buttons' padding lies in the card's, so that their labels line up with the text.
   actions: {

@@ -7,12 +7,18 @@ import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } 
 import { Banner } from '../../ui/banner';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen, ScreenHeader } from '../../ui/screen';
+import { formatRevisionReference } from '../../ui/sop/sop-heading';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import type { ScrollTrackingProps } from './use-scroll-end';
 
-/** The header's width for its two buttons and a title such as "Step 12 of 40". */
-const RESERVED_HEADER_WIDTH = 230;
+const HEADER_BUTTONS_WIDTH = 104;
+/** The width of "Step 200 of 200", which must never be truncated, and the limit of its font scale. */
+const TITLE_WIDTH = 132;
+const MAX_TITLE_SCALE = 1.3;
+/** With less room than this in the header, the code and the revision go above the content. */
+const MIN_REFERENCE_WIDTH = 80;
 
 /** What every page of a run has in common. */
 export interface RunContext {
@@ -48,41 +54,56 @@ export function RunFrame(props: RunFrameProps): ReactNode {
   const { context, title, stepNumber, headerButton, footer, scrollProps, children } = props;
   const { view, writeError, onClose } = context;
   const { content, revision } = view;
-  const maxReferenceWidth = useWindowDimensions().width - RESERVED_HEADER_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const maxReferenceWidth = width - HEADER_BUTTONS_WIDTH - TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE);
+  const isReferenceInHeader = maxReferenceWidth >= MIN_REFERENCE_WIDTH;
   const warning = getOutOfUseWarning(view);
+  // In large text a pinned warning would leave no room for the step, so it scrolls with it.
+  const isLargeText = useIsLargeText();
+  const warningBanner = warning !== null && (
+    <Banner tone="attention" icon={TriangleAlert} title={warning} message="Go on only if it is still safe." />
+  );
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <Screen footer={footer}>
       <ScreenHeader title={title} backKind="close" onBack={onClose}>
-        <View
-          style={[styles.reference, { maxWidth: maxReferenceWidth }, !headerButton && styles.lastInHeader]}
-        >
-          {[content.code, `Rev ${revision.number}`].map((text, index) => (
-            <Text key={index} variant="code" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {text}
-            </Text>
-          ))}
-        </View>
+        {isReferenceInHeader && (
+          <View
+            style={[styles.reference, { maxWidth: maxReferenceWidth }, !headerButton && styles.lastInHeader]}
+          >
+            {[content.code, `Rev ${revision.number}`].map((text, index) => (
+              <Text
+                key={index}
+                variant="code"
+                color="textMuted"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                maxFontSizeMultiplier={1.2}
+              >
+                {text}
+              </Text>
+            ))}
+          </View>
+        )}
         {headerButton}
       </ScreenHeader>
       <View style={styles.pinned}>
         {stepNumber !== undefined && (
           <ProgressBar label="Progress" value={stepNumber} total={content.steps.length} />
         )}
-        {warning !== null && (
-          <Banner
-            tone="attention"
-            icon={TriangleAlert}
-            title={warning}
-            message="Go on only if it is still safe."
-          />
-        )}
+        {!isLargeText && warningBanner}
         {writeError !== null && (
           <Banner tone="danger" icon={CircleAlert} title="That was not saved" message={writeError} />
         )}
       </View>
       <ScrollView contentContainerStyle={styles.content} {...scrollProps}>
+        {!isReferenceInHeader && (
+          <Text variant="code" color="textMuted">
+            {formatRevisionReference(content.code, revision.number)}
+          </Text>
+        )}
+        {isLargeText && warningBanner}
         {children}
       </ScrollView>
     </Screen>

@@ -13,7 +13,10 @@ export function NoticeRow({ tone, icon, title, message, action }: ComponentProps
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const actionButton = action && (
-    <Touchable onPress={() => action.onPress()} style={styles.action}>
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, !isLargeText && styles.trailingAction]}
+    >
       <Text variant="labelStrong" color="primary">
         {action.label}
       </Text>
@@ -49,4 +52,5 @@ const useStyles = createStyles((colors) => ({
   },
   texts: { flex: 1, paddingVertical: 8 },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  trailingAction: { alignItems: 'flex-end' },
 }));

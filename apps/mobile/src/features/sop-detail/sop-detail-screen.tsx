@@ -1,5 +1,5 @@
 import { findUnfinishedRun, getRevisionView, type RevisionView } from '@sop/client';
-import { formatTitle } from '@sop/domain';
+import { formatTitle, STATUS_LABELS } from '@sop/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import History from 'lucide-react-native/icons/history';
@@ -12,12 +12,13 @@ import { StyleSheet, View } from 'react-native';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
 import { useClientQuery } from '../../data/use-client-query';
-import { Badge } from '../../ui/badge';
+import { Badge, type BadgeProps } from '../../ui/badge';
 import { Button, IconButton } from '../../ui/button';
 import { Screen, ScreenHeader } from '../../ui/screen';
-import { StatusBadge } from '../../ui/sop/badges';
+import { STATUS_APPEARANCES } from '../../ui/sop/badges';
 import { ContentList } from '../../ui/sop/content-list';
 import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { routes } from '../navigation/routes';
 import { OpenProblems } from '../records/open-problems';
 import { getPrimaryAction } from './primary-action';
@@ -25,15 +26,20 @@ import { RevisionBanners } from './revision-banners';
 import { showSopMenu } from './sop-menu';
 import { useActionContext } from './use-action-context';
 
-function HeaderBadge({ view: { status, state } }: { view: RevisionView }): ReactNode {
-  if (status === 'archived' && state.deletion) return <Badge label="Deleted" icon={Trash2} tone="neutral" />;
-  return status !== 'approved' && <StatusBadge status={status} />;
+function getStatusBadge({ status, state }: RevisionView): BadgeProps {
+  if (status === 'archived' && state.deletion) return { label: 'Deleted', icon: Trash2, tone: 'neutral' };
+  return { label: STATUS_LABELS[status], ...STATUS_APPEARANCES[status] };
 }
 
 function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinishedRun: boolean }): ReactNode {
   const { sopId, revision, status, content, category } = view;
   const context = useActionContext(view);
   const { runAction } = useAction();
+  const isLargeText = useIsLargeText();
+  const statusBadge = getStatusBadge(view);
+  // A status that forbids use stays in view while the steps scroll. In large text only its label fits the header.
+  const isStatusPinned = status !== 'approved';
+  const isBadgePinned = isStatusPinned && !isLargeText;
   const primaryAction = getPrimaryAction(context, hasUnfinishedRun);
   const openPrint = (): void => router.navigate(routes.export(sopId, revision.id, 'print'));
 
@@ -61,8 +67,10 @@ function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinish
         )
       }
     >
-      {/* A status that forbids use stays in view while the steps scroll. */}
-      <ScreenHeader badge={<HeaderBadge view={view} />}>
+      <ScreenHeader
+        badge={isBadgePinned && <Badge {...statusBadge} />}
+        title={isStatusPinned && isLargeText ? statusBadge.label : undefined}
+      >
         <IconButton icon={History} label="History" onPress={() => router.navigate(routes.history(sopId))} />
         <IconButton
           icon={Share}
@@ -83,7 +91,7 @@ function SopDetail({ view, hasUnfinishedRun }: { view: RevisionView; hasUnfinish
               isLarge
               reference={formatRevisionReference(content.code, revision.number)}
               title={formatTitle(content)}
-              badge={status === 'approved' && <StatusBadge status={status} />}
+              badge={!isBadgePinned && <Badge {...statusBadge} />}
             />
             <RevisionBanners view={view} />
             <OpenProblems sopId={sopId} />

@@ -29,7 +29,7 @@ export function PpeGrid({
 }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const hasLongWord = content.ppeItems.some(({ name }) => LONG_WORD_PATTERN.test(name));
-  const columnSpan = hasLongWord || fontScale > MAX_SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
+  const columnSpan = (hasLongWord ? 2 : 1) * (fontScale > MAX_SINGLE_COLUMN_FONT_SCALE ? 2 : 1);
   const itemSize = { width: `${25 * columnSpan}%`, maxWidth: MAX_COLUMN_WIDTH * columnSpan } as const;
   if (content.ppeItems.length === 0) {
     return <Text color="textMuted">{content.isPpeNotRequired ? 'No PPE required' : 'Not chosen yet'}</Text>;

@@ -3,6 +3,7 @@ import OctagonX from 'lucide-react-native/icons/octagon-x';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../banner';
+import { preventLineBreaksInFacts } from '../prevent-line-breaks';
 
 /** Renders nothing unless `revision` is suspended. */
 export function SuspensionBanner({ revision }: { revision: Revision | null }): ReactNode {
@@ -13,7 +14,7 @@ export function SuspensionBanner({ revision }: { revision: Revision | null }): R
       tone="danger"
       icon={OctagonX}
       title={`Do not use rev ${revision.number}`}
-      message={`${reason}\nSuspended by ${actor.name}, ${formatDateTime(time)}`}
+      message={`${preventLineBreaksInFacts(reason)}\nSuspended by ${actor.name}, ${formatDateTime(time)}`}
     />
   );
 }
