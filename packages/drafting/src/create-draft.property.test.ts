@@ -77,11 +77,12 @@ const quantity = fc.constantFrom(...UNITS).chain((unit) => addCorrection(generat
 function generateClause(templates) {
   return fc.tuple(fc.constantFrom(...templates), tag, quantity).map(([template, tagFact, quantityFact]) => {
     const facts = { '<tag>': tagFact, '<quantity>': quantityFact };
-    const render = (form) => template.replace(/<\w+>/g, (slot) => facts[slot][form]).replace(/[[\]]/g, '');
+    const renderTemplate = (form) =>
+      template.replace(/<\w+>/g, (slot) => facts[slot][form]).replace(/[[\]]/g, '');
     const slots = template.match(/<\w+>|(?<=\[)[^\]]+/g) ?? [];
     return {
-      words: render('words'),
-      digits: render('digits'),
+      words: renderTemplate('words'),
+      digits: renderTemplate('digits'),
       facts: slots.map((slot) => facts[slot]?.written ?? slot),
     };
   });

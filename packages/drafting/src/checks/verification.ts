@@ -18,8 +18,9 @@ const ZERO_ENERGY_PATTERNS = [
 /** True when `text`, a step with its checks, tests that the isolation holds. */
 export function verifiesIsolation(text: string): boolean {
   const lowercaseText = text.toLowerCase();
-  const matches = (pattern: RegExp): boolean => pattern.test(lowercaseText);
+  const matchesText = (pattern: RegExp): boolean => pattern.test(lowercaseText);
   return (
-    DIRECT_TEST_PATTERNS.some(matches) || (matches(CHECKING_PATTERN) && ZERO_ENERGY_PATTERNS.some(matches))
+    DIRECT_TEST_PATTERNS.some(matchesText) ||
+    (matchesText(CHECKING_PATTERN) && ZERO_ENERGY_PATTERNS.some(matchesText))
   );
 }

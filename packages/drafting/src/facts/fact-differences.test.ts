@@ -32,6 +32,15 @@ describe('findFactDifferences', () => {
     ['it deflects no more than ten millimeters', 'Deflection must be at most 10 mm.'],
     ['close v one after you open v two', 'Open V-2. | Close V-1.'],
     ['wait an hour then give it a half turn', 'Wait 1 hour. | Tighten it 1/2 turn.'],
+    ['shut the inlet valve then open the drain', 'Close the inlet valve. | Open the drain.'],
+    ['take the cover off and set it on the bench', 'Remove the cover. | Place it on the bench.'],
+    ['turn the pump off', 'Switch off the pump on the panel.'],
+    ['turn it counter clockwise', 'Turn it counterclockwise.'],
+    ['open the valve no sorry close the valve', 'Close the valve.'],
+    [
+      'make sure the vent is open and the drain is closed',
+      'Verify that the vent is open. | Verify that the drain is closed.',
+    ],
   ])('accepts %j reworded as %j', (answer, draft) => {
     expect(compareSteps(answer, draft)).toEqual([]);
   });
@@ -70,6 +79,46 @@ describe('findFactDifferences', () => {
     ["don't touch the bus then wipe the door", 'Touch the busbar. | Wipe the door, never with solvent.'],
   ])('rejects %j rewritten as %j', (answer, draft) => {
     expect(compareSteps(answer, draft)).not.toEqual([]);
+  });
+
+  it.each([
+    ['open the valve', 'Close the valve.'],
+    ['shut v one', 'Open V-1.'],
+    ['turn the pump off', 'Turn on the pump.'],
+    ['put the switch in the off position', 'Put the switch in the ON position.'],
+    ['disconnect the battery', 'Reconnect the battery.'],
+    ['de energize the panel', 'Energize the panel.'],
+    ['turn it counter clockwise', 'Turn it clockwise.'],
+    ['keep it below sixty p s i', 'Keep it above 60 psi.'],
+    ['vent it before you loosen the cap', 'Vent it after you loosen the cap.'],
+    ['close the inlet valve', 'Close the outlet valve.'],
+    ['close v one then open v two', 'Open V-1. | Close V-2.'],
+    ['close the vent after you open the bypass', 'Close the bypass. | Open the vent.'],
+    [
+      'make sure the vent is open and the bypass is closed',
+      'Verify that the bypass is open and the vent is closed.',
+    ],
+    [
+      'close the valve change the seal then open the valve',
+      'Open the valve. | Change the seal. | Close the valve.',
+    ],
+    ["don't open the valve", 'Do not close the valve.'],
+  ])('rejects %j with an opposite in %j', (answer, draft) => {
+    expect(compareSteps(answer, draft)).toContainEqual(expect.stringMatching(/^swapped /));
+  });
+
+  it('rejects an opposite in a step although a note has the right word', () => {
+    const content = buildContent(['Open V-1.'], { safetyNotes: [{ level: 'warning', text: 'Close V-1.' }] });
+
+    expect(findFactDifferences({ steps: 'close v one' }, content)).toEqual(['swapped "close" for "open"']);
+  });
+
+  it('rejects an opposite in the method of an energy source', () => {
+    const content = buildContent([], { energySources: [{ type: 'electrical', method: 'Close CB-12.' }] });
+
+    expect(findFactDifferences({ energySources: 'open c b twelve' }, content)).toEqual([
+      'swapped "open" for "close"',
+    ]);
   });
 
   it('names what was dropped and what was added', () => {

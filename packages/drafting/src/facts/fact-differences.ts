@@ -5,6 +5,7 @@ import { cleanSpeech, isEmptyAnswer, recognizeSpeech } from '../speech/clean-spe
 import { applyCorrections } from '../speech/corrections';
 import { isFact, type Token } from '../text/tokens';
 import { findNegationDifferences, findProhibitedPpe } from './negation-differences';
+import { findReorderedOpposites, findSwappedOpposites } from './opposite-differences';
 import { isBareOne } from './recognize-facts';
 
 const STEP_ANSWER_KEYS = ['steps', 'verification', 'restoration'] as const;
@@ -87,8 +88,8 @@ function describeFacts(change: string, facts: Token[]): string[] {
 }
 
 /**
- * Describes each quantity, tag and negation that `content` adds, drops or moves, compared with `answers` after
- * the speaker's corrections. The result is empty for a faithful draft.
+ * Describes each quantity, tag and negation that `content` adds, drops or moves, and each word that it swaps for its
+ * opposite, compared with `answers` after the speaker's corrections. The result is empty for a faithful draft.
  */
 export function findFactDifferences(answers: Answers, content: GeneratedContent): string[] {
   const stepAnswers = readAnswers(answers, STEP_ANSWER_KEYS);
@@ -114,7 +115,9 @@ export function findFactDifferences(answers: Answers, content: GeneratedContent)
   const contentFacts = listFacts([title, ...fields, ...notes, ...steps]);
   const stepFacts = listFacts(steps);
   // A draft may repeat a correction verbatim, which adds neither the withdrawn value nor the "no".
-  const correctedTexts = [...fields, ...notes, ...steps].map(applyCorrections);
+  const correctedSteps = steps.map(applyCorrections);
+  const correctedTexts = [...[...fields, ...notes].map(applyCorrections), ...correctedSteps];
+  const orderedAnswers = stepAnswers.filter((tokens) => !mayBeReordered(tokens));
   const ppeAnswer = cleanSpeech(answers.ppe);
   const claimsNoPpe = content.isPpeNotRequired === true && !isNoPpeAnswer(ppeAnswer);
 
@@ -126,9 +129,13 @@ export function findFactDifferences(answers: Answers, content: GeneratedContent)
       'added',
       listMissingFacts(listFacts([title, ...correctedTexts]), listFacts([...stepAnswers, ...otherAnswers])),
     ),
-    ...stepAnswers
-      .filter((tokens) => !mayBeReordered(tokens))
-      .flatMap((tokens) => describeFacts('moved', listMisplacedFacts(listFacts([tokens]), stepFacts))),
+    ...orderedAnswers.flatMap((tokens) =>
+      describeFacts('moved', listMisplacedFacts(listFacts([tokens]), stepFacts)),
+    ),
+    ...findSwappedOpposites([...otherAnswers, ...stepAnswers], correctedTexts),
+    // The right word in a note or in the table of energy sources does not make up for the wrong one in a step.
+    ...findSwappedOpposites(stepAnswers, correctedSteps),
+    ...orderedAnswers.flatMap((tokens) => findReorderedOpposites(tokens, correctedSteps)),
     ...findNegationDifferences([...otherAnswers, ...stepAnswers], correctedTexts, title),
     ...findProhibitedPpe(ppeAnswer, readTexts(content.ppe)),
     ...(claimsNoPpe ? ['added negation "no PPE required"'] : []),

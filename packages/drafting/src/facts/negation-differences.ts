@@ -1,6 +1,7 @@
 import { isActionVerb, startsAction } from '../steps/verbs';
 import { createPhraseSet, createWordSet, getKey, hasPhraseAt, matchPhrase } from '../text/phrases';
 import { joinTokens } from '../text/render';
+import { getStem } from '../text/stems';
 import { isFact, isPause, type Token } from '../text/tokens';
 import { DETERMINERS, isContentWord, isNegation, REMINDERS } from '../text/vocabulary';
 
@@ -34,12 +35,6 @@ const LIMIT_STEMS = new Map([
 ]);
 const MAX_SCOPE_WORD_COUNT = 3;
 const MAX_SCOPE_DISTANCE = 8;
-
-function getStem(token: Token): string {
-  if (token.quantity) return String(token.quantity.number.value ?? token.key);
-  const stem = token.key.replace(/-/g, '').replace(/(?:ing|ed|es|s|e)$/, '');
-  return token.kind === 'tag' ? token.key.replace(/-/g, '') : stem.replace(/(.)\1$/, '$1');
-}
 
 function isScopeWord(token: Token | undefined): token is Token {
   return (isContentWord(token) || isFact(token)) && !LIGHT_WORDS.has(token?.key ?? '');

@@ -19,13 +19,13 @@ export function trimPunctuation(tokens: Token[]): Token[] {
 }
 
 /** Leaves "pH" and "mA" unchanged. */
-function capitalize(text: string): string {
+function capitalizeFirstLetter(text: string): string {
   return /^[a-z][A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Returns the text with a capital and without a final full stop, or '' when `tokens` has no word. */
 export function renderLabel(tokens: Token[]): string {
-  return tokens.every(isPause) ? '' : capitalize(joinTokens(trimPunctuation(tokens)));
+  return tokens.every(isPause) ? '' : capitalizeFirstLetter(joinTokens(trimPunctuation(tokens)));
 }
 
 export function renderSentence(tokens: Token[]): string {
