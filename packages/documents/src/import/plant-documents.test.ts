@@ -82,10 +82,10 @@ describe('hard-wrapped text', () => {
   });
 
   it('reads a repeated page header as a header', async () => {
-    const header = (page) => `SOP NO. MS-44     REV. C     PAGE ${page} OF 2`;
+    const formatHeader = (page) => `SOP NO. MS-44     REV. C     PAGE ${page} OF 2`;
 
     const content = await importText(
-      `${header(1)}\nPUMP\n1. Stop the pump.\n${header(2)}\n2. Drain the casing.`,
+      `${formatHeader(1)}\nPUMP\n1. Stop the pump.\n${formatHeader(2)}\n2. Drain the casing.`,
     );
 
     expect(content).toMatchObject({ title: 'PUMP', documentNumber: 'MS-44', revisionLabel: 'C' });

@@ -35,7 +35,7 @@ function readChecksums(bytes: Uint8Array, entryCount: number): Map<string, numbe
   return checksums;
 }
 
-function unzip(bytes: Uint8Array, filter: UnzipFileFilter): Unzipped {
+function unzipEntries(bytes: Uint8Array, filter: UnzipFileFilter): Unzipped {
   try {
     return unzipSync(bytes, { filter });
   } catch (cause) {
@@ -50,7 +50,7 @@ export class Archive {
 
   constructor(private readonly bytes: Uint8Array) {
     const sizes: number[] = [];
-    unzip(bytes, ({ originalSize }) => {
+    unzipEntries(bytes, ({ originalSize }) => {
       sizes.push(originalSize);
       return false;
     });
@@ -61,7 +61,8 @@ export class Archive {
 
   /** Returns the same array for the same `path`, or undefined if there is no such entry. */
   readBytes(path: string): Uint8Array | undefined {
-    if (!this.entries.has(path)) this.entries.set(path, unzip(this.bytes, ({ name }) => name === path)[path]);
+    if (!this.entries.has(path))
+      this.entries.set(path, unzipEntries(this.bytes, ({ name }) => name === path)[path]);
     return this.entries.get(path);
   }
 

@@ -8,6 +8,9 @@ const DOCUMENT_NUMBER_PATTERN =
   /\b(?:document|doc|procedure|sop|wi|swp|swms|jsa|jha|form)\.? ?(?:no\b\.?|number|#|id\b|code|ref\b\.?)[\s:#|]*((?:[A-Z]{2,5} )?[\w./-]*\d[\w./-]*\w|\d)/i;
 /** A number without a label, such as "SOP-MNT-014". */
 const BARE_NUMBER_PATTERN = /(?<![\w-])[A-Z]{2,6}(?:[-_.][A-Z]{1,6})*[-_.]\d{2,}(?:[-_.][A-Z\d]+)*(?![\w-])/;
+/** Matches "SOP 4.12" and "WI-204", whose prefix says that they number a procedure. */
+const PROCEDURE_NUMBER_PATTERN =
+  /(?<![\w-])(?:SOP|WI|SWP|SWMS|JSA|JHA)[ -]\d+(?:[.-]\d+)*[A-Z]?(?![\w-]|\.\d)/;
 const PROCEDURE_PREFIX_PATTERN = /^(?:SOP|WI|SWP|JSA|JHA|LOTO|PROC?|DOC)[-_.]/;
 const REVISION_PATTERN =
   /\b(?:[Rr]ev(?:ision)?|REV(?:ISION)?|[Vv]ersion|VERSION|Issue|ISSUE)(?![a-z])\.? ?(?:[Nn][Oo]\b\.?|[Nn]umber|#|[Ll]evel)?[\s:#]*([vV]?\d{1,3}(?:\.\d+)*[A-Za-z]?|(?<![A-Z])[A-Z]\d{0,2})(?![\w/-]|\.\d| (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec))/;
@@ -70,6 +73,17 @@ function findBareNumber(lines: Paragraph[], { margins, title }: Outline): string
     })[0];
 }
 
+/** Outside the title, the number must start its line or cell, and no sentence may follow it. */
+function findProcedureNumber(lines: Paragraph[], title: string): string | undefined {
+  const numbersInCells = lines
+    .flatMap(({ text }) => text.split(CELL_SEPARATOR))
+    .flatMap((cell) => {
+      const match = PROCEDURE_NUMBER_PATTERN.exec(cell);
+      return match?.index === 0 && !/^ \p{Ll}/u.test(cell.slice(match[0].length)) ? match[0] : [];
+    });
+  return PROCEDURE_NUMBER_PATTERN.exec(title)?.[0] ?? numbersInCells[0];
+}
+
 function findMatch(texts: string[], pattern: RegExp): string | undefined {
   return texts.map((text) => pattern.exec(text)?.[1]).find(Boolean);
 }
@@ -86,6 +100,9 @@ export function assignDocumentControl(outline: Outline, assignment: Assignment):
   const texts = [...lines.map(({ text }) => text), outline.title];
   const ownLines = lines.filter(({ line, text }) => line.text === text).map(({ line }) => line);
   content.documentNumber ||=
-    findMatch(texts, DOCUMENT_NUMBER_PATTERN) ?? findBareNumber(ownLines, outline) ?? '';
+    findMatch(texts, DOCUMENT_NUMBER_PATTERN) ??
+    findBareNumber(ownLines, outline) ??
+    findProcedureNumber(ownLines, outline.title) ??
+    '';
   content.revisionLabel ||= findMatch(texts, REVISION_PATTERN) ?? '';
 }

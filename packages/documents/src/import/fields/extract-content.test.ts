@@ -15,6 +15,9 @@ describe('title and document control', () => {
     '# Pump P-3 seal change',
     'Acme Pumps Inc\nStandard Operating Procedure\nPump P-3 seal change',
     'North Plant\nTitle: Pump P-3 seal change',
+    'From: Ann\nSubject: RE: FW: Pump P-3 seal change\n\nHi Bob,',
+    'Fwd: [EXTERNAL] Re: Pump P-3 seal change',
+    'Pump P-3 seal change\nSOP No. 4.12',
     'Title: Pump P-3 seal change     Date: 2024-01-05',
     '| Title | Pump P-3 seal change |\n|-|-|\n| Owner | Ann |\n',
     '---\ntitle: "Pump P-3 seal change"\n---\n## Purpose\nTo stop leaks.',
@@ -41,6 +44,35 @@ describe('title and document control', () => {
       revisionLabel: 'C',
     });
   });
+
+  it.each([
+    'SOP 4.12\nSeal change',
+    'Seal change\nSOP 4.12',
+    'Seal change\nSOP 4.12   Rev C',
+    'Seal change\n| SOP 4.12 | Rev C |',
+  ])('reads "SOP 4.12" as the number and not the title in %j', async (lines) => {
+    expect(await importText(lines + STEPS)).toMatchObject({
+      title: 'Seal change',
+      documentNumber: 'SOP 4.12',
+    });
+  });
+
+  it.each(['SOP 4.12 - Seal change', 'Seal change (SOP 4.12)'])(
+    'finds the number in the title %j',
+    async (title) => {
+      expect((await importText(title + STEPS)).documentNumber).toBe('SOP 4.12');
+    },
+  );
+
+  it.each(['See SOP 4.12', 'This follows SOP 4.12.', 'SOP 4.12 covers the lockout.', 'Related: SOP 4.12'])(
+    'takes neither the number nor the title from %j',
+    async (line) => {
+      expect(await importText(`Seal change\n${line}${STEPS}`)).toMatchObject({
+        title: 'Seal change',
+        documentNumber: '',
+      });
+    },
+  );
 
   it('takes no number or revision from a reference', async () => {
     expect(await importText(`Seal change\nReferences\n- Doc No. MNT-009 Rev B${STEPS}`)).toMatchObject({
@@ -105,6 +137,39 @@ describe('PPE', () => {
       expect((await importText(`Lathe\n${heading}\nWear safety glasses.\n${lines}${STEPS}`)).ppe).toEqual([
         'Safety glasses',
       ]);
+    });
+  });
+
+  it.each([
+    'Do not wear gloves',
+    'No gloves',
+    'NO loose clothing or jewelry',
+    'Gloves must not be worn.',
+    'Gloves are prohibited near the spindle.',
+    'Remove rings and watches.',
+    'Safety glasses, no contact lenses',
+    'Wear safety glasses, but do not wear gloves.',
+  ])('makes a warning of the prohibition %j', async (text) => {
+    expect(await importText(`Lathe\nPPE\n- Hard hat\n- ${text}${STEPS}`)).toMatchObject({
+      safetyNotes: [{ level: 'warning', text }],
+      unassignedText: '',
+    });
+  });
+
+  it.each([
+    'Gloves (not required)',
+    'No respirator needed',
+    'No special PPE',
+    'You do not need gloves.',
+    'Nitrile gloves (not latex)',
+  ])('makes no warning of %j', async (text) => {
+    expect((await importText(`Lathe\nPPE\n- Hard hat\n- ${text}${STEPS}`)).safetyNotes).toEqual([]);
+  });
+
+  it('makes a warning of a prohibition on the line of the label', async () => {
+    expect(await importText(`Lathe\nPPE: safety glasses, no gloves${STEPS}`)).toMatchObject({
+      ppe: ['Safety glasses'],
+      safetyNotes: [{ text: 'safety glasses, no gloves' }],
     });
   });
 

@@ -4,7 +4,7 @@ import type { Paragraph } from '../blocks';
 import { getStandardKind } from '../structure/section-names';
 import { isInstruction, isMajority } from '../structure/wording';
 import { isTickCell, isTicked } from '../tables/ticks';
-import { capitalize, extractPpeNames, isNegated, namesPpe } from '../structure/ppe-names';
+import { capitalizeFirstLetter, extractPpeNames, isNegated, namesPpe } from '../structure/ppe-names';
 
 /** The text of each cell. */
 type Row = string[];
@@ -87,7 +87,7 @@ function listNamesInCell(cellText: string): string[] {
   const isOneName =
     cellText.length <= MAX_NAME_LENGTH && !isInstruction(cellText) && extractPpeNames(cellText).length <= 1;
   if (!isOneName) return extractPpeNames(cellText);
-  return isName(cellText) && !isNegated(cellText) ? [capitalize(cellText)] : [];
+  return isName(cellText) && !isNegated(cellText) ? [capitalizeFirstLetter(cellText)] : [];
 }
 
 function groupDataRows(paragraphs: Paragraph[]): Paragraph[][] {

@@ -2,9 +2,9 @@ import { MAX_NAME_LENGTH } from '@sop/domain';
 
 import { BULLET, CELL_SEPARATOR, CHECKED_BOX, EMPTY_BOX, formatParagraph, type Paragraph } from '../blocks';
 import type { Section } from '../structure/create-outline';
+import { capitalizeFirstLetter, extractPpeNames, isNegated, namesPpe } from '../structure/ppe-names';
 import { isCommand } from '../structure/wording';
 import type { Assignment } from './assignment';
-import { capitalize, extractPpeNames, isNegated, namesPpe } from '../structure/ppe-names';
 import { listPpeTables } from './ppe-tables';
 
 const NOT_REQUIRED_PATTERN =
@@ -56,7 +56,9 @@ function parseNameList({ text, marker }: Paragraph): string[] | null {
   // The comma of "Gloves, nitrile" separates no items.
   const names = parts.filter(namesPpe).length > 1 ? parts : [line];
   const isList = marker !== '' || namesPpe(line);
-  return isList && names.every((name) => name.length <= MAX_NAME_LENGTH) ? names.map(capitalize) : null;
+  return isList && names.every((name) => name.length <= MAX_NAME_LENGTH)
+    ? names.map(capitalizeFirstLetter)
+    : null;
 }
 
 function normalizeBoxes(paragraph: Paragraph): string {

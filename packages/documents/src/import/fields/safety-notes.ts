@@ -3,10 +3,10 @@ import type { SafetyLevel } from '@sop/domain';
 import { CELL_SEPARATOR, formatParagraph, type Paragraph } from '../blocks';
 import type { Section } from '../structure/create-outline';
 import { listDescendants, nestParagraphs, type ListNode } from '../structure/nesting';
+import { hasForbiddingClause, isNegated } from '../structure/ppe-names';
 import { parseSignalWord } from '../structure/signal-words';
-import { forbidsList, isCommand, isProhibition } from '../structure/wording';
+import { forbidsList, isCommand } from '../structure/wording';
 import type { Assignment } from './assignment';
-import { isNegated } from '../structure/ppe-names';
 
 const COMMON_WORD_PATTERN =
   /^(?:the|and|for|not|are|with|that|this|from|before|after|when|will|must|all|any|may|can|you|off)$/;
@@ -85,7 +85,10 @@ function getSectionLevel({ heading }: Section): SafetyLevel {
 
 function isHazardStatement({ paragraph }: ListNode, section: Section): boolean {
   const { role, marker, text } = paragraph;
-  if (section.kind === 'ppe') return !role && isProhibition(text) && !text.endsWith(':');
+  if (section.kind === 'ppe') {
+    const isRunningText = !role || (role === 'data' && !text.includes(CELL_SEPARATOR));
+    return isRunningText && !text.endsWith(':') && hasForbiddingClause(text);
+  }
   if (section.kind !== 'safety' || text === '') return false;
   if (role === 'data') return !text.includes(CELL_SEPARATOR);
   return (

@@ -8,6 +8,11 @@ const NEGATION_PATTERN =
 /** "(not latex)" narrows an item down. "(not required)" rules it out. */
 const QUALIFIER_PATTERN =
   /, not (?:latex|vinyl|cotton|cloth|leather|disposable)$|\((?:not|no) (?!required|needed|allowed|permitted|necessary|mandatory|recommended|applicable|worn|used)\w+\)/gi;
+const FORBIDDING_PATTERN =
+  /\b(?:(?:do|must|shall|should|may) not|don['’]t|cannot|never|avoid|prohibited|forbidden|banned|dangerous|unsafe|not (?:allowed|permitted|to be))\b|^(?:no|remove|take off) \p{L}/iu;
+/** "No respirator needed" has a negation and forbids nothing. */
+const EXEMPTION_PATTERN =
+  /(?:not|n['’]t) (?:need|require|have to|forget)\b|^no\b.{0,80}\b(?:required|needed|necessary|exceptions?)\b|^no (?:\w+ )?ppe\W*$/i;
 const CLAUSE_BOUNDARY_PATTERN =
   /[.;!]\s+|\n|,? (?:but|however)\b|(?:,| and) (?=do not|don['’]t|never|not\b|no\b)/i;
 const ITEM_BOUNDARY_PATTERN = /[,;:()|+&]|\b(?:and|or)\b/i;
@@ -21,7 +26,14 @@ export function isNegated(text: string): boolean {
   return NEGATION_PATTERN.test(text.replace(QUALIFIER_PATTERN, ''));
 }
 
-export function capitalize(name: string): string {
+/** Returns true when a clause of `text`, a line of a PPE section, forbids something. */
+export function hasForbiddingClause(text: string): boolean {
+  return text
+    .split(CLAUSE_BOUNDARY_PATTERN)
+    .some((clause) => FORBIDDING_PATTERN.test(clause) && !EXEMPTION_PATTERN.test(clause));
+}
+
+export function capitalizeFirstLetter(name: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
@@ -30,7 +42,7 @@ function extractName(phrase: string): string | null {
   if (!match) return null;
   const wordsBefore = phrase.slice(0, match.index).split(/\s+/);
   const boundaryIndex = wordsBefore.findLastIndex((word) => BOUNDARY_WORD_PATTERN.test(word));
-  return capitalize(
+  return capitalizeFirstLetter(
     (
       wordsBefore
         .slice(boundaryIndex + 1)

@@ -49,7 +49,7 @@ const KEYWORD_PATTERNS: [SectionKind, RegExp][] = [
   ],
 ];
 
-function normalizeName(text: string): string {
+function normalizeHeading(text: string): string {
   return text.toLowerCase().replace(PPE_NAME_PATTERN, 'ppe');
 }
 
@@ -60,7 +60,7 @@ function getWordKind(word: string): SectionKind | undefined {
 /** Returns the kind of a heading that has only the usual words, such as "Required PPE", or else null. */
 export function getStandardKind(text: string): SectionKind | null {
   if (text.length > MAX_NAME_LENGTH || /\d|^this\b|: *\S/i.test(text)) return null;
-  const name = normalizeName(text);
+  const name = normalizeHeading(text);
   if (/^(?:what )?you(?:['’]ll| will)? need\W*$/.test(name)) return 'tools';
   if (/^(?:general|other imported text|energy sources|change (?:log|record))\W*$/.test(name)) return 'other';
   const words = (name.match(/\p{L}[\p{L}-]*/gu) ?? []).filter((word) => !FILLER_PATTERN.test(word));
@@ -73,7 +73,7 @@ export function getSectionKind(text: string): SectionKind {
   const standardKind = getStandardKind(text);
   if (standardKind) return standardKind;
   if (forbidsList(text)) return 'safety';
-  const name = normalizeName(text);
+  const name = normalizeHeading(text);
   const kind = KEYWORD_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? 'unknown';
   return kind !== 'procedure' && kind !== 'other' && isCommand(text) ? 'unknown' : kind;
 }

@@ -8,6 +8,12 @@ import { isCommand, isHeadingLike } from './wording';
 const LABELLED_VALUE_PATTERN = /^([^:\t]{2,30})[:\t]\s*(\S[^]*)$/;
 const GENERIC_TITLE_PATTERN =
   /^(?:(?:standard|safe) (?:operating|work|working) (?:procedures?|instructions?)(?: \(\w+\))?|job (?:safety|hazard) analysis(?: \(\w+\))?|job breakdown(?: sheet)?|work instructions?|sop|(?:un)?controlled (?:copy|document|when|if).*|printed cop(?:y|ies).*|confidential|draft|page \d.*|(?:rev|revision|version)\b.{0,12}|\S*\d\S*)$/i;
+/** "SOP No. 4.12 Rev C" has a title's keyword and none of its words. */
+const NUMBER_LINE_PATTERN =
+  /^(?:sop|wi|swp|swms|jsa|jha|procedure)\.? ?(?:no\.?|number)?[\s:#-]*[\w.-]*\d\S*(?:[\s,|–-]+(?:rev|ver|issue).{0,14})?$/i;
+const CROSS_REFERENCE_PATTERN = /^(?:see|refer to|supersedes|replaces)\b/i;
+/** What mail programs put before the subject of a reply, a forward or a message from outside. */
+const SUBJECT_PREFIX_PATTERN = /^(?:(?:re|fwd?) ?: *|\[ext(?:ernal)?\]:? *)+(?=\S)/i;
 const TITLE_WORD_PATTERN = /\b(?:procedure|sop|protocol|instructions?|lockout|checklist)\b/i;
 const COMPANY_PATTERN = /\b(?:inc|ltd|llc|gmbh|corp|corporation|company|university|department|college)\b/i;
 /** "Acme Paper Mill" names a site, and "Cleaning the Ball Mill" a task. */
@@ -27,6 +33,7 @@ function getLabelledTitle({ text, marker }: Paragraph): string | undefined {
 function isCandidate({ text, role, headingLevel }: Paragraph): boolean {
   const label = LABELLED_VALUE_PATTERN.exec(text)?.[1];
   if (role || GENERIC_TITLE_PATTERN.test(text) || !/\p{L}{2}/u.test(text)) return false;
+  if (NUMBER_LINE_PATTERN.test(text) || CROSS_REFERENCE_PATTERN.test(text)) return false;
   if (headingLevel !== null) return true;
   const isLabelled =
     label !== undefined &&
@@ -130,9 +137,9 @@ export function findTitle(paragraphs: Paragraph[], margins: Paragraph[]): Title 
   const styledTitles = paragraphs.filter(({ role, text }) => role === 'title' && text !== '');
   const [firstStyledTitle] = styledTitles;
   const styledTitle = styledTitles.find(({ text }) => !GENERIC_TITLE_PATTERN.test(text));
-  return (
+  const title =
     (styledTitle && { text: styledTitle.text, paragraph: styledTitle }) ??
     findLabelledTitle([...listFrontMatter(paragraphs), ...margins]) ??
-    createTitle(findUnlabelledTitle(paragraphs) ?? firstStyledTitle ?? findMarginTitle(margins))
-  );
+    createTitle(findUnlabelledTitle(paragraphs) ?? firstStyledTitle ?? findMarginTitle(margins));
+  return title && { ...title, text: title.text.replace(SUBJECT_PREFIX_PATTERN, '') };
 }
