@@ -8,6 +8,7 @@ import {
   listGeneralSafetyNotes,
   listStepSafetyNotes,
   SAFETY_LEVEL_STYLES,
+  parseWebUrl,
   type DocumentType,
   type EnergySource,
   type Photo,
@@ -105,8 +106,9 @@ export function listStepBlocks(content: SopContent, photoBox: Size): StepBlock[]
   }));
 }
 
-function parseWebUrl(address: string): string | null {
-  return /^https?:\/\/\S+$/i.test(address) && URL.canParse(address) ? new URL(address).href : null;
+function createHref(address: string): string | null {
+  const url = parseWebUrl(address);
+  return url !== null && URL.canParse(url) ? new URL(url).href : null;
 }
 
 function listReferenceBlocks(reference: Reference, index: number): Block[] {
@@ -117,7 +119,7 @@ function listReferenceBlocks(reference: Reference, index: number): Block[] {
     const photo = createPrintedPhoto(reference.photo, LARGE_PHOTO_BOX, `reference ${index + 1}`, caption);
     return [{ kind: 'photoRow', columnCount: 1, photos: [photo] }];
   }
-  return title || address ? [{ kind: 'reference', title, address, href: parseWebUrl(address) }] : [];
+  return title || address ? [{ kind: 'reference', title, address, href: createHref(address) }] : [];
 }
 
 export function createPrintModel(document: ExportDocument): PrintModel {

@@ -34,7 +34,7 @@ function listFailureLines(run: RunResult, { steps }: SopContent): string[] {
   );
 }
 
-function formatCounts(run: RunResult, { steps }: SopContent): string {
+function formatProgress(run: RunResult, { steps }: SopContent): string {
   const completedCount = steps.filter((step) => isStepCompleted(run, step.id)).length;
   const counts = countCheckResults(run, steps);
   const checkTexts = [
@@ -49,18 +49,18 @@ function formatCounts(run: RunResult, { steps }: SopContent): string {
 
 /** Returns a run's outcome and everything that went wrong in it. `content` is that of its revision, if known. */
 export function listRunLines({ run, time }: RunEvent, content: SopContent | undefined): string[] {
-  const formatRunTime = (timeMs: number): string => formatZonedDateTime({ ...time, timeMs });
+  const formatTimeInRunZone = (timeMs: number): string => formatZonedDateTime({ ...time, timeMs });
   const formatStep = (stepId: string | null): string => {
     const stepNumber = content && findStepNumber(content, stepId);
     return stepNumber ? ` at step ${stepNumber}` : '';
   };
   return [
     `${RUN_OUTCOME_LABELS[run.outcome]}${formatStep(run.failedStepId)}`,
-    content ? formatCounts(run, content) : '',
-    `Started ${formatRunTime(run.startedAtMs)}`,
+    content ? formatProgress(run, content) : '',
+    `Started ${formatTimeInRunZone(run.startedAtMs)}`,
     ...run.handovers.map(
       ({ memberName, handedOverAtMs }) =>
-        `Continues from ${memberName}, who handed over ${formatRunTime(handedOverAtMs)}`,
+        `Continues from ${memberName}, who handed over ${formatTimeInRunZone(handedOverAtMs)}`,
     ),
     ...(content ? listFailureLines(run, content) : []),
     run.stopReason && `Reason: ${run.stopReason}`,

@@ -1,4 +1,11 @@
-import { buildEvent, buildPhoto, buildRunResult, buildRunSteps, buildSopContent } from '@sop/fakes';
+import {
+  buildEvent,
+  buildPhoto,
+  buildRunResult,
+  buildRunSteps,
+  buildSopContent,
+  buildStep,
+} from '@sop/fakes';
 import { buildExportOptions } from '@sop/fakes/export-builders';
 import { extractPdfPageTexts } from '@sop/fakes/pdf-text';
 import { describe, expect, it } from 'vitest';
@@ -8,11 +15,11 @@ import { exportRunRecord } from './export-run-record';
 const CHROMIUM_TIMEOUT_MS = 60_000;
 const PROBLEM = { id: 'leak', stepId: 'drain', note: 'V-33 leaks.', photo: buildPhoto(), reportedAtMs: 5 };
 
-async function exportText(runOverrides, resolutions = []) {
+async function exportText(runOverrides, resolutions = [], steps = buildRunSteps()) {
   const document = {
     event: buildEvent({ kind: 'checklistRunEnded', run: buildRunResult(runOverrides) }, 'Operator'),
     revision: { number: 2, approval: null },
-    content: buildSopContent({ steps: buildRunSteps() }),
+    content: buildSopContent({ steps }),
     resolutions,
     continuations: [],
     workspaceName: 'North Plant',
@@ -23,6 +30,12 @@ async function exportText(runOverrides, resolutions = []) {
 }
 
 describe('exportRunRecord', { timeout: CHROMIUM_TIMEOUT_MS }, () => {
+  it('never breaks a line inside a tag', async () => {
+    const text = Array.from({ length: 50 }, (_, index) => `${'i'.repeat(index % 7)}x DS-12`).join(' ');
+
+    expect((await exportText({}, [], [buildStep({ text })])).match(/DS-12/g)).toHaveLength(50);
+  });
+
   it('prints a reading with its limits and its typed text', async () => {
     expect(await exportText({})).toMatch(
       /Casing pressure ?-0\.5 to 0\.5 bar ?Passed · 0\.2 bar ?\(typed ?"0,2"\)/,

@@ -4,36 +4,25 @@ import {
   formatDate,
   formatDateTime,
   formatHandoverSteps,
-  formatUtcOffset,
+  formatZonedDateTime,
   isStepCompleted,
   RUN_OUTCOME_LABELS,
   type Problem,
-  type ZonedTime,
 } from '@sop/domain';
 
 import { createPrintedPhoto } from '../export/create-model';
 import { createFileName } from '../export/file-name';
 import { listSectionPhotos } from '../export/load-photos';
-import type { Block, PrintModel, Section } from '../export/model';
+import type { PrintModel, Section } from '../export/model';
 import { createRecordMarks, type StatusBanner } from '../export/page-marks';
 import { printPdf } from '../export/pdf/print-pdf';
 import { renderBody, renderSection } from '../export/pdf/render-body';
 import { cleanLine, cleanText, joinParts } from '../export/text';
 import { SMALL_PHOTO_BOX, SMALL_PHOTOS_PER_ROW } from '../export/theme';
 import type { PdfExportOptions } from '../export/types';
+import { createDetails } from '../records/record-blocks';
 import { renderStepTable, STEP_TABLE_RULES } from './render-steps';
 import type { RunRecordDocument } from './types';
-
-function formatZonedTime(time: ZonedTime): string {
-  return `${formatDateTime(time)} ${formatUtcOffset(time)}`;
-}
-
-/** Leaves out the details without text. */
-function createDetails(details: [label: string, text: string][]): Block[] {
-  return details
-    .filter(([, text]) => text !== '')
-    .map(([label, text]) => ({ kind: 'detail', label, text: cleanText(text) }));
-}
 
 function createBanner({ event: { run }, content }: RunRecordDocument): StatusBanner | null {
   const advice = `${cleanText(run.stopReason)}\nLocks may still be on: see the steps marked Done.`.trim();
@@ -65,18 +54,22 @@ function createSummarySection({ event, content, revision, continuations }: RunRe
     ],
     ['Equipment', content.equipment],
     ['Run by', actor.name],
-    ['Started', formatZonedTime({ ...time, timeMs: run.startedAtMs })],
-    ['Ended', formatZonedTime(time)],
+    ['Started', formatZonedDateTime({ ...time, timeMs: run.startedAtMs })],
+    ['Ended', formatZonedDateTime(time)],
     ['Steps done', `${steps.filter((step) => isStepCompleted(run, step.id)).length} of ${steps.length}`],
     ['Checks', steps.some((step) => step.checklist.length > 0) ? checksText : ''],
     ...run.handovers.map(({ memberName, handedOverAtMs, note }, index): [string, string] => [
       'Taken over from',
-      `${memberName}, who did ${formatHandoverSteps(run.handovers, index)}, ${formatZonedTime({ ...time, timeMs: handedOverAtMs })}\n${note}`,
+      `${memberName}, who did ${formatHandoverSteps(run.handovers, index)}, ${formatZonedDateTime({ ...time, timeMs: handedOverAtMs })}\n${note}`,
     ]),
     ['Handover note', run.handoverNote],
     ...continuations.map(({ memberName, outcome, endedAtMs }): [string, string] => [
       'Continued by',
-      joinParts([memberName, RUN_OUTCOME_LABELS[outcome], formatZonedTime({ ...time, timeMs: endedAtMs })]),
+      joinParts([
+        memberName,
+        RUN_OUTCOME_LABELS[outcome],
+        formatZonedDateTime({ ...time, timeMs: endedAtMs }),
+      ]),
     ]),
   ]);
   return { heading: null, blocks };
@@ -87,10 +80,10 @@ function createProblemSection({ event, content, resolutions }: RunRecordDocument
   const heading = stepNumber === null ? 'Problem' : `Problem at step ${stepNumber}`;
   const resolutionTexts = resolutions
     .filter(({ problemId }) => problemId === problem.id)
-    .map(({ actor, time, note }) => `Resolved by ${actor.name}, ${formatZonedTime(time)}\n${note}`);
+    .map(({ actor, time, note }) => `Resolved by ${actor.name}, ${formatZonedDateTime(time)}\n${note}`);
   const blocks = createDetails([
     ['Note', problem.note],
-    ['Reported', formatZonedTime({ ...event.time, timeMs: problem.reportedAtMs })],
+    ['Reported', formatZonedDateTime({ ...event.time, timeMs: problem.reportedAtMs })],
     ['Status', resolutionTexts.join('\n') || 'Open'],
   ]);
   if (problem.photo) {
@@ -105,10 +98,10 @@ function createSignatureSection({ event, revision }: RunRecordDocument): Section
   return {
     heading: 'Signature',
     blocks: createDetails([
-      ['Signed by', `${actor.name}, as the person who did this run, ${formatZonedTime(time)}`],
+      ['Signed by', `${actor.name}, as the person who did this run, ${formatZonedDateTime(time)}`],
       [
         'Server received',
-        receivedAtMs === undefined ? '' : formatZonedTime({ ...time, timeMs: receivedAtMs }),
+        receivedAtMs === undefined ? '' : formatZonedDateTime({ ...time, timeMs: receivedAtMs }),
       ],
       ['Content hash', revision.approval ? `SHA-256 ${revision.approval.contentHash}` : ''],
     ]),

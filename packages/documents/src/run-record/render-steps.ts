@@ -9,7 +9,7 @@ import {
   type Step,
 } from '@sop/domain';
 
-import { escapeHtml } from '../export/pdf/html';
+import { renderInlineText } from '../export/pdf/html';
 import { renderText } from '../export/pdf/render-body';
 import { cleanText } from '../export/text';
 import { COLORS } from '../export/theme';
@@ -37,7 +37,7 @@ export const STEP_TABLE_RULES = `
 `;
 
 function renderRow(className: string, cells: string[]): string {
-  return `<tr class="${className}">${cells.map((text) => `<td>${escapeHtml(cleanText(text))}</td>`).join('')}</tr>`;
+  return `<tr class="${className}">${cells.map((text) => `<td>${renderInlineText(cleanText(text))}</td>`).join('')}</tr>`;
 }
 
 function renderCheckRow(
@@ -80,7 +80,7 @@ function listStepResults(step: Step, stepIndex: number, { run, actor, time }: Ru
 function renderStepRows(step: Step, stepIndex: number, event: RunEvent): string[] {
   const { answers, replacedFailures } = event.run;
   const text = step.isCritical ? `CRITICAL: ${step.text}` : step.text;
-  const sectionCell = `<td colspan="${COLUMNS.length}">${escapeHtml(cleanText(step.sectionTitle))}</td>`;
+  const sectionCell = `<td colspan="${COLUMNS.length}">${renderInlineText(cleanText(step.sectionTitle))}</td>`;
   return [
     step.sectionTitle && `<tr class="section-row">${sectionCell}</tr>`,
     ...listStepResults(step, stepIndex, event).map(({ className, cells }) =>

@@ -68,6 +68,14 @@ describe('exportPdf', { timeout: CHROMIUM_TIMEOUT_MS }, () => {
     expect(pageText.match(/Q/g)).toHaveLength(500);
   });
 
+  it.each(['DS-12', '10-PV-101', '90-110'])('never breaks a line inside %s', async (term) => {
+    const text = Array.from({ length: 100 }, (_, index) => `${'i'.repeat(index % 7)}x ${term}`).join(' ');
+
+    const [pageText] = await exportPageTexts({ steps: [createStep({ id: 'step', text })] });
+
+    expect(pageText.split(term)).toHaveLength(101);
+  });
+
   it('prints a 120-character title in full', async () => {
     const title = 'Isolate it '.repeat(11).slice(0, 120);
 

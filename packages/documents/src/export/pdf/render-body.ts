@@ -19,7 +19,7 @@ import {
   PICTOGRAM_PADDING,
   SYMBOL_SIZE,
 } from '../symbols';
-import { escapeHtml } from './html';
+import { escapeHtml, renderInlineText } from './html';
 import { renderMarkup } from './render-markup';
 
 /** These may cross a page. Any other block stays whole unless it is taller than a page. */
@@ -28,7 +28,7 @@ const FLOWING_BLOCK_KINDS: Block['kind'][] = ['paragraph', 'detail', 'table', 'r
 /** Returns an element that holds escaped `text`, or nothing when there is no text. */
 export function renderText(tagName: string, text: string | null, className = ''): string {
   if (!text) return '';
-  return `<${tagName}${className && ` class="${className}"`}>${escapeHtml(text)}</${tagName}>`;
+  return `<${tagName}${className && ` class="${className}"`}>${renderInlineText(text)}</${tagName}>`;
 }
 
 function renderSymbol(path: string): string {
@@ -72,7 +72,7 @@ export function renderTable({ columns, rows, hasRowHeadings }: TableBlock): stri
     const cells = row.map((text, index) => {
       if (hasRowHeadings && index === 0) return renderText('th', text);
       // A narrow screen stacks the cells, and shows data-heading beside each.
-      return `<td data-heading="${escapeHtml(columns[index]?.heading ?? '')}">${escapeHtml(text)}</td>`;
+      return `<td data-heading="${escapeHtml(columns[index]?.heading ?? '')}">${renderInlineText(text)}</td>`;
     });
     return `<tr>${cells.join('')}</tr>`;
   });
@@ -89,7 +89,7 @@ ${step.notes.map(renderNote).join('')}
 <div class="row step-row">
 ${step.photo ? renderPhoto(step.photo, getPhotoUrl) : ''}
 <div class="step-body">
-<p><span class="step-number">${step.number}</span>${escapeHtml(step.text)}</p>
+<p><span class="step-number">${step.number}</span>${renderInlineText(step.text)}</p>
 ${criticalBadge}
 ${step.checklist.map((text) => renderText('p', text, 'check')).join('')}
 </div></div></div>`;
@@ -106,7 +106,7 @@ export function renderBlock(block: Block, getPhotoUrl: GetPhotoUrl): string {
     case 'paragraph':
       return renderText('p', block.text);
     case 'detail':
-      return `<p class="detail">${renderText('span', block.label)}${escapeHtml(block.text)}</p>`;
+      return `<p class="detail">${renderText('span', block.label)}${renderInlineText(block.text)}</p>`;
     case 'columns': {
       const columns = block.columns.map(
         ({ heading, text }) =>
@@ -140,7 +140,7 @@ export function renderSection({ heading, blocks }: Section, getPhotoUrl: GetPhot
 
 export function renderBanner(banner: PrintModel['banner']): string {
   return banner
-    ? `<p class="banner">${renderText('strong', banner.heading)}${escapeHtml(banner.text)}</p>`
+    ? `<p class="banner">${renderText('strong', banner.heading)}${renderInlineText(banner.text)}</p>`
     : '';
 }
 

@@ -22,6 +22,7 @@ const NOTE_LEVEL_RULES = SAFETY_LEVELS.map((level) => {
 }).join('\n');
 
 // Anything that can cross a page is a block, a float or a table: WebKit does not paginate flex or grid items.
+// A term is an inline block, which unlike `nowrap` still wraps when it is wider than its line.
 // Step numbers and labels are inline, because floated text comes out of order in the PDF's text layer.
 export const CONTENT_RULES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -35,6 +36,7 @@ a { color: ${COLORS.link}; }
 img { display: block; width: 100%; border-radius: 3pt; }
 .photo { position: relative; max-width: 100%; }
 .markup { position: absolute; top: 0; left: 0; width: 100%; height: 100%; font-weight: 700; text-anchor: middle; text-rendering: geometricPrecision; }
+.term { display: inline-block; }
 .qr-code { display: block; }
 .unbroken, tr { break-inside: avoid; page-break-inside: avoid; }
 .row { display: flow-root; }

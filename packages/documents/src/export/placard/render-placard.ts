@@ -1,7 +1,7 @@
 import { fitInFrame } from '@sop/domain';
 
 import type { GetPhotoUrl } from '../model';
-import { escapeHtml } from '../pdf/html';
+import { renderInlineText } from '../pdf/html';
 import {
   renderBanner,
   renderBlock,
@@ -84,7 +84,7 @@ function renderSourceTable(sources: PlacardSource[]): string {
     const cells = [source.isolationPoint, source.method, source.verification].map((text) =>
       renderText('td', text),
     );
-    return `<tr><th style="background: ${ENERGY_TAG_COLORS[source.type]}">${source.label}</th><td><strong>${source.typeLabel}</strong>${escapeHtml(source.magnitude)}</td>${cells.join('')}</tr>`;
+    return `<tr><th style="background: ${ENERGY_TAG_COLORS[source.type]}">${source.label}</th><td><strong>${source.typeLabel}</strong>${renderInlineText(source.magnitude)}</td>${cells.join('')}</tr>`;
   });
   const headings =
     '<th style="width: 8%">ID</th><th style="width: 16%">Energy</th><th>Isolation point</th><th>Method</th><th>Verification</th>';
