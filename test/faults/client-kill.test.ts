@@ -1,3 +1,6 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import {
   getDraftContent,
   getMediaPath,
@@ -121,3 +124,34 @@ it.each([
     });
   },
 );
+
+async function listFilesContaining(directory, text) {
+  const names = [];
+  for (const entry of await readdir(directory, { recursive: true, withFileTypes: true }))
+    if (entry.isFile() && (await readFile(join(entry.parentPath, entry.name))).includes(text))
+      names.push(entry.name);
+  return names;
+}
+
+it('keeps nothing of a first import that a kill left unfinished', TEST_OPTIONS, async () => {
+  const source = await createSoloDevice(createFakeMicrosoft());
+  await createSopWithPhoto(source.client, 'first photo of the valve');
+  await createSopWithPhoto(source.client, 'second photo of the valve');
+  const input = await exportToBytes(source.client);
+  const target = await createNewDevice(createFakeMicrosoft());
+
+  await forEachKillIndex(2, async (killIndex) => {
+    const device = await killAndRestart(target.dependencies, {
+      actionName: 'importWorkspace',
+      input,
+      killIndex,
+    });
+
+    const isImported = device.client !== null;
+    expect(await listFilesContaining(device.directory, 'photo of the valve')).toHaveLength(
+      isImported ? 2 : 0,
+    );
+    expect((await listFilesContaining(device.directory, 'apply your lock')).length > 0).toBe(isImported);
+    return device;
+  });
+});

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
-import { openSession } from '@sop/client';
+import { openSession, rollBackInterruptedLoad } from '@sop/client';
 import type { FakeSessionDependencies } from '@sop/fakes';
 import { expect, onTestFinished } from 'vitest';
 
@@ -34,7 +34,9 @@ export async function killAndRestart(dependencies: FakeSessionDependencies, opti
   expect(signal ?? exitCode).toBeOneOf(['SIGKILL', 0]);
 
   const session = await openSession(await createDiskDependencies(directory));
+  await rollBackInterruptedLoad(session);
   return {
+    directory,
     isKilled: signal !== null,
     savedValues: output.split('\n').filter(Boolean),
     session,

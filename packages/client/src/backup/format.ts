@@ -36,6 +36,7 @@ export function getTeamPrefix(workspaceId: string): string {
   return `${TEAMS_DIRECTORY}/${workspaceId}/`;
 }
 
+export const AUDIO_FORMATS = ['wav', 'm4a', 'aac'] as const satisfies AudioFormat[];
 export type MediaFormat = 'jpg' | AudioFormat;
 
 export interface MediaFile {

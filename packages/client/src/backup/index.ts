@@ -16,6 +16,7 @@ export {
   type BackupStatus,
 } from './backup-state';
 export { findCodeDuplicate } from './duplicate-codes';
+export { rollBackInterruptedLoad } from './load-journal';
 export {
   closeTeamBackup,
   listBackups,

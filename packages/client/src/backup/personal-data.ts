@@ -1,6 +1,8 @@
 import { ANSWER_KEYS, idSchema, type FieldChanges, type FieldMap } from '@sop/domain';
 import { z } from 'zod';
 
+import { AUDIO_FORMATS } from './format';
+
 const answerKeySchema = z.enum(ANSWER_KEYS);
 const flagSchema = z.literal([0, 1]);
 
@@ -10,7 +12,7 @@ const captureSchema = z.object({
   answerKey: answerKeySchema.nullable(),
   stepId: idSchema.nullable(),
   state: z.enum(['recorded', 'done', 'failed']),
-  audioFormat: z.enum(['wav', 'm4a', 'aac']).nullable(),
+  audioFormat: z.enum(AUDIO_FORMATS).nullable(),
   audioSha256: z.string().nullable(),
   durationMs: z.number(),
   transcript: z.string(),

@@ -1,11 +1,9 @@
 import { MS_PER_MINUTE } from '@sop/domain';
-import { sql } from 'kysely';
 
 import type { Client } from '../client';
 import { requireFound } from '../client-error';
-import { getSyncState } from '../sync/sync-state';
 import { getWorkspace, type Workspace } from '../workspace/workspace';
-import { downloadArchive, listUnknownSopIds, readSopEntries, readSops } from './archive';
+import { downloadArchive, listUnknownSopIds, readSopEntries } from './archive';
 import { assertIntact, BackupError, isBackupError, isRefusalReason } from './backup-error';
 import {
   canBackUp,
@@ -17,7 +15,6 @@ import {
 } from './backup-state';
 import type { BackupStorage, StorageFile } from './backup-storage';
 import { BACKUP_FILE_NAME, getTeamPrefix } from './format';
-import { processInBatches } from './local-sops';
 import {
   deletePurgedMediaFiles,
   downloadRequiredMedia,
@@ -35,6 +32,7 @@ import {
   storeCache,
   type Snapshot,
 } from './snapshot';
+import { assertNoLossSince, assertTeamComplete, validateStoredBackup } from './team-backup-checks';
 import type { PackedEntry } from './zip-writer';
 
 /** The number of times that one sync merges and uploads while other devices keep writing first. */
@@ -84,35 +82,6 @@ async function mergeStoredBackup(
     isMovedToTeam: 0,
   });
   return readSopEntries(archive);
-}
-
-/** Returns the server's time of the latest event that this device has pulled, or 0. */
-async function findLatestReceiptMs({ database }: Client): Promise<number> {
-  const row = await database
-    .selectFrom('events')
-    .select(sql<number | null>`max(json_extract(event_json, '$.receivedAtMs'))`.as('receivedAtMs'))
-    .executeTakeFirst();
-  return row?.receivedAtMs ?? 0;
-}
-
-/** A team's backup is never merged. It is validated, so that only a sound one is replaced without consent. */
-async function validateStoredBackup(
-  { client }: SyncRun,
-  file: StorageFile,
-  { entries }: Snapshot,
-  { mayOverwrite }: SyncOptions,
-): Promise<void> {
-  const archive = await downloadArchive(file);
-  const latestReceiptMs = await findLatestReceiptMs(client);
-  await processInBatches(await listUnknownSopIds(archive, entries), async (sopIds) => {
-    const events = (await readSops(client, archive, sopIds)).flatMap((sop) => sop.events);
-    // While the server is down, the owner's other phone may have stored the only copy of a later event.
-    const laterEvent = events.find(({ receivedAtMs = 0 }) => receivedAtMs > latestReceiptMs);
-    if (laterEvent && !mayOverwrite)
-      throw new BackupError('team_not_synced', `event ${laterEvent.id} has not been pulled`);
-  });
-  // `syncedSha256` stays: an owner's second phone, which has the same team, must not cause an upload.
-  await updateBackupState(client, { remoteTag: file.tag, byteCount: file.byteCount });
 }
 
 /** Makes the next upload a complete one. */
@@ -192,30 +161,6 @@ async function exchangeUntilWritten(run: SyncRun, options: SyncOptions): Promise
 
 function getBackupPrefix({ id, mode }: Pick<Workspace, 'id' | 'mode'>): string {
   return mode === 'team' ? getTeamPrefix(id) : '';
-}
-
-/** A part of a team must never replace a backup of all of it. */
-async function assertTeamComplete(client: Client): Promise<void> {
-  const { cursor, lastSyncedAtMs } = await getSyncState(client);
-  const unreconciled = await client.database
-    .selectFrom('unreconciledSops')
-    .select('sopId')
-    .limit(1)
-    .execute();
-  if (cursor === null || lastSyncedAtMs === null || unreconciled.length > 0)
-    throw new BackupError('team_not_synced', 'the pull from the start has not ended');
-}
-
-/** After a restore of the server, the stored backup may be the only copy of the work that the server lost. */
-async function assertNoLossSince({ database }: Client, { lastSyncedAtMs }: BackupState): Promise<void> {
-  if (lastSyncedAtMs === null) return;
-  const lostChange = await database
-    .selectFrom('recoveredChanges')
-    .select('id')
-    .where('reason', '=', 'server_restored')
-    .where('recoveredAtMs', '>', lastSyncedAtMs)
-    .executeTakeFirst();
-  if (lostChange) throw new BackupError('team_restored', `the server has lost change ${lostChange.id}`);
 }
 
 async function syncWorkspace(run: Omit<SyncRun, 'prefix'>, options: SyncOptions): Promise<void> {

@@ -7,6 +7,7 @@ import { assertIntact } from './backup-error';
 import type { ProgressListener } from './backup-progress';
 import type { ChunkReader, ChunkWriter } from './backup-storage';
 import { getMediaName } from './format';
+import { loadArchive } from './load-archive';
 import {
   getLocalPath,
   listHeldFiles,
@@ -14,7 +15,6 @@ import {
   listPendingFiles,
   storePendingFile,
 } from './media-files';
-import { loadArchive } from './restore';
 import { createSnapshot, loadCachedEntries, writeSnapshot } from './snapshot';
 import { unpackEntry } from './zip-reader';
 import { createStoredEntry, createZipWriter } from './zip-writer';
@@ -46,7 +46,7 @@ export async function exportWorkspace(
   return { missingMediaCount: (await listMissingFiles(client)).filter(isExported).length };
 }
 
-/** Stores the files of `archive` that the merged SOPs need. After a failure, it deletes them again. */
+/** Stores the files of `archive` that the merged SOPs need. */
 async function extractMediaFiles(
   client: Client,
   archive: Archive,
@@ -54,16 +54,11 @@ async function extractMediaFiles(
 ): Promise<void> {
   const mediaNames = new Set(archive.manifest.mediaNames);
   const files = (await listPendingFiles(client)).filter((file) => mediaNames.has(getMediaName(file)));
-  try {
-    for (const [index, file] of files.entries()) {
-      onProgress({ phase: 'downloading_media', completedCount: index, totalCount: files.length });
-      const name = getMediaName(file);
-      const bytes = await unpackEntry(await archive.readEntry(name));
-      assertIntact(await storePendingFile(client, file, bytes), `entry ${name} has a wrong hash`);
-    }
-  } catch (error) {
-    for (const file of files) await client.fileStore.deleteFile(getLocalPath(file));
-    throw error;
+  for (const [index, file] of files.entries()) {
+    onProgress({ phase: 'downloading_media', completedCount: index, totalCount: files.length });
+    const name = getMediaName(file);
+    const bytes = await unpackEntry(await archive.readEntry(name));
+    assertIntact(await storePendingFile(client, file, bytes), `entry ${name} has a wrong hash`);
   }
 }
 
