@@ -37,7 +37,7 @@ const EVENT_TITLES: Record<TrailEvent['kind'], string> = {
   sopRestored: 'Restored from Trash',
   sopPurged: 'Erased',
   commentAdded: 'Comment',
-  conflictLogged: 'Conflicting edit kept',
+  conflictLogged: 'Conflicting edit set aside',
   checklistRunEnded: 'Run',
   problemResolved: 'Problem resolved',
   revisionAcknowledged: ACKNOWLEDGEMENT_MEANING_LABEL,

@@ -27,9 +27,9 @@ export interface ResizeHandle {
 }
 
 function toFractions({ x, y }: Point, size: Size): Point {
-  const round = (value: number): number =>
+  const roundFraction = (value: number): number =>
     Math.round(clamp(value, 0, 1) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
-  return { x: round(x / size.width), y: round(y / size.height) };
+  return { x: roundFraction(x / size.width), y: roundFraction(y / size.height) };
 }
 
 function shiftPoint(fractions: Point, offset: Point, size: Size): Point {

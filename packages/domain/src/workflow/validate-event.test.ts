@@ -8,7 +8,7 @@ const created = buildEvent({ kind: 'sopCreated' });
 const submission = buildSubmissionEvent(created.id);
 const approval = buildApprovalEvent(submission);
 
-function validate(events, event, { roles = ['owner'], workspaceMode = 'solo' } = {}) {
+function validateAfterEvents(events, event, { roles = ['owner'], workspaceMode = 'solo' } = {}) {
   return validateEvent(deriveSopState(events), event, {
     id: event.actor.memberId,
     displayName: event.actor.name,
@@ -18,18 +18,23 @@ function validate(events, event, { roles = ['owner'], workspaceMode = 'solo' } =
 }
 
 it('accepts a marked self-approval in a solo workspace', () => {
-  expect(validate([created, submission], buildApprovalEvent(submission, 'author'))).toBeNull();
+  expect(validateAfterEvents([created, submission], buildApprovalEvent(submission, 'author'))).toBeNull();
 });
 
 it('rejects a self-approval that is not marked as one', () => {
   expect(
-    validate([created, submission], { ...buildApprovalEvent(submission, 'author'), isSelfApproval: false }),
+    validateAfterEvents([created, submission], {
+      ...buildApprovalEvent(submission, 'author'),
+      isSelfApproval: false,
+    }),
   ).toBe('self_approval');
 });
 
 it('rejects approval in a team when the approver is the submitter', () => {
   expect(
-    validate([created, submission], buildApprovalEvent(submission, 'author'), { workspaceMode: 'team' }),
+    validateAfterEvents([created, submission], buildApprovalEvent(submission, 'author'), {
+      workspaceMode: 'team',
+    }),
   ).toBe('self_approval');
 });
 
@@ -37,14 +42,14 @@ it('rejects approval in a team when the approver started the revision', () => {
   const otherSubmission = buildSubmissionEvent(created.id, buildSopContent(), 'colleague');
 
   expect(
-    validate([created, otherSubmission], buildApprovalEvent(otherSubmission, 'author'), {
+    validateAfterEvents([created, otherSubmission], buildApprovalEvent(otherSubmission, 'author'), {
       workspaceMode: 'team',
     }),
   ).toBe('self_approval');
 });
 
 it('rejects an approval that names another content hash', () => {
-  expect(validate([created, submission], { ...approval, contentHash: 'other' })).toBe(
+  expect(validateAfterEvents([created, submission], { ...approval, contentHash: 'other' })).toBe(
     'content_hash_mismatch',
   );
 });
@@ -52,29 +57,32 @@ it('rejects an approval that names another content hash', () => {
 it('rejects approval of a withdrawn submission', () => {
   const withdrawal = buildEvent({ kind: 'reviewWithdrawn', submissionId: submission.id });
 
-  expect(validate([created, submission, withdrawal], approval)).toBe('target_not_current');
+  expect(validateAfterEvents([created, submission, withdrawal], approval)).toBe('target_not_current');
 });
 
 it('rejects a submission while a review is pending', () => {
-  expect(validate([created, submission], buildSubmissionEvent(created.id))).toBe('review_pending');
+  expect(validateAfterEvents([created, submission], buildSubmissionEvent(created.id))).toBe('review_pending');
 });
 
 it('rejects a submission whose hash is not that of its content', () => {
   expect(
-    validate([created], { ...submission, contentJson: submission.contentJson.replace('P-3', 'P-4') }),
+    validateAfterEvents([created], {
+      ...submission,
+      contentJson: submission.contentJson.replace('P-3', 'P-4'),
+    }),
   ).toBe('content_hash_mismatch');
 });
 
 it('rejects a submission of incomplete content', () => {
-  expect(validate([created], buildSubmissionEvent(created.id, buildSopContent({ steps: [] })))).toBe(
-    'content_invalid',
-  );
+  expect(
+    validateAfterEvents([created], buildSubmissionEvent(created.id, buildSopContent({ steps: [] }))),
+  ).toBe('content_invalid');
 });
 
 it('rejects a submission of a returned revision that was not edited', () => {
   const returned = buildEvent({ kind: 'reviewReturned', submissionId: submission.id, reason: 'Add PPE.' });
 
-  expect(validate([created, submission, returned], buildSubmissionEvent(created.id))).toBe(
+  expect(validateAfterEvents([created, submission, returned], buildSubmissionEvent(created.id))).toBe(
     'target_not_current',
   );
 });
@@ -83,7 +91,7 @@ it('rejects a submission of revision 2 without a change summary', () => {
   const start = buildEvent({ kind: 'revisionStarted', previousRevisionId: created.id });
 
   expect(
-    validate([created, submission, approval, start], {
+    validateAfterEvents([created, submission, approval, start], {
       ...buildSubmissionEvent(start.id),
       changeSummary: ' ',
     }),
@@ -92,7 +100,7 @@ it('rejects a submission of revision 2 without a change summary', () => {
 
 it('rejects a return without a reason', () => {
   expect(
-    validate(
+    validateAfterEvents(
       [created, submission],
       buildEvent({ kind: 'reviewReturned', submissionId: submission.id, reason: '' }),
     ),
@@ -100,27 +108,31 @@ it('rejects a return without a reason', () => {
 });
 
 it('rejects discarding revision 1', () => {
-  expect(validate([created], buildEvent({ kind: 'revisionDiscarded', revisionId: created.id }))).toBe(
-    'target_not_current',
-  );
+  expect(
+    validateAfterEvents([created], buildEvent({ kind: 'revisionDiscarded', revisionId: created.id })),
+  ).toBe('target_not_current');
 });
 
 it('rejects approval of an archived SOP', () => {
-  expect(validate([created, submission, buildEvent({ kind: 'sopArchived' })], approval)).toBe('sop_inactive');
+  expect(validateAfterEvents([created, submission, buildEvent({ kind: 'sopArchived' })], approval)).toBe(
+    'sop_inactive',
+  );
 });
 
 it('rejects approval by a member who is only an author', () => {
-  expect(validate([created, submission], approval, { roles: ['author'] })).toBe('role_missing');
+  expect(validateAfterEvents([created, submission], approval, { roles: ['author'] })).toBe('role_missing');
 });
 
 it('rejects deletion of an approved SOP by an author', () => {
   expect(
-    validate([created, submission, approval], buildEvent({ kind: 'sopDeleted' }), { roles: ['author'] }),
+    validateAfterEvents([created, submission, approval], buildEvent({ kind: 'sopDeleted' }), {
+      roles: ['author'],
+    }),
   ).toBe('role_missing');
 });
 
 it('rejects a signed event without a name', () => {
-  expect(validate([created], { ...submission, actor: { memberId: 'author', name: '' } })).toBe(
+  expect(validateAfterEvents([created], { ...submission, actor: { memberId: 'author', name: '' } })).toBe(
     'name_missing',
   );
 });
