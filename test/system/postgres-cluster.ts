@@ -27,7 +27,7 @@ export async function startPostgresCluster() {
   await chown(directory, owner.uid, owner.gid);
   const runClusterProgram = (name: string, ...args: string[]) =>
     runProgram(join(binDirectory, name), ['--pgdata', 'data', ...args], { ...owner, cwd: directory });
-  const control = (...args: string[]) =>
+  const runPgCtl = (...args: string[]) =>
     runClusterProgram('pg_ctl', '--log', 'log', '--options', `-k ${directory} -h '' -p 5432`, ...args);
 
   await runClusterProgram(
@@ -38,14 +38,14 @@ export async function startPostgresCluster() {
     '--no-locale',
     '--no-sync',
   );
-  await control('start');
+  await runPgCtl('start');
   return {
     url: `postgres://sop@${encodeURIComponent(directory)}:5432/postgres`,
-    start: () => control('start'),
+    start: () => runPgCtl('start'),
     /** "immediate" is a crash: the next start replays the write-ahead log. */
-    stop: (mode: 'fast' | 'immediate') => control('stop', '--mode', mode),
+    stop: (mode: 'fast' | 'immediate') => runPgCtl('stop', '--mode', mode),
     async close() {
-      await control('stop', '--mode', 'immediate');
+      await runPgCtl('stop', '--mode', 'immediate');
       await rm(directory, { recursive: true });
     },
   };

@@ -16,22 +16,18 @@ import { startTestServer } from '@sop/dev-server/testing';
 import { buildStep, createDraftSop } from '@sop/fakes';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 
-import { createMemberDevice, createOwnerDevice, syncAll } from './support/team-devices';
+import { syncAll } from './support/team-devices';
+import { createTeamWithDraft } from './support/team-scenarios';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
 let owner, author, sopId;
 beforeEach(async () => {
-  owner = await createOwnerDevice(server);
-  author = await createMemberDevice(server, owner, 'Maintenance Tech', ['author']);
-  sopId = await createDraftSop(author.client, {
-    steps: [
-      buildStep({ id: 'wait', text: 'Wait 2 minutes.' }),
-      buildStep({ id: 'open', text: 'Open V-31.' }),
-    ],
-  });
-  await syncAll(author, owner);
+  ({ owner, author, sopId } = await createTeamWithDraft(server, [
+    buildStep({ id: 'wait', text: 'Wait 2 minutes.' }),
+    buildStep({ id: 'open', text: 'Open V-31.' }),
+  ]));
   owner.dependencies.clock.advance(1000);
   author.dependencies.clock.advance(2000);
 });

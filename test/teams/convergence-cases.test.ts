@@ -14,22 +14,19 @@ import {
 } from '@sop/client';
 import { startTestServer } from '@sop/dev-server/testing';
 import { MS_PER_DAY } from '@sop/domain';
-import { buildStep, createDraftSop, reviseSop } from '@sop/fakes';
-import { purgeExpiredSops } from '@sop/server';
+import { reviseSop } from '@sop/fakes';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 
 import { addStepPhoto, hasPhotoFile, takePhoto } from './support/photo-sops';
-import { createMemberDevice, createOwnerDevice, setRoles, syncAll } from './support/team-devices';
+import { createMemberDevice, setRoles, syncAll } from './support/team-devices';
+import { createTeamWithDraft, purgeOnServer } from './support/team-scenarios';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
 let owner, author, sopId;
 beforeEach(async () => {
-  owner = await createOwnerDevice(server);
-  author = await createMemberDevice(server, owner, 'Maintenance Tech', ['author']);
-  sopId = await createDraftSop(author.client, { steps: [buildStep({ id: 'a' })] });
-  await syncAll(author, owner);
+  ({ owner, author, sopId } = await createTeamWithDraft(server));
 });
 
 async function saveChanges(device, changes) {
@@ -40,13 +37,6 @@ async function saveChanges(device, changes) {
 async function listLosingTexts({ client }) {
   const { openRevision } = await loadSopState(client, sopId);
   return (await listConflicts(client, sopId, openRevision.id)).map(({ losingText }) => losingText);
-}
-
-async function purgeSop() {
-  await deleteSop(owner.client, sopId);
-  await owner.sync();
-  server.clock.advanceTime(31 * MS_PER_DAY);
-  await purgeExpiredSops(server.context);
 }
 
 /** Syncs on a network that fails after the first push or pull. */
@@ -183,7 +173,7 @@ it('does not hide a rejected text under Recovered behind one that is rejected la
 });
 
 it('keeps the photo of an unsaved edit when its SOP is purged', async () => {
-  await purgeSop();
+  await purgeOnServer(server, owner, sopId);
   const photo = await takePhoto(author, sopId);
   const editor = await getDraftEditor(author.client, sopId);
   editor.edit((content) => ({ ...content, steps: [{ ...content.steps[0], photo }] }));
@@ -206,7 +196,7 @@ it('shows a queued edit again when its author gets their role back', async () =>
 
 it("keeps a purged SOP's tombstone when an event for it is rejected", async () => {
   await deleteSop(author.client, sopId);
-  await purgeSop();
+  await purgeOnServer(server, owner, sopId);
 
   await author.sync();
 
@@ -214,7 +204,7 @@ it("keeps a purged SOP's tombstone when an event for it is rejected", async () =
 });
 
 it("takes a draft's tombstone off the phone of a new reader", async () => {
-  await purgeSop();
+  await purgeOnServer(server, owner, sopId);
   await author.sync();
 
   await setRoles(owner, author, ['reader']);
@@ -225,7 +215,7 @@ it("takes a draft's tombstone off the phone of a new reader", async () => {
 
 it("stops uploading a purged SOP's photo", async () => {
   await addStepPhoto(author, sopId);
-  await purgeSop();
+  await purgeOnServer(server, owner, sopId);
 
   await syncAll(author);
 

@@ -54,8 +54,8 @@ async function convertAndInviteReader() {
 function interceptImport(onImport) {
   const realFetch = globalThis.fetch;
   vi.spyOn(globalThis, 'fetch').mockImplementation((url, request) => {
-    const send = () => realFetch(url, request);
-    return String(url).endsWith('/import') ? onImport(send) : send();
+    const sendRequest = () => realFetch(url, request);
+    return String(url).endsWith('/import') ? onImport(sendRequest) : sendRequest();
   });
 }
 afterEach(() => vi.restoreAllMocks());
@@ -105,7 +105,9 @@ it('stays a solo workspace, and no team is listed, when the import fails', async
 });
 
 it("sends later work too when the import's answer is lost", async () => {
-  interceptImport((send) => send().then(() => Promise.reject(new TypeError('Network request failed'))));
+  interceptImport((sendRequest) =>
+    sendRequest().then(() => Promise.reject(new TypeError('Network request failed'))),
+  );
   await expect(convertToTeam(owner.session, soloClient, 'North Plant')).rejects.toMatchObject({
     reason: 'unreachable',
   });

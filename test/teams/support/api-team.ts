@@ -22,17 +22,17 @@ export type ApiTeam = Awaited<ReturnType<typeof createApiTeam>>;
 export async function createApiTeam(server: TestServer) {
   const founder = await createTeam(await server.signIn(undefined, 'Founder'));
   const { workspaceId } = founder;
-  const join = async (name: string, role: Role, inviter = founder) =>
+  const addNamedMember = async (name: string, role: Role, inviter = founder) =>
     addMember(inviter, await server.signIn(undefined, name), [role]);
   const team = {
     founder,
-    reviewer: await join('Reviewer', 'approver'),
-    reader: await join('Operator', 'reader'),
-    author: await join('Maintenance Tech', 'author'),
-    approver: await join('Shift Supervisor', 'approver'),
-    owner: await join('Plant Manager', 'owner'),
-    removed: await join('Former Owner', 'owner'),
-    outsider: { ...(await join('Other Owner', 'owner', await createTeam(founder))), workspaceId },
+    reviewer: await addNamedMember('Reviewer', 'approver'),
+    reader: await addNamedMember('Operator', 'reader'),
+    author: await addNamedMember('Maintenance Tech', 'author'),
+    approver: await addNamedMember('Shift Supervisor', 'approver'),
+    owner: await addNamedMember('Plant Manager', 'owner'),
+    removed: await addNamedMember('Former Owner', 'owner'),
+    outsider: { ...(await addNamedMember('Other Owner', 'owner', await createTeam(founder))), workspaceId },
   };
   await founder.call(TEAM_ENDPOINTS.removeMember, {
     params: { workspaceId, memberId: team.removed.memberId },
