@@ -22,8 +22,7 @@ import { EmptyStateScreen } from '../../ui/empty-state-screen';
 import { ListGroup, ListRow } from '../../ui/list';
 import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { StatusBadge } from '../../ui/sop/badges';
-import { formatRevisionReference, SopHeading } from '../../ui/sop/sop-heading';
+import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { formatCount, Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
@@ -39,7 +38,6 @@ const LIFETIME_OPTIONS = [1, DEFAULT_LIFETIME_DAYS, 30, MAX_SHARE_LINK_LIFETIME_
 }));
 
 function ShareForm({ view }: { view: RevisionView }): ReactNode {
-  const { content, revision, status } = view;
   const dialogs = useDialogs();
   const { clock } = useServices();
   const isOnline = useIsOnline();
@@ -104,12 +102,8 @@ function ShareForm({ view }: { view: RevisionView }): ReactNode {
     >
       <ScreenHeader title={TITLE} />
       <ScreenScroll>
-        <SopHeading
-          reference={formatRevisionReference(content.code, revision.number)}
-          title={content.title}
-          badge={<StatusBadge status={status} />}
-        />
-        <SuspensionBanner revision={revision} />
+        <RevisionHeading view={view} />
+        <SuspensionBanner revision={view.revision} />
         {isOnline ? (
           <QueryFailureBanner query={query} />
         ) : (

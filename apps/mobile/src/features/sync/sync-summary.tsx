@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useCurrentTime } from '../../data/use-current-time';
 import { StatusCard } from '../../ui/status-card';
-import { TotalRow } from '../records/run-totals';
+import { ValueRow } from '../../ui/value-row';
 import type { SyncPhase } from './sync-phase';
 import { formatJobFailure, PHASE_APPEARANCES } from './sync-texts';
 
@@ -35,11 +35,11 @@ export function SyncSummary({ status, phase }: { status: SyncStatus; phase: Sync
   const nextRetryText = formatNextRetry();
   return (
     <StatusCard {...PHASE_APPEARANCES[phase]} message={message}>
-      <TotalRow
+      <ValueRow
         label="Last sync"
         value={lastSyncedAtMs === null ? 'Not yet' : formatRelativeTime(lastSyncedAtMs, now)}
       />
-      {nextRetryText && <TotalRow label="Next try" value={nextRetryText} />}
+      {nextRetryText && <ValueRow label="Next try" value={nextRetryText} />}
     </StatusCard>
   );
 }
