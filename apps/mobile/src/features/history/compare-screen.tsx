@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useClientQuery } from '../../data/use-client-query';
 import { Section } from '../../ui/card';
+import { preventLineBreaksInFacts } from '../../ui/prevent-line-breaks';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { StatusBadge } from '../../ui/sop/badges';
 import { SopHeading } from '../../ui/sop/sop-heading';
@@ -42,7 +43,9 @@ export function CompareScreen(): ReactNode {
             />
             <SuspensionBanner revision={current.revision} />
             <SuspensionBanner revision={previous.revision} />
-            {current.changeSummary ? <Text color="textMuted">{current.changeSummary}</Text> : null}
+            {current.changeSummary ? (
+              <Text color="textMuted">{preventLineBreaksInFacts(current.changeSummary)}</Text>
+            ) : null}
             {changes.length > 0 && (
               <Section title={`${formatCount(changes.length, 'change')} since rev ${previousNumber}`} />
             )}

@@ -15,6 +15,7 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { preventLineBreaksInFacts } from '../../ui/prevent-line-breaks';
 import { StatusBadge } from '../../ui/sop/badges';
 import { Text } from '../../ui/text';
 import { createStyles, type ColorName } from '../../ui/theme';
@@ -27,6 +28,9 @@ import {
   listSignatureLines,
   type RevisionIncident,
 } from './revision-entries';
+
+const INCIDENT_ICON_SIZE = 17;
+const INCIDENT_ICON_GAP = 8;
 
 const INCIDENT_APPEARANCES: Record<
   RevisionIncident['kind'],
@@ -44,10 +48,16 @@ function IncidentList({ revision }: { revision: Revision }): ReactNode {
     const { verb, icon, color } = INCIDENT_APPEARANCES[incident.kind];
     return (
       <View key={incident.id} style={styles.incident}>
-        <Icon icon={icon} size={17} color={color} />
-        <View style={styles.incidentTexts}>
-          <Text variant="captionStrong" color={color}>{`${verb} by ${incident.actor.name}`}</Text>
-          {'reason' in incident && <Text variant="caption">{incident.reason}</Text>}
+        <View style={styles.incidentHeader}>
+          <Icon icon={icon} size={INCIDENT_ICON_SIZE} color={color} />
+          <Text
+            variant="captionStrong"
+            color={color}
+            style={styles.incidentTitle}
+          >{`${verb} by ${incident.actor.name}`}</Text>
+        </View>
+        <View style={styles.incidentDetails}>
+          {'reason' in incident && <Text variant="caption">{preventLineBreaksInFacts(incident.reason)}</Text>}
           <Text variant="caption" color="textMuted">
             {formatDateTime(incident.time)}
           </Text>
@@ -98,7 +108,7 @@ export function RevisionCard({ state, summary }: { state: SopState; summary: Rev
         <StatusBadge status={status} />
       </View>
       {unsyncedKind && <UnsyncedBadge kind={unsyncedKind} />}
-      <Text>{formatChangeSummary(revision.number, getChangeSummary(summary))}</Text>
+      <Text>{preventLineBreaksInFacts(formatChangeSummary(revision.number, getChangeSummary(summary)))}</Text>
       <View>
         {listSignatureLines(summary).map((line) => (
           <Text key={line} variant="caption" color="textMuted">
@@ -143,15 +153,10 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'space-between',
     gap: 6,
   },
-  incident: {
-    flexDirection: 'row',
-    gap: 8,
-    marginTop: 2,
-    paddingTop: 8,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  incidentTexts: { flex: 1 },
+  incident: { marginTop: 2, paddingTop: 8, borderTopWidth: 1, borderColor: colors.border },
+  incidentHeader: { flexDirection: 'row', alignItems: 'center', gap: INCIDENT_ICON_GAP },
+  incidentTitle: { flex: 1 },
+  incidentDetails: { paddingLeft: INCIDENT_ICON_SIZE + INCIDENT_ICON_GAP },
   // The negative margins cancel the buttons' padding, which aligns their labels with the text above.
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginHorizontal: -8, marginTop: -6 },
   discarded: { gap: 6, paddingHorizontal: 15, paddingTop: 17, paddingBottom: 10 },

@@ -34,6 +34,7 @@ import { QueryFallback } from '../../data/query-fallback';
 import { usePagedQuery } from '../../data/use-client-query';
 import { GroupedList } from '../../ui/grouped-list';
 import { Icon, IconTile } from '../../ui/icon';
+import { preventLineBreaksInFacts } from '../../ui/prevent-line-breaks';
 import { formatCount, Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -90,7 +91,7 @@ function TrailRow({
             {formatCount(failedCount, 'failed check')}
           </Text>
         )}
-        {lines.length > 0 && <Text>{lines.join('\n')}</Text>}
+        {lines.length > 0 && <Text>{preventLineBreaksInFacts(lines.join('\n'))}</Text>}
         <Text variant="caption" color="textMuted">
           {[revision && `Rev ${revision.number}`, event.actor.name].filter(Boolean).join(' · ')}
         </Text>

@@ -67,5 +67,3 @@ export function RunTotals({ run, steps, children }: RunTotalsProps): ReactNode {
     </>
   );
 }
-
-export { ValueRow as TotalRow };

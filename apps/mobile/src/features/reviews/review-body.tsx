@@ -55,12 +55,14 @@ export function ReviewBody({ view, onAddComment }: ReviewBodyProps): ReactNode {
   const workspace = useWorkspace();
   const comparisons = listComparisons(view);
   const [paneName, setPaneName] = useState<PaneName>(getInitialPane(view, workspace));
+  // A third of a narrow phone is too little for the word "procedure" in large text.
+  const fullPaneLabel = comparisons.length > 1 ? 'In full' : 'Full procedure';
   const header = (
     <View style={styles.header}>
       <ReviewHeader view={view} />
       {comparisons.length > 0 && (
         <SegmentedControl<PaneName>
-          options={[...comparisons, { value: 'full', label: 'Full procedure' }]}
+          options={[...comparisons, { value: 'full', label: fullPaneLabel }]}
           value={paneName}
           onChange={setPaneName}
         />

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { usePermission } from '../../data/use-permission';
 import { useIsTeam } from '../../data/use-team-query';
 import { Banner } from '../../ui/banner';
+import { preventLineBreaksInFacts } from '../../ui/prevent-line-breaks';
 import { SopHeading } from '../../ui/sop/sop-heading';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
 import { Text } from '../../ui/text';
@@ -38,7 +39,7 @@ function DecisionBanner({ decision, isInUse }: { decision: ReviewDecision; isInU
           tone="attention"
           icon={Undo2}
           title={`Returned by ${name}`}
-          message={`${decision.reason}\n${timeText}`}
+          message={`${preventLineBreaksInFacts(decision.reason)}\n${timeText}`}
         />
       );
     case 'reviewWithdrawn':
@@ -90,7 +91,7 @@ export function ReviewHeader({ view }: { view: ReviewView }): ReactNode {
           tone={review.state === 'pending' ? 'attention' : 'neutral'}
           icon={Undo2}
           title={`Returned earlier by ${earlierDecision.actor.name}`}
-          message={earlierDecision.reason}
+          message={preventLineBreaksInFacts(earlierDecision.reason)}
         />
       )}
       {review.state === 'pending' && <WritingSummary content={content} />}

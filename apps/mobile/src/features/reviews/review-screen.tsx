@@ -1,8 +1,6 @@
 import { getReviewView, type ReviewView } from '@sop/client';
-import { hasPermission, isSopActive } from '@sop/domain';
+import { canEditDraft, hasPermission, isSopActive } from '@sop/domain';
 import { useLocalSearchParams } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -17,15 +15,20 @@ import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { useRequireName } from '../identity/use-require-name';
 import {
-  confirmApproval,
   confirmWithdrawal,
   leaveToProcedure,
   promptForComment,
-  promptForReturn,
   type ReviewActionContext,
 } from './review-actions';
 import { ReviewBody } from './review-body';
+import { ReviewFooter } from './review-footer';
 import { isReviewUndecided } from './team-review-notices';
+
+/** Returns true while the draft that this review returned can be edited and has not been submitted again. */
+function isAwaitingCorrection({ state, review, submissionId }: ReviewView): boolean {
+  const isLatestReview = state.openRevision?.reviews.at(-1)?.submission.id === submissionId;
+  return review.state === 'returned' && isLatestReview && canEditDraft(state);
+}
 
 function Review({ view }: { view: ReviewView }): ReactNode {
   const { runAction } = useAction();
@@ -45,42 +48,25 @@ function Review({ view }: { view: ReviewView }): ReactNode {
   // A member who can return a teammate's submission has no need to withdraw it.
   const canWithdraw =
     isUndecided && hasPermission(member, 'editDrafts') && (view.isOwnSubmission || !canDecide);
-  const isPhotoMissing = view.missingPhotoCount > 0;
-
-  const footer = canDecide ? (
-    <>
-      <Button
-        variant="secondary"
-        label="Return"
-        icon={Undo2}
-        onPress={() => runAction(() => promptForReturn(context))}
-        style={styles.footerButton}
-      />
-      <Button
-        label={isPhotoMissing ? 'Photos missing' : 'Approve'}
-        icon={isPhotoMissing ? undefined : Check}
-        isDisabled={isPhotoMissing}
-        onPress={() => runAction(() => confirmApproval(context))}
-        style={styles.footerButton}
-      />
-    </>
-  ) : (
-    <Button
-      variant="secondary"
-      label="Open procedure"
-      onPress={() => leaveToProcedure(view)}
-      style={styles.footerButton}
-    />
-  );
+  const canEdit = isAwaitingCorrection(view) && hasPermission(member, 'editDrafts');
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={<ReviewFooter context={context} canDecide={canDecide} canEdit={canEdit} />}>
       <ScreenHeader title="Review">
         {canWithdraw && (
           <Button
             variant="text"
             label="Withdraw"
             onPress={() => runAction(() => confirmWithdrawal(context))}
+            style={styles.headerButton}
+          />
+        )}
+        {canEdit && (
+          <Button
+            variant="text"
+            label="Procedure"
+            accessibilityLabel="Open procedure"
+            onPress={() => leaveToProcedure(view)}
             style={styles.headerButton}
           />
         )}
@@ -108,6 +94,5 @@ export function ReviewScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  footerButton: { flex: 1 },
   headerButton: { marginRight: 4 },
 });

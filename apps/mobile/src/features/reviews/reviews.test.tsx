@@ -1,4 +1,5 @@
 import {
+  addComment,
   approveReview,
   archiveSop,
   getReviewView,
@@ -199,6 +200,14 @@ describe('decisions', () => {
     expect(screen.getByText('Name the breaker.')).toBeOnTheScreen();
   });
 
+  it('opens the Builder from a returned review', async () => {
+    const { target } = await openFirstReview((client, review) => returnReview(client, review, 'Too vague.'));
+
+    await press('Correct the draft');
+
+    expect(screen).toHavePathname(`/sop/${target.sopId}/edit`);
+  });
+
   it('makes a withdrawn submission a draft again', async () => {
     const { client, target } = await openFirstReview();
 
@@ -231,6 +240,12 @@ describe('comments', () => {
     await press('Add comment');
 
     expect(await screen.findByText('Check the label.')).toBeOnTheScreen();
+  });
+
+  it('keeps an equipment tag on one line', async () => {
+    await openFirstReview((client, target) => addComment(client, target, 'Lock DS-14 too.'));
+
+    expect(await screen.findByText('Lock DS-\u206014 too.')).toBeOnTheScreen();
   });
 
   it('keeps the text of a comment that cannot be stored', async () => {

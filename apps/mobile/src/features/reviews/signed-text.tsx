@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCurrentTime } from '../../data/use-current-time';
+import { preventLineBreaksInFacts } from '../../ui/prevent-line-breaks';
 import { Text } from '../../ui/text';
 import { createStyles, RADII, type ColorName } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 function formatInitials(name: string): string {
   const initials = name.split(' ').map((word) => Array.from(word)[0] ?? '');
@@ -23,21 +25,25 @@ interface SignedTextProps {
 export function SignedText({ event, text, color, detail }: SignedTextProps): ReactNode {
   const styles = useStyles();
   const timeText = formatRelativeTime(event.time.timeMs, useCurrentTime());
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.2}>
-          {formatInitials(event.actor.name)}
-        </Text>
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={styles.avatar}>
+          <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.2}>
+            {formatInitials(event.actor.name)}
+          </Text>
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="labelStrong">
           {event.actor.name}
           <Text variant="caption" color="textMuted">
-            {detail ? ` · ${timeText} · ${detail}` : ` · ${timeText}`}
+            {isLargeText ? '\n' : ' · '}
+            {detail ? `${timeText} · ${detail}` : timeText}
           </Text>
         </Text>
-        <Text color={color}>{text}</Text>
+        <Text color={color}>{preventLineBreaksInFacts(text)}</Text>
       </View>
     </View>
   );

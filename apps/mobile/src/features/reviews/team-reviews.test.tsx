@@ -162,6 +162,13 @@ describe('a resubmitted first issue', () => {
     expect(await screen.findByRole('tab', { name: 'Full procedure' })).toBeSelected();
   });
 
+  it('is not offered for correction by the returned submission', async () => {
+    await openApp(team.author, getReviewUrl(firstTarget));
+
+    await screen.findByText('It has been submitted again since.');
+    expect(screen.queryByRole('button', { name: 'Correct the draft' })).toBeNull();
+  });
+
   it('can be reached from the returned submission', async () => {
     await openApp(team.approver, getReviewUrl(firstTarget));
 

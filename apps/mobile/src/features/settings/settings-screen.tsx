@@ -36,6 +36,11 @@ function formatSopCount(sopCount: number | undefined): string | undefined {
   return sopCount === 0 ? 'Empty' : formatCount(sopCount, 'procedure');
 }
 
+function formatCategoryCount(categoryCount: number): string {
+  if (categoryCount === 0) return 'None yet';
+  return categoryCount === 1 ? '1 category' : `${categoryCount} categories`;
+}
+
 function SoloSettings(): ReactNode {
   const client = useClient();
   const dialogs = useDialogs();
@@ -88,7 +93,7 @@ function ProcedureSettings(): ReactNode {
           <ListRow
             icon={Shapes}
             title="Categories"
-            description={categories.length === 1 ? '1 category' : `${categories.length} categories`}
+            description={formatCategoryCount(categories.length)}
             onPress={() => router.navigate('/categories')}
           />
         )}

@@ -10,16 +10,15 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useSession, useSessionState } from '../../data/client-provider';
 import { formatServerErrorReason } from '../../data/format-error';
 import { QueryFallback } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
-import { Badge } from '../../ui/badge';
 import { Section } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { EmptyState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
 import { ListGroup, ListRow } from '../../ui/list';
 import { Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { AccountRow } from '../account/account-row';
@@ -62,18 +61,14 @@ function WorkspaceRow({ summary }: { summary: WorkspaceSummary }): ReactNode {
     await action?.();
   }
 
-  const activeBadge = (
-    <View>
-      <Badge label="In use" icon={Check} tone="primary" />
-    </View>
-  );
+  const isInUse = isActive && !syncStatus?.isMemberRemoved;
   return (
     <ListRow
       icon={getWorkspaceIcon(summary)}
       tone={syncStatus?.isMemberRemoved ? 'danger' : 'primary'}
       title={name}
-      description={description}
-      trailing={isActive && !syncStatus?.isMemberRemoved ? activeBadge : undefined}
+      description={isInUse ? `In use · ${description}` : description}
+      trailing={isInUse ? <Icon icon={Check} color="primary" /> : undefined}
       onPress={() => runAction(syncStatus?.isMemberRemoved ? chooseRemovedTeamAction : openWorkspace)}
     />
   );
