@@ -34,7 +34,7 @@ test('first sync', async ({ page, device, capture }) => {
   await capture('sync-reviews-not-loaded');
   await openTab(page, 'Settings');
   await pressButton(page, 'Members');
-  await expectText(phone, /^The members appear once/);
+  await expectText(phone, /^The other members appear once/);
   await capture('sync-members-not-loaded');
 });
 

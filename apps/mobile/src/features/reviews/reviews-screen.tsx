@@ -108,6 +108,11 @@ function ReviewList({ listName }: { listName: ListName }): ReactNode {
         />
       )}
       onEndReached={loadMore}
+      header={
+        <View style={styles.banners}>
+          <SyncBanner />
+        </View>
+      }
       empty={<EmptyReviewList listName={listName} />}
     />
   );
@@ -121,7 +126,6 @@ export function ReviewsScreen(): ReactNode {
       <View style={styles.listSwitch}>
         <SegmentedControl<ListName> options={LIST_OPTIONS} value={listName} onChange={setListName} />
       </View>
-      <SyncBanner />
       <ReviewList key={listName} listName={listName} />
     </Screen>
   );
@@ -129,4 +133,6 @@ export function ReviewsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   listSwitch: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  // The banners scroll with the list, since in large text they can fill a small screen. They bring their own margin.
+  banners: { marginHorizontal: -SCREEN_MARGIN },
 });

@@ -10,7 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useClient } from '../../data/client-provider';
 import { QueryFallbackScreen } from '../../data/query-fallback';
@@ -21,6 +21,7 @@ import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
 import { ListRow } from '../../ui/list';
+import { RowButtons } from '../../ui/row-buttons';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { formatCount } from '../../ui/text';
 import { promptForCategoryName } from './prompt-for-category';
@@ -48,7 +49,7 @@ function CategoryRow({ category: { id, name, sopCount } }: { category: CategoryU
       title={name}
       description={formatCount(sopCount, 'procedure')}
       trailing={
-        <View style={styles.rowButtons}>
+        <RowButtons style={styles.rowButtons}>
           <IconButton
             icon={Pencil}
             label={`Rename ${name}`}
@@ -65,7 +66,7 @@ function CategoryRow({ category: { id, name, sopCount } }: { category: CategoryU
             color="danger"
             onPress={() => runAction(confirmRemoval)}
           />
-        </View>
+        </RowButtons>
       }
     />
   );
@@ -109,6 +110,6 @@ export function CategoriesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  rowButtons: { flexDirection: 'row', marginRight: -8, marginVertical: -4 },
+  rowButtons: { marginRight: -8, marginVertical: -4 },
   addButton: { flex: 1 },
 });

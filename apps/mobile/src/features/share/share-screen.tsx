@@ -6,7 +6,7 @@ import LinkIcon from 'lucide-react-native/icons/link';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { QueryFallbackScreen } from '../../data/query-fallback';
 import { useAction } from '../../data/use-action';
@@ -20,6 +20,7 @@ import { useDialogs } from '../../ui/dialogs/use-dialogs';
 import { LoadingState } from '../../ui/empty-state';
 import { EmptyStateScreen } from '../../ui/empty-state-screen';
 import { ListGroup, ListRow } from '../../ui/list';
+import { RowButtons } from '../../ui/row-buttons';
 import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { RevisionHeading } from '../../ui/sop/revision-heading';
@@ -66,7 +67,7 @@ function ShareForm({ view }: { view: RevisionView }): ReactNode {
         title={`Link to rev ${link.revisionNumber}`}
         description={`Until ${formatDateTime(clock.getLocalTime(link.expiresAtMs))}\nCreated by ${link.creatorName}`}
         trailing={
-          <View style={styles.linkButtons}>
+          <RowButtons style={styles.linkButtons}>
             <IconButton
               variant="filled"
               icon={Share}
@@ -81,7 +82,7 @@ function ShareForm({ view }: { view: RevisionView }): ReactNode {
               isDisabled={!isOnline}
               onPress={() => runAction(() => confirmRevocation(link))}
             />
-          </View>
+          </RowButtons>
         }
       />
     );
@@ -162,5 +163,5 @@ export function ShareScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   primaryButton: { flex: 1 },
-  linkButtons: { flexDirection: 'row', gap: 8 },
+  linkButtons: { gap: 8 },
 });

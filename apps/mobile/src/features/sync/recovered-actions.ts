@@ -22,6 +22,7 @@ export interface RecoveryContext {
   dialogs: Dialogs;
   item: RecoveredItem;
   canEditDrafts: boolean;
+  isTeam: boolean;
 }
 
 async function chooseContent({ dialogs, item }: RecoveryContext): Promise<SopContent | null | undefined> {
@@ -64,10 +65,10 @@ export async function saveAsNewDraft(context: RecoveryContext): Promise<void> {
   showToast('Saved as a new draft');
 }
 
-export async function confirmDismissal({ client, dialogs, item }: RecoveryContext): Promise<void> {
+export async function confirmDismissal({ client, dialogs, item, isTeam }: RecoveryContext): Promise<void> {
   const isConfirmed = await dialogs.confirm({
     title: 'Dismiss this for good?',
-    message: `This erases what was recovered of “${formatRecoveredTitle(item)}”: ${formatRecoveredKinds(item).toLowerCase()}. The team has no copy.`,
+    message: `This erases what was recovered of “${formatRecoveredTitle(item)}”: ${formatRecoveredKinds(item).toLowerCase()}. ${isTeam ? 'The team' : 'Your backup'} has no copy.`,
     confirmLabel: 'Dismiss for good',
     cancelLabel: 'Keep it',
     isDestructive: true,

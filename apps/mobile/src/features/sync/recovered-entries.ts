@@ -142,7 +142,7 @@ export function listRecoveredEntries(
   const isNewSop = events.some(({ kind }) => kind === 'sopCreated');
   const eventEntries = events.flatMap((event) => [
     {
-      label: `${CHANGE_LABELS[event.kind]} · ${event.actor.name} · ${formatDateTime(event.time)}`,
+      label: `${CHANGE_LABELS[event.kind]} · ${event.actor.name}\n${formatDateTime(event.time)}`,
       text: formatEventText(event, runContents),
     },
     ...listProblemEntries(event),

@@ -88,6 +88,7 @@ function Footer({ item }: { item: RecoveredItem }): ReactNode {
     client: useClient(),
     dialogs: useDialogs(),
     canEditDrafts: usePermission('editDrafts'),
+    isTeam: useIsTeam(),
     item,
   };
   const dismissItem = (): void => runAction(() => confirmDismissal(context));
@@ -166,7 +167,7 @@ export function RecoveredScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   sectionTitle: { paddingTop: 8, paddingBottom: 10 },
-  entry: { gap: 4 },
+  entry: { gap: 6 },
   button: { flex: 1 },
   headerButton: { marginRight: 4 },
 });

@@ -62,7 +62,7 @@ export function MembersScreen(): ReactNode {
             {isOwner && <QueryFailureBanner query={rosterQuery} />}
             <Text variant="caption" color="textMuted">
               {isAwaitingFirstSync
-                ? 'The members appear once this phone has reached the team server.'
+                ? 'The other members appear once this phone has reached the team server.'
                 : `${formatCount(rows.length, 'member')}. ${hint}`}
             </Text>
           </View>
