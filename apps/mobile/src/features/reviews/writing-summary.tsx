@@ -11,6 +11,7 @@ import { Icon } from '../../ui/icon';
 import { formatCount, Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { getHintKey, getHintTexts } from '../builder/hints/hint-texts';
 
 /** The hints about isolation and verification come first, so they are among these. */
@@ -24,6 +25,7 @@ function formatHintLocation(content: SopContent, { stepId }: WritingHint): strin
 export function WritingSummary({ content }: { content: SopContent }): ReactNode {
   const hints = useMemo(() => listWritingHints(content), [content]);
   const [isExpanded, setIsExpanded] = useState(false);
+  const isLargeText = useIsLargeText();
   if (hints.length === 0) return null;
   return (
     <Card>
@@ -34,11 +36,11 @@ export function WritingSummary({ content }: { content: SopContent }): ReactNode 
         </Text>
       </View>
       {(isExpanded ? hints : hints.slice(0, COLLAPSED_HINT_COUNT)).map((hint) => (
-        <View key={getHintKey(hint)} accessible style={styles.row}>
+        <View key={getHintKey(hint)} accessible style={!isLargeText && styles.row}>
           <Text variant="label" color="textMuted" style={styles.location}>
             {formatHintLocation(content, hint)}
           </Text>
-          <Text variant="label" style={styles.text}>
+          <Text variant="label" style={!isLargeText && styles.text}>
             {getHintTexts(hint).title}
           </Text>
         </View>

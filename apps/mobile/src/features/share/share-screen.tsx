@@ -22,21 +22,18 @@ import { EmptyStateScreen } from '../../ui/empty-state-screen';
 import { ListGroup, ListRow } from '../../ui/list';
 import { RowButtons } from '../../ui/row-buttons';
 import { navigateBack, Screen, ScreenHeader, ScreenScroll } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { RevisionHeading } from '../../ui/sop/revision-heading';
 import { SuspensionBanner } from '../../ui/sop/suspension-banner';
-import { formatCount, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { QueryFailureBanner } from '../account/server-failure';
+import { LifetimePicker } from './lifetime-picker';
 import { isShareable, useCanShareByLink } from './share-link-section';
 import { useShareLinks } from './use-share-links';
 
 const TITLE = 'Share by link';
 const DEFAULT_LIFETIME_DAYS = 7;
-const LIFETIME_OPTIONS = [1, DEFAULT_LIFETIME_DAYS, 30, MAX_SHARE_LINK_LIFETIME_DAYS].map((dayCount) => ({
-  value: String(dayCount),
-  label: formatCount(dayCount, 'day'),
-}));
+const LIFETIME_OPTIONS_DAYS = [1, DEFAULT_LIFETIME_DAYS, 30, MAX_SHARE_LINK_LIFETIME_DAYS];
 
 function ShareForm({ view }: { view: RevisionView }): ReactNode {
   const dialogs = useDialogs();
@@ -45,7 +42,7 @@ function ShareForm({ view }: { view: RevisionView }): ReactNode {
   const creation = useAction();
   const { runAction } = useAction();
   const { query, createLink, sendLink, revokeLink } = useShareLinks(view);
-  const [lifetime, setLifetime] = useState(String(DEFAULT_LIFETIME_DAYS));
+  const [lifetimeDays, setLifetimeDays] = useState(DEFAULT_LIFETIME_DAYS);
 
   async function confirmRevocation(link: ShareLink): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -96,7 +93,7 @@ function ShareForm({ view }: { view: RevisionView }): ReactNode {
           icon={isOnline ? LinkIcon : CloudOff}
           isBusy={creation.isBusy}
           isDisabled={!isOnline}
-          onPress={() => creation.runAction(async () => sendLink(await createLink(Number(lifetime))))}
+          onPress={() => creation.runAction(async () => sendLink(await createLink(lifetimeDays)))}
           style={styles.primaryButton}
         />
       }
@@ -120,7 +117,11 @@ function ShareForm({ view }: { view: RevisionView }): ReactNode {
           is replaced or suspended.
         </Text>
         <Section title="A new link works for">
-          <SegmentedControl options={LIFETIME_OPTIONS} value={lifetime} onChange={setLifetime} />
+          <LifetimePicker
+            optionsDays={LIFETIME_OPTIONS_DAYS}
+            lifetimeDays={lifetimeDays}
+            onChange={setLifetimeDays}
+          />
         </Section>
         {query.isLoading && <LoadingState />}
         {query.data && (

@@ -5,15 +5,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSession } from '../../../data/client-provider';
+import { useAction } from '../../../data/use-action';
 import { useWorkspace } from '../../../data/use-client-query';
 import { Button } from '../../../ui/button';
 import { Section } from '../../../ui/card';
-import { Chip, ChipGroup } from '../../../ui/chip';
 import { ChoiceList } from '../../../ui/dialogs/choice-list';
 import { Screen, ScreenHeader, ScreenScroll } from '../../../ui/screen';
-import { formatCount, Text } from '../../../ui/text';
-import { FailureBanner } from '../../account/server-failure';
-import { useFormAction } from '../../account/use-form-action';
+import { Text } from '../../../ui/text';
+import { LifetimePicker } from '../../share/lifetime-picker';
 import { ROLE_APPEARANCES } from '../roles';
 
 const DEFAULT_LIFETIME_DAYS = 7;
@@ -22,7 +21,7 @@ const LIFETIME_OPTIONS_DAYS = [1, DEFAULT_LIFETIME_DAYS, MAX_INVITE_LIFETIME_DAY
 export function NewInviteScreen(): ReactNode {
   const session = useSession();
   const { id: workspaceId } = useWorkspace();
-  const { submitForm, isBusy, failure } = useFormAction();
+  const { runAction, isBusy } = useAction();
   const [role, setRole] = useState<Invite['role']>('reader');
   const [lifetimeDays, setLifetimeDays] = useState(DEFAULT_LIFETIME_DAYS);
 
@@ -45,29 +44,22 @@ export function NewInviteScreen(): ReactNode {
         <Button
           label="Create invite"
           isBusy={isBusy}
-          onPress={() => submitForm(createInvite)}
+          onPress={() => runAction(createInvite)}
           style={styles.button}
         />
       }
     >
       <ScreenHeader title="New invite" />
       <ScreenScroll>
-        <FailureBanner failure={failure} />
         <Section title="People join as">
           <ChoiceList choices={roleChoices} onChoose={setRole} />
         </Section>
         <Section title="It works for">
-          <ChipGroup>
-            {LIFETIME_OPTIONS_DAYS.map((dayCount) => (
-              <Chip
-                key={dayCount}
-                role="radio"
-                label={formatCount(dayCount, 'day')}
-                isSelected={dayCount === lifetimeDays}
-                onPress={() => setLifetimeDays(dayCount)}
-              />
-            ))}
-          </ChipGroup>
+          <LifetimePicker
+            optionsDays={LIFETIME_OPTIONS_DAYS}
+            lifetimeDays={lifetimeDays}
+            onChange={setLifetimeDays}
+          />
         </Section>
         <Text variant="caption" color="textMuted">
           Anyone with the code can join until it expires or you revoke it. You can change a member’s roles
