@@ -92,7 +92,7 @@ test('invites', async ({ page, device, capture }) => {
   await capture('invite-ended');
   await page.route('**/workspaces/*/invites', () => {});
   await device.restart('/invites');
-  await expect(page.getByLabel('Loading')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await capture('invites-loading');
 });
 

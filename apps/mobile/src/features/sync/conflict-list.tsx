@@ -87,13 +87,18 @@ function ConflictCard({
   return (
     <View style={[styles.card, isSerious && styles.seriousCard]}>
       <View style={[styles.header, isSerious && styles.seriousHeader]}>
-        <Icon icon={isSerious ? TriangleAlert : GitMerge} size={18} color={color} />
-        <View style={styles.headerTexts}>
-          <Text role="heading" variant="labelStrong" color={color}>{`Conflict · ${subject}`}</Text>
-          <Text variant="caption" color={color}>
-            {event.fieldPath === 'stepOrder' ? STEP_ORDER_MESSAGE : CAUSE_MESSAGES[event.cause]}
-          </Text>
+        <View style={styles.titleRow}>
+          <Icon icon={isSerious ? TriangleAlert : GitMerge} size={18} color={color} />
+          <Text
+            role="heading"
+            variant="labelStrong"
+            color={color}
+            style={styles.title}
+          >{`Conflict · ${subject}`}</Text>
         </View>
+        <Text variant="caption" color={color}>
+          {event.fieldPath === 'stepOrder' ? STEP_ORDER_MESSAGE : CAUSE_MESSAGES[event.cause]}
+        </Text>
       </View>
       <View style={styles.body}>
         {isRestorable && currentText !== '' && <ConflictValue label="In the draft now" text={currentText} />}
@@ -162,15 +167,14 @@ const useStyles = createStyles((colors) => ({
   },
   seriousCard: { borderColor: colors.danger },
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
+    gap: 2,
     paddingHorizontal: 12,
     paddingVertical: 8,
     backgroundColor: colors.attentionSubtle,
   },
   seriousHeader: { backgroundColor: colors.dangerSubtle },
-  headerTexts: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1 },
   body: { gap: 10, padding: 12 },
   photo: { height: 180 },
 }));
