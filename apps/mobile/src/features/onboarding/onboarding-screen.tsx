@@ -96,7 +96,7 @@ const useStyles = createStyles((colors) => ({
   introduction: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingBottom: 16 },
   shortIntroduction: { gap: 8, paddingBottom: 0 },
   example: { width: '84%', alignSelf: 'center', marginTop: 24, marginBottom: 60 },
-  smallExample: { width: '64%', marginTop: 16, marginBottom: 48 },
+  smallExample: { width: '64%', marginTop: 20, marginBottom: 42 },
   card: { padding: 12, paddingBottom: 26, transform: [{ rotate: '-3deg' }], boxShadow: SOFT_SHADOW },
   drawing: { aspectRatio: 3 / 2, borderRadius: RADII.photo, overflow: 'hidden' },
   stepRow: { flexDirection: 'row', gap: 10 },
