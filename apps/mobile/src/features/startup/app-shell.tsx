@@ -1,4 +1,4 @@
-import { openSession, type Session } from '@sop/client';
+import { openSession, rollBackInterruptedLoad, type Session } from '@sop/client';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
 import { ClientProvider } from '../../data/client-provider';
@@ -25,6 +25,8 @@ async function startApp(createServices: CreateServices): Promise<StartupState> {
   try {
     services = await createServices();
     const [session] = await Promise.all([openSession(services), loadFonts()]);
+    // A failure, such as on a full disk, must not block the start. The next start tries again.
+    await rollBackInterruptedLoad(session).catch(console.warn);
     return { phase: 'ready', services, session };
   } catch (error) {
     services?.device.hideSplashScreen();
