@@ -1,22 +1,17 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
 import { buildImportFiles, chooseFiles } from './support/import-actions';
-
-function press(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { pressLastButton } from './support/press-last-button';
 
 test('imports several files offline, and keeps their photos after a restart', async ({ page, device }) => {
   await device.launch('empty');
   await device.setOffline(true);
   const { mixer, filter, pdf } = await buildImportFiles();
 
-  await press(page, /Import a document/);
+  await pressLastButton(page, /Import a document/);
   await chooseFiles(page, [pdf, mixer, filter]);
   await expect(page.getByText(/This is a PDF/)).toBeVisible();
-  await press(page, 'Create 2 drafts');
-  await press(page, 'Go to the Library');
+  await pressLastButton(page, 'Create 2 drafts');
+  await pressLastButton(page, 'Go to the Library');
   await device.restart();
 
   await expect(page.getByText('Mixer MX-2 cleaning')).toBeVisible();
@@ -32,21 +27,21 @@ test('fills in the lockout template from the keyboard and submits it without a h
   device,
 }) => {
   await device.launch('empty');
-  await press(page, /From a template/);
-  await press(page, /Lockout\/tagout/);
-  await press(page, 'Use this template');
+  await pressLastButton(page, /From a template/);
+  await pressLastButton(page, /Lockout\/tagout/);
+  await pressLastButton(page, 'Use this template');
   const blankCount = parseInt(await page.getByText(/blanks to fill in/).innerText());
 
-  await press(page, 'Submit for review');
-  await press(page, 'Fill in the blanks');
+  await pressLastButton(page, 'Submit for review');
+  await pressLastButton(page, 'Fill in the blanks');
   for (let blankNumber = 1; blankNumber <= blankCount; blankNumber += 1) {
     await expect(page.getByText(`Blank ${blankNumber} of ${blankCount}`)).toBeVisible();
     await page.keyboard.type(`X-${blankNumber}`);
     await page.keyboard.press('Enter');
   }
-  await press(page, 'Submit for review');
+  await pressLastButton(page, 'Submit for review');
   await page.getByLabel('Full name').fill('Maintenance Tech');
-  await press(page, 'Continue');
+  await pressLastButton(page, 'Continue');
 
   await expect(page.getByRole('heading', { name: 'X-1 lockout' })).toBeVisible();
   await expect(page.getByText(/writing hint/)).toHaveCount(0);
@@ -54,12 +49,12 @@ test('fills in the lockout template from the keyboard and submits it without a h
 
 test('returns from a new draft to the Library', async ({ page, device }) => {
   await device.launch('empty');
-  await press(page, /Import a document/);
+  await pressLastButton(page, /Import a document/);
   await chooseFiles(page, [(await buildImportFiles()).mixer]);
-  await press(page, 'Create draft');
+  await pressLastButton(page, 'Create draft');
   await expect(page.getByRole('button', { name: 'Submit for review' })).toBeVisible();
 
-  await press(page, 'Back');
+  await pressLastButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: 'New SOP' })).toBeVisible();
 });

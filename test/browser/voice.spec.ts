@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-
-function press(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { pressLastButton } from './support/press-last-button';
 
 function getStepInput(page: Page, stepNumber: number) {
   return page.getByRole('textbox', { name: `Step ${stepNumber}`, exact: true });
@@ -12,8 +9,8 @@ function getStepInput(page: Page, stepNumber: number) {
 
 test.beforeEach(async ({ page, device }) => {
   await device.launch('empty');
-  await press(page, /Voice interview/);
-  await press(page, 'Maintenance');
+  await pressLastButton(page, /Voice interview/);
+  await pressLastButton(page, 'Maintenance');
   await device.say('skip', 'skip', 'skip', 'skip', 'skip');
 });
 
@@ -22,7 +19,7 @@ test('drafts spoken steps and plays their recording', async ({ page, device }) =
 
   await expect(getStepInput(page, 1)).toHaveValue('Stop the pump.');
   await expect(getStepInput(page, 2)).toHaveValue('Close valve V-31.');
-  await press(page, 'Play recording');
+  await pressLastButton(page, 'Play recording');
   await expect(page.getByRole('button', { name: 'Stop playing' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Stop playing' })).toBeHidden();
   await expect(page.getByText('cannot be played')).toBeHidden();
@@ -41,7 +38,7 @@ test('loses no word when the app is killed in mid-sentence', async ({ page, devi
 test('fits the tools of a step in one row of 48-point targets', async ({ page, device }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await device.say('stop the pump', 'finish');
-  await press(page, 'Tools for step 1');
+  await pressLastButton(page, 'Tools for step 1');
   await page.getByRole('checkbox', { name: 'Critical' }).click();
 
   const dictateBox = await page.getByRole('button', { name: 'Dictate step' }).boundingBox();

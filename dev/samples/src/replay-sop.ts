@@ -44,7 +44,7 @@ interface Replay {
 }
 
 /** A device-only workspace has one member, so the roles share this phone and each signs with its own name. */
-async function enterMoment(client: Replay['client'], moment: SampleMoment): Promise<void> {
+async function setTimeAndActor(client: Replay['client'], moment: SampleMoment): Promise<void> {
   client.clock.setMoment(moment);
   await setDisplayName(client, moment.by);
 }
@@ -128,14 +128,14 @@ export async function replaySop(
   sample: SampleSop,
   encodeIllustration: Replay['encodeIllustration'],
 ): Promise<string> {
-  await enterMoment(client, sample.created);
+  await setTimeAndActor(client, sample.created);
   const { code, documentType } = sample.content;
   const sopId = await createSop(client, { code, documentType });
   const replay: Replay = { client, sopId, encodeIllustration, photos: new Map() };
   await writeContent(replay, sample.content);
 
   for (const action of sample.history) {
-    await enterMoment(client, action);
+    await setTimeAndActor(client, action);
     await performAction(replay, action);
   }
   if (sample.isFavourite) await setFavourite(client, sopId, true);
