@@ -157,7 +157,8 @@ test('a workspace that becomes a team', async ({ page, device, createDevice, cap
   await capture('backup-choose');
   await pressButton(page, 'North Plant Team');
   await expectLibrary(page);
-  await expect(page.locator('img[src^="blob:"]').filter({ visible: true }).first()).toBeVisible();
+  await expect(getVisibleText(page, /^Read-only backup/)).toBeVisible();
+  await expect(getVisibleText(page, 'Pump P-3 lockout')).toBeVisible();
   await expect(page.getByLabel('Photo not on this phone yet')).toHaveCount(0, { timeout: 30_000 });
   await capture('backup-copy-library');
   await openSop({ page, device });
