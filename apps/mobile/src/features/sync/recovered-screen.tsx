@@ -71,7 +71,7 @@ function EntryCard({ entry: { sectionTitle, label, text, photo } }: { entry: Rec
         </View>
       ) : null}
       <Card style={styles.entry}>
-        <Text variant="label" color="textMuted">
+        <Text selectable variant="label" color="textMuted">
           {label}
         </Text>
         {text ? <Text selectable>{text}</Text> : null}
