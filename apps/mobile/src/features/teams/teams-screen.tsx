@@ -83,7 +83,7 @@ function WorkspaceList({ isAccountLoaded }: { isAccountLoaded: boolean }): React
         <EmptyState
           icon={UsersRound}
           title="You are not in a team yet"
-          message="Join with an invite from your team’s owner, or start a team of your own."
+          message="To join one, ask its owner for an invite."
         />
       )
     );
