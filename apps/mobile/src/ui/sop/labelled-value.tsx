@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { preventLineBreaksInFacts } from '../prevent-line-breaks';
 import { Text } from '../text';
 import { highlightPlaceholders } from './placeholder-text';
 
@@ -12,7 +13,7 @@ export function LabelledValue({ label, value }: { label: string; value: string }
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text>{highlightPlaceholders(value)}</Text>
+      <Text>{highlightPlaceholders(preventLineBreaksInFacts(value))}</Text>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../card';
 import { Icon } from '../icon';
+import { preventLineBreaksInFacts } from '../prevent-line-breaks';
 import { Text } from '../text';
 import { CriticalBadge } from './badges';
 import { PhotoView } from './photo';
@@ -39,7 +40,7 @@ export function StepCard({ step, stepNumber, safetyNotes, footer }: StepCardProp
           <View style={styles.texts}>
             {step.isCritical && <CriticalBadge />}
             <Text color={step.text ? 'text' : 'textMuted'}>
-              {highlightPlaceholders(step.text || 'No text yet')}
+              {highlightPlaceholders(preventLineBreaksInFacts(step.text || 'No text yet'))}
             </Text>
           </View>
         </View>
@@ -50,7 +51,7 @@ export function StepCard({ step, stepNumber, safetyNotes, footer }: StepCardProp
               <Icon icon={item.reading ? Gauge : Square} size={20} color="textMuted" />
             </View>
             <View style={styles.checkText}>
-              <Text>{highlightPlaceholders(item.text)}</Text>
+              <Text>{highlightPlaceholders(preventLineBreaksInFacts(item.text))}</Text>
               {item.reading && (
                 <Text variant="captionStrong" color="textMuted">
                   {formatReadingLimits(item.reading)}
