@@ -2,7 +2,6 @@ import { setTimeout } from 'node:timers/promises';
 
 import {
   approveReview,
-  BUSY_PAUSE_MS,
   getSyncStatus,
   listConflicts,
   listDraftChanges,
@@ -106,7 +105,7 @@ it('ends a long poll when the jobs are made due', async () => {
   owner.dependencies.clock.getTime = systemClock.getTime;
   onTestFinished(startBackgroundSync(owner.session).stop);
   // By then the first pull has ended, and the long poll has begun.
-  await setTimeout(4 * BUSY_PAUSE_MS);
+  await setTimeout(2000);
 
   await makeJobsDue(owner.client);
 

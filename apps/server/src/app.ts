@@ -28,6 +28,8 @@ const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 /** The time in which a request, with its body, must arrive. */
 const REQUEST_TIMEOUT_MS = 10 * MS_PER_MINUTE;
 const COMPRESSION_THRESHOLD_BYTES = 512;
+/** Up to this size, compressing costs the event loop less than passing the work to the thread pool does. */
+const MAX_SYNCHRONOUS_COMPRESSION_BYTES = 64 * 1024;
 
 export function createApp(config: ServerConfig, logStream?: LogStream): FastifyInstance {
   const app = Fastify({
@@ -59,6 +61,7 @@ export async function registerFeatures(app: FastifyInstance, context: ServerCont
     globalDecompression: false,
     encodings: ['br', 'gzip'],
     threshold: COMPRESSION_THRESHOLD_BYTES,
+    syncThreshold: MAX_SYNCHRONOUS_COMPRESSION_BYTES,
     brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },
     zlibOptions: { level: 3 },
   });

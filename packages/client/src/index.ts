@@ -59,7 +59,7 @@ export * from './sops/revisions';
 export { loadSopState } from './sops/stored-sop';
 export * from './sops/suspended-rows';
 export * from './sync/recovered-items';
-export { BUSY_PAUSE_MS } from './sync/sync-jobs';
+export { drawBusyPauseMs } from './sync/sync-jobs';
 export * from './sync/sync-status';
 export * from './system-clock';
 export * from './voice';

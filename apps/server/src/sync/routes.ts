@@ -44,7 +44,7 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
     SYNC_ENDPOINTS.pull,
     async ({ userId, sessionId, query: { workspaceId, since, wait = 0 } }, reply) => {
       const disconnection = new AbortController();
-      reply.raw.once('close', () => disconnection.abort());
+      reply.raw.once('close', () => !reply.sent && disconnection.abort());
       let readCount = 0;
       const page = await waitForPage({
         listener,

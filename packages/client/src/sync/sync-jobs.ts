@@ -5,13 +5,20 @@ import { downloadMedia, uploadMedia } from '../media/media-transfer';
 import type { ServerApi } from '../server/server-api';
 import { exchangeChanges } from './exchange';
 
-/** The pause after an exchange of changes, so that continuous typing travels in batches. */
-export const BUSY_PAUSE_MS = 500;
+const MEAN_BUSY_PAUSE_MS = 500;
+
+/**
+ * Returns the pause after an exchange of changes, so that continuous typing travels in batches. One change
+ * wakes a whole team, so the pause varies by half, or its devices would keep calling at the same instant.
+ */
+export function drawBusyPauseMs(): number {
+  return Math.round(MEAN_BUSY_PAUSE_MS * (0.5 + Math.random()));
+}
 
 function createSyncHandler(client: Client, api: ServerApi, mayWait: () => Promise<boolean>): JobHandler {
   return async (_subjectId, signal) => {
     const result = await exchangeChanges(client, api, signal, await mayWait());
-    if (result) return { repeatAfterMs: result.hasChanges ? BUSY_PAUSE_MS : 0 };
+    if (result) return { repeatAfterMs: result.hasChanges ? drawBusyPauseMs() : 0 };
   };
 }
 
