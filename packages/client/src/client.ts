@@ -1,3 +1,5 @@
+import type { FieldMap, SopContent } from '@sop/domain';
+
 import { WORKSPACE_MIGRATIONS } from './database/migrations';
 import { openDatabase } from './database/open-database';
 import type { Database, Tables } from './database/tables';
@@ -7,6 +9,8 @@ import type { ClientDependencies } from './dependencies';
 export interface Client extends Omit<ClientDependencies, 'sqlConnection'> {
   database: Database;
   commitListeners: Set<() => void>;
+  /** Spares an autosave from parsing what the one before it wrote. It is used only while the stored JSON equals `fieldsJson`. */
+  draftCache: { lastStored?: { fieldsJson: string; fields: FieldMap; content: SopContent } };
   /** Tells this client from the others of the running app. */
   instanceId: string;
 }
@@ -16,6 +20,7 @@ export async function openClient(dependencies: ClientDependencies): Promise<Clie
   return {
     database: await openDatabase<Tables>(sqlConnection, WORKSPACE_MIGRATIONS),
     commitListeners: new Set(),
+    draftCache: {},
     instanceId: generateId(),
     fileStore,
     clock,

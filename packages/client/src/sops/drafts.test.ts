@@ -9,6 +9,7 @@ import {
 } from '@sop/fakes';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { runTransaction } from '../client';
 import { listLibraryRows } from '../library/library-query';
 import { getMediaPath, storePhoto } from '../media/photos';
 import { returnReview } from '../reviews/review-actions';
@@ -129,4 +130,16 @@ describe('duplicateSop', () => {
     await expect(duplicateSop(client, sopId)).rejects.toThrow('does not exist');
     expect(await listLibraryRows(client)).toHaveLength(1);
   });
+});
+
+it('does not show a save whose transaction was rolled back', async () => {
+  const sopId = await createDraftSop(client, { title: 'Pump P-3' });
+
+  const save = runTransaction(client, async (transaction) => {
+    await saveDraftChanges(transaction, sopId, { title: 'Pump P-4' });
+    throw new Error('rollback');
+  });
+
+  await expect(save).rejects.toThrow('rollback');
+  expect((await getDraftContent(client, sopId)).title).toBe('Pump P-3');
 });

@@ -30,7 +30,6 @@ import { findCodeHolder, suggestCode } from './codes';
 import {
   createStoredDraft,
   loadDraft,
-  loadDraftFields,
   loadRevisionContent,
   loadSopState,
   storeDrafts,
@@ -129,15 +128,15 @@ async function writeDraftChanges(
   sopId: string,
   state: SopState,
   changes: FieldChanges,
-  listUnseenPaths: (fields: FieldMap) => string[],
+  listUnseenPaths: (storedContent: SopContent) => string[],
 ): Promise<SopContent> {
-  const { fields } = await loadDraftFields(client, sopId);
+  const { fields, content } = await loadDraft(client, sopId);
   const { code, ...otherChanges } = changes;
   const isCodeTaken = typeof code === 'string' && (await findCodeHolder(client, code, sopId)) !== null;
   const writer = {
     deviceId,
     timeMs: client.clock.getTime().timeMs,
-    unseenPaths: new Set(listUnseenPaths(fields)),
+    unseenPaths: new Set(listUnseenPaths(content)),
     latestWriteMs: await findLatestWriteMs(client, sopId),
   };
   const { draft, changedFields } = await writeDraftFields(
@@ -201,10 +200,9 @@ export function saveTypedChanges(
     const state = await loadSopState(transaction, sopId);
     const canEdit = hasPermission(member, 'editDrafts');
     if (canEdit && state.revisions.length > 0)
-      return writeDraftChanges(transaction, workspace, sopId, state, changes, (fields) => {
-        const storedContent = resolveCategory(createStoredDraft(fields, 0).content, categories);
-        return Object.keys(computeFieldChanges(seenContent, storedContent));
-      });
+      return writeDraftChanges(transaction, workspace, sopId, state, changes, (storedContent) =>
+        Object.keys(computeFieldChanges(seenContent, resolveCategory(storedContent, categories))),
+      );
 
     // Recovered merges this change with the earlier ones, which it must follow even if the clock has gone back.
     const fields = createChangedFields({}, changes, {

@@ -34,30 +34,24 @@ export function createStoredDraft(fields: FieldMap, updatedAtMs: number): Stored
   return { fields, content: sopContentSchema.parse(assembleFields(fields)), updatedAtMs };
 }
 
-export async function loadDraftFields(
-  client: Client,
-  sopId: string,
-): Promise<{ fields: FieldMap; updatedAtMs: number }> {
-  const row = await client.database
-    .selectFrom('drafts')
-    .selectAll()
-    .where('sopId', '=', sopId)
-    .executeTakeFirst();
+export async function loadDraft({ database, draftCache }: Client, sopId: string): Promise<StoredDraft> {
+  const row = await database.selectFrom('drafts').selectAll().where('sopId', '=', sopId).executeTakeFirst();
   const { fieldsJson, updatedAtMs } = requireFound(row, `draft of sopId ${sopId}`);
-  return { fields: parseStoredFields(fieldsJson), updatedAtMs };
+  const { lastStored } = draftCache;
+  if (lastStored?.fieldsJson === fieldsJson)
+    return { fields: lastStored.fields, content: lastStored.content, updatedAtMs };
+  return createStoredDraft(parseStoredFields(fieldsJson), updatedAtMs);
 }
 
-export async function loadDraft(client: Client, sopId: string): Promise<StoredDraft> {
-  const { fields, updatedAtMs } = await loadDraftFields(client, sopId);
-  return createStoredDraft(fields, updatedAtMs);
-}
-
-export function storeDrafts({ database }: Client, sops: Pick<StoredSop, 'sopId' | 'draft'>[]): Promise<void> {
-  const rows = sops.map(({ sopId, draft }) => ({
-    sopId,
-    fieldsJson: JSON.stringify(draft.fields),
-    updatedAtMs: draft.updatedAtMs,
-  }));
+export function storeDrafts(
+  { database, draftCache }: Client,
+  sops: Pick<StoredSop, 'sopId' | 'draft'>[],
+): Promise<void> {
+  const rows = sops.map(({ sopId, draft: { fields, content, updatedAtMs } }) => {
+    const fieldsJson = JSON.stringify(fields);
+    draftCache.lastStored = { fieldsJson, fields, content };
+    return { sopId, fieldsJson, updatedAtMs };
+  });
   return writeInChunks(rows, (chunk) => database.replaceInto('drafts').values(chunk).execute());
 }
 

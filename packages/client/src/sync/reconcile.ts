@@ -15,7 +15,7 @@ import {
 
 import type { Client } from '../client';
 import { deleteEvents, loadEvents, storeEvents } from '../sops/event-store';
-import { loadDraftFields, loadSopState } from '../sops/stored-sop';
+import { loadDraft, loadSopState } from '../sops/stored-sop';
 import type { Workspace } from '../workspace/workspace';
 import { selectHeldEvents } from './held-events';
 import { createFieldChanges, enqueueChange, listOutboxChanges } from './outbox';
@@ -111,12 +111,7 @@ export async function reconcileSop(context: ReconcileContext, serverSop: SopChan
   const queuedChanges = await listOutboxChanges(client, sopId);
   const presentIds = new Set([...serverSop.events, ...queuedChanges].map(({ id }) => id));
   const absentEvents = (await loadEvents(client, sopId)).filter(({ id }) => !presentIds.has(id));
-  const lostFields = await findLostFields(
-    context,
-    sopId,
-    (await loadDraftFields(client, sopId)).fields,
-    serverSop,
-  );
+  const lostFields = await findLostFields(context, sopId, (await loadDraft(client, sopId)).fields, serverSop);
 
   // A reader is not sent drafts, so their absence means a loss only after a restore, and only their own are kept.
   const canReadDrafts = hasPermission(member, 'readDrafts');
