@@ -22,8 +22,9 @@ it('acceptance 2: a blank SOP with a title and 3 steps is Draft rev 1 with its s
 
   expect(await screen.findByRole('button', { name: 'Pump P-3 lockout' })).toHaveTextContent(/Draft.*Rev 1/);
   await press('Pump P-3 lockout');
-  const shownSteps = await screen.findAllByText(new RegExp(stepTexts.join('|')));
-  expect(shownSteps.map((element) => element.props.children)).toEqual(stepTexts);
+  const expectedTexts = ['Stop the pump.', 'Open disconnect DS-\u206012.', 'Apply your lock.'];
+  const shownSteps = await screen.findAllByText(new RegExp(expectedTexts.join('|')));
+  expect(shownSteps.map((element) => element.props.children)).toEqual(expectedTexts);
 });
 
 it('acceptance 3: submitting a draft with no PPE is blocked with a PPE message', async () => {
@@ -55,10 +56,10 @@ it('acceptance 8: after a step of a new revision is edited, the Library shows re
   await press('Pump P-3 lockout');
   await press('History');
   await press('Open rev 2');
-  expect(await screen.findByText('Close valve V-99.')).toBeOnTheScreen();
+  expect(await screen.findByText('Close valve V-\u206099.')).toBeOnTheScreen();
   await press('Back');
   await press('Open rev 1');
-  expect(await screen.findByText('Close valve V-31.')).toBeOnTheScreen();
+  expect(await screen.findByText('Close valve V-\u206031.')).toBeOnTheScreen();
   await press('Export or share');
   await press(/DOCX/, 'radio');
   await press('Share DOCX');

@@ -51,7 +51,7 @@ it('shows the code, category, last edit time, title, status and revision in a ro
   await renderApp(device);
 
   expect(await screen.findByRole('button', { name: 'Pump P-3 lockout' })).toHaveTextContent(
-    'LOTO-001 · Utilities2 h agoPump P-3 lockoutDraftRev 1',
+    'LOTO-001 · UtilitiesPump P-3 lockoutDraftRev 1 · 2 h ago',
   );
 });
 

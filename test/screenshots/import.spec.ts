@@ -52,7 +52,7 @@ test('import of several files', async ({ page, device, capture }) => {
   await capture('import-leave');
   await press(page, 'Stay');
   await press(page, /Filter F-9 change/);
-  await expect(page.getByText('Close valve V-8.')).toBeVisible();
+  await expect(page.getByText('Close valve V-\u20608.')).toBeVisible();
   await capture('import-preview-photo');
   await press(page, 'Back');
   await press(page, 'Create 3 drafts');

@@ -17,7 +17,7 @@ import { buildRunSteps, createDraftSop } from '@sop/fakes';
 
 const PHOTO_SIZE = { width: 16, height: 12 };
 
-export async function createJpeg() {
+async function createJpeg() {
   return { bytes: new Uint8Array(await buildJpeg(PHOTO_SIZE.width, PHOTO_SIZE.height)), ...PHOTO_SIZE };
 }
 

@@ -110,7 +110,7 @@ export async function readSharedContents(client: Client) {
 }
 
 /** Returns what belongs to one member, and goes into a solo backup. */
-export async function readPersonalContents(client: Client) {
+async function readPersonalContents(client: Client) {
   const interviews = [];
   for (const { sopId } of await listLibraryRows(client, { sort: 'code' })) {
     const interview = await findInterview(client, sopId);

@@ -93,7 +93,7 @@ describe('changes', () => {
   it('shows only the full procedure for revision 1', async () => {
     await openFirstReview();
 
-    expect(await screen.findByText('Open disconnect DS-12 and apply your lock.')).toBeOnTheScreen();
+    expect(await screen.findByText('Open disconnect DS-\u206012 and apply your lock.')).toBeOnTheScreen();
     expect(screen.queryByRole('tab', { name: /Changes/ })).toBeNull();
   });
 
