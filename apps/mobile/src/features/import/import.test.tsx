@@ -163,7 +163,7 @@ it('imports the text on the clipboard', async () => {
   await press(/Paste text/);
   await advanceTime(READ_TIMEOUT_MS);
 
-  expect(await screen.findByText('Stop the mixer and lock out DS-7.')).toBeOnTheScreen();
+  expect(await screen.findByText('Stop the mixer and lock out DS-\u20607.')).toBeOnTheScreen();
 });
 
 it('offers a field to paste into when the clipboard gives nothing', async () => {
@@ -174,5 +174,5 @@ it('offers a field to paste into when the clipboard gives nothing', async () => 
   await press('Import');
   await advanceTime(READ_TIMEOUT_MS);
 
-  expect(await screen.findByText('Stop the mixer and lock out DS-7.')).toBeOnTheScreen();
+  expect(await screen.findByText('Stop the mixer and lock out DS-\u20607.')).toBeOnTheScreen();
 });
