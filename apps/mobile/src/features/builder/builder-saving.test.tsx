@@ -69,7 +69,7 @@ it('previews the text that was just typed', async () => {
 
   await press('Preview');
 
-  expect(await screen.findByText('Close V-31.')).toBeOnTheScreen();
+  expect(await screen.findByText('Close V-\u206031.')).toBeOnTheScreen();
 });
 
 it('shows the cause of a failed save and keeps the text', async () => {

@@ -23,7 +23,7 @@ it('submits the text that was just typed, and opens its review', async () => {
   await press('Submit for review');
 
   expect(screen).toHavePathname(`/sop/${sopId}/review`);
-  expect(await screen.findByText('Close V-31.')).toBeOnTheScreen();
+  expect(await screen.findByText('Close V-\u206031.')).toBeOnTheScreen();
 });
 
 it('asks for a name before the first submission', async () => {
