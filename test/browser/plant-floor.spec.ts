@@ -70,7 +70,7 @@ test('a lockout is written, approved, scanned, signed and failed offline, and th
   await reader.device.setCameraPermission('granted');
   await pressButton(reader.page, 'Scan a QR code');
   await reader.device.scanQrCode(formatSopLink({ sopId, copy: null }));
-  await expectText(reader, 'Suction valve V-31');
+  await expectText(reader, 'Suction valve V-\u206031');
   await acknowledgeSop(reader);
   await pressButton(reader.page, 'Run checklist');
   await startRun(reader.page);
