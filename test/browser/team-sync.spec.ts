@@ -60,8 +60,9 @@ test('a return that arrives after a withdrawal is kept under Recovered with its 
   await waitUntilSynced(author);
 
   await approver.device.setOffline(false);
-  await expectText(approver, 'Return did not reach the team');
-  await pressButton(approver.page, 'View');
+  // Each banner has its own query, so the one about the waiting return can outlast this one's arrival.
+  const banner = approver.page.getByRole('alert').filter({ hasText: 'Return did not reach the team' });
+  await banner.getByRole('button', { name: 'View' }).click();
 
   await expectText(approver, 'Someone else changed, withdrew or decided on this revision first.');
   await expectText(approver, 'Add the drain step.');
