@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../card';
+import { preventLineBreaksInFacts } from '../prevent-line-breaks';
 import { Text } from '../text';
 import { LabelledValue } from './labelled-value';
 import { PhotoView } from './photo';
@@ -16,7 +17,7 @@ export function EnergySourceCard({ source }: { source: EnergySource }): ReactNod
       <View style={styles.header}>
         <StepNumber value={label} />
         <Text variant="heading" style={styles.title}>
-          {highlightPlaceholders(formatEnergyTypeAndMagnitude(source))}
+          {highlightPlaceholders(preventLineBreaksInFacts(formatEnergyTypeAndMagnitude(source)))}
         </Text>
       </View>
       <LabelledValue label="Isolation point" value={source.isolationPoint} />
