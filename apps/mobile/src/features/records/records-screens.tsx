@@ -11,16 +11,19 @@ import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
 import { ListGroup } from '../../ui/list';
 import { navigateBack, Screen, ScreenHeader, TabHeader } from '../../ui/screen';
+import { SCREEN_MARGIN } from '../../ui/theme';
 import { SyncBanner } from '../sync/sync-banner';
 import { EndedRunRow, UnfinishedRunRow } from './run-rows';
 
 interface RunListProps {
   /** Without it, the list has the runs of every SOP. */
   sopId?: string;
+  /** It scrolls with the list, since large text can make it fill a small screen. */
+  banner?: ReactNode;
   emptyAction: { label: string; onPress(): void };
 }
 
-function RunList({ sopId, emptyAction }: RunListProps): ReactNode {
+function RunList({ sopId, banner, emptyAction }: RunListProps): ReactNode {
   const unfinishedQuery = useClientQuery(['unfinishedRuns'], listUnfinishedRuns);
   const handoverQuery = useClientQuery(['waitingHandovers', sopId], async (client) =>
     markSuspendedRows(client, await listWaitingHandovers(client, sopId)),
@@ -37,7 +40,7 @@ function RunList({ sopId, emptyAction }: RunListProps): ReactNode {
   const pastRows = endedQuery.data.filter(
     (row) => !handoverQuery.data.some(({ runId }) => runId === row.runId),
   );
-  const header = (
+  const runsToFinish = (
     <View style={styles.header}>
       <Section title="To finish">
         <ListGroup>
@@ -66,7 +69,12 @@ function RunList({ sopId, emptyAction }: RunListProps): ReactNode {
       getKey={(row) => row.runId}
       renderItem={(row) => <EndedRunRow row={row} />}
       onEndReached={loadMore}
-      header={hasRunsToFinish ? header : null}
+      header={
+        <>
+          <View style={styles.banner}>{banner}</View>
+          {hasRunsToFinish && runsToFinish}
+        </>
+      }
       empty={hasRunsToFinish ? null : empty}
     />
   );
@@ -76,8 +84,10 @@ export function RecordsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Records" caption={useWorkspaceCaption()} />
-      <SyncBanner />
-      <RunList emptyAction={{ label: 'Go to the Library', onPress: () => router.navigate('/') }} />
+      <RunList
+        banner={<SyncBanner />}
+        emptyAction={{ label: 'Go to the Library', onPress: () => router.navigate('/') }}
+      />
     </Screen>
   );
 }
@@ -93,5 +103,6 @@ export function SopRecordsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: -SCREEN_MARGIN },
   header: { gap: 20, paddingBottom: 10 },
 });
